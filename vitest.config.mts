@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server}/**/*.test.{ts,tsx}', 'scripts/**/*.test.ts'],
+    globals: true,
+    globalSetup: 'dev/testing/server/globalSetup.ts',
+    // Each file has its own database, so files can share a process and load the server once.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
