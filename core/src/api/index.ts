@@ -1,0 +1,4 @@
+export * from './apiTypes';
+export * from './buildPath';
+export * from './commonSchemas';
+export * from './toFieldIssue';

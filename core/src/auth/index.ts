@@ -1,0 +1,2 @@
+export * from './authApi';
+export * from './authSchemas';

@@ -1,0 +1,2 @@
+export * from './cityApi';
+export * from './citySchemas';

@@ -1,0 +1,4 @@
+import * as z from 'zod';
+import { idSchema } from '../api/commonSchemas';
+
+export const homeMosqueSchema = z.object({ organizationId: idSchema.nullable() });

@@ -1,0 +1,2 @@
+export * from './currentUserApi';
+export * from './currentUserSchemas';

@@ -1,0 +1,2 @@
+export * from './artwork';
+export * from './colors';

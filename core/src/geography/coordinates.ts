@@ -1,0 +1,34 @@
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+export const EARTH_RADIUS_KM = 6371.0088;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceKm(origin: Coordinates, destination: Coordinates): number {
+  const latitudeDelta = toRadians(destination.latitude - origin.latitude);
+  const longitudeDelta = toRadians(destination.longitude - origin.longitude);
+  const haversine =
+    Math.sin(latitudeDelta / 2) ** 2 +
+    Math.cos(toRadians(origin.latitude)) *
+      Math.cos(toRadians(destination.latitude)) *
+      Math.sin(longitudeDelta / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Initial great-circle bearing in degrees clockwise from true north, in [0, 360). */
+export function calculateBearing(origin: Coordinates, destination: Coordinates): number {
+  const originLatitude = toRadians(origin.latitude);
+  const destinationLatitude = toRadians(destination.latitude);
+  const longitudeDelta = toRadians(destination.longitude - origin.longitude);
+  const east = Math.sin(longitudeDelta) * Math.cos(destinationLatitude);
+  const north =
+    Math.cos(originLatitude) * Math.sin(destinationLatitude) -
+    Math.sin(originLatitude) * Math.cos(destinationLatitude) * Math.cos(longitudeDelta);
+  return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
+}

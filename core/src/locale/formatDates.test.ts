@@ -1,0 +1,28 @@
+import {
+  formatCalendarDate,
+  formatCountdown,
+  formatHijriDate,
+  formatWallClockTime,
+} from './formatDates';
+
+it('formats a date in Arabic with Latin digits', () => {
+  expect(formatCalendarDate('2027-01-07', 'dayMonth', 'ar')).toBe('7 يناير');
+});
+
+it('moves the Hijri date by offsetDays', () => {
+  expect(formatHijriDate('2027-01-07', 2, 'en')).toBe('1 Sha’ban 1448');
+});
+
+it.each([
+  ['00:20', '12:20\u00A0am'],
+  ['12:05', '12:05\u00A0pm'],
+  ['19:30', '7:30\u00A0pm'],
+])('formats %s on a 12-hour clock', (time, expected) => {
+  expect(formatWallClockTime(time, '12h', 'en')).toBe(expected);
+});
+
+it('stops a countdown at zero', () => {
+  expect(formatCountdown(new Date('2027-01-07T12:01Z'), new Date('2027-01-07T12:00Z'))).toBe(
+    '0:00:00',
+  );
+});

@@ -1,0 +1,127 @@
+import type { CalendarDate } from '../time/calendarDate';
+import { toHijriDate } from '../time/hijriDate';
+import type { WallClockTime } from '../time/wallClockTime';
+import { INTL_LOCALES, type Language } from './language';
+
+export type TimeFormat = '12h' | '24h';
+
+const DATE_STYLES = {
+  /** Thu */
+  weekdayShort: { weekday: 'short' },
+  /** Thursday */
+  weekday: { weekday: 'long' },
+  /** Jan */
+  monthShort: { month: 'short' },
+  /** January */
+  month: { month: 'long' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+  /** 7 Jan */
+  dayMonthShort: { day: 'numeric', month: 'short' },
+  /** 7 January */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** 7 January 2027 */
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** Thu 7 January */
+  weekdayShortDayMonth: { weekday: 'short', day: 'numeric', month: 'long' },
+  /** Thursday 7 January */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const HIJRI_MONTH_NAMES: Record<Language, string[]> = {
+  en: [
+    'Muharram',
+    'Safar',
+    'Rabi’ al-Awwal',
+    'Rabi’ al-Thani',
+    'Jumada al-Ula',
+    'Jumada al-Akhirah',
+    'Rajab',
+    'Sha’ban',
+    'Ramadan',
+    'Shawwal',
+    'Dhul Qa’dah',
+    'Dhul Hijjah',
+  ],
+  ar: [
+    'محرم',
+    'صفر',
+    'ربيع الأول',
+    'ربيع الآخر',
+    'جمادى الأولى',
+    'جمادى الآخرة',
+    'رجب',
+    'شعبان',
+    'رمضان',
+    'شوال',
+    'ذو القعدة',
+    'ذو الحجة',
+  ],
+};
+
+const DAY_PERIOD_NAMES: Record<Language, { am: string; pm: string }> = {
+  en: { am: 'am', pm: 'pm' },
+  ar: { am: 'ص', pm: 'م' },
+};
+
+// Constructing an Intl.DateTimeFormat costs far more than using one.
+const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+export function formatCalendarDate(
+  date: CalendarDate,
+  style: DateStyle,
+  language: Language,
+): string {
+  const cacheKey = `${language}:${style}`;
+  let dateFormat = dateFormatCache.get(cacheKey);
+  if (!dateFormat) {
+    dateFormat = new Intl.DateTimeFormat(INTL_LOCALES[language], {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+    });
+    dateFormatCache.set(cacheKey, dateFormat);
+  }
+  return dateFormat.format(new Date(date));
+}
+
+/** 29 Rajab */
+export function formatHijriDayMonth(
+  date: CalendarDate,
+  offsetDays: number,
+  language: Language,
+): string {
+  const { day, month } = toHijriDate(date, offsetDays);
+  return `${day} ${HIJRI_MONTH_NAMES[language][month - 1]}`;
+}
+
+/** 29 Rajab 1448 */
+export function formatHijriDate(
+  date: CalendarDate,
+  offsetDays: number,
+  language: Language,
+): string {
+  return `${formatHijriDayMonth(date, offsetDays, language)} ${toHijriDate(date, offsetDays).year}`;
+}
+
+export function formatWallClockTime(
+  time: WallClockTime,
+  timeFormat: TimeFormat,
+  language: Language,
+): string {
+  if (timeFormat === '24h') {
+    return time;
+  }
+  const hour = Number(time.slice(0, 2));
+  const dayPeriod = DAY_PERIOD_NAMES[language][hour < 12 ? 'am' : 'pm'];
+  return `${hour % 12 || 12}:${time.slice(3)}\u00A0${dayPeriod}`;
+}
+
+/** `H:mm:ss` until `target`, rounded up to a whole second and never negative. */
+export function formatCountdown(now: Date, target: Date): string {
+  const totalSeconds = Math.max(0, Math.ceil((target.getTime() - now.getTime()) / 1000));
+  const minutes = String(Math.floor(totalSeconds / 60) % 60).padStart(2, '0');
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 3600)}:${minutes}:${seconds}`;
+}

@@ -1,0 +1,3 @@
+export * from './formatDates';
+export * from './language';
+export * from './normalizeSearchText';

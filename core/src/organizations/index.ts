@@ -1,0 +1,3 @@
+export * from './organizationApi';
+export * from './organizationSchemas';
+export * from './organizationTypes';

@@ -1,0 +1,5 @@
+export * from './calendarDate';
+export * from './clock';
+export * from './hijriDate';
+export * from './wallClockTime';
+export * from './zonedTime';
