@@ -1,0 +1,31 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg takes its default user from $USER, which may be unset.
+pg.defaults.user ??= userInfo().username;
+
+// Rows carry the API's own types: a CalendarDate, an ISO instant and numbers.
+const { DATE, INT8, NUMERIC, TIME, TIMESTAMPTZ } = pg.types.builtins;
+pg.types.setTypeParser(DATE, text => text);
+pg.types.setTypeParser(TIME, text => text.slice(0, 5));
+pg.types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
+pg.types.setTypeParser(INT8, Number);
+pg.types.setTypeParser(NUMERIC, Number);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any query here.
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  // Without these listeners, a dropped connection would end the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}

@@ -1,0 +1,3 @@
+import type { ServerFeature } from '../serverFeature';
+
+export const eventsFeature: ServerFeature = {};

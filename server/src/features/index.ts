@@ -1,0 +1,62 @@
+import { accountFeature } from './account';
+import { attendanceFeature } from './attendance';
+import { authFeature } from './auth';
+import { carpoolFeature } from './carpool';
+import { citiesFeature } from './cities';
+import { currentUserFeature } from './currentUser';
+import { dashboardFeature } from './dashboard';
+import { eventsFeature } from './events';
+import { examsFeature } from './exams';
+import { feesFeature } from './fees';
+import { finderFeature } from './finder';
+import { ideasFeature } from './ideas';
+import { interviewsFeature } from './interviews';
+import { lessonsFeature } from './lessons';
+import { libraryFeature } from './library';
+import { messagesFeature } from './messages';
+import { moderationFeature } from './moderation';
+import { onboardingFeature } from './onboarding';
+import { organizationsFeature } from './organizations';
+import { outletsFeature } from './outlets';
+import { premiumFeature } from './premium';
+import { profileFeature } from './profile';
+import { reportsFeature } from './reports';
+import { schoolFeature } from './school';
+import { studentsFeature } from './students';
+import { teamFeature } from './team';
+import { timetableFeature } from './timetable';
+import { timetableImportFeature } from './timetableImport';
+import { verdictsFeature } from './verdicts';
+import type { ServerFeature } from './serverFeature';
+
+export const SERVER_FEATURES: ServerFeature[] = [
+  authFeature,
+  currentUserFeature,
+  citiesFeature,
+  organizationsFeature,
+  finderFeature,
+  onboardingFeature,
+  teamFeature,
+  profileFeature,
+  timetableFeature,
+  timetableImportFeature,
+  outletsFeature,
+  messagesFeature,
+  eventsFeature,
+  carpoolFeature,
+  ideasFeature,
+  moderationFeature,
+  accountFeature,
+  premiumFeature,
+  schoolFeature,
+  studentsFeature,
+  attendanceFeature,
+  lessonsFeature,
+  examsFeature,
+  feesFeature,
+  libraryFeature,
+  interviewsFeature,
+  verdictsFeature,
+  dashboardFeature,
+  reportsFeature,
+];

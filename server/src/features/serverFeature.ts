@@ -1,0 +1,17 @@
+import type { Command } from 'commander';
+import type { Router } from 'express';
+import type { Job } from '../jobs/jobQueue';
+import type { ServerContext } from '../serverContext';
+
+export type RouteRegistrar = (router: Router, context: ServerContext) => void;
+
+/** What one area adds to the server. */
+export interface ServerFeature {
+  /** Mounted under /api. */
+  apiRoutes?: RouteRegistrar[];
+  /** Mounted at the root, before the web app. */
+  pageRoutes?: RouteRegistrar[];
+  jobs?: Job<never>[];
+  /** Subcommands of `npm run admin`. */
+  commands?: Command[];
+}

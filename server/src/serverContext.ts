@@ -1,0 +1,17 @@
+import type { Clock } from '@riwaq/core';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Mailer } from './email/mailer';
+
+/** Everything that routes and jobs take from outside. An entry point constructs it. */
+export interface ServerContext {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  /** The origin at which users reach the server, with no trailing slash. */
+  publicUrl: string;
+  tokenSecret: string;
+  /** How many reverse proxies in front of the server append to X-Forwarded-For. */
+  trustedProxyCount: number;
+}
