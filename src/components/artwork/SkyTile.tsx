@@ -1,0 +1,36 @@
+import { SKY_PERIODS } from '@riwaq/core';
+import { memo, useId, type ReactNode } from 'react';
+import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { pickByHash } from '../../utils/pickByHash';
+import { SkyDrawing } from './SkyDrawing';
+
+const ARCH_PATH =
+  'M0 60V34C0 16 20 10 32 0C44 10 64 16 64 34V60a12 12 0 0 1-12 12H12A12 12 0 0 1 0 60z';
+
+/** The picture of an organization that has no photo. */
+export const SkyTile = memo(function SkyTile({
+  organizationId,
+  width = 64,
+}: {
+  organizationId: string;
+  width?: number;
+}): ReactNode {
+  const clipId = useId();
+  return (
+    <Svg aria-hidden width={width} height={(width * 72) / 64} viewBox="0 0 64 72">
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={ARCH_PATH} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <SkyDrawing
+          period={pickByHash(SKY_PERIODS, organizationId)}
+          width={66}
+          height={74}
+          skylineScale={0.36}
+        />
+      </G>
+    </Svg>
+  );
+});

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import type { AppTheme, Tone } from '../../constants/theme';
+import { useStyles } from '../../hooks/useAppTheme';
+import { AnimatedPressable, type PressAction } from '../animations/AnimatedPressable';
+import { Column, Row } from '../layout/Flex';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+
+const SELECTION_ICONS = {
+  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
+  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+} as const;
+
+interface ListRowProps extends PressAction {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon tile: an Avatar or a DateTile. */
+  leading?: ReactNode;
+  /** Not interactive: a StatusLabel or a value. Replaces the chevron. */
+  trailing?: ReactNode;
+  /** Controls of their own, outside the row's pressable area. Replaces the chevron. */
+  actions?: ReactNode;
+  /** Makes the row a radio button or a checkbox. */
+  selection?: { role: 'radio' | 'checkbox'; isChecked: boolean };
+  isHighlighted?: boolean;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  actions,
+  selection,
+  isHighlighted = false,
+  children,
+  ...action
+}: ListRowProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const isPressable = Boolean(action.onPress ?? action.to);
+  const fillStyle = isHighlighted ? styles.highlighted : styles.plain;
+
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column isExpanded gap={2}>
+        <AppText weight="bold">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+      {trailing}
+      {selection && (
+        <Icon
+          name={SELECTION_ICONS[selection.role][selection.isChecked ? 'checked' : 'unchecked']}
+          color={selection.isChecked ? 'primary' : 'secondary'}
+        />
+      )}
+      {isPressable && !trailing && !actions && !selection && (
+        <Icon name="chevron-right" color="secondary" />
+      )}
+    </>
+  );
+
+  return (
+    <Row gap={0} style={fillStyle}>
+      {isPressable ? (
+        <AnimatedPressable
+          {...action}
+          role={selection?.role ?? 'button'}
+          aria-checked={selection?.isChecked}
+          pressedScale={0.99}
+          style={[styles.content, fillStyle]}
+        >
+          {content}
+        </AnimatedPressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions ? (
+        <Row gap={4} style={styles.actions}>
+          {actions}
+        </Row>
+      ) : null}
+    </Row>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      minHeight: 56,
+      paddingHorizontal: 14,
+      paddingVertical: 11,
+      outlineOffset: -3,
+    },
+    actions: { paddingEnd: 12 },
+    plain: { backgroundColor: colors.surface },
+    highlighted: { backgroundColor: colors.primaryTint },
+  });
+}

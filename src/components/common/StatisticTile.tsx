@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import type { PressAction } from '../animations/AnimatedPressable';
+import { Column, Row } from '../layout/Flex';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+
+interface StatisticTileProps extends PressAction {
+  value: string;
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function StatisticTile({
+  value,
+  label,
+  icon,
+  tone,
+  ...action
+}: StatisticTileProps): ReactNode {
+  return (
+    <Card {...action} padding={12} style={{ flexGrow: 1, justifyContent: 'center' }}>
+      <Row gap={12}>
+        <IconTile icon={icon} tone={tone} />
+        <Column isExpanded gap={0}>
+          <AppText variant="subtitle" weight="extrabold">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {label}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, WIDE_GUTTER } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { SyncBanner } from '../states/SyncBanner';
+import { Column } from './Flex';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollArea } from './ScrollArea';
+
+const NARROW_MAX_WIDTH = 760;
+
+export interface ScreenProps extends ScreenHeaderProps, Pick<ScreenFrameProps, 'footer'> {
+  /** Filters or tabs that stay below the header while the content scrolls. */
+  toolbar?: ReactNode;
+  /** False when the content scrolls by itself: a VirtualList, PagedList or SplitView. */
+  isScrollable?: boolean;
+  /** Limits a form or an article to a readable width. */
+  isNarrow?: boolean;
+  onRefresh?: () => unknown;
+  children: ReactNode;
+}
+
+export function Screen({
+  footer,
+  toolbar,
+  isScrollable = true,
+  isNarrow = false,
+  onRefresh,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const gutterStyle: ViewStyle = {
+    paddingHorizontal: isWide ? WIDE_GUTTER : GUTTER,
+    maxWidth: isNarrow && isWide ? NARROW_MAX_WIDTH : undefined,
+  };
+
+  return (
+    <ScreenFrame title={headerProps.title} footer={footer}>
+      <Column
+        style={[
+          gutterStyle,
+          { paddingTop: insets.top + (isWide ? 24 : 12), paddingBottom: isWide ? 16 : 12 },
+        ]}
+      >
+        <ScreenHeader {...headerProps} />
+        <SyncBanner />
+        {toolbar}
+      </Column>
+      {isScrollable ? (
+        <ScrollArea onRefresh={onRefresh} contentStyle={gutterStyle}>
+          {children}
+        </ScrollArea>
+      ) : (
+        <Column isExpanded style={gutterStyle}>
+          {children}
+        </Column>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,81 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, WIDE_GUTTER, type AppTheme } from '../../constants/theme';
+import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { isTabName } from '../../navigation/routeTypes';
+import { Column, Row } from './Flex';
+import { ScrollEndPaddingContext } from './ScrollArea';
+
+export interface ScreenFrameProps {
+  /** Also the browser tab's title. */
+  title: string;
+  /** Buttons that stay in reach above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  hasDarkHeader?: boolean;
+  children: ReactNode;
+}
+
+/** A screen without header or gutters, for full-bleed designs. Most screens use Screen. */
+export function ScreenFrame({
+  title,
+  footer,
+  hasDarkHeader = false,
+  children,
+}: ScreenFrameProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const { isDark } = useAppTheme();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = isTabName(useRoute().name) && !isWide;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && (
+        <StatusBar
+          barStyle={isDark || (hasDarkHeader && !isWide) ? 'light-content' : 'dark-content'}
+        />
+      )}
+      <ScrollEndPaddingContext value={24 + (footer ? 0 : bottomInset)}>
+        <Column isExpanded gap={0}>
+          {children}
+        </Column>
+      </ScrollEndPaddingContext>
+      {footer ? (
+        <Column
+          style={[
+            styles.footer,
+            isWide && styles.wideFooter,
+            { paddingBottom: Math.max(12, bottomInset) },
+          ]}
+        >
+          <Row gap={12} style={isWide && styles.wideButtons}>
+            {footer}
+          </Row>
+        </Column>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    footer: {
+      paddingTop: 12,
+      paddingHorizontal: GUTTER,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    wideFooter: { alignItems: 'flex-start', paddingHorizontal: WIDE_GUTTER },
+    wideButtons: { minWidth: 280 },
+  });
+}

@@ -1,0 +1,58 @@
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Platform,
+  RefreshControl,
+  ScrollView,
+  type RefreshControlProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+/** The padding that keeps the end of scrolling content clear of the home indicator. */
+export const ScrollEndPaddingContext = createContext(24);
+
+export function useRefreshControl(
+  onRefresh?: () => unknown,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useAppTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.allSettled([onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+
+  if (!onRefresh || Platform.OS === 'web') {
+    return undefined;
+  }
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+interface ScrollAreaProps {
+  onRefresh?: () => unknown;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ScrollArea({ onRefresh, contentStyle, children }: ScrollAreaProps): ReactNode {
+  const paddingBottom = useContext(ScrollEndPaddingContext);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[{ flexGrow: 1, gap: 12, paddingBottom }, contentStyle]}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, type AppTheme } from '../../constants/theme';
+import { useStyles } from '../../hooks/useAppTheme';
+import { ScrollArea, ScrollEndPaddingContext, useRefreshControl } from '../layout/ScrollArea';
+
+export interface VirtualListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so keep an item's state outside the row component. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** `rows` draws one card with dividers, `cards` spaces items apart, `plain` adds nothing. */
+  appearance?: 'rows' | 'cards' | 'plain';
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+}
+
+/** Mounts only the rows near the viewport. Never put it inside a scroll view. */
+export function VirtualList<Item>({
+  items,
+  getKey,
+  renderItem,
+  appearance = 'rows',
+  header,
+  footer,
+  emptyState,
+  onRefresh,
+  onEndReached,
+}: VirtualListProps<Item>): ReactNode {
+  const styles = useStyles(createStyles);
+  const paddingBottom = useContext(ScrollEndPaddingContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const isRowGroup = appearance === 'rows';
+
+  if (items.length === 0) {
+    return (
+      <ScrollArea onRefresh={onRefresh}>
+        {header}
+        {emptyState}
+      </ScrollArea>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles[appearance],
+            isRowGroup && index === 0 && styles.firstRow,
+            isRowGroup && index === items.length - 1 && styles.lastRow,
+          ]}
+        >
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.cards}
+      ListFooterComponent={footer}
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    plain: {},
+    cards: { paddingBottom: 12 },
+    rows: {
+      borderWidth: 1,
+      borderTopWidth: 0,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      overflow: 'hidden',
+    },
+    firstRow: {
+      borderTopWidth: 1,
+      borderTopStartRadius: RADII.card,
+      borderTopEndRadius: RADII.card,
+    },
+    lastRow: { borderBottomStartRadius: RADII.card, borderBottomEndRadius: RADII.card },
+  });
+}

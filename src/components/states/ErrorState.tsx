@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../i18n/describeError';
+import { toApiError } from '../../services/apiError';
+import { EmptyState } from './EmptyState';
+
+const ERROR_APPEARANCES = {
+  NETWORK_ERROR: { icon: 'cloud-off-outline', tone: 'warning', isRetryable: true },
+  TIMEOUT: { icon: 'timer-sand', tone: 'warning', isRetryable: true },
+  FORBIDDEN: { icon: 'lock-outline', tone: 'primary', isRetryable: false },
+  NOT_FOUND: { icon: 'map-search-outline', tone: 'primary', isRetryable: false },
+  UNEXPECTED: { icon: 'alert-circle-outline', tone: 'danger', isRetryable: true },
+} as const;
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+  isCompact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  const { code } = toApiError(error);
+  const kind = code in ERROR_APPEARANCES ? (code as keyof typeof ERROR_APPEARANCES) : 'UNEXPECTED';
+  const { icon, tone, isRetryable } = ERROR_APPEARANCES[kind];
+
+  return (
+    <EmptyState
+      icon={icon}
+      tone={tone}
+      isCompact={isCompact}
+      title={t(`common.errorTitles.${kind}`)}
+      message={describeError(error)}
+      action={
+        isRetryable ? { label: t('common.retry'), icon: 'refresh', onPress: onRetry } : undefined
+      }
+    />
+  );
+}

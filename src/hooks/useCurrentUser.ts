@@ -1,0 +1,56 @@
+import type { CurrentUser, Membership, OrganizationSummary, Role } from '@riwaq/core';
+import { currentUserApi } from '../services/currentUserApi';
+import { useAppSelector } from '../store/storeHooks';
+
+const selectCurrentUser = currentUserApi.endpoints.getCurrentUser.select();
+const selectFollows = currentUserApi.endpoints.getFollowedOrganizations.select();
+const NO_ORGANIZATIONS: OrganizationSummary[] = [];
+
+export function useIsSignedIn(): boolean {
+  return useAppSelector(state => state.session.userId !== null);
+}
+
+/** Undefined for a guest. Always defined on a route whose access is not `public`. */
+export function useCurrentUser(): CurrentUser | undefined {
+  return useAppSelector(state => selectCurrentUser(state).data);
+}
+
+export function useFollowedOrganizations(): OrganizationSummary[] {
+  return useAppSelector(state => selectFollows(state).data?.items ?? NO_ORGANIZATIONS);
+}
+
+export function useHomeMosque(): OrganizationSummary | undefined {
+  const homeMosqueId = useCurrentUser()?.homeMosqueId;
+  return useFollowedOrganizations().find(organization => organization.id === homeMosqueId);
+}
+
+export function useHasRole(organizationId: string, roles: readonly Role[]): boolean {
+  const memberships = useCurrentUser()?.memberships ?? [];
+  return memberships.some(
+    membership => membership.organizationId === organizationId && roles.includes(membership.role),
+  );
+}
+
+/** The membership chosen in the Portal, or else the first; limited to `organizationId` if given. */
+export function useActiveMembership(organizationId?: string): Membership | undefined {
+  const selection = useAppSelector(state => state.session.selectedMembership);
+  const memberships = (useCurrentUser()?.memberships ?? []).filter(
+    membership => !organizationId || membership.organizationId === organizationId,
+  );
+  return (
+    memberships.find(
+      membership =>
+        membership.organizationId === selection?.organizationId &&
+        membership.role === selection.role,
+    ) ?? memberships[0]
+  );
+}
+
+/** For a screen whose route requires a role in `organizationId`. */
+export function useMembership(organizationId: string): Membership {
+  const membership = useActiveMembership(organizationId);
+  if (!membership) {
+    throw new Error(`The user has no membership in organizationId ${organizationId}`);
+  }
+  return membership;
+}

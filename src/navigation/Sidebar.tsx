@@ -1,0 +1,132 @@
+import type { Membership } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '../components/artwork/Logo';
+import { AppText } from '../components/common/AppText';
+import { Avatar } from '../components/common/Avatar';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { Column, Row } from '../components/layout/Flex';
+import type { AppTheme } from '../constants/theme';
+import { useStyles } from '../hooks/useAppTheme';
+import { useActiveMembership, useCurrentUser, useIsSignedIn } from '../hooks/useCurrentUser';
+import { MembershipSwitcher } from '../screens/portal/MembershipSwitcher';
+import { usePortalItems, useTabItems, type NavigationItem } from './navigationItems';
+import { findRoute, type NamedRoute } from './routeRegistry';
+import type { OrganizationParams } from './routeTypes';
+import { SidebarLink } from './SidebarLink';
+
+export interface FocusedRoute {
+  name: string;
+  params?: Partial<OrganizationParams>;
+}
+
+interface PortalLinksProps {
+  membership: Membership;
+  portalTab: NavigationItem;
+  currentRoute: NamedRoute | undefined;
+}
+
+function PortalLinks({ membership, portalTab, currentRoute }: PortalLinksProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={{ marginTop: 12, marginBottom: 8 }}>
+        <MembershipSwitcher membership={membership} appearance="card" />
+      </View>
+      <SidebarLink
+        item={{
+          ...portalTab,
+          label: t('navigation.overview'),
+          icon: 'view-dashboard-outline',
+          activeIcon: undefined,
+        }}
+        isActive={currentRoute?.name === 'Portal'}
+      />
+      {usePortalItems(membership).map(item => (
+        <SidebarLink
+          key={item.route.name}
+          item={item}
+          isActive={`${currentRoute?.path}/`.startsWith(`${item.route.path}/`)}
+        />
+      ))}
+    </>
+  );
+}
+
+function AccountLink(): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <Card padding={8} to={{ screen: 'Account' }}>
+      <Row gap={12}>
+        <Avatar name={user?.name ?? ''} />
+        <Column isExpanded gap={0}>
+          <AppText weight="bold">{t('navigation.account')}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t('navigation.accountHint')}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function Sidebar({ focusedRoute }: { focusedRoute: FocusedRoute }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isSignedIn = useIsSignedIn();
+  const membership = useActiveMembership(focusedRoute.params?.organizationId);
+  const currentRoute = findRoute(focusedRoute.name);
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.sidebar, { paddingTop: insets.top + 20, paddingBottom: insets.bottom + 16 }]}
+    >
+      <Row gap={12} style={styles.brand}>
+        <Logo size={36} />
+        <AppText variant="subtitle" weight="extrabold">
+          {t('common.appName')}
+        </AppText>
+      </Row>
+      <ScrollView>
+        {useTabItems().map(item => {
+          const isActive = item.route.name === currentRoute?.tab;
+          return isActive && membership && item.route.name === 'Portal' ? (
+            <PortalLinks
+              key={item.route.name}
+              membership={membership}
+              portalTab={item}
+              currentRoute={currentRoute}
+            />
+          ) : (
+            <SidebarLink key={item.route.name} item={item} isActive={isActive} />
+          );
+        })}
+      </ScrollView>
+      {isSignedIn ? (
+        <AccountLink />
+      ) : (
+        <Button variant="tinted" icon="login" label={t('auth.signIn')} to={{ screen: 'SignIn' }} />
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    sidebar: {
+      width: 248,
+      gap: 16,
+      paddingHorizontal: 12,
+      borderEndWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    brand: { paddingHorizontal: 8 },
+  });
+}

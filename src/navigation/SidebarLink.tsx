@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AnimatedPressable } from '../components/animations/AnimatedPressable';
+import { AppText } from '../components/common/AppText';
+import { Icon } from '../components/common/Icon';
+import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../constants/theme';
+import { useStyles } from '../hooks/useAppTheme';
+import { getCurrentPageProps } from './getCurrentPageProps';
+import { NavigationBadge } from './NavigationBadge';
+import type { NavigationItem } from './navigationItems';
+
+export function SidebarLink({
+  item,
+  isActive,
+}: {
+  item: NavigationItem;
+  isActive: boolean;
+}): ReactNode {
+  const styles = useStyles(createStyles);
+  const { route, label, icon, activeIcon = icon, destination } = item;
+  const color = isActive ? 'primary' : 'text';
+  return (
+    <AnimatedPressable
+      to={destination}
+      {...getCurrentPageProps(isActive)}
+      pressedScale={0.98}
+      style={[styles.link, isActive && styles.activeLink]}
+    >
+      <Icon name={isActive ? activeIcon : icon} size={20} color={color} />
+      <AppText weight="semibold" color={color} style={styles.label}>
+        {label}
+      </AppText>
+      {route.useBadgeCount && <NavigationBadge useCount={route.useBadgeCount} />}
+    </AnimatedPressable>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    link: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: 12,
+      borderRadius: RADII.tile,
+      backgroundColor: colors.surface,
+      outlineOffset: -2,
+    },
+    activeLink: { backgroundColor: colors.primaryTint },
+    label: { flex: 1, fontSize: 14 },
+  });
+}

@@ -1,0 +1,62 @@
+import type { Membership } from '@riwaq/core';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../constants/icons';
+import type { Tone } from '../constants/theme';
+import { useActiveMembership } from '../hooks/useCurrentUser';
+import { STACK_ROUTES, TAB_ROUTES, type NamedRoute } from './routeRegistry';
+import type { Destination, PortalMenuEntry, TabName } from './routeTypes';
+
+export interface NavigationItem {
+  route: NamedRoute;
+  label: string;
+  icon: IconName;
+  activeIcon?: IconName;
+  tone?: Tone;
+  destination: Destination;
+}
+
+const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }> = {
+  Home: { icon: 'home-outline', activeIcon: 'home' },
+  Mosques: { icon: 'mosque-outline', activeIcon: 'mosque' },
+  Events: { icon: 'calendar-blank-outline', activeIcon: 'calendar-blank' },
+  Messages: { icon: 'email-outline', activeIcon: 'email' },
+  Tools: { icon: 'compass-outline', activeIcon: 'compass' },
+  Portal: { icon: 'school-outline', activeIcon: 'school' },
+};
+
+export function useTabItems(): NavigationItem[] {
+  const { t } = useTranslation();
+  const hasRole = useActiveMembership() !== undefined;
+  return TAB_ROUTES.filter(route => hasRole || route.name !== 'Portal').map(route => ({
+    ...TAB_ICONS[route.name as TabName],
+    route,
+    label: t(route.titleKey),
+    destination: { screen: route.name } as Destination,
+  }));
+}
+
+function isInPortalMenu(
+  route: NamedRoute,
+  membership: Membership,
+): route is NamedRoute & { portalMenu: PortalMenuEntry } {
+  const roles = route.portalMenu?.roles ?? route.access;
+  return (
+    route.portalMenu !== undefined && typeof roles !== 'string' && roles.includes(membership.role)
+  );
+}
+
+export function usePortalItems(membership: Membership): NavigationItem[] {
+  const { t } = useTranslation();
+  return STACK_ROUTES.filter(route => isInPortalMenu(route, membership))
+    .sort((first, second) => first.portalMenu.order - second.portalMenu.order)
+    .map(route => ({
+      route,
+      label: t(route.titleKey),
+      icon: route.portalMenu.icon,
+      tone: route.portalMenu.tone,
+      destination: {
+        screen: route.name,
+        params: { organizationId: membership.organizationId },
+      } as Destination,
+    }));
+}

@@ -1,0 +1,57 @@
+import type { RouteProp } from '@react-navigation/native';
+import type { Role } from '@riwaq/core';
+import type { ParseKeys } from 'i18next';
+import type { ReactNode } from 'react';
+import type { IconName } from '../constants/icons';
+import type { Tone } from '../constants/theme';
+import type { AppRouteParams } from './routes';
+
+export const TAB_NAMES = ['Home', 'Mosques', 'Events', 'Messages', 'Tools', 'Portal'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+
+export function isTabName(routeName: string): routeName is TabName {
+  return TAB_NAMES.some(tabName => tabName === routeName);
+}
+
+export type RouteName = keyof AppRouteParams;
+
+export type Destination = {
+  [Name in RouteName]: undefined extends AppRouteParams[Name]
+    ? { screen: Name; params?: AppRouteParams[Name] }
+    : { screen: Name; params: AppRouteParams[Name] };
+}[RouteName];
+
+export interface RouteScreenProps<Name extends RouteName> {
+  route: RouteProp<AppRouteParams, Name>;
+}
+
+export type OrganizationParams = { organizationId: string };
+
+export interface PortalMenuEntry {
+  icon: IconName;
+  tone: Tone;
+  /** Entries are listed in ascending order. */
+  order: number;
+  /** Narrows the route's `access` roles, for the menu only. */
+  roles?: readonly Role[];
+}
+
+export interface RouteDefinition<Props = never> {
+  /** The URL pattern. Parameters are strings; those not in the pattern go in the query. */
+  path: string;
+  titleKey: ParseKeys;
+  /** Roles are checked in the route's `organizationId`. The server checks again. */
+  access: 'public' | 'signedIn' | 'operator' | readonly Role[];
+  /** The tab that the route belongs to: highlighted in the sidebar, and where Back falls back to. */
+  tab: TabName | null;
+  isSidebarHidden?: boolean;
+  /** Lists the route in the portal's sidebar and shortcuts. It takes OrganizationParams. */
+  portalMenu?: PortalMenuEntry;
+  /** For a tab: a hook that returns the number in its badge. */
+  useBadgeCount?: () => number;
+  loadScreen: () => Promise<(props: Props) => ReactNode>;
+}
+
+export type RouteTable<Params> = {
+  [Name in keyof Params & RouteName]: RouteDefinition<RouteScreenProps<Name>>;
+};

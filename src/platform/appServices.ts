@@ -1,0 +1,42 @@
+import type { Clock } from '@riwaq/core';
+import type { AxiosAdapter } from 'axios';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Connectivity } from './connectivity';
+import type { DateTimeInputProps } from './dateTimeInput';
+import type { DeviceLocale } from './deviceLocale';
+import type { FilePicker } from './filePicker';
+import type { Haptics } from './haptics';
+import type { InstanceCoordinator } from './instanceCoordinator';
+import type { LocationProvider } from './locationProvider';
+import type { ModalContainerProps } from './modalContainer';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage, TokenStorage } from './storage';
+
+/** Every device capability. An entry point constructs the adapters and passes them to <App>. */
+export interface AppServices {
+  /** The server's origin, with no trailing slash. */
+  serverUrl: string;
+  httpAdapter: AxiosAdapter;
+  clock: Clock;
+  connectivity: Connectivity;
+  filePicker: FilePicker;
+  haptics: Haptics;
+  instanceCoordinator: InstanceCoordinator;
+  locale: DeviceLocale;
+  location: LocationProvider;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  ModalContainer: ComponentType<ModalContainerProps>;
+}
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = useContext(AppServicesContext);
+  if (!services) {
+    throw new Error('useAppServices requires an AppServicesContext provider');
+  }
+  return services;
+}

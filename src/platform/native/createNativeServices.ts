@@ -1,0 +1,34 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { systemClock } from '@riwaq/core';
+import axios from 'axios';
+import type { AppServices } from '../appServices';
+import { STORAGE_DATABASE_NAME } from '../storage';
+import { createKeychainTokenStorage } from './keychainTokenStorage';
+import { nativeConnectivity } from './nativeConnectivity';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { nativeFilePicker } from './nativeFilePicker';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeLocale } from './nativeLocale';
+import { nativeLocation } from './nativeLocation';
+import { NativeModalContainer } from './NativeModalContainer';
+import { nativeSharing } from './nativeSharing';
+import { createSingleInstanceCoordinator } from './singleInstanceCoordinator';
+
+export function createNativeServices(serverUrl: string): AppServices {
+  return {
+    serverUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    clock: systemClock,
+    connectivity: nativeConnectivity,
+    filePicker: nativeFilePicker,
+    haptics: nativeHaptics,
+    instanceCoordinator: createSingleInstanceCoordinator(),
+    locale: nativeLocale,
+    location: nativeLocation,
+    sharing: nativeSharing,
+    storage: createAsyncStorage(STORAGE_DATABASE_NAME),
+    tokenStorage: createKeychainTokenStorage(),
+    DateTimeInput: NativeDateTimeInput,
+    ModalContainer: NativeModalContainer,
+  };
+}

@@ -1,0 +1,3 @@
+// Hermes implements neither crypto.getRandomValues nor Intl.PluralRules.
+import 'intl-pluralrules';
+import 'react-native-get-random-values';

@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { systemClock } from '@riwaq/core';
+import axios from 'axios';
+import type { AppServices } from '../appServices';
+import { createMemoryTokenStorage, STORAGE_DATABASE_NAME } from '../storage';
+import { createTabCoordinator } from './tabCoordinator';
+import { webConnectivity } from './webConnectivity';
+import { WebDateTimeInput } from './WebDateTimeInput';
+import { webFilePicker } from './webFilePicker';
+import { webHaptics } from './webHaptics';
+import { webLocale } from './webLocale';
+import { webLocation } from './webLocation';
+import { WebModalContainer } from './WebModalContainer';
+import { webSharing } from './webSharing';
+
+export function createWebServices(): AppServices {
+  return {
+    serverUrl: window.location.origin,
+    httpAdapter: axios.getAdapter('xhr'),
+    clock: systemClock,
+    connectivity: webConnectivity,
+    filePicker: webFilePicker,
+    haptics: webHaptics,
+    instanceCoordinator: createTabCoordinator(),
+    locale: webLocale,
+    location: webLocation,
+    sharing: webSharing,
+    storage: createAsyncStorage(STORAGE_DATABASE_NAME),
+    tokenStorage: createMemoryTokenStorage('cookie'),
+    DateTimeInput: WebDateTimeInput,
+    ModalContainer: WebModalContainer,
+  };
+}

@@ -1,0 +1,99 @@
+import type { Membership } from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Column, Row } from '../../components/layout/Flex';
+import { Sheet } from '../../components/overlays/Sheet';
+import { ORGANIZATION_ICONS } from '../../constants/icons';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { membershipSelected } from '../../store/sessionSlice';
+import { useAppDispatch } from '../../store/storeHooks';
+
+function MembershipSheet({
+  activeMembership,
+  onClose,
+}: {
+  activeMembership: Membership;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { navigateTo } = useAppNavigation();
+
+  function selectMembership(membership: Membership): void {
+    onClose();
+    dispatch(membershipSelected(membership));
+    navigateTo({ screen: 'Portal' });
+  }
+
+  return (
+    <Sheet title={t('navigation.switchRole')} onClose={onClose}>
+      <RowGroup>
+        {useCurrentUser()?.memberships.map(membership => (
+          <ListRow
+            key={membership.organizationId + membership.role}
+            icon={ORGANIZATION_ICONS[membership.organizationType]}
+            title={membership.organizationName}
+            subtitle={t(`common.roles.${membership.role}`)}
+            selection={{ role: 'radio', isChecked: membership === activeMembership }}
+            onPress={() => selectMembership(membership)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** Shows the active organization and role: as a `card` in the sidebar, or as a phone's `title`. */
+export function MembershipSwitcher({
+  membership,
+  appearance,
+}: {
+  membership: Membership;
+  appearance: 'card' | 'title';
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const roleText = (
+    <AppText variant="caption" color="secondary">
+      {t(`common.roles.${membership.role}`)}
+    </AppText>
+  );
+
+  return (
+    <>
+      {appearance === 'card' ? (
+        <Card padding={8} onPress={() => setIsOpen(true)}>
+          <Row>
+            <IconTile icon={ORGANIZATION_ICONS[membership.organizationType]} />
+            <Column isExpanded gap={0}>
+              <AppText weight="bold" numberOfLines={2}>
+                {membership.organizationName}
+              </AppText>
+              {roleText}
+            </Column>
+            <Icon name="unfold-more-horizontal" size={18} />
+          </Row>
+        </Card>
+      ) : (
+        <AnimatedPressable pressedScale={0.98} onPress={() => setIsOpen(true)}>
+          {roleText}
+          <Row gap={4}>
+            <AppText variant="title" numberOfLines={2} style={{ flexShrink: 1 }}>
+              {membership.organizationName}
+            </AppText>
+            <Icon name="chevron-down" />
+          </Row>
+        </AnimatedPressable>
+      )}
+      {isOpen && <MembershipSheet activeMembership={membership} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Role } from '@riwaq/core';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useActiveMembership } from '../../hooks/useCurrentUser';
+import { PortalHomeLayout, type PortalHomeProps } from './PortalHomeLayout';
+
+const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
+  mosque_admin: PortalHomeLayout,
+  school_admin: PortalHomeLayout,
+  teacher: PortalHomeLayout,
+  parent: PortalHomeLayout,
+  student: PortalHomeLayout,
+};
+
+export function PortalScreen(): ReactNode {
+  const { t } = useTranslation();
+  const membership = useActiveMembership();
+
+  if (!membership) {
+    return (
+      <Screen title={t('navigation.portal')}>
+        <EmptyState
+          icon="school-outline"
+          title={t('navigation.noRole.title')}
+          message={t('navigation.noRole.message')}
+          action={{ label: t('navigation.goHome'), to: { screen: 'Home' } }}
+        />
+      </Screen>
+    );
+  }
+  const PortalHome = PORTAL_HOMES[membership.role];
+  return <PortalHome key={membership.organizationId + membership.role} membership={membership} />;
+}

@@ -1,0 +1,30 @@
+import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from '../services/baseApi';
+import { connectionSlice } from './connectionSlice';
+import { locationSlice } from './locationSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+import { writeQueueSlice } from './writeQueue/writeQueueSlice';
+
+/** Stored on the device. Changing a stored field needs an entry in storageMigrations.ts. */
+export const PERSISTED_REDUCERS = {
+  location: locationSlice.reducer,
+  session: sessionSlice.reducer,
+  settings: settingsSlice.reducer,
+};
+
+const combinedReducer = combineReducers({
+  ...PERSISTED_REDUCERS,
+  api: baseApi.reducer,
+  connection: connectionSlice.reducer,
+  writeQueue: writeQueueSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const storedStateLoaded = createAction<Partial<RootState>>('storedStateLoaded');
+
+export function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  const nextState = combinedReducer(state, action);
+  return storedStateLoaded.match(action) ? { ...nextState, ...action.payload } : nextState;
+}

@@ -1,0 +1,45 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus-color);
+  outline-offset: 1px;
+}
+
+/* A text field's frame shows its focus. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+/* Navigators hide an inactive screen with display: none, where FlashList mounts every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [aria-modal='true'] {
+    animation: fade-in 150ms ease-out;
+  }
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
