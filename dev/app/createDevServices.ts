@@ -1,0 +1,20 @@
+import type { AppServices } from '../../src/platform/appServices';
+import { createFakeConnectivity, type FakeConnectivity } from '../standIn/fakeConnectivity';
+import { createFakeLocation, type FakeLocation } from '../standIn/fakeLocation';
+
+export interface DevServices extends AppServices {
+  connectivity: FakeConnectivity;
+  location: FakeLocation;
+}
+
+/** Location and connectivity follow the real adapters until the developer menu overrides them. */
+export function createDevServices(realServices: AppServices): DevServices {
+  const connectivity = createFakeConnectivity();
+  realServices.connectivity.subscribe(connectivity.setConnected);
+  return {
+    ...realServices,
+    connectivity,
+    httpAdapter: connectivity.wrapAdapter(realServices.httpAdapter),
+    location: createFakeLocation(realServices.location),
+  };
+}

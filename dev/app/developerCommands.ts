@@ -1,0 +1,52 @@
+import { Linking } from 'react-native';
+import type { LocationResult } from '../../src/platform/locationProvider';
+import { signIn } from '../../src/services/authApi';
+import { locateDevice } from '../../src/store/locationThunks';
+import type { AppStore } from '../../src/store/storeTypes';
+import { SEED_POSITION } from '../seed/seedIds';
+import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import type { DevServices } from './createDevServices';
+
+export interface DeveloperCommand {
+  label: string;
+  run: () => unknown;
+}
+
+const LOCATION_RESULTS: Record<string, LocationResult | null> = {
+  London: { status: 'found', coordinates: SEED_POSITION },
+  Manchester: { status: 'found', coordinates: { latitude: 53.4808, longitude: -2.2426 } },
+  'New York': { status: 'found', coordinates: { latitude: 40.7128, longitude: -74.006 } },
+  Tromsø: { status: 'found', coordinates: { latitude: 69.6492, longitude: 18.9553 } },
+  Refused: { status: 'denied' },
+  'This device': null,
+};
+
+/** Keyed by the title of each group in the developer menu. */
+export function listDeveloperCommands(
+  services: DevServices,
+  store: AppStore,
+): Record<string, DeveloperCommand[]> {
+  return {
+    'Sign in as': Object.entries(TEST_LOGINS).map(([label, { email }]) => ({
+      label,
+      run: () => store.dispatch(signIn({ email, password: TEST_PASSWORD })),
+    })),
+    Location: Object.entries(LOCATION_RESULTS).map(([label, result]) => ({
+      label,
+      run() {
+        services.location.setResult(result);
+        return store.dispatch(locateDevice());
+      },
+    })),
+    Network: [
+      { label: 'Go offline', run: () => services.connectivity.setConnected(false) },
+      { label: 'Go online', run: () => services.connectivity.setConnected(true) },
+    ],
+    Email: [
+      {
+        label: 'Open the mail catcher',
+        run: () => Linking.openURL(`${services.serverUrl}/dev/mail`),
+      },
+    ],
+  };
+}

@@ -1,0 +1,14 @@
+import '../src/platform/native/polyfills';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { name as appName } from '../app.json';
+import { createNativeServices } from '../src/platform/native/createNativeServices';
+import { createDevServices } from './app/createDevServices';
+import { DevApp } from './app/DevApp';
+
+// Android reaches this address after `adb reverse tcp:3000 tcp:3000`.
+const services = createDevServices(
+  createNativeServices(Config.DEV_SERVER_URL ?? 'http://localhost:3000'),
+);
+
+AppRegistry.registerComponent(appName, () => () => <DevApp services={services} />);

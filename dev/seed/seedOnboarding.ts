@@ -1,0 +1,1 @@
+export async function seedOnboarding(): Promise<void> {}

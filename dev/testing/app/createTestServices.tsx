@@ -1,0 +1,58 @@
+import { TextInput, View } from 'react-native';
+import type { AppServices } from '../../../src/platform/appServices';
+import { createSingleInstanceCoordinator } from '../../../src/platform/native/singleInstanceCoordinator';
+import { createMemoryTokenStorage, type KeyValueStorage } from '../../../src/platform/storage';
+import { SEED_POSITION } from '../../seed/seedIds';
+import { createFakeClock, type FakeClock } from '../../standIn/fakeClock';
+import { createFakeConnectivity, type FakeConnectivity } from '../../standIn/fakeConnectivity';
+import { createFakeLocation, type FakeLocation } from '../../standIn/fakeLocation';
+import type { StandInServer } from '../../standIn/standInServer';
+
+export interface TestServices extends AppServices {
+  clock: FakeClock;
+  connectivity: FakeConnectivity;
+  location: FakeLocation;
+}
+
+export function createMemoryStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+  };
+}
+
+export function createTestServices(server: StandInServer): TestServices {
+  const connectivity = createFakeConnectivity();
+  return {
+    serverUrl: 'https://riwaq.test',
+    httpAdapter: connectivity.wrapAdapter(server.adapter),
+    clock: createFakeClock(),
+    connectivity,
+    filePicker: { pickImages: async () => [], pickSpreadsheet: async () => [], DropTarget: null },
+    haptics: { playFeedback: () => undefined },
+    instanceCoordinator: createSingleInstanceCoordinator(),
+    locale: {
+      getLanguageTag: () => 'en-GB',
+      getTimeFormat: () => '24h',
+      LanguageRoot: ({ children }) => children,
+    },
+    // Until a test sets a result, permission has not been asked for and is granted on request.
+    location: createFakeLocation({
+      hasPermission: async () => false,
+      requestPosition: async () => ({ status: 'found', coordinates: SEED_POSITION }),
+    }),
+    sharing: {
+      shareText: async () => 'shared',
+      shareFile: async () => undefined,
+      copyText: async () => undefined,
+    },
+    storage: createMemoryStorage(),
+    tokenStorage: createMemoryTokenStorage('body'),
+    DateTimeInput: ({ accessibilityLabel, value, onChange }) => (
+      <TextInput aria-label={accessibilityLabel} value={value ?? ''} onChangeText={onChange} />
+    ),
+    ModalContainer: ({ children }) => <View>{children}</View>,
+  };
+}

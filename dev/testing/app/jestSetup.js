@@ -1,0 +1,11 @@
+require('react-native-gesture-handler/jestSetup');
+require('react-native-reanimated').setUpTests();
+require('@shopify/flash-list/jestSetup');
+
+// The first query of a file waits while Jest compiles the screen.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

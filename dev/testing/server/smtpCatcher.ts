@@ -1,0 +1,43 @@
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { findFreePort, LOOPBACK_ADDRESS } from '../../server/findFreePort';
+
+export interface CaughtEmail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface SmtpCatcher {
+  smtpUrl: string;
+  emails: CaughtEmail[];
+  /** Listens on the same port each time. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function createSmtpCatcher(): Promise<SmtpCatcher> {
+  const port = await findFreePort();
+  const emails: CaughtEmail[] = [];
+  let server: SMTPServer;
+
+  return {
+    smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${port}`,
+    emails,
+    start() {
+      server = new SMTPServer({
+        disabledCommands: ['AUTH', 'STARTTLS'],
+        disableReverseLookup: true,
+        closeTimeout: 1,
+        onData(stream, { envelope }, onDone) {
+          simpleParser(stream).then(({ subject = '', text = '' }) => {
+            emails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+            onDone();
+          }, onDone);
+        },
+      });
+      return new Promise(resolve => server.listen(port, LOOPBACK_ADDRESS, resolve));
+    },
+    stop: () => new Promise(resolve => server.close(resolve)),
+  };
+}
