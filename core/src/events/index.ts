@@ -1,1 +1,3 @@
-export {};
+export * from './eventApi';
+export * from './eventRules';
+export * from './eventSchemas';
