@@ -1,1 +1,3 @@
-export {};
+export * from './invitationCode';
+export * from './teamApi';
+export * from './teamSchemas';
