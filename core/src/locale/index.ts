@@ -1,3 +1,4 @@
 export * from './formatDates';
 export * from './language';
 export * from './normalizeSearchText';
+export * from './toLatinDigits';
