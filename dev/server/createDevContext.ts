@@ -1,8 +1,11 @@
 import { createLogger } from '../../server/src/createLogger';
 import { createPool } from '../../server/src/database/pool';
 import type { ServerContext } from '../../server/src/serverContext';
+import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
 
-export type DevContext = ServerContext;
+export interface DevContext extends ServerContext {
+  pushGateway: FakePushGateway;
+}
 
 export const DEV_TOKEN_SECRET = 'development-secret-not-for-production';
 export const DEV_SENDER_ADDRESS = 'notices@riwaq.test';
@@ -13,10 +16,12 @@ export function createDevContext(
   options: Pick<ServerContext, 'clock' | 'mailer' | 'publicUrl'>,
 ): DevContext {
   const logger = createLogger('error');
+  const pool = createPool(databaseUrl, logger);
   return {
     ...options,
     logger,
-    pool: createPool(databaseUrl, logger),
+    pool,
+    pushGateway: createFakePushGateway(pool),
     tokenSecret: DEV_TOKEN_SECRET,
     trustedProxyCount: 0,
   };

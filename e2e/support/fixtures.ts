@@ -54,6 +54,7 @@ export const test = baseTest.extend({
       runSql: (sql, values) => callControl('sql', { sql, values }),
       listEmails: async recipient =>
         (await callControl('emails')).filter(email => email.to === recipient),
+      listPushes: email => callControl('pushes', { email }),
     });
   },
 

@@ -34,6 +34,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.EMAIL_FROM),
+    pushGateway: null,
     publicUrl: settings.PUBLIC_URL,
     tokenSecret: settings.TOKEN_SECRET,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,

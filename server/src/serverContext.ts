@@ -2,6 +2,7 @@ import type { Clock } from '@riwaq/core';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './email/mailer';
+import type { PushGateway } from './push/pushGateway';
 
 /** Everything that routes and jobs take from outside. An entry point constructs it. */
 export interface ServerContext {
@@ -9,6 +10,8 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** Null while no push provider is set up. See docs/messages.md. */
+  pushGateway: PushGateway | null;
   /** The origin at which users reach the server, with no trailing slash. */
   publicUrl: string;
   tokenSecret: string;

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from '../../../server/src/createApp';
 import { createSmtpMailer } from '../../../server/src/email/mailer';
+import { findUserByEmail } from '../../../server/src/features/auth/userQueries';
 import { requireFound } from '../../../server/src/http/httpErrors';
 import { createWebAppHandler } from '../../../server/src/http/webAppHandler';
 import { JOBS, startWorker } from '../../../server/src/jobs/worker';
@@ -46,6 +47,10 @@ async function serveOneTest(): Promise<void> {
     response.json((await context.pool.query(request.body.sql, request.body.values)).rows ?? []);
   });
   router.post('/test/emails', (_request, response) => response.json(catcher.emails));
+  router.post('/test/pushes', async (request, response) => {
+    const user = requireFound(await findUserByEmail(context.pool, request.body.email), 'user');
+    response.json(context.pushGateway.listPushes(user.id));
+  });
   router.use(createWebAppHandler(webDirectory));
 
   const server = createServer(createApp(context, router)).listen(port, LOOPBACK_ADDRESS);

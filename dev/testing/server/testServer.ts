@@ -11,6 +11,7 @@ import type { Email, Mailer } from '../../../server/src/email/mailer';
 import { createWorkerOptions } from '../../../server/src/jobs/worker';
 import { createDevContext, type DevContext } from '../../server/createDevContext';
 import { createTemporaryDatabase, dropDatabase } from '../../server/databaseAdministration';
+import type { RecordedPush } from '../../server/fakePushGateway';
 import { LOOPBACK_ADDRESS } from '../../server/findFreePort';
 import { createFakeClock, TEST_START_TIME, type FakeClock } from '../../standIn/fakeClock';
 
@@ -32,6 +33,7 @@ export interface TestServer {
   guest: TestClient;
   runQueuedJobs(): Promise<void>;
   listEmails(recipient: string): Email[];
+  listPushes(userId: string): RecordedPush[];
 }
 
 export function createTestClient(httpServer: Server, accessToken?: string): TestClient {
@@ -70,6 +72,7 @@ async function startTestServer(): Promise<TestServer> {
     guest: createTestClient(httpServer),
     runQueuedJobs: () => runOnce(createWorkerOptions(context)),
     listEmails: recipient => emails.filter(email => email.to === recipient),
+    listPushes: context.pushGateway.listPushes,
   };
 }
 

@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../serverFeature';
+import { deliverEmailsJob, deliverPushesJob, fanOutBroadcastJob } from './messageJobs';
 
-export const messagesFeature: ServerFeature = {};
+export const messagesFeature: ServerFeature = {
+  jobs: [fanOutBroadcastJob, deliverEmailsJob, deliverPushesJob],
+};
