@@ -1,1 +1,4 @@
-export {};
+export * from './dateColumn';
+export * from './monthNames';
+export * from './spreadsheetApi';
+export * from './spreadsheetSchemas';

@@ -1,3 +1,4 @@
+import { registerSpreadsheetRoutes } from '../../spreadsheets/spreadsheetRoutes';
 import type { ServerFeature } from '../serverFeature';
 
-export const timetableImportFeature: ServerFeature = {};
+export const timetableImportFeature: ServerFeature = { apiRoutes: [registerSpreadsheetRoutes] };

@@ -1,0 +1,40 @@
+import { detect } from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { SpreadsheetError } from './spreadsheetErrors';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const ENCODING_SAMPLE_BYTE_COUNT = 1024 * 1024;
+/** Includes blank lines, which a spreadsheet program can export by the thousand. */
+const MAX_LINE_COUNT = 100_000;
+
+export function decodeText(data: Buffer): string {
+  const encoding = detect(data.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? '';
+  if (!iconv.encodingExists(encoding)) {
+    throw new SpreadsheetError('SPREADSHEET_UNREADABLE');
+  }
+  return iconv.decode(data, encoding);
+}
+
+export function readDelimitedText(text: string): string[][] {
+  if (text.includes('\0')) {
+    throw new SpreadsheetError('SPREADSHEET_UNREADABLE');
+  }
+  // Papa Parse expects one kind of line ending, and guesses the delimiter best without blank lines.
+  const lines = text.replace(/\r\n?/g, '\n');
+  const { delimiter } = Papa.parse(lines, {
+    delimitersToGuess: DELIMITERS,
+    skipEmptyLines: 'greedy',
+    preview: 1,
+  }).meta;
+
+  const { data, errors } = Papa.parse<string[]>(lines, { delimiter, preview: MAX_LINE_COUNT });
+  if (data.length >= MAX_LINE_COUNT) {
+    throw new SpreadsheetError('SPREADSHEET_TOO_MANY_ROWS');
+  }
+  const quoteError = errors.find(error => error.code === 'MissingQuotes');
+  if (quoteError) {
+    throw new SpreadsheetError('SPREADSHEET_UNCLOSED_QUOTE', (quoteError.row ?? 0) + 1);
+  }
+  return data;
+}
