@@ -26,6 +26,7 @@ export const test = baseTest.extend({
       ];
       const serverProcess = fork('dev/testing/server/browserTestServer.ts', serverArguments, {
         execArgv: ['--import', 'tsx'],
+        env: { ...process.env, TSX_TSCONFIG_PATH: 'server/tsconfig.json' },
       });
       await use(serverProcess);
       serverProcess.disconnect();

@@ -1,1 +1,5 @@
-export {};
+export * from './congregationSummaries';
+export * from './formatOutletTime';
+export * from './outletApi';
+export * from './outletSchemas';
+export * from './outletTexts';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerOutletApiRoutes } from './outletApiRoutes';
 
-export const outletsFeature: ServerFeature = {};
+export const outletsFeature: ServerFeature = { apiRoutes: [registerOutletApiRoutes] };

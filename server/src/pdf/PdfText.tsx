@@ -1,0 +1,48 @@
+import { Text } from '@react-pdf/renderer';
+import { LIGHT_PALETTE } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useIsRightToLeft } from './pdfLanguage';
+
+export type PdfAlignment = 'start' | 'center' | 'end';
+
+interface PdfTextProps {
+  /** One string, because the renderer orders bidirectional text within a single run only. */
+  children: string;
+  size?: number;
+  isBold?: boolean;
+  color?: string;
+  align?: PdfAlignment;
+  maxLines?: number;
+}
+
+const STARTS_WITH_ARABIC_LETTER = /^\P{Letter}*\p{Script=Arabic}/u;
+const LEFT_TO_RIGHT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
+const RIGHT_TO_LEFT_ALIGNMENTS = { start: 'right', center: 'center', end: 'left' } as const;
+
+/** Aligned by the page's direction, and ordered by the direction of its own first letter. */
+export function PdfText({
+  children,
+  size = 10,
+  isBold = false,
+  color = LIGHT_PALETTE.text,
+  align = 'start',
+  maxLines,
+}: PdfTextProps): ReactNode {
+  const alignments = useIsRightToLeft() ? RIGHT_TO_LEFT_ALIGNMENTS : LEFT_TO_RIGHT_ALIGNMENTS;
+  const isArabic = STARTS_WITH_ARABIC_LETTER.test(children);
+  return (
+    <Text
+      style={{
+        fontFamily: isArabic ? ['IBMPlexSansArabic', 'Figtree'] : ['Figtree', 'IBMPlexSansArabic'],
+        fontSize: size,
+        fontWeight: isBold ? 'bold' : 'normal',
+        color,
+        direction: isArabic ? 'rtl' : 'ltr',
+        textAlign: alignments[align],
+        ...(maxLines && { maxLines, textOverflow: 'ellipsis' }),
+      }}
+    >
+      {children}
+    </Text>
+  );
+}
