@@ -8,9 +8,11 @@ import type { FilePicker } from './filePicker';
 import type { Haptics } from './haptics';
 import type { InstanceCoordinator } from './instanceCoordinator';
 import type { LocationProvider } from './locationProvider';
+import type { MediaEmbedProps } from './mediaEmbed';
 import type { ModalContainerProps } from './modalContainer';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, TokenStorage } from './storage';
+import type { StreetMapProps } from './streetMap';
 
 /** Every device capability. An entry point constructs the adapters and passes them to <App>. */
 export interface AppServices {
@@ -28,7 +30,10 @@ export interface AppServices {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  MediaEmbed: ComponentType<MediaEmbedProps>;
   ModalContainer: ComponentType<ModalContainerProps>;
+  /** Null when the build has no Google Maps key. */
+  StreetMap: ComponentType<StreetMapProps> | null;
 }
 
 export const AppServicesContext = createContext<AppServices | null>(null);

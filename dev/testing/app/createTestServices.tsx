@@ -53,6 +53,8 @@ export function createTestServices(server: StandInServer): TestServices {
     DateTimeInput: ({ accessibilityLabel, value, onChange }) => (
       <TextInput aria-label={accessibilityLabel} value={value ?? ''} onChangeText={onChange} />
     ),
+    MediaEmbed: ({ url, title }) => <View aria-label={title} testID={url} />,
     ModalContainer: ({ children }) => <View>{children}</View>,
+    StreetMap: null,
   };
 }

@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '@riwaq/core';
 import axios from 'axios';
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
 import type { AppServices } from '../appServices';
 import { STORAGE_DATABASE_NAME } from '../storage';
 import { createKeychainTokenStorage } from './keychainTokenStorage';
@@ -10,11 +12,15 @@ import { nativeFilePicker } from './nativeFilePicker';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeLocale } from './nativeLocale';
 import { nativeLocation } from './nativeLocation';
+import { NativeMediaEmbed } from './NativeMediaEmbed';
 import { NativeModalContainer } from './NativeModalContainer';
 import { nativeSharing } from './nativeSharing';
+import { NativeStreetMap } from './NativeStreetMap';
 import { createSingleInstanceCoordinator } from './singleInstanceCoordinator';
 
 export function createNativeServices(serverUrl: string): AppServices {
+  const mapsKey =
+    Platform.OS === 'ios' ? Config.GOOGLE_MAPS_IOS_KEY : Config.GOOGLE_MAPS_ANDROID_KEY;
   return {
     serverUrl,
     httpAdapter: axios.getAdapter('xhr'),
@@ -29,6 +35,8 @@ export function createNativeServices(serverUrl: string): AppServices {
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createKeychainTokenStorage(),
     DateTimeInput: NativeDateTimeInput,
+    MediaEmbed: NativeMediaEmbed,
     ModalContainer: NativeModalContainer,
+    StreetMap: mapsKey ? NativeStreetMap : null,
   };
 }

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '@riwaq/core';
 import axios from 'axios';
+import { lazy } from 'react';
 import type { AppServices } from '../appServices';
 import { createMemoryTokenStorage, STORAGE_DATABASE_NAME } from '../storage';
 import { createTabCoordinator } from './tabCoordinator';
@@ -10,8 +11,13 @@ import { webFilePicker } from './webFilePicker';
 import { webHaptics } from './webHaptics';
 import { webLocale } from './webLocale';
 import { webLocation } from './webLocation';
+import { WebMediaEmbed } from './WebMediaEmbed';
 import { WebModalContainer } from './WebModalContainer';
 import { webSharing } from './webSharing';
+
+const LazyStreetMap = lazy(async () => ({
+  default: (await import('./WebStreetMap')).WebStreetMap,
+}));
 
 export function createWebServices(): AppServices {
   return {
@@ -28,6 +34,8 @@ export function createWebServices(): AppServices {
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createMemoryTokenStorage('cookie'),
     DateTimeInput: WebDateTimeInput,
+    MediaEmbed: WebMediaEmbed,
     ModalContainer: WebModalContainer,
+    StreetMap: import.meta.env.GOOGLE_MAPS_WEB_KEY ? LazyStreetMap : null,
   };
 }
