@@ -10,6 +10,7 @@ import type { InstanceCoordinator } from './instanceCoordinator';
 import type { LocationProvider } from './locationProvider';
 import type { MediaEmbedProps } from './mediaEmbed';
 import type { ModalContainerProps } from './modalContainer';
+import type { ReminderScheduler } from './reminderScheduler';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, TokenStorage } from './storage';
 import type { StreetMapProps } from './streetMap';
@@ -26,6 +27,8 @@ export interface AppServices {
   instanceCoordinator: InstanceCoordinator;
   locale: DeviceLocale;
   location: LocationProvider;
+  /** Null in a browser, which cannot schedule notifications. */
+  reminderScheduler: ReminderScheduler | null;
   sharing: Sharing;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

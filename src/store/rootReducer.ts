@@ -2,6 +2,7 @@ import { combineReducers, createAction, type UnknownAction } from '@reduxjs/tool
 import { baseApi } from '../services/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { locationSlice } from './locationSlice';
+import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
@@ -9,6 +10,7 @@ import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 /** Stored on the device. Changing a stored field needs an entry in storageMigrations.ts. */
 export const PERSISTED_REDUCERS = {
   location: locationSlice.reducer,
+  reminders: remindersSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 };

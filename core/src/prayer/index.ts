@@ -1,4 +1,6 @@
 export * from './calculatePrayerDay';
+export * from './fasting';
+export * from './iqamahChanges';
 export * from './iqamahRules';
 export * from './jumuah';
 export * from './nextPrayer';

@@ -6,12 +6,17 @@ import { SEED_POSITION } from '../../seed/seedIds';
 import { createFakeClock, type FakeClock } from '../../standIn/fakeClock';
 import { createFakeConnectivity, type FakeConnectivity } from '../../standIn/fakeConnectivity';
 import { createFakeLocation, type FakeLocation } from '../../standIn/fakeLocation';
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from '../../standIn/fakeReminderScheduler';
 import type { StandInServer } from '../../standIn/standInServer';
 
 export interface TestServices extends AppServices {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   location: FakeLocation;
+  reminderScheduler: FakeReminderScheduler;
 }
 
 export function createMemoryStorage(): KeyValueStorage {
@@ -43,6 +48,7 @@ export function createTestServices(server: StandInServer): TestServices {
       hasPermission: async () => false,
       requestPosition: async () => ({ status: 'found', coordinates: SEED_POSITION }),
     }),
+    reminderScheduler: createFakeReminderScheduler(),
     sharing: {
       shareText: async () => 'shared',
       shareFile: async () => undefined,

@@ -1,8 +1,9 @@
-import type { RouteTable } from '../routeTypes';
+import type { OrganizationParams, RouteTable } from '../routeTypes';
 
 export type HomeRouteParams = {
   Home: undefined;
   PrayerTimes: undefined;
+  PrayerMonth: OrganizationParams;
 };
 
 export const HOME_ROUTES: RouteTable<HomeRouteParams> = {
@@ -12,6 +13,14 @@ export const HOME_ROUTES: RouteTable<HomeRouteParams> = {
     access: 'signedIn',
     tab: 'Home',
     loadScreen: async () => (await import('../../screens/home/HomeScreen')).HomeScreen,
+  },
+  PrayerMonth: {
+    path: 'mosques/:organizationId/month',
+    titleKey: 'prayer.month.title',
+    access: 'public',
+    tab: 'Mosques',
+    loadScreen: async () =>
+      (await import('../../screens/prayerTimes/PrayerMonthScreen')).PrayerMonthScreen,
   },
   PrayerTimes: {
     path: 'prayer-times',

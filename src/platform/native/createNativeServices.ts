@@ -14,6 +14,7 @@ import { nativeLocale } from './nativeLocale';
 import { nativeLocation } from './nativeLocation';
 import { NativeMediaEmbed } from './NativeMediaEmbed';
 import { NativeModalContainer } from './NativeModalContainer';
+import { nativeReminderScheduler } from './nativeReminderScheduler';
 import { nativeSharing } from './nativeSharing';
 import { NativeStreetMap } from './NativeStreetMap';
 import { createSingleInstanceCoordinator } from './singleInstanceCoordinator';
@@ -31,6 +32,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: nativeLocale,
     location: nativeLocation,
+    reminderScheduler: nativeReminderScheduler,
     sharing: nativeSharing,
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createKeychainTokenStorage(),

@@ -30,6 +30,7 @@ export function createWebServices(): AppServices {
     instanceCoordinator: createTabCoordinator(),
     locale: webLocale,
     location: webLocation,
+    reminderScheduler: null,
     sharing: webSharing,
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createMemoryTokenStorage('cookie'),

@@ -1,39 +1,100 @@
-import type { OrganizationSummary } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { addCalendarDays, CACHED_DAY_COUNT, type CalendarDate } from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SkyTile } from '../../components/artwork/SkyTile';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { Row } from '../../components/layout/Flex';
+import { Column } from '../../components/layout/Flex';
+import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
-import { JumuahRow } from '../../components/prayer/JumuahRow';
-import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
-import { PrayerTimesRow } from '../../components/prayer/PrayerTimesRow';
-import { useFollowedOrganizations } from '../../hooks/useCurrentUser';
-import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
+import type { HeaderAction } from '../../components/layout/ScreenHeader';
+import { TimetableNotices } from '../../components/prayer/TimetableNotices';
+import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
+import { QueryView } from '../../components/states/QueryView';
+import { useHomeMosque } from '../../hooks/useCurrentUser';
+import { useFollowedMosques } from '../../hooks/useFollowedMosques';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useNow';
+import { useTravelTimetable } from '../../hooks/useTravelTimetable';
+import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
+import { joinDetails } from '../../utils/joinDetails';
+import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
+import { CurrentLocationCard } from './CurrentLocationCard';
+import { DayStrip } from './DayStrip';
+import { FindMosquesRow } from './FindMosquesRow';
+import { MosqueTimesCard } from './MosqueTimesCard';
+import { PrayerSettingsSheet } from './PrayerSettingsSheet';
 
-function MosqueTimesCard({ mosque }: { mosque: OrganizationSummary }): ReactNode {
-  const { day } = usePrayerSchedule(mosque.timetable);
+/** Without a `date`, each card shows today at its own location. */
+function TimetableCards({ date }: { date?: CalendarDate }): ReactNode {
+  const homeMosque = useHomeMosque();
+  const otherMosques = useFollowedMosques().filter(mosque => mosque !== homeMosque);
+  const isAwayFromHome = useTravelTimetable() !== undefined;
+
   return (
-    <Card>
-      <Row>
-        <SkyTile organizationId={mosque.id} />
-        <AppText weight="bold">{mosque.name}</AppText>
-        <PrayerSourceLabel source={day.source} />
-      </Row>
-      <PrayerTimesRow day={day} />
-      <JumuahRow timetable={mosque.timetable} date={day.date} />
-    </Card>
+    <Grid wideColumnCount={2}>
+      <Column>
+        {isAwayFromHome && <CurrentLocationCard date={date} />}
+        {homeMosque && <TimetableNotices timetable={homeMosque.timetable} />}
+        {homeMosque && <MosqueTimesCard isExpanded mosque={homeMosque} date={date} />}
+      </Column>
+      <Column>
+        {!isAwayFromHome && <CurrentLocationCard date={date} />}
+        {otherMosques.map(mosque => (
+          <MosqueTimesCard key={mosque.id} mosque={mosque} date={date} />
+        ))}
+        <FindMosquesRow />
+      </Column>
+    </Grid>
   );
 }
 
 export function PrayerTimesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatDate, formatHijriDate } = useFormatters();
+  const followsQuery = useGetFollowedOrganizationsQuery();
+  const [firstMosque] = useFollowedMosques();
+  const timetable = useTravelTimetable() ?? firstMosque?.timetable;
+  const today = useToday(timetable?.timeZone ?? 'UTC');
+  const [chosenDate, setChosenDate] = useState<CalendarDate>();
+  const [isEditingSettings, setIsEditingSettings] = useState(false);
+  const futureDate = chosenDate && chosenDate > today ? chosenDate : undefined;
+  const shownDate = futureDate ?? today;
+
+  const actions: HeaderAction[] = [
+    {
+      icon: 'tune-variant',
+      label: t('prayer.settings.title'),
+      onPress: () => setIsEditingSettings(true),
+    },
+  ];
+  if (firstMosque) {
+    actions.push({
+      icon: 'calendar-month-outline',
+      label: t('prayer.month.link'),
+      to: { screen: 'PrayerMonth', params: { organizationId: firstMosque.id } },
+    });
+  }
+
   return (
-    <Screen title={t('prayer.title')}>
-      {useFollowedOrganizations().map(mosque => (
-        <MosqueTimesCard key={mosque.id} mosque={mosque} />
-      ))}
+    <Screen
+      title={t('prayer.title')}
+      subtitle={joinDetails(
+        formatDate(shownDate, 'dayMonthShort'),
+        formatHijriDate(shownDate, timetable?.hijriOffsetDays ?? 0),
+      )}
+      actions={actions}
+      onRefresh={followsQuery.refetch}
+      toolbar={
+        <DayStrip
+          range={{ startDate: today, endDate: addCalendarDays(today, CACHED_DAY_COUNT) }}
+          selectedDate={shownDate}
+          onSelect={setChosenDate}
+        />
+      }
+    >
+      <ReminderPermissionNotice />
+      <QueryView query={followsQuery} placeholder={<LoadingPlaceholder shape="cards" />}>
+        {() => <TimetableCards date={futureDate} />}
+      </QueryView>
+      {isEditingSettings && <PrayerSettingsSheet onClose={() => setIsEditingSettings(false)} />}
     </Screen>
   );
 }

@@ -1,0 +1,22 @@
+import { createCalculatedTimetable, isTravelling, type PrayerTimetable } from '@riwaq/core';
+import { useMemo } from 'react';
+import { useAppSelector } from '../store/storeHooks';
+import { useHomeMosque } from './useCurrentUser';
+import { usePosition } from './usePosition';
+
+/** Calculated times at the user's position. Undefined without one, or near the home mosque. */
+export function useTravelTimetable(): PrayerTimetable | undefined {
+  const position = usePosition();
+  const homeMosque = useHomeMosque();
+  const calculation = useAppSelector(state => state.settings.calculation);
+
+  return useMemo(() => {
+    if (!position || (homeMosque && !isTravelling(position, homeMosque))) {
+      return undefined;
+    }
+    return {
+      ...createCalculatedTimetable(position, calculation),
+      hijriOffsetDays: homeMosque?.timetable.hijriOffsetDays ?? 0,
+    };
+  }, [position, homeMosque, calculation]);
+}

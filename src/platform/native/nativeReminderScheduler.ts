@@ -1,0 +1,72 @@
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationSettings,
+} from 'react-native-notify-kit';
+import type { ReminderPermission, ReminderScheduler } from '../reminderScheduler';
+
+const CHANNEL_ID = 'prayer-reminders';
+
+function toPermission({ authorizationStatus, android }: NotificationSettings): ReminderPermission {
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
+    return 'denied';
+  }
+  return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
+}
+
+async function getPermission(): Promise<ReminderPermission> {
+  return toPermission(await notifee.getNotificationSettings());
+}
+
+export const nativeReminderScheduler: ReminderScheduler = {
+  getPermission,
+  requestPermission: async () => toPermission(await notifee.requestPermission()),
+
+  openSettings(permission) {
+    if (Platform.OS === 'ios') {
+      return Linking.openSettings();
+    }
+    return permission === 'inexact'
+      ? notifee.openAlarmPermissionSettings()
+      : notifee.openNotificationSettings();
+  },
+
+  async replaceReminders(reminders, channelName) {
+    // Scheduling an id again replaces it, so an interruption here loses no reminder.
+    const scheduledIds = await notifee.getTriggerNotificationIds();
+    for (const staleId of scheduledIds.filter(
+      id => !reminders.some(reminder => reminder.id === id),
+    )) {
+      await notifee.cancelTriggerNotification(staleId);
+    }
+
+    const channelId = await notifee.createChannel({
+      id: CHANNEL_ID,
+      name: channelName,
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+    const alarmType =
+      (await getPermission()) === 'inexact'
+        ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+    for (const { instant, ...content } of reminders) {
+      await notifee.createTriggerNotification(
+        {
+          ...content,
+          android: { channelId, pressAction: { id: 'default' } },
+          ios: { sound: 'default' },
+        },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: instant.getTime(),
+          alarmManager: { type: alarmType },
+        },
+      );
+    }
+  },
+};

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { EntranceTransition } from '../../components/animations/EntranceTransition';
+import { Column, Row } from '../../components/layout/Flex';
+import { SyncBanner } from '../../components/states/SyncBanner';
+import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
+import { GUTTER, WIDE_GUTTER } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { CommunitySections } from './CommunitySections';
+
+/** What follows the hero: `children` first, and the community sections below or beside them. */
+export function HomeBody({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <EntranceTransition
+      index={1}
+      style={{
+        gap: 12,
+        paddingTop: isWide ? 8 : 4,
+        paddingHorizontal: isWide ? WIDE_GUTTER : GUTTER,
+      }}
+    >
+      <SyncBanner />
+      <VerifyEmailNotice />
+      {isWide ? (
+        <Row gap={20} align="flex-start">
+          <Column isExpanded>{children}</Column>
+          <Column isExpanded gap={8}>
+            <CommunitySections />
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {children}
+          <CommunitySections />
+        </>
+      )}
+    </EntranceTransition>
+  );
+}

@@ -1,0 +1,67 @@
+import type { SkyPeriod } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
+import { SkyBackground } from '../../components/artwork/SkyBackground';
+import { Avatar } from '../../components/common/Avatar';
+import { Column, Row } from '../../components/layout/Flex';
+import { MIN_TOUCH_SIZE, RADII, WIDE_GUTTER } from '../../constants/theme';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsWide } from '../../hooks/useIsWide';
+
+interface HomeHeroProps {
+  skyPeriod: SkyPeriod;
+  heading: ReactNode;
+  children?: ReactNode;
+}
+
+export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const user = useCurrentUser();
+
+  return (
+    <Column
+      gap={isWide ? 12 : 20}
+      style={
+        isWide
+          ? [styles.wideHero, { marginTop: insets.top + 28 }]
+          : [styles.hero, { paddingTop: insets.top + 20 }]
+      }
+    >
+      <SkyBackground period={skyPeriod} maxSkylineScale={isWide ? 1.8 : 1} />
+      <Row align="flex-start">
+        <Column isExpanded gap={4} align="flex-start">
+          {heading}
+        </Column>
+        {!isWide && (
+          <AnimatedPressable
+            aria-label={t('navigation.account')}
+            to={{ screen: 'Account' }}
+            style={styles.accountLink}
+          >
+            <Avatar isOnSky name={user?.name ?? ''} size={MIN_TOUCH_SIZE} />
+          </AnimatedPressable>
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { minHeight: 260, paddingHorizontal: 20, paddingBottom: 112 },
+  wideHero: {
+    minHeight: 290,
+    marginHorizontal: WIDE_GUTTER,
+    paddingHorizontal: 32,
+    paddingTop: 24,
+    paddingBottom: 100,
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+  },
+  accountLink: { borderRadius: RADII.pill },
+});

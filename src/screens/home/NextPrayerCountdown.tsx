@@ -1,0 +1,60 @@
+import { formatCountdown, type PrayerCall } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Column } from '../../components/layout/Flex';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useNow } from '../../hooks/useNow';
+import { joinDetails } from '../../utils/joinDetails';
+
+/** The only component that renders every second. */
+function Countdown({ target }: { target: Date }): ReactNode {
+  const now = useNow(1000);
+  return (
+    <AppText
+      role="timer"
+      isNumeric
+      variant="display"
+      color="onSky"
+      style={useIsWide() && { fontSize: 68, lineHeight: 76 }}
+    >
+      {formatCountdown(now, target)}
+    </AppText>
+  );
+}
+
+export function NextPrayerCountdown({ call }: { call: PrayerCall }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const isWide = useIsWide();
+  const { prayer, kind, day } = call;
+  const names = { prayer: t(`prayer.names.${prayer}`) };
+
+  function describeTimes(): string {
+    if (prayer === 'jumuah') {
+      return t('home.startTime', { time: formatTime(call.time) });
+    }
+    const { adhan, iqamah } = day[prayer];
+    return joinDetails(
+      adhan && t('home.adhanTime', { time: formatTime(adhan.time) }),
+      iqamah && t('home.iqamahTime', { time: formatTime(iqamah.time) }),
+    );
+  }
+
+  return (
+    <Column accessible gap={0}>
+      <AppText variant={isWide ? 'heading' : 'body'} weight="bold" color="gold">
+        {kind === 'iqamah' && prayer !== 'jumuah'
+          ? t('home.iqamahIn', names)
+          : t('home.prayerIn', names)}
+      </AppText>
+      <Countdown target={call.instant} />
+      {!isWide && (
+        <AppText variant="caption" weight="semibold" color="onSky">
+          {describeTimes()}
+        </AppText>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import type { PrayerTimetable } from '@riwaq/core';
+import { useTranslation } from 'react-i18next';
+import { useHomeMosque } from '../../hooks/useCurrentUser';
+import { useFollowedMosques } from '../../hooks/useFollowedMosques';
+import { useTravelTimetable } from '../../hooks/useTravelTimetable';
+import type { Option } from '../../types/option';
+
+/** `value` is a mosque's id, or null for the current location. */
+export interface TimetableSource extends Option<string | null> {
+  timetable: PrayerTimetable;
+}
+
+/** What Home can show: the home mosque first, then other mosques and the travel location. */
+export function useTimetableSources(): TimetableSource[] {
+  const { t } = useTranslation();
+  const homeMosque = useHomeMosque();
+  const travelTimetable = useTravelTimetable();
+
+  const sources = useFollowedMosques().map((mosque): TimetableSource => ({
+    value: mosque.id,
+    label: mosque.name,
+    description: mosque === homeMosque ? t('prayer.homeMosque') : t('prayer.following'),
+    icon: 'mosque',
+    timetable: mosque.timetable,
+  }));
+  if (travelTimetable) {
+    sources.push({
+      value: null,
+      label: t('prayer.currentLocation'),
+      description: t('prayer.calculated'),
+      icon: 'navigation-variant-outline',
+      timetable: travelTimetable,
+    });
+  }
+  return sources;
+}

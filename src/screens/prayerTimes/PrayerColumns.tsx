@@ -1,0 +1,82 @@
+import { PRAYERS, type Prayer } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { Column, Row } from '../../components/layout/Flex';
+import { TimeText } from '../../components/prayer/TimeText';
+import { PRAYER_ICONS } from '../../constants/icons';
+import { RADII, type AppTheme } from '../../constants/theme';
+import { useStyles } from '../../hooks/useAppTheme';
+import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
+import { getPrayerProgress } from './getPrayerProgress';
+
+const PROGRESS_COLORS = { past: 'secondary', next: 'onPrimary', later: 'text' } as const;
+
+interface PrayerColumnsProps {
+  schedule: PrayerSchedule;
+  /** Adds icons and marks the next prayer. */
+  isProminent?: boolean;
+}
+
+function PrayerColumn({
+  schedule,
+  prayer,
+  isProminent,
+}: PrayerColumnsProps & { prayer: Prayer }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { day, now } = schedule;
+  const sessions = prayer === 'dhuhr' ? day.jumuahSessions : [];
+  const jumuah = sessions.find(session => session.instant > now) ?? sessions[0];
+  const iqamah = jumuah ?? day[prayer].iqamah;
+  const name = jumuah ? 'jumuah' : prayer;
+
+  const progress = isProminent ? getPrayerProgress(schedule, prayer) : 'later';
+  const color = PROGRESS_COLORS[progress];
+  const detailColor = progress === 'next' ? color : 'secondary';
+
+  return (
+    <Column
+      accessible
+      align="center"
+      gap={isProminent ? 2 : 0}
+      style={[isProminent && styles.prominent, progress === 'next' && styles.next]}
+    >
+      <AppText
+        variant="caption"
+        weight={isProminent ? 'semibold' : 'medium'}
+        color={isProminent ? color : detailColor}
+      >
+        {t(`prayer.names.${name}`)}
+      </AppText>
+      {isProminent && <Icon name={PRAYER_ICONS[name]} size={21} color={color} />}
+      <TimeText
+        weight="bold"
+        color={color}
+        time={day[prayer].adhan?.time}
+        isEstimated={day.estimatedTimes.includes(prayer)}
+      />
+      {iqamah && <TimeText variant="caption" color={detailColor} time={iqamah.time} />}
+    </Column>
+  );
+}
+
+/** The five prayers side by side, each with its adhan above its iqamah. */
+export function PrayerColumns(props: PrayerColumnsProps): ReactNode {
+  return (
+    <Row justify="space-between" align="stretch" gap={2} isWrapping>
+      {PRAYERS.map(prayer => (
+        <PrayerColumn key={prayer} prayer={prayer} {...props} />
+      ))}
+    </Row>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    prominent: { flexGrow: 1, minWidth: '18%', paddingVertical: 8, borderRadius: RADII.tile },
+    next: { backgroundColor: colors.primary },
+  });
+}

@@ -1,0 +1,62 @@
+import type { CalendarDate, PrayerTimetable } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { AnimatedPressable, type PressAction } from '../../components/animations/AnimatedPressable';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { IconTile } from '../../components/common/IconTile';
+import { Column, Row } from '../../components/layout/Flex';
+import { DaySessionRows } from '../../components/prayer/DaySessionRows';
+import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
+import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
+import type { IconName } from '../../constants/icons';
+import { MIN_TOUCH_SIZE, type Tone } from '../../constants/theme';
+import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
+import { joinDetails } from '../../utils/joinDetails';
+import { PrayerColumns } from './PrayerColumns';
+import { PrayerDayTable } from './PrayerDayTable';
+
+interface TimetableCardProps extends PressAction {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  tone: Tone;
+  timetable: PrayerTimetable;
+  /** Defaults to today at the timetable's location. */
+  date?: CalendarDate;
+  /** A row per prayer, with reminders, instead of five columns. */
+  isExpanded?: boolean;
+}
+
+export function TimetableCard({
+  title,
+  subtitle,
+  icon,
+  tone,
+  timetable,
+  date,
+  isExpanded = false,
+  ...headerAction
+}: TimetableCardProps): ReactNode {
+  const schedule = usePrayerSchedule(timetable, date);
+  const { day } = schedule;
+
+  return (
+    <Card accessibilityLabel={title}>
+      <AnimatedPressable {...headerAction} pressedScale={0.98}>
+        <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE }}>
+          <IconTile icon={icon} tone={tone} />
+          <Column isExpanded gap={0}>
+            <AppText weight="bold">{title}</AppText>
+            <AppText variant="caption" color="secondary">
+              {joinDetails(subtitle, schedule.timeZoneNote)}
+            </AppText>
+          </Column>
+          <PrayerSourceLabel source={day.source} />
+        </Row>
+      </AnimatedPressable>
+      {isExpanded ? <PrayerDayTable schedule={schedule} /> : <PrayerColumns schedule={schedule} />}
+      <DaySessionRows timetable={timetable} day={day} />
+      <TimetableFootnote timetable={timetable} hasEstimates={day.estimatedTimes.length > 0} />
+    </Card>
+  );
+}
