@@ -1,1 +1,4 @@
 export * from './countryCalculation';
+export * from './finderApi';
+export * from './finderSchemas';
+export * from './upcomingPrayer';
