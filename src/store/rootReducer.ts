@@ -1,6 +1,7 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../services/baseApi';
 import { connectionSlice } from './connectionSlice';
+import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
@@ -19,6 +20,7 @@ const combinedReducer = combineReducers({
   ...PERSISTED_REDUCERS,
   api: baseApi.reducer,
   connection: connectionSlice.reducer,
+  family: familySlice.reducer,
   writeQueue: writeQueueSlice.reducer,
 });
 

@@ -1,1 +1,3 @@
-export {};
+export * from './schoolApi';
+export * from './schoolRules';
+export * from './sectionRights';

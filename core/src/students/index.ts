@@ -1,1 +1,2 @@
-export {};
+export * from './studentApi';
+export * from './studentSchemas';

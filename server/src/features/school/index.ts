@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerSchoolRoutes } from './schoolRoutes';
 
-export const schoolFeature: ServerFeature = {};
+export const schoolFeature: ServerFeature = { apiRoutes: [registerSchoolRoutes] };

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerRosterRoutes } from './rosterRoutes';
 
-export const studentsFeature: ServerFeature = {};
+export const studentsFeature: ServerFeature = { apiRoutes: [registerRosterRoutes] };

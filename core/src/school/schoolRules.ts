@@ -1,0 +1,29 @@
+import { isDateInRange, type CalendarDate, type DateRange } from '../time/calendarDate';
+import type { SchoolSection, SectionName, Term } from './schoolApi';
+
+export type SectionOccupancy = Pick<SchoolSection, 'capacity' | 'studentCount'>;
+
+/** How many seats the section lacks for `addedCount` more students; 0 when they fit. */
+export function calculateShortfall(
+  { capacity, studentCount }: SectionOccupancy,
+  addedCount: number,
+): number {
+  return Math.max(0, studentCount + addedCount - capacity);
+}
+
+/** "Hifz 1 · Section A" */
+export function formatSectionName({ className, sectionName }: SectionName): string {
+  return `${className} · ${sectionName}`;
+}
+
+/** The latest term that has started by `date`, or else the first. `terms` is in date order. */
+export function findCurrentTerm(terms: readonly Term[], date: CalendarDate): Term | undefined {
+  return terms.filter(term => term.startDate <= date).at(-1) ?? terms[0];
+}
+
+export function findHoliday<Range extends DateRange>(
+  holidays: readonly Range[],
+  date: CalendarDate,
+): Range | undefined {
+  return holidays.find(holiday => isDateInRange(date, holiday));
+}

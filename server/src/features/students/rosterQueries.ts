@@ -1,0 +1,97 @@
+import {
+  normalizeSearchText,
+  type DateRange,
+  type FamilyRole,
+  type LinkedStudent,
+  type RosterStudent,
+  type StudentFilter,
+  type StudentSummary,
+} from '@riwaq/core';
+import { queryRows, type Database } from '../../database/queries';
+import { PAGE_SIZE } from '../../http/pagination';
+import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
+
+interface StudentSearch extends StudentFilter {
+  /** Undefined permits every section. */
+  permittedSectionIds: string[] | undefined;
+  afterSortKey: [searchName: string, id: string] | undefined;
+}
+
+export interface StudentLink {
+  studentId: string;
+  userId: string;
+}
+
+/** Everyone enrolled in the section on any date of the range, even if they have since left it. */
+export function listRoster(
+  database: Database,
+  sectionId: string,
+  { startDate, endDate }: DateRange,
+): Promise<RosterStudent[]> {
+  return queryRows(
+    database,
+    `SELECT id, name FROM students
+     WHERE id IN (
+       SELECT student_id FROM enrolments WHERE section_id = $1 AND period && daterange($2, $3, '[]')
+     )
+     ORDER BY search_name, id`,
+    [sectionId, startDate, endDate],
+  );
+}
+
+export function listStudents(
+  database: Database,
+  organizationId: string,
+  { query = '', status, sectionId, permittedSectionIds, afterSortKey }: StudentSearch,
+): Promise<StudentSummary[]> {
+  return queryRows(
+    database,
+    `SELECT ${STUDENT_SUMMARY_COLUMNS} FROM ${STUDENT_SUMMARY_TABLES}
+     WHERE students.organization_id = $1
+       AND strpos(search_name, $2) > 0
+       AND ($3::text IS NULL OR status = $3)
+       AND ($4::uuid IS NULL OR section_id = $4)
+       AND ($5::uuid[] IS NULL OR section_id = ANY($5))
+       AND ($6::text IS NULL OR (search_name, students.id) > ($6, $7))
+     ORDER BY search_name, students.id
+     LIMIT ${PAGE_SIZE + 1}`,
+    [
+      organizationId,
+      normalizeSearchText(query),
+      status,
+      sectionId,
+      permittedSectionIds,
+      afterSortKey?.[0],
+      afterSortKey?.[1],
+    ],
+  );
+}
+
+export function listLinkedStudents(
+  database: Database,
+  organizationId: string,
+  userId: string,
+): Promise<LinkedStudent[]> {
+  return queryRows(
+    database,
+    `SELECT ${STUDENT_SUMMARY_COLUMNS}, role
+     FROM ${STUDENT_SUMMARY_TABLES} JOIN student_links ON student_id = students.id
+     WHERE student_links.organization_id = $1 AND user_id = $2
+     ORDER BY status <> 'active', search_name, students.id`,
+    [organizationId, userId],
+  );
+}
+
+/** The accounts to tell about `studentIds`: pass `['parent']` for their guardians. */
+export function listStudentLinks(
+  database: Database,
+  studentIds: string[],
+  roles: readonly FamilyRole[],
+): Promise<StudentLink[]> {
+  return queryRows(
+    database,
+    `SELECT DISTINCT student_id AS "studentId", user_id AS "userId"
+     FROM student_links WHERE student_id = ANY($1) AND role = ANY($2)`,
+    [studentIds, roles],
+  );
+}

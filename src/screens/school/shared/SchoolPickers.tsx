@@ -1,0 +1,67 @@
+import type { SchoolSection, Subject, Term } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterChip } from '../../../components/common/FilterChip';
+import { toNamedOptions, toSectionOptions } from './schoolOptions';
+import { useDateRangeFormatter } from './useDateRangeFormatter';
+
+// Chips for a toolbar. In a form, pass the options of schoolOptions.ts to a SelectField.
+
+interface PickerProps {
+  value: string | null | undefined;
+  onChange: (id: string) => unknown;
+}
+
+export function SectionPicker({
+  sections,
+  value,
+  onChange,
+}: PickerProps & { sections: readonly SchoolSection[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FilterChip
+      label={t('school.section')}
+      options={toSectionOptions(sections)}
+      value={value ?? ''}
+      onChange={onChange}
+    />
+  );
+}
+
+export function SubjectPicker({
+  subjects,
+  value,
+  onChange,
+}: PickerProps & { subjects: readonly Subject[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FilterChip
+      label={t('school.subject')}
+      options={toNamedOptions(subjects)}
+      value={value ?? ''}
+      onChange={onChange}
+    />
+  );
+}
+
+export function TermPicker({
+  terms,
+  value,
+  onChange,
+}: PickerProps & { terms: readonly Term[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatDateRange = useDateRangeFormatter();
+  const options = terms.map(term => ({
+    value: term.id,
+    label: term.name,
+    description: formatDateRange(term),
+  }));
+  return (
+    <FilterChip
+      label={t('school.term')}
+      options={options}
+      value={value ?? ''}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { LinkedStudent } from '@riwaq/core';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { QueryView } from '../../../components/states/QueryView';
+import { useSelectedChild } from './useSelectedChild';
+
+interface SelectedChildViewProps {
+  organizationId: string;
+  children: (student: LinkedStudent) => ReactNode;
+}
+
+/** Remounts its content for each child, so one child's state never shows under another. */
+export function SelectedChildView({ organizationId, children }: SelectedChildViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { query, student } = useSelectedChild(organizationId);
+  return (
+    <QueryView query={query}>
+      {() =>
+        student ? (
+          <Fragment key={student.id}>{children(student)}</Fragment>
+        ) : (
+          <EmptyState
+            icon="account-child-outline"
+            title={t('students.notLinked.title')}
+            message={t('students.notLinked.message')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,16 @@
+import { formatSectionName, type SchoolSection } from '@riwaq/core';
+import { t } from 'i18next';
+import type { Option } from '../../../types/option';
+
+/** For terms, programs, classes, subjects, teachers or a roster. */
+export function toNamedOptions(records: readonly { id: string; name: string }[]): Option<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function toSectionOptions(sections: readonly SchoolSection[]): Option<string>[] {
+  return sections.map(section => ({
+    value: section.id,
+    label: formatSectionName(section),
+    description: t('students.studentCount', { count: section.studentCount }),
+  }));
+}
