@@ -10,12 +10,14 @@ CREATE TABLE events (
   is_off_site boolean NOT NULL DEFAULT false,
   latitude double precision NOT NULL CHECK (latitude BETWEEN -90 AND 90),
   longitude double precision NOT NULL CHECK (longitude BETWEEN -180 AND 180),
+  unit_vector cube NOT NULL GENERATED ALWAYS AS (to_unit_vector(latitude, longitude)) STORED,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
   is_cancelled boolean NOT NULL DEFAULT false,
   UNIQUE (organization_id, id)
 );
 CREATE INDEX ON events (organization_id, ends_at);
+CREATE INDEX ON events USING gist (unit_vector, starts_at, ends_at) WHERE NOT is_cancelled;
 CREATE INDEX ON events (series_id) WHERE series_id IS NOT NULL;
 
 CREATE FUNCTION copy_position_to_events() RETURNS trigger LANGUAGE plpgsql AS $$

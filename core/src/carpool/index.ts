@@ -1,1 +1,3 @@
-export {};
+export * from './carpoolApi';
+export * from './carpoolRules';
+export * from './carpoolSchemas';

@@ -23,7 +23,18 @@ export const EVENT_PERIODS = ['upcoming', 'past'] as const;
 export type EventPeriod = (typeof EVENT_PERIODS)[number];
 
 export const TODAY_EVENTS_RADIUS_KM = 10;
+export const NEARBY_EVENTS_DAY_COUNT = 30;
 export const MAX_EVENT_BOOKMARK_COUNT = 200;
+
+export interface EventSearchArea extends Coordinates {
+  radiusKm: number;
+}
+
+export interface ManagedEventFilter {
+  organizationId: string;
+  period: EventPeriod;
+  searchText: string;
+}
 
 export interface EventTimes {
   startsAt: string;

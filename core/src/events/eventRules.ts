@@ -12,6 +12,8 @@ export interface EventSchedule {
   endTime: WallClockTime;
 }
 
+type CancellableEvent = EventTimes & { isCancelled: boolean };
+
 export type EventStatus = 'upcoming' | 'inProgress' | 'ended' | 'cancelled';
 
 /** Adds `dayOffset` to the dates and not to the instants, so a clock change keeps the times. */
@@ -54,10 +56,7 @@ export function listWeeklyEventTimes(
   return Array.from({ length }, (_, weekIndex) => toEventTimes(schedule, timeZone, weekIndex * 7));
 }
 
-export function getEventStatus(
-  event: EventTimes & { isCancelled: boolean },
-  now: Date,
-): EventStatus {
+export function getEventStatus(event: CancellableEvent, now: Date): EventStatus {
   if (event.isCancelled) {
     return 'cancelled';
   }
@@ -65,4 +64,8 @@ export function getEventStatus(
     return 'upcoming';
   }
   return now < new Date(event.endsAt) ? 'inProgress' : 'ended';
+}
+
+export function isEventActive(event: CancellableEvent, now: Date): boolean {
+  return ['upcoming', 'inProgress'].includes(getEventStatus(event, now));
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './ideaApi';
+export * from './ideaRules';
+export * from './ideaSchemas';

@@ -1,1 +1,2 @@
-export {};
+export * from './moderationApi';
+export * from './moderationSchemas';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerCarpoolRoutes } from './carpoolRoutes';
 
-export const carpoolFeature: ServerFeature = {};
+export const carpoolFeature: ServerFeature = { apiRoutes: [registerCarpoolRoutes] };

@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerEventAdminRoutes, registerEventRoutes } from './eventRoutes';
 
-export const eventsFeature: ServerFeature = {};
+export const eventsFeature: ServerFeature = {
+  apiRoutes: [registerEventAdminRoutes, registerEventRoutes],
+};

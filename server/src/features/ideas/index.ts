@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerIdeaRoutes } from './ideaRoutes';
 
-export const ideasFeature: ServerFeature = {};
+export const ideasFeature: ServerFeature = { apiRoutes: [registerIdeaRoutes] };

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerModerationRoutes } from './moderationRoutes';
 
-export const moderationFeature: ServerFeature = {};
+export const moderationFeature: ServerFeature = { apiRoutes: [registerModerationRoutes] };

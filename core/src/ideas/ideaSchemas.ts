@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../api/commonSchemas';
+import { IDEA_STATUSES } from './ideaApi';
+
+export const ideaSchema = z.object({ text: createRequiredTextSchema(500) });
+
+export const ideaStatusSchema = z.object({ status: z.enum(IDEA_STATUSES) });
+
+export const ideaParamsSchema = z.object({ ideaId: idSchema });
+
+export const ideaListQuerySchema = pageQuerySchema.extend({
+  status: z.enum(IDEA_STATUSES).default('open'),
+  searchText: createTextSchema(100).default(''),
+});
