@@ -1,8 +1,10 @@
 import type { AppServices } from '../../src/platform/appServices';
+import { createFakeCompass, type FakeCompass } from '../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../standIn/fakeConnectivity';
 import { createFakeLocation, type FakeLocation } from '../standIn/fakeLocation';
 
 export interface DevServices extends AppServices {
+  compass: FakeCompass;
   connectivity: FakeConnectivity;
   location: FakeLocation;
 }
@@ -13,6 +15,7 @@ export function createDevServices(realServices: AppServices): DevServices {
   realServices.connectivity.subscribe(connectivity.setConnected);
   return {
     ...realServices,
+    compass: createFakeCompass(realServices.compass),
     connectivity,
     httpAdapter: connectivity.wrapAdapter(realServices.httpAdapter),
     location: createFakeLocation(realServices.location),

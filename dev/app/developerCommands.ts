@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+import type { CompassReading } from '../../src/platform/compass';
 import type { LocationResult } from '../../src/platform/locationProvider';
 import { signIn } from '../../src/services/authApi';
 import { locateDevice } from '../../src/store/locationThunks';
@@ -21,6 +22,13 @@ const LOCATION_RESULTS: Record<string, LocationResult | null> = {
   'This device': null,
 };
 
+const COMPASS_READINGS: Record<string, CompassReading> = {
+  'Face north': { magneticHeading: 0, needsCalibration: false },
+  'Face 71°': { magneticHeading: 71, needsCalibration: false },
+  'Face 118°': { magneticHeading: 118, needsCalibration: false },
+  Uncalibrated: { magneticHeading: 200, needsCalibration: true },
+};
+
 /** Keyed by the title of each group in the developer menu. */
 export function listDeveloperCommands(
   services: DevServices,
@@ -37,6 +45,10 @@ export function listDeveloperCommands(
         services.location.setResult(result);
         return store.dispatch(locateDevice());
       },
+    })),
+    Compass: Object.entries(COMPASS_READINGS).map(([label, reading]) => ({
+      label,
+      run: () => services.compass.emitReading(reading),
     })),
     Network: [
       { label: 'Go offline', run: () => services.connectivity.setConnected(false) },

@@ -1,6 +1,7 @@
 import type { Clock } from '@riwaq/core';
 import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Compass } from './compass';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceLocale } from './deviceLocale';
@@ -21,6 +22,7 @@ export interface AppServices {
   serverUrl: string;
   httpAdapter: AxiosAdapter;
   clock: Clock;
+  compass: Compass;
   connectivity: Connectivity;
   filePicker: FilePicker;
   haptics: Haptics;

@@ -3,17 +3,21 @@ import { baseApi } from '../services/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
+import { quranSlice } from './quranSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
+import { tasbihSlice } from './tasbihSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 /** Stored on the device. Changing a stored field needs an entry in storageMigrations.ts. */
 export const PERSISTED_REDUCERS = {
   location: locationSlice.reducer,
+  quran: quranSlice.reducer,
   reminders: remindersSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
+  tasbih: tasbihSlice.reducer,
 };
 
 const combinedReducer = combineReducers({

@@ -4,6 +4,7 @@ import { createSingleInstanceCoordinator } from '../../../src/platform/native/si
 import { createMemoryTokenStorage, type KeyValueStorage } from '../../../src/platform/storage';
 import { SEED_POSITION } from '../../seed/seedIds';
 import { createFakeClock, type FakeClock } from '../../standIn/fakeClock';
+import { createFakeCompass, type FakeCompass } from '../../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../../standIn/fakeConnectivity';
 import { createFakeLocation, type FakeLocation } from '../../standIn/fakeLocation';
 import {
@@ -14,6 +15,7 @@ import type { StandInServer } from '../../standIn/standInServer';
 
 export interface TestServices extends AppServices {
   clock: FakeClock;
+  compass: FakeCompass;
   connectivity: FakeConnectivity;
   location: FakeLocation;
   reminderScheduler: FakeReminderScheduler;
@@ -34,6 +36,7 @@ export function createTestServices(server: StandInServer): TestServices {
     serverUrl: 'https://riwaq.test',
     httpAdapter: connectivity.wrapAdapter(server.adapter),
     clock: createFakeClock(),
+    compass: createFakeCompass(),
     connectivity,
     filePicker: { pickImages: async () => [], pickSpreadsheet: async () => [], DropTarget: null },
     haptics: { playFeedback: () => undefined },

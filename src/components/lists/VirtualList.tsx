@@ -5,6 +5,9 @@ import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { ScrollArea, ScrollEndPaddingContext, useRefreshControl } from '../layout/ScrollArea';
 
+/** An item counts as visible when it is wholly in view or covers this much of the viewport. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
+
 export interface VirtualListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -17,6 +20,9 @@ export interface VirtualListProps<Item> {
   emptyState: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  /** The item that is at the top when the list mounts. */
+  initialIndex?: number;
+  onFirstVisibleItemChange?: (item: Item) => void;
 }
 
 /** Mounts only the rows near the viewport. Never put it inside a scroll view. */
@@ -30,11 +36,19 @@ export function VirtualList<Item>({
   emptyState,
   onRefresh,
   onEndReached,
+  initialIndex,
+  onFirstVisibleItemChange,
 }: VirtualListProps<Item>): ReactNode {
   const styles = useStyles(createStyles);
   const paddingBottom = useContext(ScrollEndPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
   const isRowGroup = appearance === 'rows';
+
+  function reportFirstVisibleItem({ viewableItems }: { viewableItems: { item: Item }[] }): void {
+    if (viewableItems[0]) {
+      onFirstVisibleItemChange?.(viewableItems[0].item);
+    }
+  }
 
   if (items.length === 0) {
     return (
@@ -65,7 +79,11 @@ export function VirtualList<Item>({
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialScrollIndex={initialIndex}
+      // Keeps the initial item still while the items above it are measured.
+      maintainVisibleContentPosition={{ disabled: initialIndex === undefined }}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={onFirstVisibleItemChange && reportFirstVisibleItem}
       contentContainerStyle={{ paddingBottom }}
     />
   );

@@ -6,6 +6,7 @@ import Config from 'react-native-config';
 import type { AppServices } from '../appServices';
 import { STORAGE_DATABASE_NAME } from '../storage';
 import { createKeychainTokenStorage } from './keychainTokenStorage';
+import { nativeCompass } from './nativeCompass';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFilePicker } from './nativeFilePicker';
@@ -26,6 +27,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     serverUrl,
     httpAdapter: axios.getAdapter('xhr'),
     clock: systemClock,
+    compass: nativeCompass,
     connectivity: nativeConnectivity,
     filePicker: nativeFilePicker,
     haptics: nativeHaptics,

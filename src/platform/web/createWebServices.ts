@@ -5,6 +5,7 @@ import { lazy } from 'react';
 import type { AppServices } from '../appServices';
 import { createMemoryTokenStorage, STORAGE_DATABASE_NAME } from '../storage';
 import { createTabCoordinator } from './tabCoordinator';
+import { webCompass } from './webCompass';
 import { webConnectivity } from './webConnectivity';
 import { WebDateTimeInput } from './WebDateTimeInput';
 import { webFilePicker } from './webFilePicker';
@@ -24,6 +25,7 @@ export function createWebServices(): AppServices {
     serverUrl: window.location.origin,
     httpAdapter: axios.getAdapter('xhr'),
     clock: systemClock,
+    compass: webCompass,
     connectivity: webConnectivity,
     filePicker: webFilePicker,
     haptics: webHaptics,

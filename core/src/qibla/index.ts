@@ -1,0 +1,3 @@
+export * from './compassRules';
+export * from './magneticDeclination';
+export * from './qiblaBearing';

@@ -1,0 +1,3 @@
+export * from './tasbihCounter';
+export * from './tasbihHistory';
+export * from './tasbihSchemas';
