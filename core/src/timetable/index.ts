@@ -1,1 +1,9 @@
-export {};
+export * from './dayProblems';
+export * from './gridEditing';
+export * from './iqamahConflicts';
+export * from './parseTimeText';
+export * from './timeFields';
+export * from './timetableApi';
+export * from './timetableDraft';
+export * from './timetableRules';
+export * from './timetableSchemas';

@@ -1,1 +1,5 @@
-export {};
+export * from './compareWithCalculation';
+export * from './parseTimetable';
+export * from './timetableImportApi';
+export * from './timetableImportSchemas';
+export * from './timetableImportTypes';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerTimetableRoutes } from './timetableRoutes';
 
-export const timetableFeature: ServerFeature = {};
+export const timetableFeature: ServerFeature = { apiRoutes: [registerTimetableRoutes] };
