@@ -1,6 +1,5 @@
 import { Linking, Platform } from 'react-native';
 import notifee, {
-  AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
@@ -50,10 +49,7 @@ export const nativeReminderScheduler: ReminderScheduler = {
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
-    const alarmType =
-      (await getPermission()) === 'inexact'
-        ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+    // The library's default is an exact alarm, or an inexact one without that permission.
     for (const { instant, ...content } of reminders) {
       await notifee.createTriggerNotification(
         {
@@ -64,7 +60,6 @@ export const nativeReminderScheduler: ReminderScheduler = {
         {
           type: TriggerType.TIMESTAMP,
           timestamp: instant.getTime(),
-          alarmManager: { type: alarmType },
         },
       );
     }

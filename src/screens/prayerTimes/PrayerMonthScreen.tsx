@@ -3,7 +3,6 @@ import {
   listDates,
   resolvePrayerDay,
   type DateRange,
-  type OrganizationDetail,
   type PrayerTimetable,
 } from '@riwaq/core';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { QueryView } from '../../components/states/QueryView';
+import { useExportMonthPdf } from '../../hooks/useExportMonthPdf';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useToday } from '../../hooks/useNow';
@@ -70,13 +70,13 @@ function MonthTable({
 }
 
 function MonthContent({
-  organization,
+  organizationId,
   range,
 }: {
-  organization: OrganizationDetail;
+  organizationId: string;
   range: DateRange;
 }): ReactNode {
-  const timetableQuery = useGetPrayerTimetableQuery({ organizationId: organization.id, ...range });
+  const timetableQuery = useGetPrayerTimetableQuery({ organizationId, ...range });
   return (
     <QueryView query={timetableQuery}>
       {timetable => <MonthTable key={range.startDate} timetable={timetable} {...range} />}
@@ -89,7 +89,9 @@ export function PrayerMonthScreen({ route }: RouteScreenProps<'PrayerMonth'>): R
   const { formatDate } = useFormatters();
   const isWide = useIsWide();
   const organizationQuery = useGetOrganizationQuery(route.params.organizationId);
-  const today = useToday(organizationQuery.currentData?.timetable.timeZone ?? 'UTC');
+  const organization = organizationQuery.currentData;
+  const exportMonthPdf = useExportMonthPdf();
+  const today = useToday(organization?.timetable.timeZone ?? 'UTC');
   const [monthOffset, setMonthOffset] = useState(0);
   const range = getMonthRange(today, monthOffset);
 
@@ -107,11 +109,21 @@ export function PrayerMonthScreen({ route }: RouteScreenProps<'PrayerMonth'>): R
     <Screen
       isScrollable={false}
       title={t('prayer.month.title')}
-      subtitle={organizationQuery.currentData?.name}
+      subtitle={organization?.name}
+      actions={
+        organization && [
+          {
+            icon: 'printer-outline',
+            label: t('prayer.month.export'),
+            isPrimary: true,
+            onPress: () => exportMonthPdf(organization, range.startDate),
+          },
+        ]
+      }
       toolbar={monthStepper}
     >
       <QueryView query={organizationQuery}>
-        {organization => <MonthContent organization={organization} range={range} />}
+        {({ id }) => <MonthContent organizationId={id} range={range} />}
       </QueryView>
     </Screen>
   );
