@@ -1,20 +1,25 @@
 import { SKY_PERIODS } from '@riwaq/core';
 import { memo, useId, type ReactNode } from 'react';
-import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Image, Path } from 'react-native-svg';
+import { useAppServices } from '../../platform/appServices';
+import { buildImageUrl } from '../../utils/buildImageUrl';
 import { pickByHash } from '../../utils/pickByHash';
 import { SkyDrawing } from './SkyDrawing';
 
 const ARCH_PATH =
   'M0 60V34C0 16 20 10 32 0C44 10 64 16 64 34V60a12 12 0 0 1-12 12H12A12 12 0 0 1 0 60z';
 
-/** The picture of an organization that has no photo. */
+/** An organization's picture: a sky, which the photo `imageId` covers once it has loaded. */
 export const SkyTile = memo(function SkyTile({
   organizationId,
+  imageId,
   width = 64,
 }: {
   organizationId: string;
+  imageId?: string | null;
   width?: number;
 }): ReactNode {
+  const { serverUrl } = useAppServices();
   const clipId = useId();
   return (
     <Svg aria-hidden width={width} height={(width * 72) / 64} viewBox="0 0 64 72">
@@ -30,6 +35,14 @@ export const SkyTile = memo(function SkyTile({
           height={74}
           skylineScale={0.36}
         />
+        {imageId ? (
+          <Image
+            href={{ uri: buildImageUrl(serverUrl, imageId, 'thumbnail') }}
+            width={64}
+            height={72}
+            preserveAspectRatio="xMidYMid slice"
+          />
+        ) : null}
       </G>
     </Svg>
   );

@@ -1,8 +1,9 @@
-import { API_BASE_PATH, buildPath, ORGANIZATION_PATHS, type ImageSize } from '@riwaq/core';
+import type { ImageSize } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { Image, type ImageProps } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useAppServices } from '../../platform/appServices';
+import { buildImageUrl } from '../../utils/buildImageUrl';
 
 interface StoredImageProps extends Pick<ImageProps, 'style' | 'resizeMode'> {
   imageId: string;
@@ -19,10 +20,7 @@ export function StoredImage({
   style,
 }: StoredImageProps): ReactNode {
   const { colors } = useAppTheme();
-  const uri =
-    useAppServices().serverUrl +
-    API_BASE_PATH +
-    buildPath(ORGANIZATION_PATHS.image, { imageId, size });
+  const uri = buildImageUrl(useAppServices().serverUrl, imageId, size);
   return (
     <Image
       source={{ uri }}

@@ -1,5 +1,24 @@
-import type { RouteTable } from '../routeTypes';
+import type { OrganizationParams, RouteTable } from '../routeTypes';
 
-export type FinderRouteParams = Record<never, never>;
+export type FinderRouteParams = {
+  Mosques: undefined;
+  MosqueDetail: OrganizationParams & { tab?: string };
+};
 
-export const FINDER_ROUTES: RouteTable<FinderRouteParams> = {};
+export const FINDER_ROUTES: RouteTable<FinderRouteParams> = {
+  Mosques: {
+    path: 'mosques',
+    titleKey: 'finder.title',
+    access: 'public',
+    tab: 'Mosques',
+    loadScreen: async () => (await import('../../screens/finder/FinderScreen')).FinderScreen,
+  },
+  MosqueDetail: {
+    path: 'mosques/:organizationId',
+    titleKey: 'finder.detail.title',
+    access: 'public',
+    tab: 'Mosques',
+    loadScreen: async () =>
+      (await import('../../screens/mosqueDetail/MosqueDetailScreen')).MosqueDetailScreen,
+  },
+};

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/states/EmptyState';
+import { countSheetFilters, NO_SHEET_FILTERS, type FinderFilterProps } from './finderFilters';
+
+export function NoResultsState({ filters, onChange }: FinderFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const { radiusKm, query } = filters;
+  const isFiltered = query !== '' || countSheetFilters(filters) > 0;
+  const clearAction = isFiltered
+    ? {
+        label: t('finder.empty.clear'),
+        onPress: () => onChange({ ...NO_SHEET_FILTERS, query: '' }),
+      }
+    : undefined;
+
+  if (radiusKm === undefined) {
+    return (
+      <EmptyState
+        isCompact
+        icon="magnify"
+        title={t('finder.empty.everywhereTitle')}
+        message={t('finder.empty.everywhereMessage')}
+        action={clearAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      isCompact
+      icon="map-search-outline"
+      title={isFiltered ? t('finder.empty.filteredTitle') : t('finder.empty.title')}
+      message={t('finder.empty.message', { radiusKm })}
+      action={{
+        label: t('finder.empty.searchEverywhere'),
+        icon: 'earth',
+        onPress: () => onChange({ radiusKm: undefined }),
+      }}
+      secondaryAction={clearAction}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { OrganizationDetail } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Card } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
+import { MarkdownText } from '../../components/common/MarkdownText';
+import { RowGroup } from '../../components/common/RowGroup';
+import { openDirections } from '../../utils/openDirections';
+
+export function AboutSection({ organization }: { organization: OrganizationDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { about, address, phone, website } = organization;
+  return (
+    <>
+      {about ? (
+        <Card>
+          <MarkdownText markdown={about} />
+        </Card>
+      ) : null}
+      <RowGroup>
+        <ListRow
+          icon="map-marker-outline"
+          title={t('finder.detail.openInMaps')}
+          subtitle={address}
+          onPress={() => openDirections(organization)}
+        />
+        {phone ? (
+          <ListRow
+            icon="phone-outline"
+            tone="success"
+            title={t('finder.detail.call')}
+            subtitle={phone}
+            onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          />
+        ) : null}
+        {website ? (
+          <ListRow
+            icon="web"
+            tone="info"
+            title={t('finder.detail.website')}
+            subtitle={website.replace(/^https?:\/\/|\/$/g, '')}
+            onPress={() => Linking.openURL(website)}
+          />
+        ) : null}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type { OrganizationSummary } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Row } from '../../components/layout/Flex';
+import {
+  useCurrentUser,
+  useFollowedOrganizations,
+  useIsSignedIn,
+} from '../../hooks/useCurrentUser';
+import { useConfirm } from '../../hooks/useOverlays';
+import { useWrite } from '../../hooks/useWrite';
+import { useOpenSignIn } from '../../navigation/useAppNavigation';
+import {
+  followOrganization,
+  setHomeMosque,
+  unfollowOrganization,
+} from '../../services/currentUserApi';
+import { openDirections } from '../../utils/openDirections';
+
+const BUTTON_LAYOUT = { isCompact: true, isExpanded: true };
+
+export function DetailActions({ organization }: { organization: OrganizationSummary }): ReactNode {
+  const { t } = useTranslation();
+  const sendWrite = useWrite();
+  const requestConfirmation = useConfirm();
+  const openSignIn = useOpenSignIn();
+  const isSignedIn = useIsSignedIn();
+  const { id, name, type } = organization;
+  const isHome = useCurrentUser()?.homeMosqueId === id;
+  const isFollowed = useFollowedOrganizations().some(followed => followed.id === id);
+
+  function startFollowing(): unknown {
+    return isSignedIn
+      ? sendWrite(followOrganization(organization), t('finder.detail.followed', { name }))
+      : openSignIn();
+  }
+
+  function chooseAsHome(): unknown {
+    return isSignedIn
+      ? sendWrite(setHomeMosque(organization), t('finder.detail.homeSet', { name }))
+      : openSignIn();
+  }
+
+  async function stopFollowing(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('finder.detail.unfollow.title', { name }),
+      message: isHome
+        ? t('finder.detail.unfollow.homeMessage')
+        : t('finder.detail.unfollow.message'),
+      confirmLabel: t('finder.detail.unfollow.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sendWrite(unfollowOrganization(organization), t('finder.detail.unfollowed', { name }));
+    }
+  }
+
+  return (
+    <Row isWrapping>
+      {isFollowed ? (
+        <Button
+          {...BUTTON_LAYOUT}
+          variant="tinted"
+          label={t('finder.following')}
+          onPress={stopFollowing}
+        />
+      ) : (
+        <Button
+          {...BUTTON_LAYOUT}
+          icon="plus"
+          label={t('finder.detail.follow')}
+          onPress={startFollowing}
+        />
+      )}
+      {isHome && (
+        <Button
+          {...BUTTON_LAYOUT}
+          variant="tinted"
+          icon="home"
+          label={t('finder.detail.yourHome')}
+          to={{ screen: 'Home' }}
+        />
+      )}
+      {!isHome && type === 'mosque' && (
+        <Button
+          {...BUTTON_LAYOUT}
+          variant="secondary"
+          icon="home-outline"
+          label={t('finder.detail.setHome')}
+          onPress={chooseAsHome}
+        />
+      )}
+      <Button
+        {...BUTTON_LAYOUT}
+        variant="secondary"
+        icon="directions"
+        label={t('finder.detail.directions')}
+        onPress={() => openDirections(organization)}
+      />
+    </Row>
+  );
+}

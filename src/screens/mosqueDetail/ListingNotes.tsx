@@ -1,0 +1,27 @@
+import type { OrganizationDetail } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Notice } from '../../components/common/Notice';
+import { TextButton } from '../../components/common/TextButton';
+
+const OPEN_STREET_MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+
+/** Who maintains the listing, and where its data came from. */
+export function ListingNotes({ organization }: { organization: OrganizationDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {organization.listingStatus !== 'listed' && (
+        <Notice icon="eye-off-outline" message={t('finder.detail.notPublic')} />
+      )}
+      {organization.openStreetMapId !== null && (
+        <TextButton
+          color="secondary"
+          label={t('finder.attribution')}
+          onPress={() => Linking.openURL(OPEN_STREET_MAP_COPYRIGHT_URL)}
+        />
+      )}
+    </>
+  );
+}
