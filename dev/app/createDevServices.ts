@@ -1,12 +1,15 @@
 import type { AppServices } from '../../src/platform/appServices';
+import { generateId } from '../../src/utils/generateId';
 import { createFakeCompass, type FakeCompass } from '../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../standIn/fakeConnectivity';
+import { createFakeDevicePush, type FakeDevicePush } from '../standIn/fakeDevicePush';
 import { createFakeLocation, type FakeLocation } from '../standIn/fakeLocation';
 
 export interface DevServices extends AppServices {
   compass: FakeCompass;
   connectivity: FakeConnectivity;
   location: FakeLocation;
+  pushGateway: FakeDevicePush;
 }
 
 /** Location and connectivity follow the real adapters until the developer menu overrides them. */
@@ -19,5 +22,6 @@ export function createDevServices(realServices: AppServices): DevServices {
     connectivity,
     httpAdapter: connectivity.wrapAdapter(realServices.httpAdapter),
     location: createFakeLocation(realServices.location),
+    pushGateway: createFakeDevicePush(generateId()),
   };
 }

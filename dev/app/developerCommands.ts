@@ -7,6 +7,7 @@ import type { AppStore } from '../../src/store/storeTypes';
 import { SEED_POSITION } from '../seed/seedIds';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import type { DevServices } from './createDevServices';
+import { fireLatestMessagePush } from './fireLatestMessagePush';
 
 export interface DeveloperCommand {
   label: string;
@@ -54,6 +55,7 @@ export function listDeveloperCommands(
       { label: 'Go offline', run: () => services.connectivity.setConnected(false) },
       { label: 'Go online', run: () => services.connectivity.setConnected(true) },
     ],
+    Push: [{ label: 'Fire a push', run: () => fireLatestMessagePush(services.pushGateway, store) }],
     Email: [
       {
         label: 'Open the mail catcher',

@@ -12,6 +12,7 @@ import { Column, Row } from '../components/layout/Flex';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useIsWide } from '../hooks/useIsWide';
 import { useAppServices } from '../platform/appServices';
+import { PushBanner } from '../screens/messages/PushBanner';
 import { BackgroundTasks } from './BackgroundTasks';
 import { LINKING_CONFIG, type RootParams } from './linking';
 import { findRoute, STACK_ROUTES, TAB_ROUTES } from './routeRegistry';
@@ -83,6 +84,7 @@ export function AppNavigator(): ReactNode {
               {children}
             </Column>
             {focusedRoute && <BackgroundTasks />}
+            {focusedRoute && <PushBanner />}
           </Row>
         )}
       >

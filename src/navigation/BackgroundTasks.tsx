@@ -1,7 +1,11 @@
+import { useInboxPolling } from '../hooks/useInbox';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useReminderScheduling } from '../screens/reminders/useReminderScheduling';
 
 /** Runs the hooks that must be active on every screen. */
 export function BackgroundTasks(): null {
   useReminderScheduling();
+  useInboxPolling();
+  usePushRegistration();
   return null;
 }

@@ -11,6 +11,7 @@ import type { InstanceCoordinator } from './instanceCoordinator';
 import type { LocationProvider } from './locationProvider';
 import type { MediaEmbedProps } from './mediaEmbed';
 import type { ModalContainerProps } from './modalContainer';
+import type { PushGateway } from './pushGateway';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, TokenStorage } from './storage';
@@ -29,6 +30,8 @@ export interface AppServices {
   instanceCoordinator: InstanceCoordinator;
   locale: DeviceLocale;
   location: LocationProvider;
+  /** Null while no push provider is set up. See docs/messages.md. */
+  pushGateway: PushGateway | null;
   /** Null in a browser, which cannot schedule notifications. */
   reminderScheduler: ReminderScheduler | null;
   sharing: Sharing;

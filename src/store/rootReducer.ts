@@ -4,6 +4,7 @@ import { connectionSlice } from './connectionSlice';
 import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
 import { quranSlice } from './quranSlice';
+import { noticeDraftsSlice } from './noticeDraftsSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -14,6 +15,7 @@ import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 export const PERSISTED_REDUCERS = {
   location: locationSlice.reducer,
   quran: quranSlice.reducer,
+  noticeDrafts: noticeDraftsSlice.reducer,
   reminders: remindersSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,

@@ -1,1 +1,4 @@
+export * from './matchesInboxFilters';
+export * from './messageApi';
+export * from './messageSchemas';
 export * from './messageTypes';

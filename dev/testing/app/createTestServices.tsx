@@ -6,6 +6,7 @@ import { SEED_POSITION } from '../../seed/seedIds';
 import { createFakeClock, type FakeClock } from '../../standIn/fakeClock';
 import { createFakeCompass, type FakeCompass } from '../../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../../standIn/fakeConnectivity';
+import { createFakeDevicePush, type FakeDevicePush } from '../../standIn/fakeDevicePush';
 import { createFakeLocation, type FakeLocation } from '../../standIn/fakeLocation';
 import {
   createFakeReminderScheduler,
@@ -18,6 +19,7 @@ export interface TestServices extends AppServices {
   compass: FakeCompass;
   connectivity: FakeConnectivity;
   location: FakeLocation;
+  pushGateway: FakeDevicePush;
   reminderScheduler: FakeReminderScheduler;
 }
 
@@ -51,6 +53,7 @@ export function createTestServices(server: StandInServer): TestServices {
       hasPermission: async () => false,
       requestPosition: async () => ({ status: 'found', coordinates: SEED_POSITION }),
     }),
+    pushGateway: createFakeDevicePush('test-device-token'),
     reminderScheduler: createFakeReminderScheduler(),
     sharing: {
       shareText: async () => 'shared',

@@ -34,6 +34,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: nativeLocale,
     location: nativeLocation,
+    pushGateway: null,
     reminderScheduler: nativeReminderScheduler,
     sharing: nativeSharing,
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),

@@ -32,6 +32,7 @@ export function createWebServices(): AppServices {
     instanceCoordinator: createTabCoordinator(),
     locale: webLocale,
     location: webLocation,
+    pushGateway: null,
     reminderScheduler: null,
     sharing: webSharing,
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),

@@ -1,4 +1,5 @@
 import { currentUserApi } from '../../services/currentUserApi';
+import { inboxApi } from '../../services/inboxApi';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../storeTypes';
 
@@ -18,4 +19,5 @@ interface OfflineQuery {
 export const OFFLINE_QUERIES: OfflineQuery[] = [
   currentUserApi.endpoints.getCurrentUser,
   currentUserApi.endpoints.getFollowedOrganizations,
+  inboxApi.endpoints.getInbox,
 ];

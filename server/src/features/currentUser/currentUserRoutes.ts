@@ -11,8 +11,8 @@ import { requireUser, requireUserRecord } from '../../http/authorization';
 import type { ServerContext } from '../../serverContext';
 import { listMembershipsByUser } from '../organizations/membershipQueries';
 import { getCachedDateRange } from '../organizations/organizationSql';
-import { deleteFollow, listFollowedOrganizations } from './followQueries';
-import { followOrganization, setHomeMosque } from './followService';
+import { listFollowedOrganizations } from './followQueries';
+import { followOrganization, setHomeMosque, unfollowOrganization } from './followService';
 
 export function registerCurrentUserRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
@@ -51,7 +51,7 @@ export function registerCurrentUserRoutes(router: Router, context: ServerContext
   router.delete(CURRENT_USER_PATHS.follow, async (request, response) => {
     const { userId } = await requireUser(context, request);
     const { organizationId } = organizationParamsSchema.parse(request.params);
-    await deleteFollow(pool, userId, organizationId);
+    await runInTransaction(pool, client => unfollowOrganization(client, userId, organizationId));
     response.sendStatus(204);
   });
 }

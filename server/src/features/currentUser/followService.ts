@@ -1,11 +1,12 @@
 import { MAX_FOLLOW_COUNT } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import { BadRequestError, ConflictError, requireFound } from '../../http/httpErrors';
+import { insertPendingFollowerReceipts } from '../messages/sendQueries';
 import {
   findVisibleOrganization,
   type VisibleOrganization,
 } from '../organizations/organizationQueries';
-import { countFollows, insertFollow, updateHomeMosque } from './followQueries';
+import { countFollows, deleteFollow, insertFollow, updateHomeMosque } from './followQueries';
 
 export async function followOrganization(
   client: PoolClient,
@@ -22,6 +23,15 @@ export async function followOrganization(
     throw new ConflictError('FOLLOW_LIMIT_REACHED', { limit: MAX_FOLLOW_COUNT });
   }
   return organization;
+}
+
+export async function unfollowOrganization(
+  client: PoolClient,
+  userId: string,
+  organizationId: string,
+): Promise<void> {
+  await insertPendingFollowerReceipts(client, userId, organizationId);
+  await deleteFollow(client, userId, organizationId);
 }
 
 /** Also follows the mosque. A null `organizationId` clears the home mosque and keeps the follow. */

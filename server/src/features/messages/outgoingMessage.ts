@@ -18,6 +18,8 @@ interface MessageContent {
 
 /** Sent only while the organization is listed. Recipients can turn its email and push off. */
 export interface Broadcast extends MessageContent {
+  /** A broadcast whose id was already used is not sent. Defaults to a new id. */
+  id?: string;
   organizationId: string;
   audience: MessageAudience;
 }

@@ -6,7 +6,7 @@ import type { Broadcast, OutgoingMessage, PersonalMessage } from './outgoingMess
 import { insertAudienceReceipts, insertMessages, insertPersonalReceipts } from './sendQueries';
 
 async function sendBroadcast(client: PoolClient, broadcast: Broadcast, now: Date): Promise<void> {
-  const message = { ...broadcast, id: randomUUID() };
+  const message = { ...broadcast, id: broadcast.id ?? randomUUID() };
   const insertedIds = await insertMessages(client, [message], now);
   if (insertedIds.size === 0) {
     return;

@@ -52,7 +52,7 @@ export async function insertMessages(
      )
      WHERE audience IS NULL
         OR (SELECT listing_status FROM organizations WHERE id = "organizationId") = 'listed'
-     ON CONFLICT (deduplication_key) DO NOTHING
+     ON CONFLICT DO NOTHING
      RETURNING id`,
     [JSON.stringify(messages), MESSAGE_CHANNELS, now],
   );

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+
+/** Leaves out the punctuation that follows an address in a sentence. */
+const WEB_ADDRESS_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'’”،؟])/;
+
+function WebLink({ url }: { url: string }): ReactNode {
+  return (
+    <AppText
+      role="link"
+      color="primary"
+      onPress={() => Linking.openURL(url).catch(console.error)}
+      style={[styles.body, styles.link]}
+    >
+      {url}
+    </AppText>
+  );
+}
+
+/** Plain text in which web addresses can be opened. */
+export function MessageBody({ text }: { text: string }): ReactNode {
+  // Splitting on a capturing pattern puts the matches at the odd indexes.
+  const parts = text.split(WEB_ADDRESS_PATTERN);
+  return (
+    <AppText selectable style={styles.body}>
+      {parts.map((part, index) => (index % 2 === 1 ? <WebLink key={index} url={part} /> : part))}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { fontSize: 16, lineHeight: 26 },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,105 @@
+import {
+  MESSAGE_CHANNELS,
+  type MessageChannel,
+  type NotificationPreference,
+  type NotificationPreferences,
+} from '@riwaq/core';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { Divider } from '../../components/common/Divider';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { Grid } from '../../components/layout/Grid';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
+import { QueryView } from '../../components/states/QueryView';
+import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
+import { useWrite } from '../../hooks/useWrite';
+import { useAppServices } from '../../platform/appServices';
+import {
+  setChannelEnabled,
+  useGetNotificationPreferencesQuery,
+} from '../../services/notificationPreferencesApi';
+import { PushPermissionNotice } from './PushPermissionNotice';
+
+interface PreferenceCardProps {
+  preference: NotificationPreference;
+  channels: readonly MessageChannel[];
+}
+
+function PreferenceCard({ preference, channels }: PreferenceCardProps): ReactNode {
+  const { organizationName, organizationType, mutedChannels } = preference;
+  const { t } = useTranslation();
+  const sendWrite = useWrite();
+  return (
+    <Card padding={0} gap={0} accessibilityLabel={organizationName}>
+      <ListRow
+        icon={`${organizationType}-outline`}
+        tone={organizationType === 'mosque' ? 'primary' : 'success'}
+        title={organizationName}
+        subtitle={t(`common.organizationTypes.${organizationType}`)}
+      />
+      {channels.map(channel => (
+        <Fragment key={channel}>
+          <Divider />
+          <SwitchRow
+            title={t(`messages.channels.${channel}`)}
+            value={!mutedChannels.includes(channel)}
+            onChange={isEnabled => sendWrite(setChannelEnabled(preference, channel, isEnabled))}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function PreferenceList({ items, isPushAvailable }: NotificationPreferences): ReactNode {
+  const { t } = useTranslation();
+  const { pushGateway } = useAppServices();
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="bell-outline"
+        title={t('messages.settings.empty.title')}
+        message={t('messages.settings.empty.message')}
+        action={{ label: t('messages.empty.action'), to: { screen: 'Home' } }}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText color="secondary">{t('messages.settings.explanation')}</AppText>
+      {isPushAvailable && pushGateway ? (
+        <PushPermissionNotice />
+      ) : (
+        <Notice icon="email-check-outline" message={t('messages.settings.pushUnavailable')} />
+      )}
+      <Grid wideColumnCount={2}>
+        {items.map(preference => (
+          <PreferenceCard
+            key={preference.organizationId}
+            preference={preference}
+            channels={isPushAvailable ? MESSAGE_CHANNELS : ['email']}
+          />
+        ))}
+      </Grid>
+    </>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useGetNotificationPreferencesQuery();
+  return (
+    <Screen title={t('messages.settings.title')} onRefresh={query.refetch}>
+      <VerifyEmailNotice />
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+        {preferences => <PreferenceList {...preferences} />}
+      </QueryView>
+    </Screen>
+  );
+}
