@@ -1,1 +1,5 @@
-export { v4 as generateId } from 'uuid';
+import { v4 as createRandomUuid } from 'uuid';
+
+export function generateId(): string {
+  return createRandomUuid();
+}

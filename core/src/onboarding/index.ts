@@ -1,1 +1,2 @@
-export {};
+export * from './onboardingApi';
+export * from './onboardingSchemas';

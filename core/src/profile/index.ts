@@ -1,1 +1,4 @@
-export {};
+export * from './mediaLinks';
+export * from './profileApi';
+export * from './profileSchemas';
+export * from './setupChecklist';

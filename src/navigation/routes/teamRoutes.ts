@@ -1,5 +1,26 @@
-import type { RouteTable } from '../routeTypes';
+import { ADMIN_ROLES } from '@riwaq/core';
+import type { OrganizationParams, RouteTable } from '../routeTypes';
 
-export type TeamRouteParams = Record<never, never>;
+export type TeamRouteParams = {
+  Team: OrganizationParams & { view?: 'members' | 'invitations' };
+  JoinOrganization: { code?: string } | undefined;
+};
 
-export const TEAM_ROUTES: RouteTable<TeamRouteParams> = {};
+export const TEAM_ROUTES: RouteTable<TeamRouteParams> = {
+  Team: {
+    path: 'portal/:organizationId/team',
+    titleKey: 'team.title',
+    access: ADMIN_ROLES,
+    tab: 'Portal',
+    portalMenu: { icon: 'account-key-outline', tone: 'primary', order: 990 },
+    loadScreen: async () => (await import('../../screens/mosqueAdmin/team/TeamScreen')).TeamScreen,
+  },
+  JoinOrganization: {
+    path: 'join',
+    titleKey: 'team.join.title',
+    access: 'signedIn',
+    tab: null,
+    loadScreen: async () =>
+      (await import('../../screens/onboarding/JoinOrganizationScreen')).JoinOrganizationScreen,
+  },
+};

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
@@ -33,6 +34,11 @@ function MembershipSheet({
     navigateTo({ screen: 'Portal' });
   }
 
+  function openRoles(): void {
+    onClose();
+    navigateTo({ screen: 'Roles' });
+  }
+
   return (
     <Sheet title={t('navigation.switchRole')} onClose={onClose}>
       <RowGroup>
@@ -47,6 +53,12 @@ function MembershipSheet({
           />
         ))}
       </RowGroup>
+      <Button
+        variant="tinted"
+        icon="account-key-outline"
+        label={t('onboarding.roles.title')}
+        onPress={openRoles}
+      />
     </Sheet>
   );
 }

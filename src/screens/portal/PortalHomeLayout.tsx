@@ -7,6 +7,7 @@ import { Screen, type ScreenProps } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePortalItems } from '../../navigation/navigationItems';
+import { ListingStatusNotice } from '../onboarding/ListingStatusNotice';
 import { MembershipSwitcher } from './MembershipSwitcher';
 
 export interface PortalHomeProps {
@@ -33,6 +34,7 @@ export function PortalHomeLayout({
         isWide ? undefined : <MembershipSwitcher membership={membership} appearance="title" />
       }
     >
+      <ListingStatusNotice membership={membership} />
       {children}
       {!isWide && items.length > 0 && (
         <Section title={t('navigation.shortcuts')}>

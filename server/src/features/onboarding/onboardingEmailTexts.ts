@@ -1,0 +1,78 @@
+import type { ListingRequest, ListingStatusChange } from '@riwaq/core';
+import type { ActionEmailTexts } from '../../email/sendActionEmail';
+
+const PORTAL_TEXTS = {
+  en: { actionLabel: 'Open the portal', footer: 'You are getting this because you are its admin.' },
+  ar: { actionLabel: 'فتح البوابة', footer: 'وصلتك هذه الرسالة لأنك من المشرفين.' },
+};
+
+export function createApprovalTexts({
+  kind,
+  organization: { name },
+}: ListingRequest): ActionEmailTexts {
+  const isClaim = kind === 'claim';
+  return {
+    en: {
+      ...PORTAL_TEXTS.en,
+      subject: isClaim ? `You now manage ${name}` : `${name} is approved`,
+      body: `Assalamu alaikum.\n\nWe have approved your request. People can find and follow ${name} on Riwaq, and you can keep them up to date from the portal.`,
+    },
+    ar: {
+      ...PORTAL_TEXTS.ar,
+      subject: isClaim ? `أصبحت تدير ${name}` : `تمت الموافقة على ${name}`,
+      body: `السلام عليكم.\n\nوافقنا على طلبك. يمكن للناس العثور على ${name} ومتابعته في رواق، ويمكنك إطلاعهم على الجديد من البوابة.`,
+    },
+  };
+}
+
+export function createRejectionTexts({
+  organization: { name },
+  rejectionReason,
+}: ListingRequest): ActionEmailTexts {
+  return {
+    en: {
+      subject: `We couldn’t approve your request for ${name}`,
+      body: `Assalamu alaikum.\n\nOur reviewer wrote:\n${rejectionReason}\n\nYou can add to your request and send it again.`,
+      actionLabel: 'See your request',
+      footer: 'You are getting this because you sent the request.',
+    },
+    ar: {
+      subject: `تعذّرت الموافقة على طلبك بشأن ${name}`,
+      body: `السلام عليكم.\n\nكتب المراجع:\n${rejectionReason}\n\nيمكنك استكمال طلبك وإرساله من جديد.`,
+      actionLabel: 'عرض طلبك',
+      footer: 'وصلتك هذه الرسالة لأنك أرسلت الطلب.',
+    },
+  };
+}
+
+export function createListingStatusTexts(
+  name: string,
+  change: ListingStatusChange,
+): ActionEmailTexts {
+  if (change.listingStatus === 'listed') {
+    return {
+      en: {
+        ...PORTAL_TEXTS.en,
+        subject: `${name} is listed again`,
+        body: `Assalamu alaikum.\n\nPeople can find and follow ${name} on Riwaq again.`,
+      },
+      ar: {
+        ...PORTAL_TEXTS.ar,
+        subject: `أُعيد إدراج ${name}`,
+        body: `السلام عليكم.\n\nيمكن للناس العثور على ${name} ومتابعته في رواق من جديد.`,
+      },
+    };
+  }
+  return {
+    en: {
+      ...PORTAL_TEXTS.en,
+      subject: `${name} is no longer listed`,
+      body: `Assalamu alaikum.\n\n${name} is now hidden from the public. Its portal and records are unchanged.\n\nOur reviewer wrote:\n${change.reason}`,
+    },
+    ar: {
+      ...PORTAL_TEXTS.ar,
+      subject: `أُلغي إدراج ${name}`,
+      body: `السلام عليكم.\n\nلم يعد ${name} ظاهرًا للعامة. البوابة والسجلات كما هي.\n\nكتب المراجع:\n${change.reason}`,
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import {
+  ADMIN_ROLE_BY_ORGANIZATION_TYPE,
+  getCountryCalculation,
+  MAX_UNAPPROVED_REQUEST_COUNT,
+  type ListingRequestKind,
+  type OrganizationRegistration,
+} from '@riwaq/core';
+import type { PoolClient } from 'pg';
+import { ConflictError, NotFoundError } from '../../http/httpErrors';
+import { getNearestCity } from '../cities/cityService';
+import { createSlug } from '../finder/createSlug';
+import { insertMembership } from '../organizations/membershipQueries';
+import { listAdminIds } from '../team/memberQueries';
+import { deleteOrganization, insertPendingOrganization, lockListing } from './listingQueries';
+import {
+  countUnapprovedRequests,
+  deleteRegistrationRequest,
+  lockApplicant,
+  upsertListingRequest,
+  type RequestSubmission,
+} from './listingRequestQueries';
+
+async function submitListingRequest(
+  client: PoolClient,
+  kind: ListingRequestKind,
+  submission: RequestSubmission,
+): Promise<void> {
+  await lockApplicant(client, submission.applicantId);
+  await upsertListingRequest(client, kind, submission);
+  const limit = MAX_UNAPPROVED_REQUEST_COUNT;
+  if ((await countUnapprovedRequests(client, submission.applicantId)) > limit) {
+    throw new ConflictError('LISTING_REQUEST_LIMIT_REACHED', { limit });
+  }
+}
+
+async function lockPendingOrganization(client: PoolClient, organizationId: string): Promise<void> {
+  if ((await lockListing(client, organizationId))?.listingStatus !== 'pending') {
+    throw new ConflictError('LISTING_REQUEST_DECIDED');
+  }
+}
+
+export async function registerOrganization(
+  client: PoolClient,
+  registration: OrganizationRegistration & RequestSubmission,
+): Promise<void> {
+  const { organizationId, applicantId, type, name, position } = registration;
+  const isReplay = (await listAdminIds(client, organizationId)).includes(applicantId);
+  if (isReplay) {
+    return;
+  }
+  const { countryCode } = await getNearestCity(position, 'en');
+  await insertPendingOrganization(client, {
+    ...registration,
+    id: organizationId,
+    slug: createSlug(name, organizationId.slice(0, 8)),
+    calculation: getCountryCalculation(countryCode),
+    createdAt: registration.submittedAt,
+  });
+  await insertMembership(
+    client,
+    organizationId,
+    applicantId,
+    ADMIN_ROLE_BY_ORGANIZATION_TYPE[type],
+  );
+  await submitListingRequest(client, 'registration', registration);
+}
+
+/** Any admin of a pending organization can replace its request, and so become the applicant. */
+export async function resubmitRegistration(
+  client: PoolClient,
+  submission: RequestSubmission,
+): Promise<void> {
+  await lockPendingOrganization(client, submission.organizationId);
+  await deleteRegistrationRequest(client, submission.organizationId);
+  await submitListingRequest(client, 'registration', submission);
+}
+
+export async function withdrawRegistration(
+  client: PoolClient,
+  organizationId: string,
+): Promise<void> {
+  await lockPendingOrganization(client, organizationId);
+  await deleteOrganization(client, organizationId);
+}
+
+export async function claimOrganization(
+  client: PoolClient,
+  submission: RequestSubmission,
+): Promise<void> {
+  const listing = await lockListing(client, submission.organizationId);
+  if (listing?.listingStatus !== 'listed') {
+    throw new NotFoundError('organization');
+  }
+  if (listing.isClaimed) {
+    throw new ConflictError('ALREADY_CLAIMED');
+  }
+  await submitListingRequest(client, 'claim', submission);
+}

@@ -1,0 +1,98 @@
+import type { Invitation } from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '../../../components/common/Notice';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { Screen } from '../../../components/layout/Screen';
+import { useMembership } from '../../../hooks/useCurrentUser';
+import { useSnackbar } from '../../../hooks/useOverlays';
+import type { RouteScreenProps } from '../../../navigation/routeTypes';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useGetPortalOverviewQuery } from '../../../services/profileApi';
+import { InvitationCodeSheet } from './InvitationCodeSheet';
+import { InvitationTable } from './InvitationTable';
+import { MemberTable } from './MemberTable';
+import { NewInvitationSheet } from './NewInvitationSheet';
+
+const TEAM_VIEWS = ['members', 'invitations'] as const;
+
+export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
+  const { t } = useTranslation();
+  const { setParams } = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const { organizationId, view = 'members' } = route.params;
+  const membership = useMembership(organizationId);
+  const unconfirmedCount = useGetPortalOverviewQuery(organizationId).data?.unconfirmedMemberCount;
+  const [isInviting, setIsInviting] = useState(false);
+  const [sharedInvitation, setSharedInvitation] = useState<Invitation | null>(null);
+
+  function showCreatedInvitation(invitation: Invitation): void {
+    setIsInviting(false);
+    setParams({ view: 'invitations' });
+    if (invitation.email) {
+      showSnackbar({ message: t('team.invite.sent', { email: invitation.email }) });
+    } else {
+      setSharedInvitation(invitation);
+    }
+  }
+
+  return (
+    <Screen
+      title={t('team.title')}
+      subtitle={t('team.subtitle')}
+      isScrollable={false}
+      actions={[
+        {
+          icon: 'account-plus-outline',
+          label: t('team.invite.action'),
+          isPrimary: true,
+          onPress: () => setIsInviting(true),
+        },
+      ]}
+      toolbar={
+        <View style={{ maxWidth: 420 }}>
+          <SegmentedControl
+            accessibilityLabel={t('team.title')}
+            options={TEAM_VIEWS.map(value => ({ value, label: t(`team.views.${value}`) }))}
+            value={view}
+            onChange={nextView => setParams({ view: nextView })}
+          />
+        </View>
+      }
+    >
+      {view === 'members' && unconfirmedCount ? (
+        <Notice
+          tone="warning"
+          icon="account-clock-outline"
+          message={t('team.unconfirmedCount', { count: unconfirmedCount })}
+          action={{ label: t('common.view'), onPress: () => setParams({ view: 'invitations' }) }}
+        />
+      ) : null}
+      {view === 'members' ? (
+        <MemberTable membership={membership} />
+      ) : (
+        <InvitationTable
+          membership={membership}
+          onInvite={() => setIsInviting(true)}
+          onShare={setSharedInvitation}
+        />
+      )}
+      {isInviting && (
+        <NewInvitationSheet
+          membership={membership}
+          onCreated={showCreatedInvitation}
+          onClose={() => setIsInviting(false)}
+        />
+      )}
+      {sharedInvitation?.code ? (
+        <InvitationCodeSheet
+          code={sharedInvitation.code}
+          role={sharedInvitation.role}
+          organizationName={membership.organizationName}
+          onClose={() => setSharedInvitation(null)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
