@@ -1,0 +1,44 @@
+import {
+  createCalculatedTimetable,
+  getSkyPeriod,
+  type CalculationSettings,
+  type CommunityEvent,
+} from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SkyBackground } from '../../components/artwork/SkyBackground';
+import { AppText } from '../../components/common/AppText';
+import { Column } from '../../components/layout/Flex';
+import { RADII } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWide } from '../../hooks/useIsWide';
+
+/** The method shifts dawn and dusk by minutes, which is too little to matter for a picture. */
+const SKY_CALCULATION: CalculationSettings = { method: 'MuslimWorldLeague', asrSchool: 'standard' };
+
+/** The event's title on the sky of the hour at which it starts. */
+export function EventBanner({ event }: { event: CommunityEvent }): ReactNode {
+  const isWide = useIsWide();
+  const { formatInstant } = useFormatters();
+  const period = getSkyPeriod(
+    createCalculatedTimetable(event, SKY_CALCULATION),
+    new Date(event.startsAt),
+  );
+
+  return (
+    <Column gap={4} style={[styles.banner, isWide && styles.wideBanner]}>
+      <SkyBackground period={period} maxSkylineScale={isWide ? 0.8 : 0.62} />
+      <AppText variant="caption" weight="bold" color="onSky">
+        {formatInstant(event.startsAt, event.timeZone)}
+      </AppText>
+      <AppText role="heading" aria-level={2} variant="title" color="onSky">
+        {event.title}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: 20, paddingBottom: 104, borderRadius: RADII.sheet, overflow: 'hidden' },
+  wideBanner: { padding: 24, paddingBottom: 120 },
+});

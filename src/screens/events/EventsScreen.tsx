@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ButtonProps } from '../../components/common/Button';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Screen } from '../../components/layout/Screen';
+import { usePagingProps } from '../../components/lists/PagedList';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryView } from '../../components/states/QueryView';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useListBookmarkedEventsQuery } from '../../services/eventsApi';
+import { EventBrowser } from './EventBrowser';
+import { NearbyEvents } from './NearbyEvents';
+import { useTodayEvents } from './useEventQueries';
+
+const LIST_NAMES = ['today', 'nearby', 'bookmarks'] as const;
+type ListName = (typeof LIST_NAMES)[number];
+
+function TodayEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
+  const { t } = useTranslation();
+  const query = useTodayEvents();
+  const pagingProps = usePagingProps(query);
+  const emptyState = (
+    <EmptyState
+      icon="calendar-today-outline"
+      title={t('events.today.emptyTitle')}
+      message={t('events.today.emptyMessage')}
+      action={emptyAction}
+    />
+  );
+  return (
+    <QueryView query={query}>
+      {() => <EventBrowser {...pagingProps} emptyState={emptyState} />}
+    </QueryView>
+  );
+}
+
+function BookmarkedEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
+  const { t } = useTranslation();
+  const query = useListBookmarkedEventsQuery();
+  const emptyState = (
+    <EmptyState
+      icon="bookmark-outline"
+      title={t('events.bookmarks.emptyTitle')}
+      message={t('events.bookmarks.emptyMessage')}
+      action={emptyAction}
+    />
+  );
+  return (
+    <QueryView query={query}>
+      {events => (
+        <EventBrowser
+          items={events.filter(event => event.isBookmarked)}
+          onRefresh={query.refetch}
+          emptyState={emptyState}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function EventsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [listName, setListName] = useState<ListName>('today');
+  const emptyAction = { label: t('events.seeNearby'), onPress: () => setListName('nearby') };
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('events.title')}
+      actions={[{ icon: 'car-outline', label: t('carpool.title'), to: { screen: 'Carpool' } }]}
+      toolbar={
+        <View style={isWide && styles.wideToolbar}>
+          <SegmentedControl
+            accessibilityLabel={t('events.title')}
+            options={LIST_NAMES.map(value => ({ value, label: t(`events.${value}.label`) }))}
+            value={listName}
+            onChange={setListName}
+          />
+        </View>
+      }
+    >
+      {listName === 'today' && <TodayEvents emptyAction={emptyAction} />}
+      {listName === 'nearby' && <NearbyEvents />}
+      {listName === 'bookmarks' && <BookmarkedEvents emptyAction={emptyAction} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wideToolbar: { maxWidth: 420 } });

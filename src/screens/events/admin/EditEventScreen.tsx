@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/layout/Screen';
+import { QueryView } from '../../../components/states/QueryView';
+import type { RouteScreenProps } from '../../../navigation/routeTypes';
+import { useEvent } from '../useEventQueries';
+import { EventForm } from './EventForm';
+
+export function EditEventScreen({ route }: RouteScreenProps<'EditEvent'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useEvent(route.params.eventId);
+
+  if (query.currentData) {
+    return <EventForm organizationId={route.params.organizationId} event={query.currentData} />;
+  }
+  return (
+    <Screen isNarrow title={t('events.form.editTitle')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
