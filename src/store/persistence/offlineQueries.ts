@@ -1,4 +1,5 @@
 import { currentUserApi } from '../../services/currentUserApi';
+import { eventsApi } from '../../services/eventsApi';
 import { inboxApi } from '../../services/inboxApi';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../storeTypes';
@@ -19,5 +20,6 @@ interface OfflineQuery {
 export const OFFLINE_QUERIES: OfflineQuery[] = [
   currentUserApi.endpoints.getCurrentUser,
   currentUserApi.endpoints.getFollowedOrganizations,
+  eventsApi.endpoints.listBookmarkedEvents,
   inboxApi.endpoints.getInbox,
 ];
