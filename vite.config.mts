@@ -1,6 +1,9 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vite';
+import { constants as zlibConstants } from 'node:zlib';
+import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // React Native libraries ship their browser code in .web files.
 const extensions = [
@@ -22,11 +25,11 @@ function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
 }
 
-export default defineConfig(({ mode }) => {
+/** Shared with the dev entry point, in dev/web. */
+export function createBaseConfig(mode: string): UserConfig {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
 
   return {
-    root: resolvePath('web'),
     publicDir: resolvePath('web/public'),
     cacheDir: resolvePath('build/vite-cache'),
     envDir: resolvePath('.'),
@@ -38,11 +41,52 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: { resolve: { extensions }, transform: { define }, moduleTypes },
     },
     build: {
-      outDir: resolvePath('dist'),
       emptyOutDir: true,
       chunkSizeWarningLimit: 1200,
       reportCompressedSize: false,
       rolldownOptions: { moduleTypes },
     },
   };
-});
+}
+
+const releaseConfig: UserConfig = {
+  root: resolvePath('web'),
+  plugins: [
+    VitePWA({
+      strategies: 'injectManifest',
+      srcDir: '.',
+      filename: 'serviceWorker.ts',
+      injectRegister: false,
+      manifest: false,
+      injectManifest: {
+        globPatterns: ['**/*.{html,js,css,woff2,svg,webmanifest}'],
+        rollupFormat: 'iife',
+      },
+    }),
+    compression({
+      include: /assets\/.+\.(js|css)$/,
+      algorithms: [
+        'gzip',
+        defineAlgorithm('brotliCompress', { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 10 } }),
+      ],
+      logLevel: 'silent',
+    }),
+  ],
+  build: {
+    outDir: resolvePath('dist'),
+    rolldownOptions: {
+      input: {
+        index: resolvePath('web/index.html'),
+        display: resolvePath('web/display.html'),
+        outletCountdown: resolvePath('web/outletCountdown.ts'),
+      },
+      output: {
+        // The server's own pages load outletCountdown.js, so its name has no content hash.
+        entryFileNames: ({ name }) =>
+          name === 'outletCountdown' ? '[name].js' : 'assets/[name]-[hash].js',
+      },
+    },
+  },
+};
+
+export default defineConfig(({ mode }) => mergeConfig(createBaseConfig(mode), releaseConfig));

@@ -15,12 +15,24 @@ body {
   display: flex;
 }
 
+/* The first paint. The app covers it, and replaces the colour scheme with the user's setting. */
+html {
+  color-scheme: light dark;
+}
+#splash {
+  position: fixed;
+  z-index: -1;
+  inset: 0;
+  margin: auto;
+}
+
 :focus-visible {
   outline: 2px solid var(--focus-color);
   outline-offset: 1px;
 }
 
-/* A text field's frame shows its focus. */
+/* A text field's frame shows its focus, and main takes focus only to be the start of the tab order. */
+main:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;

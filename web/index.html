@@ -10,8 +10,12 @@
     <meta name="theme-color" content="#312A9C" />
     <title>Riwaq</title>
     <link rel="icon" href="/logo.svg" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
   </head>
   <body>
+    <img id="splash" src="/logo.svg" alt="" width="84" height="84" />
+    <noscript>Riwaq needs JavaScript. A mosque’s own public page works without it.</noscript>
     <div id="root"></div>
     <script type="module" src="/main.tsx"></script>
   </body>

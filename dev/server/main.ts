@@ -45,8 +45,7 @@ async function main(): Promise<void> {
 
   const server = createServer();
   const vite = await createViteServer({
-    configFile: 'vite.config.mts',
-    root: 'dev/web',
+    configFile: 'dev/vite.config.mts',
     server: { middlewareMode: true, hmr: { server } },
   });
   const devRouter = Router();

@@ -11,7 +11,7 @@ export default async function prepareBrowserTests() {
     runCommand('npx tsx dev/testing/server/createSeededTemplate.ts'),
     runCommand(`npx vite build --outDir "${path.resolve('build/web/production')}"`),
     runCommand(
-      `npx vite build dev/web --config vite.config.mts --outDir "${path.resolve('build/web/development')}"`,
+      `npx vite build --config dev/vite.config.mts --outDir "${path.resolve('build/web/development')}"`,
     ),
   ]);
   process.env.TEMPLATE_DATABASE_URL = stdout.trim();

@@ -1,7 +1,7 @@
 import { API_BASE_PATH } from '@riwaq/core';
 import compression from 'compression';
 import express, { Router, type Express, type RequestHandler } from 'express';
-import { xContentTypeOptions } from 'helmet';
+import { xContentTypeOptions, xFrameOptions } from 'helmet';
 import { queryRow } from './database/queries';
 import { SERVER_FEATURES } from './features';
 import { createErrorHandler } from './http/errorHandler';
@@ -35,7 +35,12 @@ export function createApp(context: ServerContext, webAppHandler: RequestHandler)
   app.disable('etag');
   app.set('trust proxy', context.trustedProxyCount);
 
-  app.use(createRequestLogger(context.logger), xContentTypeOptions(), compression());
+  app.use(
+    createRequestLogger(context.logger),
+    xContentTypeOptions(),
+    xFrameOptions({ action: 'deny' }),
+    compression(),
+  );
   app.use(API_BASE_PATH, createApiRouter(context));
   for (const registerRoutes of SERVER_FEATURES.flatMap(feature => feature.pageRoutes ?? [])) {
     registerRoutes(app, context);

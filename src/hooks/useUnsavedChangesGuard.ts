@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppServices } from '../platform/appServices';
 import { useConfirm } from './useOverlays';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -15,10 +17,20 @@ export function useConfirmDiscard(): () => Promise<boolean> {
     });
 }
 
+/** Asks before a browser tab closes or reloads while `hasUnsavedChanges` is true. */
+export function useUnloadGuard(hasUnsavedChanges: boolean): void {
+  const { browserTab } = useAppServices();
+  useEffect(
+    () => (hasUnsavedChanges ? browserTab?.preventUnload() : undefined),
+    [browserTab, hasUnsavedChanges],
+  );
+}
+
 /** Asks before the current screen is removed while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
+  useUnloadGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscard()) {
       navigation.dispatch(data.action);

@@ -44,13 +44,20 @@ function TabNavigator(): ReactNode {
 
 export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl } = useAppServices();
+  const { serverUrl, browserTab } = useAppServices();
   const { colors, isDark, isRightToLeft } = useAppTheme();
   const isWide = useIsWide();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const [focusedRoute, setFocusedRoute] = useState<FocusedRoute>();
   const updateFocusedRoute = (): void => setFocusedRoute(navigationRef.getCurrentRoute());
   useSessionRedirect(navigationRef, focusedRoute !== undefined);
+
+  function handleStateChange(): void {
+    if (navigationRef.getCurrentRoute()?.name !== focusedRoute?.name) {
+      browserTab?.focusContent();
+    }
+    updateFocusedRoute();
+  }
 
   const linking = useMemo(
     () => ({ prefixes: ['riwaq://', serverUrl], config: LINKING_CONFIG }),
@@ -71,7 +78,7 @@ export function AppNavigator(): ReactNode {
         formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
       onReady={updateFocusedRoute}
-      onStateChange={updateFocusedRoute}
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}

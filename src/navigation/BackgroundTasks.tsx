@@ -1,3 +1,4 @@
+import { useReleaseNotice } from '../hooks/useReleaseNotice';
 import { useInboxPolling } from '../hooks/useInbox';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useReminderScheduling } from '../screens/reminders/useReminderScheduling';
@@ -7,5 +8,6 @@ export function BackgroundTasks(): null {
   useReminderScheduling();
   useInboxPolling();
   usePushRegistration();
+  useReleaseNotice();
   return null;
 }

@@ -2,6 +2,7 @@ import type { Clock } from '@riwaq/core';
 import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Compass } from './compass';
+import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceLocale } from './deviceLocale';
@@ -22,6 +23,8 @@ export interface AppServices {
   /** The server's origin, with no trailing slash. */
   serverUrl: string;
   httpAdapter: AxiosAdapter;
+  /** Null on a phone. */
+  browserTab: BrowserTab | null;
   clock: Clock;
   compass: Compass;
   connectivity: Connectivity;

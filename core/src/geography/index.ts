@@ -1,1 +1,2 @@
+export * from './buildDirectionsUrl';
 export * from './coordinates';

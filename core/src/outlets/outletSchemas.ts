@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { calendarDateSchema } from '../api/commonSchemas';
+import { calendarDateSchema, createRequiredTextSchema } from '../api/commonSchemas';
 import { LANGUAGES } from '../locale/language';
 import { DEFAULT_OUTLET_OPTIONS } from './outletApi';
 
@@ -14,3 +14,10 @@ export const monthPdfQuerySchema = outletOptionsSchema.extend({
     .string()
     .refine(month => calendarDateSchema.safeParse(`${month}-01`).success, 'invalidDate'),
 });
+
+export const outletPageQuerySchema = outletOptionsSchema.extend({
+  month: z.enum(['current', 'next']).default('current'),
+});
+export type OutletPageQuery = z.output<typeof outletPageQuerySchema>;
+
+export const outletParamsSchema = z.object({ slug: createRequiredTextSchema(200) });

@@ -21,6 +21,14 @@ const ENGLISH_TEXTS = {
   calculated: 'Calculated',
   calculatedNote: 'Calculated: the mosque has not entered its own times for these days.',
   describeUpdate: (date: string) => `Times last updated ${date}`,
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  describeAdhanCountdown: (prayer: string) => `${prayer} in`,
+  describeIqamahCountdown: (prayer: string) => `${prayer} iqamah in`,
+  describeIqamahChange: (prayer: string, time: string, weekday: string) =>
+    `${prayer} iqamah changes to ${time} on ${weekday}`,
+  describeFast: (startTime: string, endTime: string) =>
+    `Suhoor ends ${startTime} · Iftar ${endTime}`,
 };
 
 export type OutletTexts = typeof ENGLISH_TEXTS;
@@ -44,6 +52,13 @@ const ARABIC_TEXTS: OutletTexts = {
   calculated: 'محسوبة',
   calculatedNote: 'محسوبة: لم يدخل المسجد مواقيته لهذه الأيام.',
   describeUpdate: date => `آخر تحديث للمواقيت ${date}`,
+  today: 'اليوم',
+  tomorrow: 'غدًا',
+  describeAdhanCountdown: prayer => `${prayer} بعد`,
+  describeIqamahCountdown: prayer => `إقامة ${prayer} بعد`,
+  describeIqamahChange: (prayer, time, weekday) =>
+    `تتغير إقامة ${prayer} إلى ${time} يوم ${weekday}`,
+  describeFast: (startTime, endTime) => `نهاية السحور ${startTime} · الإفطار ${endTime}`,
 };
 
 export const OUTLET_TEXTS: Record<Language, OutletTexts> = { en: ENGLISH_TEXTS, ar: ARABIC_TEXTS };

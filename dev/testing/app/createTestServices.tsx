@@ -37,6 +37,7 @@ export function createTestServices(server: StandInServer): TestServices {
   return {
     serverUrl: 'https://riwaq.test',
     httpAdapter: connectivity.wrapAdapter(server.adapter),
+    browserTab: null,
     clock: createFakeClock(),
     compass: createFakeCompass(),
     connectivity,

@@ -51,7 +51,12 @@ async function serveOneTest(): Promise<void> {
     const user = requireFound(await findUserByEmail(context.pool, request.body.email), 'user');
     response.json(context.pushGateway.listPushes(user.id));
   });
-  router.use(createWebAppHandler(webDirectory));
+  let webAppHandler = createWebAppHandler(webDirectory);
+  router.post('/test/release', (request, response) => {
+    webAppHandler = createWebAppHandler(request.body.directory);
+    response.json(null);
+  });
+  router.use((request, response, next) => webAppHandler(request, response, next));
 
   const server = createServer(createApp(context, router)).listen(port, LOOPBACK_ADDRESS);
   const [worker] = await Promise.all([startWorker(context), once(server, 'listening')]);

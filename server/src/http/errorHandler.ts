@@ -20,7 +20,7 @@ function isClientError(error: unknown): error is Error & { status: number } {
   );
 }
 
-function toHttpError(error: unknown): HttpError {
+export function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) {
     return error;
   }

@@ -37,6 +37,8 @@ export function PdfText({
         fontSize: size,
         fontWeight: isBold ? 'bold' : 'normal',
         color,
+        // The renderer misplaces kerned Arabic glyphs, which breaks the joins between letters.
+        fontFeatureSettings: { kern: !isArabic, tnum: true },
         direction: isArabic ? 'rtl' : 'ltr',
         textAlign: alignments[align],
         ...(maxLines && { maxLines, textOverflow: 'ellipsis' }),

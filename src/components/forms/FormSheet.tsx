@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useConfirmDiscard } from '../../hooks/useUnsavedChangesGuard';
+import { useConfirmDiscard, useUnloadGuard } from '../../hooks/useUnsavedChangesGuard';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 
@@ -13,6 +13,7 @@ export function FormSheet<Values extends FieldValues>({
   ...sheetProps
 }: SubmitButtonProps<Values> & Omit<SheetProps, 'footer'>): ReactNode {
   const confirmDiscard = useConfirmDiscard();
+  useUnloadGuard(form.hasUnsavedChanges);
 
   async function requestClose(): Promise<void> {
     if (!form.hasUnsavedChanges || (await confirmDiscard())) {

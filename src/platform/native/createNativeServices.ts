@@ -26,6 +26,7 @@ export function createNativeServices(serverUrl: string): AppServices {
   return {
     serverUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    browserTab: null,
     clock: systemClock,
     compass: nativeCompass,
     connectivity: nativeConnectivity,

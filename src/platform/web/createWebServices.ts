@@ -6,6 +6,7 @@ import type { AppServices } from '../appServices';
 import { createMemoryTokenStorage, STORAGE_DATABASE_NAME } from '../storage';
 import { createTabCoordinator } from './tabCoordinator';
 import { webCompass } from './webCompass';
+import { webBrowserTab } from './webBrowserTab';
 import { webConnectivity } from './webConnectivity';
 import { WebDateTimeInput } from './WebDateTimeInput';
 import { webFilePicker } from './webFilePicker';
@@ -24,6 +25,7 @@ export function createWebServices(): AppServices {
   return {
     serverUrl: window.location.origin,
     httpAdapter: axios.getAdapter('xhr'),
+    browserTab: webBrowserTab,
     clock: systemClock,
     compass: webCompass,
     connectivity: webConnectivity,

@@ -40,7 +40,8 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
           </AppText>
         </View>
         <View style={isWide ? styles.widePanel : styles.panel}>
-          <Column gap={16} style={styles.form}>
+          {/* In a browser this role renders a form element, which password managers look for. */}
+          <Column role="form" gap={16} style={styles.form}>
             <Column gap={4}>
               <AppText role="heading" variant="title">
                 {title}

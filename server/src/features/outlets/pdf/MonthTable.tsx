@@ -15,7 +15,7 @@ import {
 import type { ReactNode } from 'react';
 import { PdfRow } from '../../../pdf/PdfRow';
 import { PdfText } from '../../../pdf/PdfText';
-import { listMonthColumnGroups, type MonthColumn, type MonthColumnGroup } from '../monthColumns';
+import { listMonthColumnGroups, type MonthColumn, type MonthColumnGroup } from './monthColumns';
 
 interface MonthTableProps {
   days: PrayerDay[];

@@ -1,0 +1,50 @@
+import { formatCalendarDate, formatHijriDate } from '../locale/formatDates';
+import type { Language } from '../locale/language';
+import { getUpcomingJumuah } from '../prayer/jumuah';
+import { findNextPrayerCall, type PrayerCall } from '../prayer/nextPrayer';
+import type { PrayerDay, PrayerTimetable } from '../prayer/prayerTypes';
+import { resolvePrayerDay } from '../prayer/resolvePrayerDay';
+import { getSkyPeriod, type SkyPeriod } from '../prayer/skyPeriod';
+import type { WallClockTime } from '../time/wallClockTime';
+import { getZonedDate } from '../time/zonedTime';
+import { OUTLET_TEXTS } from './outletTexts';
+
+/** What the public page, the embed and the hall display show at one instant. */
+export interface OutletStatus {
+  day: PrayerDay;
+  /** Thursday 7 January · 29 Rajab 1448 */
+  dateLine: string;
+  nextCall: PrayerCall | undefined;
+  /** Undefined once the last call of `day` has passed. */
+  highlightedPrayer: PrayerCall['prayer'] | undefined;
+  jumuahTimes: WallClockTime[];
+  skyPeriod: SkyPeriod;
+}
+
+export function getOutletStatus(
+  timetable: PrayerTimetable,
+  now: Date,
+  language: Language,
+): OutletStatus {
+  const today = getZonedDate(now, timetable.timeZone);
+  const nextCall = findNextPrayerCall(timetable, now);
+  return {
+    day: resolvePrayerDay(timetable, today),
+    dateLine: [
+      formatCalendarDate(today, 'weekdayDayMonth', language),
+      formatHijriDate(today, timetable.hijriOffsetDays, language),
+    ].join(' · '),
+    nextCall,
+    highlightedPrayer: nextCall?.day.date === today ? nextCall.prayer : undefined,
+    jumuahTimes: getUpcomingJumuah(timetable.jumuahSchedules, today).times,
+    skyPeriod: getSkyPeriod(timetable, now),
+  };
+}
+
+/** "Asr in" or "Asr iqamah in" */
+export function describeOutletCountdown({ prayer, kind }: PrayerCall, language: Language): string {
+  const texts = OUTLET_TEXTS[language];
+  return kind === 'adhan' || prayer === 'jumuah'
+    ? texts.describeAdhanCountdown(texts.prayerNames[prayer])
+    : texts.describeIqamahCountdown(texts.prayerNames[prayer]);
+}

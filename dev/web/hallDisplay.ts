@@ -1,0 +1,3 @@
+import { startHallDisplay } from '../../web/display/startHallDisplay';
+
+startHallDisplay();

@@ -1,0 +1,54 @@
+import {
+  addCalendarDays,
+  createSkylineMarkup,
+  describeOutletCountdown,
+  formatCountdown,
+  formatWallClockTime,
+  toInstant,
+  type PrayerCall,
+  type SkyPeriod,
+} from '@riwaq/core';
+import { html, SafeHtml } from '../../../http/html';
+import type { PageModel } from './pageModel';
+
+export function renderSky(period: SkyPeriod, content: SafeHtml): SafeHtml {
+  return html`<header id="hero" class="hero sky-${period}" data-live>
+    ${new SafeHtml(createSkylineMarkup(period))}
+    <div class="hero-text">${content}</div>
+  </header>`;
+}
+
+/** web/outletCountdown.ts reads the data attributes. */
+function renderCountdown(
+  { organization, day, now, query, texts }: PageModel,
+  call: PrayerCall,
+): SafeHtml {
+  const midnight = toInstant(
+    addCalendarDays(day.date, 1),
+    '00:00',
+    organization.timetable.timeZone,
+  );
+  const expiry = call.instant < midnight ? call.instant : midnight;
+  const callName = call.prayer === 'jumuah' ? texts.prayerNames.jumuah : texts[call.kind];
+  return html`<p class="countdown-label">${describeOutletCountdown(call, query.language)}</p>
+    <p
+      class="countdown"
+      role="timer"
+      data-target="${call.instant.toISOString()}"
+      data-expiry="${expiry.toISOString()}"
+    >
+      ${formatCountdown(now, call.instant)}
+    </p>
+    <p>${callName} ${formatWallClockTime(call.time, query.timeFormat, query.language)}</p>`;
+}
+
+export function renderHero(model: PageModel): SafeHtml {
+  const { organization, dateLine, nextCall, skyPeriod } = model;
+  const isMosque = organization.type === 'mosque';
+  return renderSky(
+    skyPeriod,
+    html`<h1><bdi>${organization.name}</bdi></h1>
+      <p><bdi>${isMosque ? dateLine : organization.address}</bdi></p>
+      ${isMosque && nextCall && renderCountdown(model, nextCall)}`,
+  );
+}

@@ -1,0 +1,49 @@
+import { DAILY_TIMES, formatOutletTime, listOutletNotices, type DailyTime } from '@riwaq/core';
+import { html, type SafeHtml } from '../../../http/html';
+import type { PageModel } from './pageModel';
+
+function renderPrayerRow(
+  { day, highlightedPrayer, query, texts }: PageModel,
+  name: DailyTime,
+): SafeHtml {
+  const { adhan, iqamah } = name === 'sunrise' ? { adhan: day.sunrise, iqamah: null } : day[name];
+  const isReplacedByJumuah = name === 'dhuhr' && day.jumuahSessions.length > 0;
+  const hasCongregation = name !== 'sunrise' && !isReplacedByJumuah;
+  return html`<tr aria-current="${String(name === highlightedPrayer)}">
+    <th scope="row">${texts.prayerNames[name]}</th>
+    <td>${formatOutletTime(adhan?.time, query)}</td>
+    <td><b>${hasCongregation && formatOutletTime(iqamah?.time, query)}</b></td>
+  </tr>`;
+}
+
+function renderJumuah({ jumuahTimes, highlightedPrayer, query, texts }: PageModel): SafeHtml {
+  return html`<p class="sessions" aria-current="${String(highlightedPrayer === 'jumuah')}">
+    <b>${texts.prayerNames.jumuah}</b>
+    ${jumuahTimes.map(time => html`<span class="label">${formatOutletTime(time, query)}</span>`)}
+  </p>`;
+}
+
+export function renderToday(model: PageModel): SafeHtml {
+  const { organization, day, jumuahTimes, query, texts } = model;
+  const notices = listOutletNotices(organization.timetable, day.date, query);
+  return html`<section id="today" class="card today" aria-labelledby="today-title" data-live>
+    <div class="card-header">
+      <h2 id="today-title">${texts.todaysPrayers}</h2>
+      <span class="label ${day.source}">${texts[day.source]}</span>
+    </div>
+    <table>
+      <thead>
+        <tr>
+          <th scope="col">${texts.prayer}</th>
+          <th scope="col">${texts.adhan}</th>
+          <th scope="col">${texts.iqamah}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${DAILY_TIMES.map(name => renderPrayerRow(model, name))}
+      </tbody>
+    </table>
+    ${jumuahTimes.length > 0 && renderJumuah(model)}
+    ${notices.map(notice => html`<p class="notice">${notice}</p>`)}
+  </section>`;
+}

@@ -1,0 +1,103 @@
+import {
+  createSkyCssGradient,
+  createSkylineMarkup,
+  describeOutletCountdown,
+  describeOutletEvent,
+  formatCountdown,
+  formatWallClockTime,
+  getOutletStatus,
+  getZonedTime,
+  listOutletNotices,
+  OUTLET_TEXTS,
+  type HallDisplayContent,
+  type OutletOptions,
+} from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { DisplayIcon } from './DisplayIcon';
+import { DISPLAY_TEXTS } from './displayTexts';
+import { PrayerTiles } from './PrayerTiles';
+import { useClock } from './useClock';
+
+interface TimesScreenProps {
+  content: HallDisplayContent;
+  now: Date;
+  isOffline: boolean;
+  options: OutletOptions;
+}
+
+const COUNTDOWN_STEP_MS = 1000;
+const NOTICE_DURATION_MS = 10_000;
+const MAX_EVENT_COUNT = 3;
+
+function Countdown({ target }: { target: Date }): ReactNode {
+  return (
+    <p role="timer" className="countdown">
+      {formatCountdown(useClock(COUNTDOWN_STEP_MS), target)}
+    </p>
+  );
+}
+
+function RotatingNotice({ notices }: { notices: string[] }): ReactNode {
+  const index = (useClock(NOTICE_DURATION_MS).getTime() / NOTICE_DURATION_MS) % notices.length;
+  return (
+    <>
+      <DisplayIcon name="bullhorn-outline" />
+      <p key={index} className="notice">
+        {notices[index]}
+      </p>
+    </>
+  );
+}
+
+export function TimesScreen({ content, now, isOffline, options }: TimesScreenProps): ReactNode {
+  const { language, timeFormat } = options;
+  const { name, timetable, events } = content;
+  const texts = OUTLET_TEXTS[language];
+  const status = getOutletStatus(timetable, now, language);
+  const { day, nextCall, skyPeriod } = status;
+  const notices = [
+    ...listOutletNotices(timetable, day.date, options),
+    ...events
+      .filter(event => new Date(event.endsAt) > now)
+      .slice(0, MAX_EVENT_COUNT)
+      .map(event => `${event.title} · ${describeOutletEvent(event, day.date, options)}`),
+  ];
+
+  return (
+    <main className="times-screen">
+      <header style={{ background: createSkyCssGradient(skyPeriod) }}>
+        <div
+          className="artwork"
+          dangerouslySetInnerHTML={{ __html: createSkylineMarkup(skyPeriod) }}
+        />
+        <div>
+          <h1>
+            <bdi>{name}</bdi>
+          </h1>
+          <p>{status.dateLine}</p>
+        </div>
+        <p className="clock">
+          {formatWallClockTime(getZonedTime(now, timetable.timeZone), timeFormat, language)}
+        </p>
+        {nextCall && (
+          <div className="next-call">
+            <p className="countdown-label">{describeOutletCountdown(nextCall, language)}</p>
+            <Countdown target={nextCall.instant} />
+          </div>
+        )}
+      </header>
+      <PrayerTiles status={status} options={options} />
+      <footer>
+        {notices.length > 0 && <RotatingNotice notices={notices} />}
+        <div className="footnotes">
+          <p>
+            {texts.prayerNames.sunrise}{' '}
+            <b>{formatWallClockTime(day.sunrise.time, timeFormat, language)}</b>
+            {day.source === 'calculated' && ` · ${texts.calculated}`}
+          </p>
+          {isOffline && <small role="status">{DISPLAY_TEXTS[language].savedTimes}</small>}
+        </div>
+      </footer>
+    </main>
+  );
+}
