@@ -1,3 +1,4 @@
 export * from './schoolApi';
 export * from './schoolRules';
+export * from './schoolSchemas';
 export * from './sectionRights';

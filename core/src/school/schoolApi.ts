@@ -5,19 +5,28 @@ import type { SectionRights } from './sectionRights';
 export const SCHOOL_PATHS = {
   structure: '/organizations/:organizationId/school',
   settings: '/organizations/:organizationId/school/settings',
-  term: '/organizations/:organizationId/terms/:termId',
-  holiday: '/organizations/:organizationId/holidays/:holidayId',
+  term: '/organizations/:organizationId/terms/:id',
+  holiday: '/organizations/:organizationId/holidays/:id',
   programs: '/organizations/:organizationId/programs',
-  program: '/organizations/:organizationId/programs/:programId',
-  class: '/organizations/:organizationId/classes/:classId',
-  section: '/organizations/:organizationId/sections/:sectionId',
-  subject: '/organizations/:organizationId/subjects/:subjectId',
+  program: '/organizations/:organizationId/programs/:id',
+  class: '/organizations/:organizationId/classes/:id',
+  section: '/organizations/:organizationId/sections/:id',
+  subject: '/organizations/:organizationId/subjects/:id',
 } as const;
 
 export const SCHOOL_STAFF_ROLES: readonly Role[] = ['school_admin', 'teacher'];
 export const FAMILY_ROLES = ['parent', 'student'] as const;
 export type FamilyRole = (typeof FAMILY_ROLES)[number];
 export const SCHOOL_ROLES: readonly Role[] = [...SCHOOL_STAFF_ROLES, ...FAMILY_ROLES];
+
+export const MAX_CLASS_CAPACITY = 2000;
+
+// prettier-ignore
+export const SCHOOL_CURRENCIES = [
+  'AED', 'AUD', 'BDT', 'BHD', 'CAD', 'CHF', 'DKK', 'DZD', 'EGP', 'EUR', 'GBP', 'GHS', 'IDR', 'INR',
+  'JOD', 'JPY', 'KES', 'KWD', 'LKR', 'MAD', 'MYR', 'NGN', 'NOK', 'NZD', 'OMR', 'PKR', 'QAR', 'SAR',
+  'SEK', 'SGD', 'TND', 'TRY', 'TZS', 'USD', 'XOF', 'ZAR',
+] as const;
 
 export interface SchoolSettings {
   /** An ISO 4217 code. */

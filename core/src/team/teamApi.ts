@@ -46,6 +46,8 @@ export interface Invitation {
   /** Null for an emailed invitation, whose code only the recipient gets. */
   code: string | null;
   redeemer: { name: string; email: string } | null;
+  /** The students to whom it links a parent's or student's account. */
+  studentNames: string[];
   expiresAt: string;
 }
 

@@ -35,10 +35,12 @@ interface InvitationBatch {
   invitations: (NewInvitation & { code: string })[];
 }
 
-const INVITATION_COLUMNS = `
+export const INVITATION_COLUMNS = `
   id, role, status, email, CASE WHEN email IS NULL THEN code END AS code, expires_at AS "expiresAt",
   (SELECT json_build_object('name', name, 'email', users.email)
-   FROM users WHERE users.id = redeemer_id) AS redeemer`;
+   FROM users WHERE users.id = redeemer_id) AS redeemer,
+  ARRAY(SELECT name FROM invitation_students JOIN students ON students.id = student_id
+        WHERE invitation_id = invitations.id ORDER BY name) AS "studentNames"`;
 
 const RECEIVED_COLUMNS = `
   id, role, status, organization_id AS "organizationId", email IS NULL AS "needsConfirmation",

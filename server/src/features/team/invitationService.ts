@@ -20,6 +20,7 @@ import { enqueueJob } from '../../jobs/jobQueue';
 import { markEmailVerified, type User } from '../auth/userQueries';
 import { lockOrganization } from '../organizations/lockOrganization';
 import { insertMembership } from '../organizations/membershipQueries';
+import { insertInvitedLinks } from '../students/studentAccountQueries';
 import {
   countInvitations,
   insertInvitations,
@@ -84,6 +85,7 @@ async function grantInvitedRole(
   userId: string,
 ): Promise<void> {
   await insertMembership(client, invitation.organizationId, userId, invitation.role);
+  await insertInvitedLinks(client, invitation.id, userId);
   await updateInvitationStatus(client, invitation.id, 'accepted', userId);
 }
 

@@ -1,0 +1,96 @@
+import { detectRosterDateOrder, parseRoster } from './parseRoster';
+import { detectRosterLayout } from './rosterColumns';
+
+function toRows(lines) {
+  return lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split(';') }));
+}
+
+function parseLines(...lines) {
+  const rows = toRows(lines);
+  return parseRoster(rows, detectRosterLayout(rows), 'dayFirst', '2027-01-07');
+}
+
+describe('detectRosterLayout', () => {
+  it.each([
+    ['name;program;dateOfBirth', ['name', 'className', 'dateOfBirth']],
+    [
+      'Child’s name;D.O.B.;Parent/Guardian;Mobile no.',
+      ['name', 'dateOfBirth', 'guardianName', 'guardianPhone'],
+    ],
+    ['اسم الطالب;تاريخ الميلاد;رقم جوال ولي الأمر', ['name', 'dateOfBirth', 'guardianPhone']],
+    ['Name;Surname', ['firstName', 'lastName']],
+    ['username;firstname;email', [null, 'firstName', null]],
+    ['name;bank_name;caste;national_identification_no', ['name', null, null, null]],
+    ['Name;Programme;Class', ['name', null, 'className']],
+  ])('maps %s', (header, expectedFields) => {
+    expect(detectRosterLayout(toRows([header])).fields).toEqual(expectedFields);
+  });
+
+  it('finds the header below a title', () => {
+    expect(
+      detectRosterLayout(toRows(['Our students', 'Name;Class', 'Sara;A'])).headerRowCount,
+    ).toBe(2);
+  });
+
+  it('finds no header in a plain list of names', () => {
+    expect(detectRosterLayout(toRows(['Sara Ali']))).toEqual({ headerRowCount: 0, fields: [null] });
+  });
+});
+
+it('joins name parts in reading order', () => {
+  expect(parseLines('Last Name;Middle Name;First Name', 'Ali;Noor;Sara').entries[0].name).toBe(
+    'Sara Noor Ali',
+  );
+});
+
+it('reads a date in Arabic-Indic digits', () => {
+  expect(parseLines('name;dob', 'Sara;٢٥/١٢/٢٠١٧').entries[0].dateOfBirth).toBe('2017-12-25');
+});
+
+it('detects no date order when both fit', () => {
+  const rows = toRows(['name;dob', 'Sara;03/04/2016']);
+
+  expect(detectRosterDateOrder(rows, detectRosterLayout(rows))).toBeNull();
+});
+
+it.each([
+  ['07700 900101', '07700 900101'],
+  ['="07700900101"', '07700900101'],
+  ['N/A', ''],
+])('keeps the phone cell %s as the text "%s"', (cell, expectedPhone) => {
+  expect(parseLines('name;phone', `Sara;${cell}`).entries[0].emergencyPhone).toBe(expectedPhone);
+});
+
+it('merges guardian columns that repeat the father', () => {
+  const { entries } = parseLines(
+    'name;father_name;father_phone;guardian_name;guardian_email',
+    'Sara;Adil Ali;07700900001;Adil Ali;Adil@example.org',
+  );
+
+  expect(entries[0].guardians).toEqual([
+    { name: 'Adil Ali', relation: 'father', phone: '07700900001', email: 'adil@example.org' },
+  ]);
+});
+
+it.each([
+  ['Sara;31/02/2016;', 'invalidDate', '31/02/2016'],
+  ['Sara;01/02/2030;', 'futureBirthDate', '01/02/2030'],
+  ['Sara;;4.477E+11', 'invalidContactPhone', '4.477E+11'],
+  [';01/02/2016;', 'missingStudentName', ''],
+  ['Total;;', 'missingStudentName', ''],
+])('leaves out the row "%s" with %s', (line, messageKey, value) => {
+  expect(parseLines('name;dob;phone', line)).toMatchObject({
+    entries: [],
+    problems: [{ rowNumber: 2, messageKey, value }],
+  });
+});
+
+it('leaves out a row that repeats a name and a date of birth', () => {
+  expect(parseLines('name;dob', 'Sara;2016-02-01', 'Sara;2016-02-01').problems).toMatchObject([
+    { rowNumber: 3, messageKey: 'repeatedStudent' },
+  ]);
+});
+
+it('keeps two rows that hold only the same name', () => {
+  expect(parseLines('name', 'Muhammad Ali', 'Muhammad Ali').entries).toHaveLength(2);
+});

@@ -1,0 +1,159 @@
+import { toFieldIssue } from '../api/toFieldIssue';
+import { normalizeSearchText } from '../locale/normalizeSearchText';
+import { detectDateOrder, parseDateCell, type DateOrder } from '../spreadsheets/dateColumn';
+import type { SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
+import type { CalendarDate } from '../time/calendarDate';
+import { GUARDIAN_COLUMN_GROUPS, type RosterField, type RosterLayout } from './rosterColumns';
+import { rosterEntrySchema, type RosterEntry } from './rosterImportSchemas';
+import type { GuardianRelation } from './studentApi';
+import { rejectFutureBirthDate, type GuardianInput } from './studentSchemas';
+
+const EMPTY_CELL_PATTERN = /^(?:[-–—?]+|#?n\/a|na|none|null|nil|unknown|لا يوجد)$/i;
+const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?|المجموع|الإجمالي)(?![\p{L}])/iu;
+const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+/** Spreadsheets mark a number as text with '0770… or ="0770…". */
+const TEXT_MARKER_PATTERN = /^'|^="|"$/g;
+
+const RELATIONS_BY_WORD = new Map<string, GuardianRelation>([
+  ...['mother', 'mum', 'mom', 'ام', 'الام'].map(word => [word, 'mother'] as const),
+  ...['father', 'dad', 'اب', 'الاب'].map(word => [word, 'father'] as const),
+]);
+
+/** Why a row is left out. `messageKey` names a text in the app's `validation` catalogue. */
+export interface RosterProblem {
+  rowNumber: number;
+  studentName: string;
+  /** The offending cell. Empty when the problem concerns the whole row. */
+  value: string;
+  messageKey: string;
+  limit?: number;
+}
+
+/** The labels are the class and section as the file spells them, and may be empty. */
+export interface LabelledRosterEntry extends RosterEntry {
+  classLabel: string;
+  sectionLabel: string;
+}
+
+export interface ParsedRoster {
+  entries: LabelledRosterEntry[];
+  problems: RosterProblem[];
+}
+
+type CellReader = (field: RosterField) => string;
+
+function createCellReader({ cells }: SpreadsheetRow, { fields }: RosterLayout): CellReader {
+  return field => {
+    const text = (cells[fields.indexOf(field)] ?? '')
+      .replace(INVISIBLE_CHARACTER_PATTERN, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .normalize();
+    // "Na" and "Nil" are also names.
+    const isNamePart = field === 'firstName' || field === 'lastName';
+    return EMPTY_CELL_PATTERN.test(text) && !(isNamePart && /^\p{L}+$/u.test(text)) ? '' : text;
+  };
+}
+
+function readName(readCell: CellReader): string {
+  const parts = [readCell('firstName'), readCell('middleName'), readCell('lastName')];
+  return readCell('name') || parts.filter(Boolean).join(' ');
+}
+
+/** Merges columns that name one person twice, such as the father and the guardian. */
+function readGuardians(readCell: CellReader): GuardianInput[] {
+  const guardiansByName = new Map<string, GuardianInput>();
+  for (const group of GUARDIAN_COLUMN_GROUPS) {
+    const phone = readCell(`${group}Phone`).replace(TEXT_MARKER_PATTERN, '');
+    const email = readCell(`${group}Email`);
+    const name = readCell(`${group}Name`) || email || phone;
+    const relationText = group === 'guardian' ? readCell('guardianRelation') : group;
+    const relation = RELATIONS_BY_WORD.get(normalizeSearchText(relationText));
+    const earlier = guardiansByName.get(normalizeSearchText(name));
+    if (name) {
+      guardiansByName.set(normalizeSearchText(name), {
+        name,
+        phone: earlier?.phone || phone,
+        email: earlier?.email || email,
+        relation: relation ?? earlier?.relation ?? 'guardian',
+      });
+    }
+  }
+  return [...guardiansByName.values()];
+}
+
+/** The rows below the header, without repeats of it. */
+export function listRosterRows(rows: SpreadsheetRow[], layout: RosterLayout): SpreadsheetRow[] {
+  const headerText = rows[layout.headerRowCount - 1]?.cells.join();
+  return rows.slice(layout.headerRowCount).filter(row => row.cells.join() !== headerText);
+}
+
+/** Null when the dates of birth fit both day-first and month-first. */
+export function detectRosterDateOrder(
+  rows: SpreadsheetRow[],
+  layout: RosterLayout,
+): DateOrder | null {
+  return detectDateOrder(
+    listRosterRows(rows, layout).map(row => createCellReader(row, layout)('dateOfBirth')),
+  );
+}
+
+export function parseRoster(
+  rows: SpreadsheetRow[],
+  layout: RosterLayout,
+  dateOrder: DateOrder,
+  today: CalendarDate,
+): ParsedRoster {
+  const schema = rejectFutureBirthDate(rosterEntrySchema, today);
+  const roster: ParsedRoster = { entries: [], problems: [] };
+  const identities = new Set<string>();
+
+  for (const row of listRosterRows(rows, layout)) {
+    const readCell = createCellReader(row, layout);
+    const name = readName(readCell);
+    const dateText = readCell('dateOfBirth');
+    const problem = { rowNumber: row.rowNumber, studentName: name, value: '' };
+    if (!/\p{L}/u.test(name) || TOTAL_ROW_PATTERN.test(name)) {
+      roster.problems.push({ ...problem, messageKey: 'missingStudentName' });
+      continue;
+    }
+
+    const { data: entry, error } = schema.safeParse(
+      {
+        rowNumber: row.rowNumber,
+        name,
+        dateOfBirth: dateText ? (parseDateCell(dateText, dateOrder) ?? dateText) : null,
+        emergencyPhone: readCell('emergencyPhone').replace(TEXT_MARKER_PATTERN, ''),
+        medicalNote: readCell('medicalNote'),
+        guardians: readGuardians(readCell),
+      },
+      { reportInput: true },
+    );
+    if (error) {
+      for (const issue of error.issues) {
+        const { path, messageKey, limit } = toFieldIssue(issue);
+        const value = path === 'dateOfBirth' ? dateText : String(issue.input);
+        roster.problems.push({ ...problem, value, messageKey, limit });
+      }
+      continue;
+    }
+
+    // A name alone identifies nobody: two such rows are namesakes.
+    const identity = JSON.stringify([
+      normalizeSearchText(name),
+      entry.dateOfBirth,
+      entry.guardians,
+    ]);
+    if (identities.has(identity) && (entry.dateOfBirth || entry.guardians.length > 0)) {
+      roster.problems.push({ ...problem, messageKey: 'repeatedStudent' });
+      continue;
+    }
+    identities.add(identity);
+    roster.entries.push({
+      ...entry,
+      classLabel: readCell('className'),
+      sectionLabel: readCell('sectionName'),
+    });
+  }
+  return roster;
+}

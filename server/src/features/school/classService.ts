@@ -1,0 +1,47 @@
+import type { SchoolClassInput, SchoolRecordKey } from '@riwaq/core';
+import { randomUUID } from 'node:crypto';
+import type { PoolClient } from 'pg';
+import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
+import {
+  archiveClass,
+  archiveSection,
+  findOpenSection,
+  listOpenSectionsByClass,
+  upsertClass,
+  upsertSection,
+} from './classQueries';
+
+// Each function expects the client of runWithSchoolLock.
+
+export async function saveClass(
+  client: PoolClient,
+  key: SchoolRecordKey,
+  input: SchoolClassInput,
+): Promise<void> {
+  requireFound(await upsertClass(client, key, input), 'class');
+  const sections = await listOpenSectionsByClass(client, key.organizationId, key.id);
+  const maxStudentCount = Math.max(0, ...sections.map(section => section.studentCount));
+  if (input.capacity < maxStudentCount) {
+    throw new InvalidFieldError('capacity', 'capacityBelowEnrolment', maxStudentCount);
+  }
+  if (sections.length === 0 && input.firstSectionName) {
+    const section = { classId: key.id, name: input.firstSectionName, classTeacherId: null };
+    await upsertSection(client, { ...key, id: randomUUID() }, section);
+  }
+}
+
+export async function closeClass(client: PoolClient, key: SchoolRecordKey): Promise<void> {
+  const sections = await listOpenSectionsByClass(client, key.organizationId, key.id);
+  if (sections.some(section => section.studentCount > 0)) {
+    throw new ConflictError('STUDENTS_STILL_ENROLLED', { classId: key.id });
+  }
+  await archiveClass(client, key);
+}
+
+export async function closeSection(client: PoolClient, key: SchoolRecordKey): Promise<void> {
+  const section = await findOpenSection(client, key.organizationId, key.id);
+  if (section && section.studentCount > 0) {
+    throw new ConflictError('STUDENTS_STILL_ENROLLED', { sectionId: key.id });
+  }
+  await archiveSection(client, key);
+}

@@ -1,0 +1,64 @@
+import {
+  formatCalendarDate,
+  formatSectionName,
+  type ApplicationAcceptance,
+  type ApplicationDecision,
+  type MessageTexts,
+  type ReceivedApplication,
+  type SectionName,
+} from '@riwaq/core';
+import type { PersonalMessage } from '../messages/outgoingMessage';
+
+export function createAcceptanceTexts(
+  { studentName, organizationName }: ReceivedApplication,
+  { joinedOn, note }: ApplicationAcceptance,
+  section: SectionName,
+): MessageTexts {
+  const sectionName = formatSectionName(section);
+  return {
+    en: {
+      subject: `${studentName} has a place`,
+      body: `${organizationName} has accepted your application. ${studentName} joins ${sectionName} on ${formatCalendarDate(joinedOn, 'dayMonthYear', 'en')}.\n\n${note}`.trim(),
+    },
+    ar: {
+      subject: `تم قبول ${studentName}`,
+      body: `قبلت ${organizationName} طلبك. يبدأ دوام ${studentName} في ${sectionName} بتاريخ ${formatCalendarDate(joinedOn, 'dayMonthYear', 'ar')}.\n\n${note}`.trim(),
+    },
+  };
+}
+
+export function createRejectionTexts(
+  { studentName, organizationName, programName }: ReceivedApplication,
+  note: string,
+): MessageTexts {
+  return {
+    en: {
+      subject: `Your application for ${studentName}`,
+      body: `${organizationName} can’t offer ${studentName} a place in ${programName} at the moment.\n\n${note}`.trim(),
+    },
+    ar: {
+      subject: `طلب التحاق ${studentName}`,
+      body: `يتعذر على ${organizationName} قبول ${studentName} في ${programName} حاليًا.\n\n${note}`.trim(),
+    },
+  };
+}
+
+/** The push names neither the child nor the decision. */
+export function createDecisionMessage(
+  { id, organizationId, organizationName, applicantId }: ReceivedApplication,
+  { status }: ApplicationDecision,
+  texts: MessageTexts,
+): PersonalMessage {
+  return {
+    organizationId,
+    userIds: [applicantId],
+    type: 'application',
+    texts,
+    pushTexts: {
+      en: { subject: organizationName, body: 'There is a decision on your application.' },
+      ar: { subject: organizationName, body: 'صدر قرار بشأن طلبك.' },
+    },
+    linkPath: '/applications',
+    deduplicationKey: `application_${status}:${id}`,
+  };
+}

@@ -1,0 +1,151 @@
+import type {
+  ApplicationAcceptance,
+  ApplicationDecision,
+  ApplicationInput,
+  MessageTexts,
+  ReceivedApplication,
+} from '@riwaq/core';
+import { randomUUID } from 'node:crypto';
+import type { PoolClient } from 'pg';
+import { isConstraintViolation } from '../../database/databaseErrors';
+import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
+import { sendMessage } from '../messages/sendMessage';
+import { insertMembership } from '../organizations/membershipQueries';
+import { listPublicPrograms } from '../school/setupQueries';
+import {
+  createAcceptanceTexts,
+  createDecisionMessage,
+  createRejectionTexts,
+} from './applicationMessages';
+import {
+  deleteApplication,
+  findApplication,
+  updateApplicationDecision,
+  upsertApplication,
+  type ApplicationKey,
+} from './applicationQueries';
+import { enrolNewStudent } from './enrolmentService';
+import { findGuardianByEmail, upsertGuardianAssignments, upsertGuardians } from './guardianQueries';
+import { insertStudentLink } from './studentAccountQueries';
+
+// Each function expects the client of runWithSchoolLock.
+
+/** Undefined unless the application is the applicant's own. Throws once it has been decided. */
+async function findEditableApplication(
+  client: PoolClient,
+  key: ApplicationKey,
+): Promise<ReceivedApplication | undefined> {
+  const application = await findApplication(client, key.organizationId, key.applicationId);
+  if (application?.applicantId !== key.applicantId) {
+    return undefined;
+  }
+  if (application.status !== 'submitted') {
+    throw new ConflictError('APPLICATION_ALREADY_DECIDED');
+  }
+  return application;
+}
+
+export async function submitApplication(
+  client: PoolClient,
+  key: ApplicationKey,
+  input: ApplicationInput,
+  now: Date,
+): Promise<void> {
+  const existingApplication = await findEditableApplication(client, key);
+  const programs = await listPublicPrograms(client, key.organizationId);
+  const isOpen = programs.some(
+    program => program.id === input.programId && program.isAcceptingApplications,
+  );
+  if (!isOpen && existingApplication?.programId !== input.programId) {
+    throw new InvalidFieldError('programId', 'programClosed');
+  }
+  try {
+    requireFound(await upsertApplication(client, key, input, now), 'application');
+  } catch (error) {
+    throw isConstraintViolation(error, 'applications_one_submitted_per_child')
+      ? new ConflictError('APPLICATION_ALREADY_SUBMITTED')
+      : error;
+  }
+}
+
+export async function withdrawApplication(client: PoolClient, key: ApplicationKey): Promise<void> {
+  if (await findEditableApplication(client, key)) {
+    await deleteApplication(client, key.applicationId);
+  }
+}
+
+async function linkApplicantAsParent(
+  client: PoolClient,
+  application: ReceivedApplication,
+  studentId: string,
+): Promise<void> {
+  const {
+    organizationId,
+    applicantId: userId,
+    applicantName: name,
+    applicantEmail: email,
+    phone,
+    relation,
+  } = application;
+  const existingGuardian = await findGuardianByEmail(client, organizationId, email);
+  const guardianId = existingGuardian?.id ?? randomUUID();
+  if (!existingGuardian) {
+    await upsertGuardians(client, organizationId, [{ id: guardianId, name, phone, email }]);
+  }
+  await upsertGuardianAssignments(client, organizationId, [{ studentId, guardianId, relation }]);
+  await insertMembership(client, organizationId, userId, 'parent');
+  await insertStudentLink(client, organizationId, { studentId, userId, role: 'parent' });
+}
+
+async function acceptApplication(
+  client: PoolClient,
+  application: ReceivedApplication,
+  acceptance: ApplicationAcceptance,
+): Promise<MessageTexts> {
+  const studentId = randomUUID();
+  const section = await enrolNewStudent(client, application.organizationId, studentId, {
+    name: application.studentName,
+    dateOfBirth: application.dateOfBirth,
+    emergencyPhone: application.phone,
+    medicalNote: '',
+    sectionId: acceptance.sectionId,
+    joinedOn: acceptance.joinedOn,
+  });
+  await linkApplicantAsParent(client, application, studentId);
+  await updateApplicationDecision(client, application.id, acceptance, studentId);
+  return createAcceptanceTexts(application, acceptance, section);
+}
+
+async function rejectApplication(
+  client: PoolClient,
+  application: ReceivedApplication,
+  rejection: ApplicationDecision,
+): Promise<MessageTexts> {
+  await updateApplicationDecision(client, application.id, rejection, null);
+  return createRejectionTexts(application, rejection.note);
+}
+
+/** Repeating a decision changes nothing. A rejected application may still be accepted later. */
+export async function decideApplication(
+  client: PoolClient,
+  organizationId: string,
+  applicationId: string,
+  decision: ApplicationDecision,
+  now: Date,
+): Promise<void> {
+  const application = requireFound(
+    await findApplication(client, organizationId, applicationId),
+    'application',
+  );
+  if (application.status === decision.status) {
+    return;
+  }
+  if (application.status === 'accepted') {
+    throw new ConflictError('APPLICATION_ALREADY_DECIDED');
+  }
+  const texts =
+    decision.status === 'accepted'
+      ? await acceptApplication(client, application, decision)
+      : await rejectApplication(client, application, decision);
+  await sendMessage(client, createDecisionMessage(application, decision, texts), now);
+}

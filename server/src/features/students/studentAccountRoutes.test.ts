@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { createUser } from '../../../../dev/testing/server/builders';
+import { createSchool, createStudent } from '../../../../dev/testing/server/schoolBuilders';
+import { setUpTestServer } from '../../../../dev/testing/server/testServer';
+
+const server = setUpTestServer();
+let school;
+let user;
+
+beforeEach(async () => {
+  school = await createSchool(server);
+  user = await createUser(server, { name: 'Karim Mansour' });
+});
+
+function putGuardian(studentId, guardianId = randomUUID()) {
+  return school.admin.put(`${school.path}/students/${studentId}/guardians/${guardianId}`, {
+    name: 'Karim Mansour',
+    relation: 'father',
+    phone: '07700 900400',
+    email: user.email,
+  });
+}
+
+function createInvitationCode(studentIds) {
+  return school.admin.put(`${school.path}/student-invitations/${randomUUID()}`, {
+    role: 'parent',
+    email: null,
+    studentIds,
+  });
+}
+
+async function inviteGuardians() {
+  return (await school.admin.post(`${school.path}/guardian-invitations`)).body.guardianCount;
+}
+
+function getLinkedStudents(client = user) {
+  return client.get(`${school.path}/linked-students`);
+}
+
+it('gives no access to an account that only matches a guardian’s name and email', async () => {
+  await putGuardian(school.studentId);
+
+  expect((await getLinkedStudents()).status).toBe(403);
+});
+
+it('links both children of a guardian through one emailed invitation', async () => {
+  const guardianId = randomUUID();
+  await putGuardian(school.studentId, guardianId);
+  await putGuardian(await createStudent(server, school, { name: 'Yusuf Mansour' }), guardianId);
+  await inviteGuardians();
+  await server.runQueuedJobs();
+  const [, code] = /code=(\w+)/.exec(server.listEmails(user.email)[0].text);
+
+  await user.put(`/invitations/${code}/redemption`);
+
+  expect((await getLinkedStudents()).body).toMatchObject([
+    { name: 'Aisha Mansour' },
+    { name: 'Yusuf Mansour' },
+  ]);
+});
+
+it('does not invite a guardian twice', async () => {
+  await putGuardian(school.studentId);
+
+  expect([await inviteGuardians(), await inviteGuardians()]).toEqual([1, 0]);
+});
+
+it('links the holder of a code only once an admin confirms them', async () => {
+  const { id, code } = (await createInvitationCode([school.studentId])).body;
+  await user.put(`/invitations/${code}/redemption`);
+  expect((await getLinkedStudents()).status).toBe(403);
+
+  await school.admin.put(`${school.path}/team/invitations/${id}/confirmation`);
+
+  expect((await getLinkedStudents()).body).toMatchObject([
+    { name: 'Aisha Mansour', role: 'parent' },
+  ]);
+});
+
+it('refuses an invitation for a student of another school', async () => {
+  const { studentId } = await createSchool(server);
+
+  expect((await createInvitationCode([studentId])).status).toBe(404);
+});
+
+it('ends a parent’s access when their last link is removed', async () => {
+  await school.admin.delete(
+    `${school.path}/students/${school.studentId}/accounts/${school.parent.id}/parent`,
+  );
+
+  expect((await getLinkedStudents(school.parent)).status).toBe(403);
+});
+
+it('suggests an existing guardian with their children', async () => {
+  await putGuardian(school.studentId);
+
+  const { body } = await school.admin.get(`${school.path}/guardians`, { query: 'kari' });
+
+  expect(body).toMatchObject([{ name: 'Karim Mansour', children: [{ name: 'Aisha Mansour' }] }]);
+});
