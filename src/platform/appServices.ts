@@ -7,6 +7,7 @@ import type { Connectivity } from './connectivity';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceLocale } from './deviceLocale';
 import type { FilePicker } from './filePicker';
+import type { GridCellInputProps } from './gridCellInput';
 import type { Haptics } from './haptics';
 import type { InstanceCoordinator } from './instanceCoordinator';
 import type { LocationProvider } from './locationProvider';
@@ -41,6 +42,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  GridCellInput: ComponentType<GridCellInputProps>;
   MediaEmbed: ComponentType<MediaEmbedProps>;
   ModalContainer: ComponentType<ModalContainerProps>;
   /** Null when the build has no Google Maps key. */

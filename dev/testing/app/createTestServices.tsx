@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 import type { AppServices } from '../../../src/platform/appServices';
+import { NativeGridCellInput } from '../../../src/platform/native/NativeGridCellInput';
 import { createSingleInstanceCoordinator } from '../../../src/platform/native/singleInstanceCoordinator';
 import { createMemoryTokenStorage, type KeyValueStorage } from '../../../src/platform/storage';
 import { SEED_POSITION } from '../../seed/seedIds';
@@ -67,6 +68,7 @@ export function createTestServices(server: StandInServer): TestServices {
       <TextInput aria-label={accessibilityLabel} value={value ?? ''} onChangeText={onChange} />
     ),
     MediaEmbed: ({ url, title }) => <View aria-label={title} testID={url} />,
+    GridCellInput: NativeGridCellInput,
     ModalContainer: ({ children }) => <View>{children}</View>,
     StreetMap: null,
   };

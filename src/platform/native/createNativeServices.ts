@@ -10,6 +10,7 @@ import { nativeCompass } from './nativeCompass';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFilePicker } from './nativeFilePicker';
+import { NativeGridCellInput } from './NativeGridCellInput';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeLocale } from './nativeLocale';
 import { nativeLocation } from './nativeLocation';
@@ -41,6 +42,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createKeychainTokenStorage(),
     DateTimeInput: NativeDateTimeInput,
+    GridCellInput: NativeGridCellInput,
     MediaEmbed: NativeMediaEmbed,
     ModalContainer: NativeModalContainer,
     StreetMap: mapsKey ? NativeStreetMap : null,

@@ -10,6 +10,7 @@ import { webBrowserTab } from './webBrowserTab';
 import { webConnectivity } from './webConnectivity';
 import { WebDateTimeInput } from './WebDateTimeInput';
 import { webFilePicker } from './webFilePicker';
+import { WebGridCellInput } from './WebGridCellInput';
 import { webHaptics } from './webHaptics';
 import { webLocale } from './webLocale';
 import { webLocation } from './webLocation';
@@ -40,6 +41,7 @@ export function createWebServices(): AppServices {
     storage: createAsyncStorage(STORAGE_DATABASE_NAME),
     tokenStorage: createMemoryTokenStorage('cookie'),
     DateTimeInput: WebDateTimeInput,
+    GridCellInput: WebGridCellInput,
     MediaEmbed: WebMediaEmbed,
     ModalContainer: WebModalContainer,
     StreetMap: import.meta.env.GOOGLE_MAPS_WEB_KEY ? LazyStreetMap : null,
