@@ -1,5 +1,7 @@
-import { emitCompassHeading } from './support/emitCompassHeading';
+import { COMPASS_PERMISSIONS, emitCompassHeading } from './support/emitCompassHeading';
 import { expect, test } from './support/fixtures';
+
+test.use({ permissions: COMPASS_PERMISSIONS });
 
 test('opens the reader at 2:255 from search', async ({ page }) => {
   await page.goto('/quran');

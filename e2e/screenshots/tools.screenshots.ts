@@ -1,5 +1,5 @@
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
-import { emitCompassHeading } from '../support/emitCompassHeading';
+import { COMPASS_PERMISSIONS, emitCompassHeading } from '../support/emitCompassHeading';
 import { expect, getVisibleText, signIn, test } from '../support/fixtures';
 
 const PHONE_ONLY = { viewportNames: ['phone'] };
@@ -12,6 +12,8 @@ async function captureWhenVisible(page, name, text, options) {
 function tapPad(page, clickCount) {
   return page.getByRole('button', { name: /^Count / }).click({ clickCount });
 }
+
+test.use({ permissions: COMPASS_PERMISSIONS });
 
 test('quran lists and search', async ({ page }) => {
   await page.goto('/tools');
@@ -110,7 +112,10 @@ test('tasbih history', async ({ page, context, server }) => {
   for (const [index, tapCount] of [33, 66, 34, 50, 20, 70, 45].entries()) {
     await context.clock.setSystemTime(`2027-01-0${index + 1}T13:00:00Z`);
     await page.goto('/tasbih');
-    await page.getByRole('radio').nth(index % 4).click();
+    await page
+      .getByRole('radio')
+      .nth(index % 4)
+      .click();
     await tapPad(page, tapCount);
   }
   await page.getByRole('link', { name: 'History' }).click();

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
@@ -42,7 +42,15 @@ export function VirtualList<Item>({
   const styles = useStyles(createStyles);
   const paddingBottom = useContext(ScrollEndPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const isRowGroup = appearance === 'rows';
+
+  // initialScrollIndex is off by however much it misestimates the items just above.
+  function correctInitialOffset(): void {
+    if (initialIndex !== undefined) {
+      listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+    }
+  }
 
   function reportFirstVisibleItem({ viewableItems }: { viewableItems: { item: Item }[] }): void {
     if (viewableItems[0]) {
@@ -60,6 +68,7 @@ export function VirtualList<Item>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -80,7 +89,8 @@ export function VirtualList<Item>({
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       initialScrollIndex={initialIndex}
-      // Keeps the initial item still while the items above it are measured.
+      onLoad={correctInitialOffset}
+      // Scrolling back from initialIndex would jump each time an item is first measured.
       maintainVisibleContentPosition={{ disabled: initialIndex === undefined }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={onFirstVisibleItemChange && reportFirstVisibleItem}

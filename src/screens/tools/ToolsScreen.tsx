@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EntranceTransition } from '../../components/animations/EntranceTransition';
 import { Screen } from '../../components/layout/Screen';
 import { ContinueReadingCard } from './quran/ContinueReadingCard';
+import { OftenReadSection } from './quran/OftenReadSection';
 import { ToolCards } from './ToolCards';
 
 export function ToolsScreen(): ReactNode {
@@ -14,6 +15,9 @@ export function ToolsScreen(): ReactNode {
       </EntranceTransition>
       <EntranceTransition index={1}>
         <ToolCards />
+      </EntranceTransition>
+      <EntranceTransition index={2}>
+        <OftenReadSection />
       </EntranceTransition>
     </Screen>
   );

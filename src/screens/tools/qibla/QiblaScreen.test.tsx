@@ -119,7 +119,12 @@ it('uses the last position when the device cannot be located', async () => {
 });
 
 it('warns that a city is too imprecise near the Kaaba', async () => {
-  await openWithStoredPosition({ latitude: 21.43, longitude: 39.83, timeZone: 'Asia/Riyadh', cityName: 'Mecca' });
+  await openWithStoredPosition({
+    latitude: 21.43,
+    longitude: 39.83,
+    timeZone: 'Asia/Riyadh',
+    cityName: 'Mecca',
+  });
 
   expect(await screen.findByText(/This close to the Kaaba/)).toBeOnTheScreen();
 });

@@ -3,11 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AnimatedPressable } from '../../../components/animations/AnimatedPressable';
+import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Column, Row } from '../../../components/layout/Flex';
 import { AyahSpan } from '../../../components/quran/AyahSpan';
 import { ScriptureText } from '../../../components/quran/ScriptureText';
-import { AppText } from '../../../components/common/AppText';
 import type { AppTheme } from '../../../constants/theme';
 import { useStyles } from '../../../hooks/useAppTheme';
 import { useAyahBookmark } from './useAyahBookmark';
@@ -75,8 +75,8 @@ function createStyles({ colors, isRightToLeft }: AppTheme) {
     // The margin is on the left in both languages, where the lines of text end.
     row: { flexDirection: isRightToLeft ? 'row-reverse' : 'row', paddingHorizontal: 6 },
     bookmarked: { backgroundColor: colors.primaryTint },
-    margin: { paddingVertical: 10 },
+    margin: { paddingVertical: 14 },
     reference: { marginTop: -6, pointerEvents: 'none' },
-    text: { flex: 1, paddingHorizontal: 10, paddingTop: 4, paddingBottom: 16, outlineOffset: -3 },
+    text: { flex: 1, paddingHorizontal: 10, paddingTop: 10, paddingBottom: 14, outlineOffset: -3 },
   });
 }

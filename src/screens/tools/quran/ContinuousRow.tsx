@@ -27,7 +27,7 @@ export const ContinuousRow = memo(function ContinuousRow({
   const { t } = useTranslation();
   const pageLabel = t('tools.quran.pageNumber', { number: getMushafPageNumber(ayahs[0]) });
   return (
-    <Column role="group" aria-label={pageLabel} style={{ padding: 14, paddingTop: 4 }}>
+    <Column role="group" aria-label={pageLabel} style={{ padding: 14 }}>
       <ScriptureText isCentered fontSize={fontSize}>
         {ayahs.map(ayah => (
           <SelectableAyah key={ayah.ayah} ayah={ayah} onPress={() => onSelect(ayah)} />

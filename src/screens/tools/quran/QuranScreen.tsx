@@ -5,6 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useIsWide } from '../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useGetQuranTextQuery } from '../../../services/quranApi';
 import { useAppSelector } from '../../../store/storeHooks';
 import { QuranBrowser } from './QuranBrowser';
 import { ReaderLayout } from './ReaderLayout';
@@ -22,6 +23,8 @@ export function QuranScreen({ route }: RouteScreenProps<'Quran'>): ReactNode {
   const { t } = useTranslation();
   const { navigateTo } = useAppNavigation();
   const isWide = useIsWide();
+  // Loads the text while the user is still choosing what to read.
+  useGetQuranTextQuery();
 
   function openReader(reference: AyahReference): void {
     navigateTo({ screen: 'QuranReader', params: toReaderParams(reference) });

@@ -3,10 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { SplitView } from '../../../components/layout/SplitView';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -14,23 +10,11 @@ import { useGetQuranTextQuery } from '../../../services/quranApi';
 import { useAppSelector } from '../../../store/storeHooks';
 import { QuranBrowser } from './QuranBrowser';
 import { toReaderParams } from './readerParams';
+import { ReaderPlaceholder } from './ReaderPlaceholder';
 import { ReaderSettingsSheet } from './ReaderSettingsSheet';
 import { SurahReader } from './SurahReader';
 import { useQuranLabels } from './useQuranLabels';
 import { useReadingPosition } from './useReadingPosition';
-
-/** The banner, the view switch and four ayahs. */
-const PLACEHOLDER_HEIGHTS = [132, 44, 84, 148, 84, 148];
-
-function ReaderPlaceholder(): ReactNode {
-  return (
-    <LoadingPlaceholder>
-      {PLACEHOLDER_HEIGHTS.map((height, index) => (
-        <PlaceholderBlock key={index} height={height} />
-      ))}
-    </LoadingPlaceholder>
-  );
-}
 
 /** The reader, beside the lists when wide. Keep `target` stable: a new object jumps to it again. */
 export function ReaderLayout({ target }: { target: AyahReference }): ReactNode {
@@ -49,7 +33,10 @@ export function ReaderLayout({ target }: { target: AyahReference }): ReactNode {
   }
 
   const reader = (
-    <QueryView query={textQuery} placeholder={<ReaderPlaceholder />}>
+    <QueryView
+      query={textQuery}
+      placeholder={<ReaderPlaceholder surahNumber={position.surah} fontSize={fontSize} />}
+    >
       {quranText => (
         <SurahReader
           // A setting changes every row's height, so the list remounts at the current position.

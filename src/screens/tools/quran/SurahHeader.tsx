@@ -10,7 +10,7 @@ import { ArchBackground } from './ArchBackground';
 import { useQuranLabels } from './useQuranLabels';
 import { ViewModeSwitch } from './ViewModeSwitch';
 
-interface SurahHeaderProps {
+export interface SurahHeaderProps {
   surahNumber: number;
   fontSize: number;
 }

@@ -41,7 +41,9 @@ describe('counting', () => {
   it('keeps the count after a restart', async () => {
     const app = await openTasbih();
     tapPad(21);
-    await waitFor(async () => expect(await app.services.storage.getItem('state.tasbih')).toContain('"count":21'));
+    await waitFor(async () =>
+      expect(await app.services.storage.getItem('state.tasbih')).toContain('"count":21'),
+    );
 
     screen.unmount();
     await app.openPath('/tasbih');
@@ -87,7 +89,9 @@ describe('counting', () => {
     await pressButton('Reset');
     await pressButton(answer);
 
-    expect(await screen.findByLabelText(`Count SubhanAllah, now ${expectedCount}`)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(`Count SubhanAllah, now ${expectedCount}`),
+    ).toBeOnTheScreen();
   });
 });
 
