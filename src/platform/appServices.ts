@@ -8,6 +8,7 @@ import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceLocale } from './deviceLocale';
 import type { FilePicker } from './filePicker';
 import type { GridCellInputProps } from './gridCellInput';
+import type { FontLoader } from './fontLoader';
 import type { Haptics } from './haptics';
 import type { InstanceCoordinator } from './instanceCoordinator';
 import type { LocationProvider } from './locationProvider';
@@ -30,6 +31,7 @@ export interface AppServices {
   compass: Compass;
   connectivity: Connectivity;
   filePicker: FilePicker;
+  fontLoader: FontLoader;
   haptics: Haptics;
   instanceCoordinator: InstanceCoordinator;
   locale: DeviceLocale;

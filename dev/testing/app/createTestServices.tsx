@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 import type { AppServices } from '../../../src/platform/appServices';
 import { NativeGridCellInput } from '../../../src/platform/native/NativeGridCellInput';
+import { bundledFontLoader } from '../../../src/platform/fontLoader';
 import { createSingleInstanceCoordinator } from '../../../src/platform/native/singleInstanceCoordinator';
 import { createMemoryTokenStorage, type KeyValueStorage } from '../../../src/platform/storage';
 import { SEED_POSITION } from '../../seed/seedIds';
@@ -43,6 +44,7 @@ export function createTestServices(server: StandInServer): TestServices {
     compass: createFakeCompass(),
     connectivity,
     filePicker: { pickImages: async () => [], pickSpreadsheet: async () => [], DropTarget: null },
+    fontLoader: bundledFontLoader,
     haptics: { playFeedback: () => undefined },
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: {

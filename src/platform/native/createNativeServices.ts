@@ -4,6 +4,7 @@ import axios from 'axios';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import type { AppServices } from '../appServices';
+import { bundledFontLoader } from '../fontLoader';
 import { STORAGE_DATABASE_NAME } from '../storage';
 import { createKeychainTokenStorage } from './keychainTokenStorage';
 import { nativeCompass } from './nativeCompass';
@@ -32,6 +33,7 @@ export function createNativeServices(serverUrl: string): AppServices {
     compass: nativeCompass,
     connectivity: nativeConnectivity,
     filePicker: nativeFilePicker,
+    fontLoader: bundledFontLoader,
     haptics: nativeHaptics,
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: nativeLocale,

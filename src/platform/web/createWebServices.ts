@@ -11,6 +11,7 @@ import { webConnectivity } from './webConnectivity';
 import { WebDateTimeInput } from './WebDateTimeInput';
 import { webFilePicker } from './webFilePicker';
 import { WebGridCellInput } from './WebGridCellInput';
+import { webFontLoader } from './webFontLoader';
 import { webHaptics } from './webHaptics';
 import { webLocale } from './webLocale';
 import { webLocation } from './webLocation';
@@ -31,6 +32,7 @@ export function createWebServices(): AppServices {
     compass: webCompass,
     connectivity: webConnectivity,
     filePicker: webFilePicker,
+    fontLoader: webFontLoader,
     haptics: webHaptics,
     instanceCoordinator: createTabCoordinator(),
     locale: webLocale,
