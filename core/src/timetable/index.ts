@@ -2,6 +2,7 @@ export * from './dayProblems';
 export * from './gridEditing';
 export * from './iqamahConflicts';
 export * from './parseTimeText';
+export * from './prayerOccasions';
 export * from './timeFields';
 export * from './timetableApi';
 export * from './timetableDraft';

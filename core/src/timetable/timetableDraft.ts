@@ -6,7 +6,7 @@ import {
   type PrayerDay,
   type PrayerTimetable,
 } from '../prayer/prayerTypes';
-import { listDates, type CalendarDate } from '../time/calendarDate';
+import { getMonthRange, listDates, type CalendarDate } from '../time/calendarDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { listPrayerDayProblems, type PrayerDayProblem } from './dayProblems';
 import {
@@ -76,7 +76,7 @@ function getDraftTimes(
     : getPublishedDay(timetable, date);
 }
 
-export function getEditorDay(
+function getEditorDay(
   timetable: PrayerTimetable,
   draft: TimetableDraft,
   date: CalendarDate,
@@ -92,6 +92,14 @@ export function getEditorDay(
     changedFields: draftDay?.changedFields ?? [],
     problems: isEntered ? listPrayerDayProblems(times) : [],
   };
+}
+
+export function listEditorDays(
+  timetable: PrayerTimetable,
+  draft: TimetableDraft,
+  monthDate: CalendarDate,
+): EditorDay[] {
+  return listDates(getMonthRange(monthDate)).map(date => getEditorDay(timetable, draft, date));
 }
 
 /** The first edit of a calculated date enters its whole prefilled row. */

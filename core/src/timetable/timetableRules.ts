@@ -79,3 +79,15 @@ export function isIqamahRuleCurrent(
 ): boolean {
   return rule.startDate > date || findIqamahRule(rules, rule.prayer, date) === rule;
 }
+
+/** A rule that has already started is kept for the days before `newRule`. Any other is replaced. */
+export function getReplacedRuleKey(
+  editedRule: IqamahRule | undefined,
+  newRule: IqamahRule,
+  today: CalendarDate,
+): IqamahRuleKey {
+  const isReplaced =
+    editedRule && (editedRule.startDate > today || editedRule.startDate >= newRule.startDate);
+  const { prayer, startDate } = isReplaced ? editedRule : newRule;
+  return { prayer, startDate };
+}

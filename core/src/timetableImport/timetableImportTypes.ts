@@ -5,13 +5,20 @@ import type { PrayerDayProblem } from '../timetable/dayProblems';
 import { DAY_TIME_FIELDS, type DayTimeField } from '../timetable/timeFields';
 
 /** `dayNumber` counts from a start date, as the days of Ramadan do. */
-const DATE_COLUMN_FIELDS = ['date', 'day', 'month', 'year', 'dayNumber', 'weekday'] as const;
+export const TIMETABLE_DATE_FIELDS = [
+  'date',
+  'day',
+  'month',
+  'year',
+  'dayNumber',
+  'weekday',
+] as const;
 
 /** `suhoorEnd` is the Fajr adhan of a row that has no other. */
 export const TIMETABLE_COLUMN_FIELDS = [
   ...DAY_TIME_FIELDS,
   'suhoorEnd',
-  ...DATE_COLUMN_FIELDS,
+  ...TIMETABLE_DATE_FIELDS,
 ] as const;
 export type TimetableColumnField = (typeof TIMETABLE_COLUMN_FIELDS)[number];
 

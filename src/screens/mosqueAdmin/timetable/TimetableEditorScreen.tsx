@@ -1,0 +1,136 @@
+import {
+  countDraftChanges,
+  getMonthRange,
+  listPrayerDayProblems,
+  toPrayerDayChanges,
+} from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Screen } from '../../../components/layout/Screen';
+import type { HeaderAction } from '../../../components/layout/ScreenHeader';
+import { QueryView } from '../../../components/states/QueryView';
+import { useMembership } from '../../../hooks/useCurrentUser';
+import { useExportMonthPdf } from '../../../hooks/useExportMonthPdf';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useToday } from '../../../hooks/useNow';
+import { useSnackbar } from '../../../hooks/useOverlays';
+import { useConfirmDiscard, useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useWrite } from '../../../hooks/useWrite';
+import type { RouteScreenProps } from '../../../navigation/routeTypes';
+import { publishDayChanges } from '../../../services/timetableApi';
+import { IqamahRuleCards } from './IqamahRuleCards';
+import { MonthEditor } from './MonthEditor';
+import { useAdminTimetable, useMonthTimetable } from './useAdminTimetable';
+import { useCoverageText } from './useCoverageText';
+import { useHasFullGrid } from './useHasFullGrid';
+import { useTimetableDraft } from './useTimetableDraft';
+
+function TimetableEditor({ organizationId }: { organizationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { organizationName, timeZone } = useMembership(organizationId);
+  const today = useToday(timeZone);
+  const hasFullGrid = useHasFullGrid();
+  const sendWrite = useWrite();
+  const showSnackbar = useSnackbar();
+  const confirmDiscard = useConfirmDiscard();
+  const exportMonthPdf = useExportMonthPdf();
+  const [monthDate, setMonthDate] = useState(today);
+  const adminQuery = useAdminTimetable(organizationId);
+  const monthQuery = useMonthTimetable(organizationId, today, monthDate);
+  const draftControls = useTimetableDraft();
+  const { draft, removeDays } = draftControls;
+  const changeCount = countDraftChanges(draft);
+  useUnsavedChangesGuard(changeCount > 0);
+
+  async function publishDraft(): Promise<void> {
+    const changes = toPrayerDayChanges(draft);
+    const invalidDay = changes.enteredDays.find(day => listPrayerDayProblems(day).length > 0);
+    if (invalidDay) {
+      setMonthDate(invalidDay.date);
+      showSnackbar({
+        message: t('timetable.fixBeforePublishing', { date: formatDate(invalidDay.date) }),
+        isError: true,
+      });
+      return;
+    }
+    await sendWrite(publishDayChanges(organizationId, changes), t('timetable.published'));
+    removeDays(draft);
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await confirmDiscard()) {
+      removeDays(draft);
+    }
+  }
+
+  const fileActions: HeaderAction[] = [
+    {
+      icon: 'printer-outline',
+      label: t('timetable.printMonth'),
+      onPress: () => exportMonthPdf({ id: organizationId, name: organizationName }, monthDate),
+    },
+    {
+      icon: 'tray-arrow-up',
+      label: t('timetableImport.title'),
+      to: { screen: 'TimetableImport', params: { organizationId } },
+    },
+  ];
+  const publishAction: HeaderAction = {
+    icon: 'check',
+    label:
+      changeCount > 0
+        ? t('timetable.publishChanges', { count: changeCount })
+        : t('timetable.publish'),
+    isPrimary: true,
+    isDisabled: changeCount === 0,
+    onPress: publishDraft,
+  };
+  const footer = (
+    <>
+      <Button variant="secondary" label={t('common.discard')} onPress={discardDraft} />
+      <Button isExpanded label={publishAction.label} onPress={publishDraft} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('prayer.title')}
+      subtitle={useCoverageText(organizationId, timeZone, today)}
+      actions={hasFullGrid ? [...fileActions, publishAction] : fileActions}
+      footer={!hasFullGrid && changeCount > 0 && footer}
+      isScrollable={!useIsWide()}
+      onRefresh={monthQuery.refetch}
+    >
+      <QueryView query={adminQuery}>
+        {admin => (
+          <>
+            <IqamahRuleCards admin={admin} />
+            <QueryView query={monthQuery}>
+              {timetable => (
+                <MonthEditor
+                  admin={admin}
+                  timetable={timetable}
+                  monthDate={monthDate}
+                  draftControls={draftControls}
+                  onStepMonth={direction =>
+                    setMonthDate(getMonthRange(monthDate, direction).startDate)
+                  }
+                  onDiscard={discardDraft}
+                />
+              )}
+            </QueryView>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function TimetableEditorScreen({ route }: RouteScreenProps<'TimetableEditor'>): ReactNode {
+  const { organizationId } = route.params;
+  // The key keeps one mosque's draft from being published to another.
+  return <TimetableEditor key={organizationId} organizationId={organizationId} />;
+}
