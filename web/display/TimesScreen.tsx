@@ -1,6 +1,7 @@
 import {
   createSkyCssGradient,
   createSkylineMarkup,
+  describeOutletCallTimes,
   describeOutletCountdown,
   describeOutletEvent,
   formatCountdown,
@@ -62,6 +63,10 @@ export function TimesScreen({ content, now, isOffline, options }: TimesScreenPro
       .slice(0, MAX_EVENT_COUNT)
       .map(event => `${event.title} · ${describeOutletEvent(event, day.date, options)}`),
   ];
+  // After Isha the tiles still show today, and people leaving want tomorrow's Fajr.
+  if (nextCall && nextCall.day.date > day.date) {
+    notices.unshift([texts.prayerNames[nextCall.prayer], texts.tomorrow, describeOutletCallTimes(nextCall, options)].join(' · '));
+  }
 
   return (
     <main className="times-screen">

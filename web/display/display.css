@@ -164,7 +164,7 @@ small {
   font-size: 4rem;
 }
 .message-screen.praying {
-  opacity: 0.2;
+  opacity: 0.3;
 }
 
 /* It is offered at start-up, and afterwards only under the pointer or with focus. */
@@ -218,11 +218,14 @@ small {
     padding-top: 4rem;
   }
   .skyline {
-    height: 19rem;
+    height: 16rem;
+  }
+  .countdown {
+    font-size: 8.6rem;
   }
   .next-call {
     align-self: start;
-    margin-top: 3.5rem;
+    margin-top: 2.4rem;
   }
   .tiles {
     grid-auto-flow: row;
@@ -233,7 +236,7 @@ small {
     grid-template-columns: 1fr auto 1fr;
     align-items: center;
     gap: 1rem;
-    padding: 1rem 2.2rem;
+    padding: 0.8rem 2.2rem;
   }
   h2 {
     font-size: 2.8rem;

@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatHijriDate } from '../locale/formatDates';
+import { formatCalendarDate, formatHijriDate, formatWallClockTime } from '../locale/formatDates';
 import type { Language } from '../locale/language';
 import { getUpcomingJumuah } from '../prayer/jumuah';
 import { findNextPrayerCall, type PrayerCall } from '../prayer/nextPrayer';
@@ -7,6 +7,7 @@ import { resolvePrayerDay } from '../prayer/resolvePrayerDay';
 import { getSkyPeriod, type SkyPeriod } from '../prayer/skyPeriod';
 import type { WallClockTime } from '../time/wallClockTime';
 import { getZonedDate } from '../time/zonedTime';
+import type { OutletOptions } from './outletApi';
 import { OUTLET_TEXTS } from './outletTexts';
 
 /** What the public page, the embed and the hall display show at one instant. */
@@ -47,4 +48,17 @@ export function describeOutletCountdown({ prayer, kind }: PrayerCall, language: 
   return kind === 'adhan' || prayer === 'jumuah'
     ? texts.describeAdhanCountdown(texts.prayerNames[prayer])
     : texts.describeIqamahCountdown(texts.prayerNames[prayer]);
+}
+
+/** "Adhan 13:52 · Iqamah 14:15", or the time of a Jumu'ah session. */
+export function describeOutletCallTimes({ prayer, time, day }: PrayerCall, { language, timeFormat }: OutletOptions): string {
+  if (prayer === 'jumuah') {
+    return formatWallClockTime(time, timeFormat, language);
+  }
+  return (['adhan', 'iqamah'] as const)
+    .flatMap(kind => {
+      const call = day[prayer][kind];
+      return call ? `${OUTLET_TEXTS[language][kind]} ${formatWallClockTime(call.time, timeFormat, language)}` : [];
+    })
+    .join(' · ');
 }

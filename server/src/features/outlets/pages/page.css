@@ -75,7 +75,7 @@ thead th,
   position: absolute;
   bottom: 14px;
   width: 100%;
-  height: 122px;
+  height: 104px;
   color: var(--skyline);
 }
 [dir='rtl'] .skyline {

@@ -1,9 +1,9 @@
 import {
   addCalendarDays,
   createSkylineMarkup,
+  describeOutletCallTimes,
   describeOutletCountdown,
   formatCountdown,
-  formatWallClockTime,
   toInstant,
   type PrayerCall,
   type SkyPeriod,
@@ -20,7 +20,7 @@ export function renderSky(period: SkyPeriod, content: SafeHtml): SafeHtml {
 
 /** web/outletCountdown.ts reads the data attributes. */
 function renderCountdown(
-  { organization, day, now, query, texts }: PageModel,
+  { organization, day, now, query }: PageModel,
   call: PrayerCall,
 ): SafeHtml {
   const midnight = toInstant(
@@ -29,7 +29,6 @@ function renderCountdown(
     organization.timetable.timeZone,
   );
   const expiry = call.instant < midnight ? call.instant : midnight;
-  const callName = call.prayer === 'jumuah' ? texts.prayerNames.jumuah : texts[call.kind];
   return html`<p class="countdown-label">${describeOutletCountdown(call, query.language)}</p>
     <p
       class="countdown"
@@ -39,7 +38,7 @@ function renderCountdown(
     >
       ${formatCountdown(now, call.instant)}
     </p>
-    <p>${callName} ${formatWallClockTime(call.time, query.timeFormat, query.language)}</p>`;
+    <p>${describeOutletCallTimes(call, query)}</p>`;
 }
 
 export function renderHero(model: PageModel): SafeHtml {

@@ -1,6 +1,10 @@
-import { DAILY_TIMES, formatOutletTime, listOutletNotices, type DailyTime } from '@riwaq/core';
+import { DAILY_TIMES, formatOutletTime, listOutletNotices, PRAYERS, type DailyTime, type PrayerDay } from '@riwaq/core';
 import { html, type SafeHtml } from '../../../http/html';
 import type { PageModel } from './pageModel';
+
+function hasIqamah(day: PrayerDay): boolean {
+  return PRAYERS.some(prayer => day[prayer].iqamah);
+}
 
 function renderPrayerRow(
   { day, highlightedPrayer, query, texts }: PageModel,
@@ -8,11 +12,11 @@ function renderPrayerRow(
 ): SafeHtml {
   const { adhan, iqamah } = name === 'sunrise' ? { adhan: day.sunrise, iqamah: null } : day[name];
   const isReplacedByJumuah = name === 'dhuhr' && day.jumuahSessions.length > 0;
-  const hasCongregation = name !== 'sunrise' && !isReplacedByJumuah;
+  const iqamahText = iqamah && !isReplacedByJumuah && formatOutletTime(iqamah.time, query);
   return html`<tr aria-current="${String(name === highlightedPrayer)}">
     <th scope="row">${texts.prayerNames[name]}</th>
     <td>${formatOutletTime(adhan?.time, query)}</td>
-    <td><b>${hasCongregation && formatOutletTime(iqamah?.time, query)}</b></td>
+    ${hasIqamah(day) && html`<td><b>${iqamahText}</b></td>`}
   </tr>`;
 }
 
@@ -36,7 +40,7 @@ export function renderToday(model: PageModel): SafeHtml {
         <tr>
           <th scope="col">${texts.prayer}</th>
           <th scope="col">${texts.adhan}</th>
-          <th scope="col">${texts.iqamah}</th>
+          ${hasIqamah(day) && html`<th scope="col">${texts.iqamah}</th>`}
         </tr>
       </thead>
       <tbody>
