@@ -26,9 +26,12 @@ export interface AppForm<Input extends FieldValues> extends UseFormReturn<
   submitError: string | undefined;
 }
 
+/** A function loads the schema when the form is first submitted. */
+type SchemaSource<Output, Input> = ZodType<Output, Input> | (() => Promise<ZodType<Output, Input>>);
+
 interface AppFormOptions<Input extends FieldValues, Output> {
   /** The `core` schema that the server also applies. */
-  schema: ZodType<Output, Input>;
+  schema: SchemaSource<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   onSubmit: (values: Output) => Promise<unknown>;
   /** Shows an API error code beside a field instead of below the form. */
@@ -36,9 +39,14 @@ interface AppFormOptions<Input extends FieldValues, Output> {
 }
 
 function createResolver<Input extends FieldValues>(
-  schema: ZodType<FieldValues, Input>,
+  source: SchemaSource<FieldValues, Input>,
 ): Resolver<Input, unknown, FieldValues> {
-  return (values, _context, options) => {
+  return async (values, _context, options) => {
+    const schema = typeof source === 'function' ? await source().catch(() => null) : source;
+    if (!schema) {
+      // It could not be downloaded. The server applies the same schema, or the request fails too.
+      return { values, errors: {} };
+    }
     const result = schema.safeParse(values);
     if (result.success) {
       return { values: result.data, errors: {} };

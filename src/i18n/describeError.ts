@@ -1,12 +1,13 @@
 import type { FieldIssue } from '@riwaq/core';
-import { t, type ParseKeys } from 'i18next';
+import i18next, { t, type ParseKeys } from 'i18next';
 import { isApiError, toApiError } from '../services/apiError';
-import { ENGLISH_CATALOGUE } from './en';
 
 /** Any area's catalogue may define `errors.<CODE>` and `validation.<messageKey>`. */
 function listCandidateKeys(keySuffix: string, fallbackKey: ParseKeys): ParseKeys[] {
   return [
-    ...Object.keys(ENGLISH_CATALOGUE).map(area => `${area}.${keySuffix}` as ParseKeys),
+    ...Object.keys(i18next.getResourceBundle('en', 'translation')).map(
+      area => `${area}.${keySuffix}` as ParseKeys,
+    ),
     fallbackKey,
   ];
 }

@@ -1,13 +1,35 @@
 import type { Language } from '@riwaq/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { ENGLISH_CATALOGUE } from './en';
+import { STARTUP_CATALOGUE } from './en/startupCatalogue';
+
+let isCatalogueComplete = false;
+
+/** Adds the English texts that STARTUP_CATALOGUE omits. */
+export async function loadCompleteCatalogue(): Promise<void> {
+  const { ENGLISH_CATALOGUE } = await import('./en');
+  if (!isCatalogueComplete) {
+    isCatalogueComplete = true;
+    i18next.addResourceBundle('en', 'translation', ENGLISH_CATALOGUE);
+  }
+}
+
+/** A text that is drawn before it has loaded, such as a sidebar entry, stays blank until then. */
+function replaceMissingText(key: string, defaultValue?: string): string {
+  if (isCatalogueComplete) {
+    return defaultValue ?? key;
+  }
+  loadCompleteCatalogue().catch(console.warn);
+  return '';
+}
 
 i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  resources: { en: { translation: ENGLISH_CATALOGUE } },
+  resources: { en: { translation: STARTUP_CATALOGUE } },
+  parseMissingKeyHandler: replaceMissingText,
+  react: { bindI18nStore: 'added' },
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });

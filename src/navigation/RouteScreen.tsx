@@ -5,12 +5,16 @@ import { Screen } from '../components/layout/Screen';
 import { ErrorBoundary } from '../components/states/ErrorBoundary';
 import { ErrorState } from '../components/states/ErrorState';
 import { LoadingPlaceholder } from '../components/states/LoadingPlaceholder';
+import { loadCompleteCatalogue } from '../i18n/i18n';
 import { AccessGuard } from './AccessGuard';
 import type { RouteDefinition } from './routeTypes';
 import { RouteDefinitionContext } from './useRouteDefinition';
 
 /** A screen's code is usually local, and a placeholder for a few frames would flicker. */
 const PLACEHOLDER_DELAY_MS = 200;
+
+/** These need only the texts of STARTUP_CATALOGUE. */
+const STARTUP_ROUTE_NAMES = ['Home', 'SignIn'];
 
 type ScreenComponent = ComponentType<{ route: object }>;
 
@@ -28,15 +32,15 @@ function LazyScreen({ definition }: { definition: RouteDefinition }): ReactNode 
       return;
     }
     const timer = setTimeout(() => setLoadState({ isDelayed: true }), PLACEHOLDER_DELAY_MS);
-    definition
-      .loadScreen()
-      .then(component => {
+    const isStartupRoute = STARTUP_ROUTE_NAMES.includes(route.name);
+    Promise.all([definition.loadScreen(), isStartupRoute ? undefined : loadCompleteCatalogue()])
+      .then(([component]) => {
         loadedScreens.set(definition, component as ScreenComponent);
         setLoadState({});
       })
       .catch(error => setLoadState({ error }))
       .finally(() => clearTimeout(timer));
-  }, [definition]);
+  }, [definition, route.name]);
 
   if (loadState.error) {
     throw loadState.error;

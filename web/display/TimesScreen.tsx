@@ -65,7 +65,13 @@ export function TimesScreen({ content, now, isOffline, options }: TimesScreenPro
   ];
   // After Isha the tiles still show today, and people leaving want tomorrow's Fajr.
   if (nextCall && nextCall.day.date > day.date) {
-    notices.unshift([texts.prayerNames[nextCall.prayer], texts.tomorrow, describeOutletCallTimes(nextCall, options)].join(' · '));
+    notices.unshift(
+      [
+        texts.prayerNames[nextCall.prayer],
+        texts.tomorrow,
+        describeOutletCallTimes(nextCall, options),
+      ].join(' · '),
+    );
   }
 
   return (

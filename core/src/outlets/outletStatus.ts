@@ -51,14 +51,19 @@ export function describeOutletCountdown({ prayer, kind }: PrayerCall, language: 
 }
 
 /** "Adhan 13:52 · Iqamah 14:15", or the time of a Jumu'ah session. */
-export function describeOutletCallTimes({ prayer, time, day }: PrayerCall, { language, timeFormat }: OutletOptions): string {
+export function describeOutletCallTimes(
+  { prayer, time, day }: PrayerCall,
+  { language, timeFormat }: OutletOptions,
+): string {
   if (prayer === 'jumuah') {
     return formatWallClockTime(time, timeFormat, language);
   }
   return (['adhan', 'iqamah'] as const)
     .flatMap(kind => {
       const call = day[prayer][kind];
-      return call ? `${OUTLET_TEXTS[language][kind]} ${formatWallClockTime(call.time, timeFormat, language)}` : [];
+      return call
+        ? `${OUTLET_TEXTS[language][kind]} ${formatWallClockTime(call.time, timeFormat, language)}`
+        : [];
     })
     .join(' · ');
 }

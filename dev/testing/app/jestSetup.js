@@ -9,3 +9,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+beforeAll(() => require('../../../src/i18n/i18n').loadCompleteCatalogue());

@@ -1,4 +1,3 @@
-import { signInSchema } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
@@ -23,7 +22,7 @@ export function SignInScreen({ route }: RouteScreenProps<'SignIn'>): ReactNode {
   const hasExpired = useAppSelector(state => state.session.hasExpired);
 
   const form = useAppForm({
-    schema: signInSchema,
+    schema: async () => (await import('./signInValidation')).signInSchema,
     defaultValues: { email: '', password: '' },
     errorFields: { INVALID_CREDENTIALS: 'password' },
     async onSubmit(credentials) {

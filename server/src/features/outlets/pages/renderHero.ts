@@ -19,10 +19,7 @@ export function renderSky(period: SkyPeriod, content: SafeHtml): SafeHtml {
 }
 
 /** web/outletCountdown.ts reads the data attributes. */
-function renderCountdown(
-  { organization, day, now, query }: PageModel,
-  call: PrayerCall,
-): SafeHtml {
+function renderCountdown({ organization, day, now, query }: PageModel, call: PrayerCall): SafeHtml {
   const midnight = toInstant(
     addCalendarDays(day.date, 1),
     '00:00',

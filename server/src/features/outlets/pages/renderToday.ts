@@ -1,4 +1,11 @@
-import { DAILY_TIMES, formatOutletTime, listOutletNotices, PRAYERS, type DailyTime, type PrayerDay } from '@riwaq/core';
+import {
+  DAILY_TIMES,
+  formatOutletTime,
+  listOutletNotices,
+  PRAYERS,
+  type DailyTime,
+  type PrayerDay,
+} from '@riwaq/core';
 import { html, type SafeHtml } from '../../../http/html';
 import type { PageModel } from './pageModel';
 
