@@ -22,7 +22,7 @@ export function MapPin({ marker: { icon, label, isSelected } }: { marker: MapMar
   );
 }
 
-function createStyles({ colors }: AppTheme) {
+function createStyles({ colors, isDark }: AppTheme) {
   return StyleSheet.create({
     pin: {
       height: 30,
@@ -30,7 +30,7 @@ function createStyles({ colors }: AppTheme) {
       borderRadius: RADII.pill,
       borderWidth: 1,
       borderColor: colors.border,
-      backgroundColor: colors.surface,
+      backgroundColor: isDark ? colors.border : colors.surface,
       boxShadow: `0 2px 6px ${colors.backdrop}2E`,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },

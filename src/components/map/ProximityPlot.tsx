@@ -15,6 +15,8 @@ import { layOutMarkers, scaleDistance, unprojectOffset, type PlotOffset } from '
 
 const RING_RADIUS_FRACTIONS = [0.1, 0.4, 1, 2];
 const ITEM_WIDTH = 120;
+/** The strip above the bottom inset that pins leave free for the notice. */
+const NOTICE_STRIP_HEIGHT = 30;
 
 /** Positioned by a transform, which a right-to-left layout does not mirror. */
 function PlotItem({ x, y, children }: PlotOffset & { children: ReactNode }): ReactNode {
@@ -41,7 +43,7 @@ export function ProximityPlot({
   const { formatNumber } = useFormatters();
   const { width, height, onLayout } = useLayoutSize();
 
-  const halfHeight = (height - insets.top - insets.bottom) / 2;
+  const halfHeight = (height - insets.top - insets.bottom - NOTICE_STRIP_HEIGHT) / 2;
   const frame = { center, radiusKm, halfWidth: width / 2, halfHeight };
   const origin = { x: width / 2, y: insets.top + halfHeight };
   const { pins, dots } = layOutMarkers(frame, markers);
@@ -92,7 +94,7 @@ export function ProximityPlot({
           </PlotItem>
         ))}
       </View>
-      <View style={[styles.notice, { bottom: insets.bottom + 10 }]}>
+      <View style={[styles.notice, { bottom: insets.bottom + 8 }]}>
         <AppText variant="label" weight="semibold" color="secondary">
           {t('finder.map.unavailable')}
         </AppText>

@@ -24,15 +24,14 @@ export interface PlottedMarker extends PlotOffset {
   marker: MapMarker;
 }
 
+/** In a small frame, cropping the outer ring reads better than crowding the pins. */
+const MIN_OUTER_RING_RADIUS = 150;
 const PIN_HEIGHT = 34;
 const PIN_BASE_WIDTH = 40;
 const LABEL_CHARACTER_WIDTH = 7;
 
-/** The outer ring may pass the frame's shorter side, so that an oblong frame is not half empty. */
 function getOuterRingRadius({ halfWidth, halfHeight }: PlotFrame): number {
-  const longerSide = Math.max(halfWidth, halfHeight);
-  const shorterSide = Math.min(halfWidth, halfHeight);
-  return Math.max(1, Math.min(longerSide - PIN_HEIGHT, shorterSide * 1.15));
+  return Math.max(MIN_OUTER_RING_RADIUS, Math.min(halfWidth, halfHeight) - PIN_HEIGHT);
 }
 
 /** A square-root scale, which spreads out the nearest markers. */

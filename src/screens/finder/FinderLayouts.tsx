@@ -90,7 +90,9 @@ function createStyles({ colors }: AppTheme) {
       pointerEvents: 'box-none',
     },
     sidePanel: {
-      width: 430,
+      width: '40%',
+      minWidth: 390,
+      maxWidth: 480,
       paddingHorizontal: 8,
       borderEndWidth: 1,
       borderColor: colors.border,

@@ -60,7 +60,7 @@ function DetailHero({ summary: { name, slug, timetable }, detail }: Organization
         justify="space-between"
         style={[styles.sky, !isWide && { height: SKY_HEIGHT + top, paddingTop: top + 12 }]}
       >
-        <SkyBackground period={period} maxSkylineScale={isWide ? 1.1 : 0.8} />
+        <SkyBackground period={period} maxSkylineScale={0.8} />
         <IconButton variant="onSky" icon="chevron-left" label={t('common.back')} onPress={goBack} />
         {detail?.listingStatus === 'listed' && (
           <IconButton
