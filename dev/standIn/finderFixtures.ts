@@ -1,4 +1,10 @@
-import { FINDER_PATHS, finderSearchSchema, type FinderResult, type FinderSearch, type Page } from '@riwaq/core';
+import {
+  FINDER_PATHS,
+  finderSearchSchema,
+  type FinderResult,
+  type FinderSearch,
+  type Page,
+} from '@riwaq/core';
 import { buildOrganization } from './accountFixtures';
 import type { StandInServer } from './standInServer';
 
@@ -15,7 +21,13 @@ export function buildFinderResult(overrides: Partial<FinderResult> = {}): Finder
     distanceKm: 0.6,
     facilities: ['womens_area', 'parking'],
     imageId: null,
-    upcomingPrayer: { prayer: 'asr', kind: 'iqamah', time: '14:15', instant: '2027-01-07T14:15:00.000Z', isCalculated: false },
+    upcomingPrayer: {
+      prayer: 'asr',
+      kind: 'iqamah',
+      time: '14:15',
+      instant: '2027-01-07T14:15:00.000Z',
+      isCalculated: false,
+    },
     ...overrides,
   };
 }
@@ -27,6 +39,9 @@ export function addFinderRoute(
 ): void {
   server.addRoute('GET', FINDER_PATHS.search, ({ query }): Page<FinderResult> => {
     const parameters = Object.entries(query).map(([name, value]) => [name, String(value ?? '')]);
-    return { items: listResults(finderSearchSchema.parse(Object.fromEntries(parameters))), nextCursor: null };
+    return {
+      items: listResults(finderSearchSchema.parse(Object.fromEntries(parameters))),
+      nextCursor: null,
+    };
   });
 }

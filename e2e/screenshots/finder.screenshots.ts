@@ -53,7 +53,7 @@ test('finder without a position', async ({ page, context }) => {
 
 test('mosque detail', async ({ page, server }) => {
   await page.goto(`/mosques/${SEED_MOSQUE_ID}`);
-  for (const tabName of ['About', 'Staff', 'Media', 'Times']) {
+  for (const tabName of ['About', 'Events', 'Staff', 'Media', 'Times']) {
     await page.getByRole('tab', { name: tabName }).click();
     await captureScreen(page, `finder/detail-${tabName.toLowerCase()}`);
   }
@@ -62,8 +62,13 @@ test('mosque detail', async ({ page, server }) => {
   await captureScreen(page, 'finder/detail-gallery');
 
   const unclaimedId = createSeedId('Canal Street Prayer Hall');
-  await server.runSql(`UPDATE organizations SET open_street_map_id = 'node/1' WHERE id = $1`, [unclaimedId]);
-  for (const [name, organizationId] of Object.entries({ school: SEED_SCHOOL_ID, unclaimed: unclaimedId })) {
+  await server.runSql(`UPDATE organizations SET open_street_map_id = 'node/1' WHERE id = $1`, [
+    unclaimedId,
+  ]);
+  for (const [name, organizationId] of Object.entries({
+    school: SEED_SCHOOL_ID,
+    unclaimed: unclaimedId,
+  })) {
     await page.goto(`/mosques/${organizationId}`);
     await expect(page.getByRole('tab', { name: 'About' })).toBeVisible();
     await captureScreen(page, `finder/detail-${name}`);

@@ -32,3 +32,4 @@ ALTER TABLE organizations
 
 CREATE INDEX ON organizations USING gist (unit_vector) WHERE listing_status = 'listed';
 CREATE INDEX ON organizations USING gin (search_text gin_trgm_ops) WHERE listing_status = 'listed';
+CREATE INDEX ON facilities (organization_id, sort_index) INCLUDE (kind);

@@ -7,7 +7,13 @@ import { addFinderRoute, buildFinderResult } from '../../../dev/standIn/finderFi
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
 
-const CALCULATED_MAGHRIB = { prayer: 'maghrib', kind: 'adhan', time: '16:12', instant: '2027-01-07T16:12:00.000Z', isCalculated: true };
+const CALCULATED_MAGHRIB = {
+  prayer: 'maghrib',
+  kind: 'adhan',
+  time: '16:12',
+  instant: '2027-01-07T16:12:00.000Z',
+  isCalculated: true,
+};
 
 function createFinderApp(fixtures = { isGuest: true }) {
   const app = createTestApp(fixtures);
@@ -22,7 +28,9 @@ async function pressControl(role, name) {
 }
 
 function waitForSearch(app, expectedSearch) {
-  return waitFor(() => expect(app.listResults).toHaveBeenLastCalledWith(expect.objectContaining(expectedSearch)));
+  return waitFor(() =>
+    expect(app.listResults).toHaveBeenLastCalledWith(expect.objectContaining(expectedSearch)),
+  );
 }
 
 describe('results', () => {
@@ -44,7 +52,9 @@ describe('results', () => {
   });
 
   it('marks the home mosque', async () => {
-    await createFinderApp({ user: buildUser({ homeMosqueId: SEED_MOSQUE_ID }) }).openPath('/mosques');
+    await createFinderApp({ user: buildUser({ homeMosqueId: SEED_MOSQUE_ID }) }).openPath(
+      '/mosques',
+    );
 
     const row = await screen.findByRole('link', { name: /Masjid an-Noor/ });
 
@@ -54,7 +64,9 @@ describe('results', () => {
   it('shows the count of all pages', async () => {
     const app = createFinderApp();
     app.server.addRoute('GET', FINDER_PATHS.search, ({ query }) =>
-      query.cursor ? new Promise(() => undefined) : { items: [buildFinderResult()], nextCursor: 'next' },
+      query.cursor
+        ? new Promise(() => undefined)
+        : { items: [buildFinderResult()], nextCursor: 'next' },
     );
     app.server.addRoute('GET', FINDER_PATHS.count, () => ({ count: 1200 }));
 
@@ -80,7 +92,9 @@ describe('results', () => {
 
     await pressControl('button', 'Directions to Masjid an-Noor');
 
-    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=51.5238,-0.0548'));
+    await waitFor(() =>
+      expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=51.5238,-0.0548'),
+    );
   });
 
   it('retries a failed search', async () => {
@@ -155,7 +169,14 @@ describe('location', () => {
     const app = createFinderApp();
     app.services.location.setResult({ status });
     app.server.addRoute('GET', CITY_PATHS.search, () => [
-      { id: 1, name: 'Leeds', countryName: 'United Kingdom', latitude: 53.8, longitude: -1.55, timeZone: 'Europe/London' },
+      {
+        id: 1,
+        name: 'Leeds',
+        countryName: 'United Kingdom',
+        latitude: 53.8,
+        longitude: -1.55,
+        timeZone: 'Europe/London',
+      },
     ]);
     await app.openPath('/mosques');
     await pressControl('button', 'Use my location');

@@ -9,6 +9,7 @@ import { QueryView } from '../../components/states/QueryView';
 import { GUTTER } from '../../constants/theme';
 import type { FinderFilterProps } from './finderFilters';
 import { NoResultsState } from './NoResultsState';
+import { ResultListFooter } from './ResultListFooter';
 import { ResultRow } from './ResultRow';
 
 interface ResultListProps extends FinderFilterProps {
@@ -42,12 +43,18 @@ export function ResultList({
   ...filterProps
 }: ResultListProps): ReactNode {
   const pagingProps = usePagingProps(query);
+  const footer = <ResultListFooter results={results} />;
 
   if (results.length === 0) {
     return (
       <ScrollArea onRefresh={query.refetch}>
         <QueryView isCompact query={query} placeholder={<ResultsPlaceholder />}>
-          {() => <NoResultsState {...filterProps} />}
+          {() => (
+            <>
+              <NoResultsState {...filterProps} />
+              {footer}
+            </>
+          )}
         </QueryView>
       </ScrollArea>
     );
@@ -66,6 +73,7 @@ export function ResultList({
       items={selectedResult ? [selectedResult, ...otherResults] : results}
       getKey={result => result.id}
       renderItem={result => <ResultRow result={result} isSelected={result === selectedResult} />}
+      footer={pagingProps.footer ?? footer}
       emptyState={null}
     />
   );

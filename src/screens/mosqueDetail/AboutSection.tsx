@@ -25,6 +25,15 @@ export function AboutSection({ organization }: { organization: OrganizationDetai
           subtitle={address}
           onPress={() => openDirections(organization)}
         />
+        {organization.type === 'mosque' && (
+          <ListRow
+            icon="car-outline"
+            tone="warning"
+            title={t('finder.detail.carpool.title')}
+            subtitle={t('finder.detail.carpool.message')}
+            to={{ screen: 'Carpool', params: { organizationId: organization.id } }}
+          />
+        )}
         {phone ? (
           <ListRow
             icon="phone-outline"

@@ -1,4 +1,5 @@
 import {
+  buildOutletPath,
   calculateDistanceKm,
   getSkyPeriod,
   SKY_COLORS,
@@ -67,7 +68,9 @@ function DetailHero({ summary: { name, slug, timetable }, detail }: Organization
             variant="onSky"
             icon="share-variant-outline"
             label={t('common.share')}
-            onPress={() => shareText({ text: name, url: `${serverUrl}/m/${slug}` })}
+            onPress={() =>
+              shareText({ text: name, url: serverUrl + buildOutletPath('publicPage', slug) })
+            }
           />
         )}
       </Row>

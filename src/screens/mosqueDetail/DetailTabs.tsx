@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Column, Row } from '../../components/layout/Flex';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { OrganizationEventsSection } from '../events/OrganizationEventsSection';
 import { AboutSection } from './AboutSection';
 import { FacilitiesSection } from './FacilitiesSection';
 import { GallerySection } from './GallerySection';
@@ -15,7 +16,7 @@ import { StaffSection } from './StaffSection';
 import { TimesSection } from './TimesSection';
 
 interface DetailTab {
-  name: 'times' | 'about' | 'staff' | 'media';
+  name: 'times' | 'about' | 'events' | 'staff' | 'media';
   isAvailable: boolean;
   content: ReactNode;
 }
@@ -26,12 +27,13 @@ interface DetailTabsProps {
   tabName: string | undefined;
 }
 
-/** When wide, the times and facilities stand beside the tabs instead of inside the first one. */
+/** When wide, the times and the overview stand beside the tabs instead of inside the first one. */
 export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   const isWide = useIsWide();
-  const { staff, facilities, gallery, youtubeChannelId, mixlrUsername } = organization;
+  const { id, isClaimed, staff, facilities, gallery, youtubeChannelId, mixlrUsername } =
+    organization;
   const isMosque = organization.type === 'mosque';
 
   const allTabs: DetailTab[] = [
@@ -41,6 +43,11 @@ export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNod
       content: <TimesSection mosque={organization} />,
     },
     { name: 'about', isAvailable: true, content: <AboutSection organization={organization} /> },
+    {
+      name: 'events',
+      isAvailable: isClaimed,
+      content: <OrganizationEventsSection organizationId={id} />,
+    },
     { name: 'staff', isAvailable: staff.length > 0, content: <StaffSection staff={staff} /> },
     {
       name: 'media',
@@ -50,7 +57,13 @@ export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNod
   ];
   const tabs = allTabs.filter(tab => tab.isAvailable);
   const activeTab = tabs.find(tab => tab.name === tabName) ?? tabs[0];
-  const isFirstTab = activeTab === tabs[0];
+  const overview = (
+    <>
+      <FacilitiesSection facilities={facilities} />
+      <GallerySection gallery={gallery} />
+      <ListingNotes organization={organization} />
+    </>
+  );
 
   return (
     <Row align="flex-start" gap={24}>
@@ -65,14 +78,12 @@ export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNod
           onChange={tab => setParams({ tab })}
         />
         {activeTab?.content}
-        {isFirstTab && !isWide && <FacilitiesSection facilities={facilities} />}
-        {isFirstTab && <GallerySection gallery={gallery} />}
-        {isFirstTab && <ListingNotes organization={organization} />}
+        {!isWide && activeTab === tabs[0] && overview}
       </Column>
       {isWide && (
         <Column style={styles.sideColumn}>
           {isMosque && <TimesSection mosque={organization} />}
-          <FacilitiesSection facilities={facilities} />
+          {overview}
         </Column>
       )}
     </Row>

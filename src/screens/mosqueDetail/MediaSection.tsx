@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { OrganizationDetail } from '@riwaq/core';
+import { buildMixlrUrl, buildYoutubeChannelUrl, type OrganizationDetail } from '@riwaq/core';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -81,14 +81,14 @@ export function MediaSection({
         <MediaCard
           provider="youtube"
           embedUrl={`https://www.youtube-nocookie.com/embed/videoseries?list=${playlistId}&autoplay=1&playsinline=1`}
-          pageUrl={`https://www.youtube.com/channel/${youtubeChannelId}`}
+          pageUrl={buildYoutubeChannelUrl(youtubeChannelId)}
         />
       ) : null}
       {mixlrUsername ? (
         <MediaCard
           provider="mixlr"
-          embedUrl={`https://${mixlrUsername}.mixlr.com/embed`}
-          pageUrl={`https://${mixlrUsername}.mixlr.com`}
+          embedUrl={`${buildMixlrUrl(mixlrUsername)}/embed`}
+          pageUrl={buildMixlrUrl(mixlrUsername)}
         />
       ) : null}
     </>

@@ -7,7 +7,9 @@ import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
 
 const DETAIL_PATH = `/mosques/${SEED_MOSQUE_ID}`;
-const ENTERED_TIMETABLE = buildTimetable({ enteredDays: [buildEnteredDay('2027-01-07', { asr: ['13:52', '14:15'] })] });
+const ENTERED_TIMETABLE = buildTimetable({
+  enteredDays: [buildEnteredDay('2027-01-07', { asr: ['13:52', '14:15'] })],
+});
 
 async function openDetail(overrides = {}, fixtures = {}) {
   const app = createTestApp({ organizations: [buildOrganization(overrides)], ...fixtures });
@@ -34,7 +36,10 @@ describe('content', () => {
   });
 
   it('shows a followed mosque’s times when its detail cannot load', async () => {
-    const app = createTestApp({ organizations: [buildOrganization({ timetable: ENTERED_TIMETABLE })], followedIds: [SEED_MOSQUE_ID] });
+    const app = createTestApp({
+      organizations: [buildOrganization({ timetable: ENTERED_TIMETABLE })],
+      followedIds: [SEED_MOSQUE_ID],
+    });
     app.server.addRoute('GET', ORGANIZATION_PATHS.detail, () => {
       throw new StandInError(500, 'INTERNAL_ERROR');
     });
@@ -59,7 +64,17 @@ describe('content', () => {
   });
 
   it('shows staff biographies', async () => {
-    await openDetail({ staff: [{ id: '1', name: 'Yusuf Karim', title: 'Imam', biography: 'Studied in Fez.', imageId: null }] });
+    await openDetail({
+      staff: [
+        {
+          id: '1',
+          name: 'Yusuf Karim',
+          title: 'Imam',
+          biography: 'Studied in Fez.',
+          imageId: null,
+        },
+      ],
+    });
 
     await pressControl('tab', 'Staff');
 
@@ -79,7 +94,11 @@ describe('content', () => {
   });
 
   it('steps through the gallery in the viewer', async () => {
-    const gallery = ['Courtyard', 'Main hall'].map(caption => ({ id: caption, imageId: caption, caption }));
+    const gallery = ['Courtyard', 'Main hall'].map(caption => ({
+      id: caption,
+      imageId: caption,
+      caption,
+    }));
     await openDetail({ gallery });
 
     await pressControl('button', 'Courtyard');
@@ -89,7 +108,10 @@ describe('content', () => {
   });
 
   it.each([
-    ['Play the latest videos', 'https://www.youtube-nocookie.com/embed/videoseries?list=UUabc&autoplay=1&playsinline=1'],
+    [
+      'Play the latest videos',
+      'https://www.youtube-nocookie.com/embed/videoseries?list=UUabc&autoplay=1&playsinline=1',
+    ],
     ['Play live audio', 'https://noor.mixlr.com/embed'],
   ])('loads the player only after "%s"', async (buttonName, expectedUrl) => {
     await openDetail({ youtubeChannelId: 'UCabc', mixlrUsername: 'noor' });
@@ -128,7 +150,9 @@ describe('actions', () => {
     await pressControl('button', 'Set as home');
 
     await screen.findByText('Masjid an-Noor is now your home mosque');
-    expect(server.listRequests('PUT', CURRENT_USER_PATHS.homeMosque)).toMatchObject([{ body: { organizationId: SEED_MOSQUE_ID } }]);
+    expect(server.listRequests('PUT', CURRENT_USER_PATHS.homeMosque)).toMatchObject([
+      { body: { organizationId: SEED_MOSQUE_ID } },
+    ]);
   });
 
   it('does not offer a school as the home mosque', async () => {
@@ -145,12 +169,23 @@ describe('actions', () => {
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
+  it('offers to claim an unclaimed listing', async () => {
+    await openDetail({ isClaimed: false });
+
+    expect(screen.getByRole('link', { name: /Claim this listing/ })).toBeOnTheScreen();
+  });
+
   it('shares the public page', async () => {
     const { services } = await openDetail();
     const shareText = jest.spyOn(services.sharing, 'shareText');
 
     await pressControl('button', 'Share');
 
-    await waitFor(() => expect(shareText).toHaveBeenCalledWith({ text: 'Masjid an-Noor', url: 'https://riwaq.test/m/masjid-an-noor' }));
+    await waitFor(() =>
+      expect(shareText).toHaveBeenCalledWith({
+        text: 'Masjid an-Noor',
+        url: 'https://riwaq.test/m/masjid-an-noor',
+      }),
+    );
   });
 });

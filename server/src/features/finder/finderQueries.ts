@@ -6,7 +6,8 @@ import {
   type FinderSearch,
   type PrayerTimetable,
 } from '@riwaq/core';
-import { queryRow, queryRows, type Database } from '../../database/queries';
+import type { QueryResultRow } from 'pg';
+import { queryRows, type Database } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
 import { TIMETABLE_JSON } from '../organizations/organizationSql';
 
@@ -19,71 +20,94 @@ export interface Match extends Pick<FinderResult, 'id' | 'type' | 'isClaimed'> {
 
 export type Listing = Match & Omit<FinderResult, 'distanceKm' | 'upcomingPrayer'>;
 
-/** Longer than any chord of the unit sphere. */
-const UNLIMITED_CHORD_LENGTH = 3;
-
-// The fragments take toMatchValues as $1 to $6. A scalar subquery is evaluated once, not per row.
+// In every statement, $1 and $2 are the searched position. A scalar subquery is evaluated once.
 const CHORD_LENGTH = 'unit_vector <-> (SELECT to_unit_vector($1, $2))';
-
-const MATCH_CONDITION = `
-  listing_status = 'listed'
-  AND unit_vector <@ (SELECT cube_enlarge(to_unit_vector($1, $2), $3, 3))
-  AND ${CHORD_LENGTH} <= $3
-  AND ($4 = '' OR search_text LIKE ALL ((SELECT to_search_patterns($4))::text[]))
-  AND ($5::text IS NULL OR type = $5)
-  AND ($6::text[] = '{}'
-       OR $6 <@ ARRAY(SELECT kind FROM facilities WHERE organization_id = organizations.id))`;
 
 const MATCH_COLUMNS = `
   id, type, is_claimed AS "isClaimed", xmin AS "rowVersion", ${CHORD_LENGTH} AS "chordLength"`;
 
-const LISTING_COLUMNS = `
-  ${MATCH_COLUMNS}, name, address, latitude, longitude,
+const LISTING_COLUMNS = `${MATCH_COLUMNS}, name, address, latitude, longitude`;
+
+const RELATED_COLUMNS = `
   to_json(ARRAY(
-    SELECT kind FROM facilities WHERE organization_id = organizations.id AND kind <> 'other'
+    SELECT kind FROM facilities WHERE organization_id = listing.id AND kind <> 'other'
     ORDER BY sort_index
   )) AS facilities,
-  (SELECT image_id FROM gallery_items WHERE organization_id = organizations.id
+  (SELECT image_id FROM gallery_items WHERE organization_id = listing.id
    ORDER BY sort_index, id LIMIT 1) AS "imageId"`;
 
-function toMatchValues({
-  latitude,
-  longitude,
-  radiusKm,
-  query = '',
-  type,
-  facilities = [],
-}: FinderSearch): unknown[] {
-  const maxChordLength =
-    radiusKm === undefined ? UNLIMITED_CHORD_LENGTH : 2 * Math.sin(radiusKm / EARTH_RADIUS_KM / 2);
-  return [latitude, longitude, maxChordLength, query, type, facilities];
+/** Appends `value` to `values` and returns its placeholder. */
+function bindValue(values: unknown[], value: unknown): string {
+  return `$${values.push(value)}`;
+}
+
+/** Omits unused filters: with `$n IS NULL OR …`, PostgreSQL would plan every execution anew. */
+function createMatchFilter(search: FinderSearch): { conditions: string[]; values: unknown[] } {
+  const { latitude, longitude, radiusKm, query, type, facilities = [] } = search;
+  const values: unknown[] = [latitude, longitude];
+  const conditions = [`listing_status = 'listed'`];
+
+  if (radiusKm !== undefined) {
+    const maxChordLength = bindValue(values, 2 * Math.sin(radiusKm / EARTH_RADIUS_KM / 2));
+    conditions.push(
+      `unit_vector <@ (SELECT cube_enlarge(to_unit_vector($1, $2), ${maxChordLength}, 3))`,
+      `${CHORD_LENGTH} <= ${maxChordLength}`,
+    );
+  }
+  if (query) {
+    const patterns = `to_search_patterns(${bindValue(values, query)})`;
+    conditions.push(`search_text LIKE ALL (${patterns})`);
+    if (radiusKm === undefined) {
+      // The trigram index serves LIKE but not LIKE ALL. Within a radius it would only cost time.
+      conditions.push(
+        `search_text LIKE (${patterns})[1]`,
+        `search_text LIKE coalesce((${patterns})[2], '%')`,
+      );
+    }
+  }
+  if (type) {
+    conditions.push(`type = ${bindValue(values, type)}`);
+  }
+  for (const kind of facilities) {
+    conditions.push(
+      `id IN (SELECT organization_id FROM facilities WHERE kind = ${bindValue(values, kind)})`,
+    );
+  }
+  return { conditions, values };
+}
+
+/** A text search is not prepared, because its best index depends on how common the words are. */
+async function runSearch<Row extends QueryResultRow>(
+  database: Database,
+  search: FinderSearch,
+  sql: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return search.query
+    ? (await database.query<Row>(sql, values)).rows
+    : queryRows(database, sql, values);
 }
 
 /** Up to PAGE_SIZE + 1 listings after `previousKey`. */
-export async function listNearestListings(
+export function listNearestListings(
   database: Database,
   search: FinderSearch,
   previousKey: [chordLength: number, id: string] | undefined,
 ): Promise<Listing[]> {
-  // Within a radius, the trigram index is slower than filtering the nearby rows.
-  const isWorldwideTextSearch = search.radiusKm === undefined && Boolean(search.query);
+  const { conditions, values } = createMatchFilter(search);
+  if (previousKey) {
+    const [chordLength, id] = previousKey.map(value => bindValue(values, value));
+    conditions.push(`(${CHORD_LENGTH}, id) > (${chordLength}, ${id})`);
+  }
   // The index orders by distance alone, so WITH TIES leaves equal distances to the outer sort.
   const sql = `
-    SELECT * FROM (
-      SELECT ${LISTING_COLUMNS} FROM organizations
-      WHERE ${MATCH_CONDITION}
-        ${isWorldwideTextSearch ? 'AND search_text LIKE (to_search_patterns($4))[1]' : ''}
-        AND ($7::float8 IS NULL OR (${CHORD_LENGTH}, id) > ($7, $8))
+    SELECT listing.*, ${RELATED_COLUMNS}
+    FROM (
+      SELECT ${LISTING_COLUMNS} FROM organizations WHERE ${conditions.join(' AND ')}
       ORDER BY "chordLength" FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES
-    ) AS nearest
+    ) AS listing
     ORDER BY "chordLength", id LIMIT ${PAGE_SIZE + 1}`;
-  const values = [...toMatchValues(search), previousKey?.[0], previousKey?.[1]];
-
-  if (isWorldwideTextSearch) {
-    // Not prepared: a rare word needs the trigram index, and a common one the distance index.
-    return (await database.query<Listing>(sql, values)).rows;
-  }
-  return queryRows(database, sql, values);
+  return runSearch(database, search, sql, values);
 }
 
 /** In the order of `ids`. */
@@ -94,25 +118,23 @@ export function listListingsByIds(
 ): Promise<Listing[]> {
   return queryRows(
     database,
-    `SELECT ${LISTING_COLUMNS} FROM organizations WHERE id = ANY($3) ORDER BY array_position($3, id)`,
+    `SELECT ${LISTING_COLUMNS}, ${RELATED_COLUMNS} FROM organizations AS listing
+     WHERE id = ANY($3) ORDER BY array_position($3, id)`,
     [latitude, longitude, ids],
   );
 }
 
 export function listMatches(database: Database, search: FinderSearch): Promise<Match[]> {
-  return queryRows(
-    database,
-    `SELECT ${MATCH_COLUMNS} FROM organizations WHERE ${MATCH_CONDITION}`,
-    toMatchValues(search),
-  );
+  const { conditions, values } = createMatchFilter(search);
+  const sql = `SELECT ${MATCH_COLUMNS} FROM organizations WHERE ${conditions.join(' AND ')}`;
+  return runSearch(database, search, sql, values);
 }
 
-export function countMatches(database: Database, search: FinderSearch): Promise<FinderCount> {
-  return queryRow(
-    database,
-    `SELECT count(*) FROM organizations WHERE ${MATCH_CONDITION}`,
-    toMatchValues(search),
-  );
+export async function countMatches(database: Database, search: FinderSearch): Promise<FinderCount> {
+  const { conditions, values } = createMatchFilter(search);
+  const sql = `SELECT count(*) FROM organizations WHERE ${conditions.join(' AND ')}`;
+  const [row] = await runSearch<FinderCount>(database, search, sql, values);
+  return { count: row?.count ?? 0 };
 }
 
 export function listTimetablesByIds(

@@ -96,6 +96,7 @@ describe('listing', () => {
 
   it.each([
     [13.75, 100.5, 'Asia/Bangkok', 'MuslimWorldLeague', 'standard'],
+    [5.7525, 101.0444, 'Asia/Bangkok', 'MuslimWorldLeague', 'standard'],
     [3.14, 101.69, 'Asia/Kuala_Lumpur', 'Malaysia', 'standard'],
     [21.42, 39.83, 'Asia/Riyadh', 'UmmAlQura', 'standard'],
     [31.55, 74.34, 'Asia/Karachi', 'Karachi', 'hanafi'],

@@ -1,10 +1,11 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import {
   getCountryCalculation,
+  isValidTimeZone,
   type CalculationSettings,
   type Coordinates,
   type FacilityKind,
 } from '@riwaq/core';
+import { find as listTimeZones } from 'geo-tz/all';
 import { around } from 'geokdbush';
 import { getCityIndex, type IndexedCity } from '../../cities/cityIndex';
 import { createSlug } from '../createSlug';
@@ -60,6 +61,14 @@ function getPosition({ openStreetMapId = 'a feature', points }: MapElement): Coo
   return { latitude, longitude };
 }
 
+/**
+ * Uses exact boundaries, because no admin confirms an imported zone. tz-lookup's approximation puts
+ * Thai border towns in Malaysia's zone, which makes every prayer time an hour late.
+ */
+function getTimeZone({ latitude, longitude }: Coordinates): string {
+  return listTimeZones(latitude, longitude).find(isValidTimeZone) ?? 'UTC';
+}
+
 /** Prefers a city in `timeZone`, because the nearest one can lie across a border. */
 async function findLocalCity(
   position: Coordinates,
@@ -72,9 +81,7 @@ async function findLocalCity(
     position.latitude,
     CITY_CANDIDATE_COUNT,
   ).flatMap(index => cities[index] ?? []);
-  const localCity = nearbyCities.find(
-    city => lookUpTimeZone(city.latitude, city.longitude) === timeZone,
-  );
+  const localCity = nearbyCities.find(city => getTimeZone(city) === timeZone);
   return (localCity ?? nearbyCities[0])?.record;
 }
 
@@ -102,7 +109,7 @@ function getContact(tags: Tags, key: 'phone' | 'website'): string {
 export async function createMosqueListing(element: MapElement): Promise<MosqueListing> {
   const { tags } = element;
   const position = getPosition(element);
-  const timeZone = lookUpTimeZone(position.latitude, position.longitude);
+  const timeZone = getTimeZone(position);
   const city = await findLocalCity(position, timeZone);
   const alternateNames = listAlternateNames(tags);
   const name =
