@@ -19,7 +19,7 @@ export function FollowingSection(): ReactNode {
   return (
     <Section
       title={t('prayer.following')}
-      action={{ label: t('home.findMosques'), to: { screen: 'Home' } }}
+      action={{ label: t('home.findMosques'), to: { screen: 'Mosques' } }}
     >
       {organizations.map(organization =>
         organization.type === 'mosque' ? (
@@ -31,7 +31,7 @@ export function FollowingSection(): ReactNode {
               tone="success"
               title={organization.name}
               subtitle={organization.address}
-              to={{ screen: 'PrayerMonth', params: { organizationId: organization.id } }}
+              to={{ screen: 'MosqueDetail', params: { organizationId: organization.id } }}
             />
           </RowGroup>
         ),

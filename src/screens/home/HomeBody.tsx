@@ -6,6 +6,7 @@ import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
 import { GUTTER, WIDE_GUTTER } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { CommunitySections } from './CommunitySections';
+import { HomeShortcuts } from './HomeShortcuts';
 
 /** What follows the hero: `children` first, and the community sections below or beside them. */
 export function HomeBody({ children }: { children: ReactNode }): ReactNode {
@@ -31,6 +32,7 @@ export function HomeBody({ children }: { children: ReactNode }): ReactNode {
       ) : (
         <>
           {children}
+          <HomeShortcuts />
           <CommunitySections />
         </>
       )}

@@ -76,7 +76,7 @@ function WelcomeHome(): ReactNode {
             icon="mosque"
             title={t('home.welcome.title')}
             message={t('home.welcome.message')}
-            action={{ label: t('home.welcome.action'), icon: 'magnify', to: { screen: 'Home' } }}
+            action={{ label: t('home.welcome.action'), icon: 'magnify', to: { screen: 'Mosques' } }}
             secondaryAction={{
               label: t('home.welcome.calculatedTimes'),
               to: { screen: 'PrayerTimes' },

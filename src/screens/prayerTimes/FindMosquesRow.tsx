@@ -11,7 +11,7 @@ export function FindMosquesRow(): ReactNode {
         icon="map-search-outline"
         title={t('prayer.findMosques.title')}
         subtitle={t('prayer.findMosques.message')}
-        to={{ screen: 'Home' }}
+        to={{ screen: 'Mosques' }}
       />
     </RowGroup>
   );

@@ -21,7 +21,7 @@ export function MosqueTimesCard({ mosque, ...cardProps }: MosqueTimesCardProps):
       icon="mosque"
       tone={isHome ? 'primary' : 'neutral'}
       timetable={mosque.timetable}
-      to={{ screen: 'PrayerMonth', params: { organizationId: mosque.id } }}
+      to={{ screen: 'MosqueDetail', params: { organizationId: mosque.id } }}
     />
   );
 }
