@@ -30,6 +30,16 @@ test('mounts only the pages near the screen in the continuous view', async ({ pa
   expect(await page.getByRole('group', { name: /^Page/ }).count()).toBeLessThan(8);
 });
 
+test('keeps the position when the view changes', async ({ page }) => {
+  await page.goto('/quran/2?ayah=255');
+  await page.getByRole('button', { name: 'Text size and view' }).click();
+
+  await page.getByRole('dialog').getByRole('tab', { name: 'Continuous' }).click();
+
+  await expect(page.getByText('\u06DD٢٥٥')).toBeInViewport();
+  await expect(page.getByText('\u06DD٢٥٤')).not.toBeInViewport();
+});
+
 test('turns the dial the short way through north', async ({ page }) => {
   await page.goto('/qibla');
 

@@ -81,6 +81,17 @@ test('qibla without a location', async ({ page, context }) => {
   await captureWhenVisible(page, 'qibla-no-location', 'Where are you praying?');
 });
 
+test('qibla in a browser that asks for motion access', async ({ page }) => {
+  await page.addInitScript(() => {
+    const answers = ['prompt', 'denied'];
+    DeviceOrientationEvent.requestPermission = async () => answers.shift();
+  });
+  await page.goto('/qibla');
+  await captureWhenVisible(page, 'qibla-access-request', 'Turn on the compass', PHONE_ONLY);
+  await page.getByRole('button', { name: 'Turn on the compass' }).click();
+  await captureWhenVisible(page, 'qibla-access-denied', 'The compass is turned off', PHONE_ONLY);
+});
+
 test('tasbih', async ({ page }) => {
   await page.goto('/tasbih');
   await tapPad(page, 21);

@@ -1,5 +1,5 @@
 import { JUZ_LIST, SURAHS, type AyahReference } from '@riwaq/core';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { SearchField } from '../../../components/common/SearchField';
@@ -43,7 +43,10 @@ function JuzList({ onOpen }: Pick<QuranBrowserProps, 'onOpen'>): ReactNode {
 }
 
 /** Search, and the lists of surahs, juz and bookmarks. */
-export function QuranBrowser({ openSurahNumber, onOpen }: QuranBrowserProps): ReactNode {
+export const QuranBrowser = memo(function QuranBrowser({
+  openSurahNumber,
+  onOpen,
+}: QuranBrowserProps): ReactNode {
   const { t } = useTranslation();
   const hasLastRead = useAppSelector(state => state.quran.lastRead !== null);
   const [query, setQuery] = useState('');
@@ -53,6 +56,7 @@ export function QuranBrowser({ openSurahNumber, onOpen }: QuranBrowserProps): Re
     surahs: (
       <VirtualList
         items={SURAHS}
+        initialIndex={openSurahNumber === undefined ? undefined : openSurahNumber - 1}
         getKey={surah => String(surah.number)}
         renderItem={surah => (
           <SurahRow
@@ -91,4 +95,4 @@ export function QuranBrowser({ openSurahNumber, onOpen }: QuranBrowserProps): Re
       )}
     </Column>
   );
-}
+});

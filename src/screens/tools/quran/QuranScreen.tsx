@@ -1,5 +1,5 @@
 import { FIRST_AYAH, type AyahReference } from '@riwaq/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -26,9 +26,11 @@ export function QuranScreen({ route }: RouteScreenProps<'Quran'>): ReactNode {
   // Loads the text while the user is still choosing what to read.
   useGetQuranTextQuery();
 
-  function openReader(reference: AyahReference): void {
-    navigateTo({ screen: 'QuranReader', params: toReaderParams(reference) });
-  }
+  const openReader = useCallback(
+    (reference: AyahReference) =>
+      navigateTo({ screen: 'QuranReader', params: toReaderParams(reference) }),
+    [navigateTo],
+  );
 
   if (isWide) {
     return <WideQuranScreen route={route} />;

@@ -1,5 +1,5 @@
 import type { AyahReference } from '@riwaq/core';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { SplitView } from '../../../components/layout/SplitView';
@@ -28,9 +28,10 @@ export function ReaderLayout({ target }: { target: AyahReference }): ReactNode {
   const { position, setPosition, jumpCount } = useReadingPosition(target);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
 
-  function openAyah(reference: AyahReference): void {
-    setParams(toReaderParams(reference));
-  }
+  const openAyah = useCallback(
+    (reference: AyahReference) => setParams(toReaderParams(reference)),
+    [setParams],
+  );
 
   const reader = (
     <QueryView

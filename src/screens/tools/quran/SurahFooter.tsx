@@ -1,5 +1,5 @@
 import { findSurah, type AyahReference } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Column, Row } from '../../../components/layout/Flex';
@@ -11,7 +11,10 @@ interface SurahFooterProps {
   onOpen: (reference: AyahReference) => void;
 }
 
-export function SurahFooter({ surahNumber, onOpen }: SurahFooterProps): ReactNode {
+export const SurahFooter = memo(function SurahFooter({
+  surahNumber,
+  onOpen,
+}: SurahFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatSurahName } = useQuranLabels();
   const previousSurah = findSurah(surahNumber - 1);
@@ -39,4 +42,4 @@ export function SurahFooter({ surahNumber, onOpen }: SurahFooterProps): ReactNod
       <QuranCredit />
     </Column>
   );
-}
+});

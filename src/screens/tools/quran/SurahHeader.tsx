@@ -1,5 +1,5 @@
 import { BASMALA, getSurah, hasBasmalaHeading } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
@@ -15,7 +15,10 @@ export interface SurahHeaderProps {
   fontSize: number;
 }
 
-export function SurahHeader({ surahNumber, fontSize }: SurahHeaderProps): ReactNode {
+export const SurahHeader = memo(function SurahHeader({
+  surahNumber,
+  fontSize,
+}: SurahHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { describeSurah } = useQuranLabels();
   const { arabicName, revelationCity } = getSurah(surahNumber);
@@ -38,7 +41,7 @@ export function SurahHeader({ surahNumber, fontSize }: SurahHeaderProps): ReactN
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

@@ -18,8 +18,9 @@ import { StatisticTile } from '../../../components/common/StatisticTile';
 import { Grid } from '../../../components/layout/Grid';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useToday } from '../../../hooks/useNow';
+import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
 import { DhikrBreakdown } from './DhikrBreakdown';
-import { useDeviceDate } from './useDeviceDate';
 
 const PERIOD_UNITS = ['week', 'month'] as const;
 
@@ -47,7 +48,7 @@ export function TasbihHistory({ counters, firstDate }: TasbihHistoryProps): Reac
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const isWide = useIsWide();
-  const today = useDeviceDate();
+  const today = useToday(DEVICE_TIME_ZONE);
   const [period, setPeriod] = useState<Period>({ unit: 'week', offset: 0 });
 
   const range = getPeriodRange(period, today);

@@ -13,12 +13,13 @@ import { ScriptureText } from '../../../components/quran/ScriptureText';
 import { DHIKR_PRESETS, isDhikrPresetId } from '../../../constants/dhikrPresets';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useToday } from '../../../hooks/useNow';
 import { useAppDispatch } from '../../../store/storeHooks';
 import type { AppThunk } from '../../../store/storeTypes';
 import { counterIncremented, getActiveCounter } from '../../../store/tasbihSlice';
+import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
 import { BeadRing } from './BeadRing';
 import { getCounterLabel } from './getCounterLabel';
-import { useDeviceDate } from './useDeviceDate';
 
 const MIN_RING_SIZE = 190;
 
@@ -101,7 +102,7 @@ function CountReadout({
 export function TasbihPad({ counter }: { counter: TasbihCounter }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const today = useDeviceDate();
+  const today = useToday(DEVICE_TIME_ZONE);
   const { width, height, onLayout } = useLayoutSize();
   const ringSize = Math.max(MIN_RING_SIZE, Math.min(width, height));
   const isComplete = isTasbihRoundComplete(counter);
