@@ -75,6 +75,16 @@ describe('nearby', () => {
     expect(await countEvents(follower, 'nearby', { ...POSITION_11_KM_NORTH, radiusKm: 5 })).toBe(1);
   });
 
+  it('logs the request without the position', async () => {
+    const logSpy = vi.spyOn(server.context.logger, 'info');
+
+    await countEvents(await createUser(server), 'nearby', { ...POSITION, radiusKm: 5 });
+
+    expect(logSpy.mock.calls).toEqual([
+      [{ method: 'GET', route: '/me/events/nearby', status: 200, durationMs: expect.any(Number) }],
+    ]);
+  });
+
   it('leaves out a cancelled event', async () => {
     const { admin, eventPath, follower } = await createEvent();
     await admin.put(`${eventPath}/cancellation`);

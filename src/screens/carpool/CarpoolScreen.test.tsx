@@ -1,0 +1,90 @@
+import { CARPOOL_PATHS, carpoolListingSchema, EVENT_PATHS } from '@riwaq/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildUser } from '../../../dev/standIn/accountFixtures';
+import {
+  buildCarpoolListing,
+  buildCarpoolOffer,
+  buildEvent,
+  buildLastPage,
+} from '../../../dev/standIn/communityFixtures';
+import { StandInError } from '../../../dev/standIn/standInServer';
+import { createTestApp } from '../../../dev/testing/app/createTestApp';
+
+const USER_ID = buildUser().id;
+
+async function openListing(overrides = {}) {
+  const app = createTestApp();
+  const listing = buildCarpoolListing(overrides);
+  app.server.addRoute('GET', CARPOOL_PATHS.listing, () => listing);
+  app.server.addRoute('PUT', CARPOOL_PATHS.offerStatus, () => undefined);
+  await app.openPath(`/carpool/${listing.id}`);
+  return app;
+}
+
+it('prefills a new listing from the event in the filter', async () => {
+  const { server, openPath } = createTestApp();
+  const event = buildEvent();
+  server.addRoute('GET', EVENT_PATHS.detail, () => event);
+  server.addRoute('GET', CARPOOL_PATHS.listings, () => buildLastPage());
+  server.addRoute(
+    'PUT',
+    CARPOOL_PATHS.listing,
+    ({ body }) => void carpoolListingSchema.parse(body),
+  );
+  await openPath(`/carpool?eventId=${event.id}`);
+  await screen.findByText('Tafsir circle');
+
+  fireEvent.press(screen.getByLabelText('Offer or ask for a lift'));
+  fireEvent.changeText(await screen.findByLabelText('Leaving from'), 'Bow');
+  fireEvent.press(screen.getByText('Post listing'));
+
+  await screen.findByText('Listing posted');
+  expect(server.listRequests('PUT', CARPOOL_PATHS.listing)).toMatchObject([
+    { body: { eventId: event.id, departureDate: '2027-01-07', departureTime: '19:30' } },
+  ]);
+});
+
+it('keeps the note of a refused reply', async () => {
+  const { server } = await openListing();
+  server.addRoute('PUT', CARPOOL_PATHS.offer, () => {
+    throw new StandInError(409, 'CARPOOL_FULL');
+  });
+  fireEvent.press(await screen.findByText('Ask for a seat'));
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'By the bus stop');
+
+  fireEvent.press(screen.getByText('Send reply'));
+
+  await screen.findByText('Every seat on this listing is already agreed.');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('By the bus stop');
+});
+
+it('shows an offline acceptance as waiting and not as accepted', async () => {
+  const { services } = await openListing({ ownerId: USER_ID, offers: [buildCarpoolOffer()] });
+  const acceptButton = await screen.findByText('Accept');
+  act(() => services.connectivity.setConnected(false));
+
+  fireEvent.press(acceptButton);
+
+  await screen.findByText(/Nothing is agreed until/);
+  expect(screen.getByText('Awaiting answer')).toBeOnTheScreen();
+});
+
+it('withdraws a reply after a confirmation', async () => {
+  const { server } = await openListing({ offers: [buildCarpoolOffer({ authorId: USER_ID })] });
+  fireEvent.press(await screen.findByText('Withdraw'));
+  await screen.findByText('Withdraw your reply?');
+
+  fireEvent.press(screen.getAllByText('Withdraw').at(-1));
+
+  await screen.findByText('Reply withdrawn');
+  expect(server.listRequests('PUT', CARPOOL_PATHS.offerStatus)).toMatchObject([
+    { body: { status: 'withdrawn' } },
+  ]);
+});
+
+it('offers no reply to a departed listing', async () => {
+  await openListing({ departsAt: '2027-01-07T12:00:00.000Z' });
+
+  await screen.findByText('This lift has already left.');
+  expect(screen.queryByText('Ask for a seat')).toBeNull();
+});

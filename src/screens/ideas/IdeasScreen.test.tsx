@@ -1,0 +1,49 @@
+import { IDEA_PATHS } from '@riwaq/core';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildUser } from '../../../dev/standIn/accountFixtures';
+import { buildIdea, buildLastPage } from '../../../dev/standIn/communityFixtures';
+import { StandInError } from '../../../dev/standIn/standInServer';
+import { createTestApp } from '../../../dev/testing/app/createTestApp';
+
+async function openIdeas(user = buildUser()) {
+  const { server, openPath } = createTestApp({ user });
+  server.addRoute('GET', IDEA_PATHS.list, () => buildLastPage(buildIdea()));
+  await openPath('/ideas');
+  return server;
+}
+
+it('restores the count when the server refuses a vote', async () => {
+  await openIdeas();
+
+  fireEvent.press(await screen.findByText('7'));
+
+  await screen.findByText('It may have been removed, or the link is out of date.');
+  expect(screen.getByText('7')).toBeOnTheScreen();
+});
+
+it('keeps the text of an idea that exceeds the rate limit', async () => {
+  const server = await openIdeas();
+  server.addRoute('PUT', IDEA_PATHS.idea, () => {
+    throw new StandInError(409, 'POST_LIMIT_REACHED', { retryAfterMinutes: 40 });
+  });
+  fireEvent.press(await screen.findByLabelText('Share an idea'));
+  fireEvent.changeText(await screen.findByLabelText('What would make Riwaq better?'), 'A rota');
+
+  fireEvent.press(screen.getByText('Post idea'));
+
+  await screen.findByText(/Try again in 40 min/);
+  expect(screen.getByDisplayValue('A rota')).toBeOnTheScreen();
+});
+
+it('lets an operator set the status', async () => {
+  const server = await openIdeas(buildUser({ isOperator: true }));
+  server.addRoute('PUT', IDEA_PATHS.status, () => undefined);
+  fireEvent.press(await screen.findByLabelText('Change status'));
+
+  fireEvent.press(screen.getByRole('radio', { name: /Planned/ }));
+
+  await screen.findByText('Moved to Planned');
+  expect(server.listRequests('PUT', IDEA_PATHS.status)).toMatchObject([
+    { body: { status: 'planned' } },
+  ]);
+});
