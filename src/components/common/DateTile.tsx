@@ -18,6 +18,7 @@ export function DateTile({
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Column
+      gap={0}
       align="center"
       justify="center"
       style={{
