@@ -27,3 +27,7 @@ export function findHoliday<Range extends DateRange>(
 ): Range | undefined {
   return holidays.find(holiday => isDateInRange(date, holiday));
 }
+
+export function countEnrolledStudents(sections: readonly SectionOccupancy[]): number {
+  return sections.reduce((total, section) => total + section.studentCount, 0);
+}

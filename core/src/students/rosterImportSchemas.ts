@@ -23,9 +23,10 @@ export interface RosterImportInput {
   entries: PlacedRosterEntry[];
 }
 
+export const rosterImportOptionsSchema = z.object({ joinedOn: calendarDateSchema });
+
 export function createRosterImportSchema(today: CalendarDate): z.ZodType<RosterImportInput> {
-  return z.object({
-    joinedOn: calendarDateSchema,
+  return rosterImportOptionsSchema.extend({
     entries: z
       .array(rejectFutureBirthDate(placedEntrySchema, today))
       .min(1)

@@ -6,6 +6,7 @@ export const STUDENT_PATHS = {
   students: '/organizations/:organizationId/students',
   linkedStudents: '/organizations/:organizationId/linked-students',
   roster: '/organizations/:organizationId/sections/:sectionId/roster',
+  seatedStudents: '/organizations/:organizationId/sections/:sectionId/seated-students',
   student: '/organizations/:organizationId/students/:studentId',
   reenrolment: '/organizations/:organizationId/students/:studentId/reenrolment',
   migration: '/organizations/:organizationId/student-migration',

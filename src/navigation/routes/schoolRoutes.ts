@@ -1,5 +1,36 @@
-import type { RouteTable } from '../routeTypes';
+import type { OrganizationParams, RouteTable } from '../routeTypes';
 
-export type SchoolRouteParams = Record<never, never>;
+export type SchoolRouteParams = {
+  SchoolSetup: OrganizationParams;
+  Classes: OrganizationParams;
+  SchoolClass: OrganizationParams & { classId: string };
+};
 
-export const SCHOOL_ROUTES: RouteTable<SchoolRouteParams> = {};
+export const SCHOOL_ROUTES: RouteTable<SchoolRouteParams> = {
+  SchoolSetup: {
+    path: 'portal/:organizationId/school-setup',
+    titleKey: 'school.setup.title',
+    access: ['school_admin'],
+    tab: 'Portal',
+    portalMenu: { icon: 'tune-variant', tone: 'info', order: 800 },
+    loadScreen: async () =>
+      (await import('../../screens/school/admin/setup/SchoolSetupScreen')).SchoolSetupScreen,
+  },
+  Classes: {
+    path: 'portal/:organizationId/classes',
+    titleKey: 'school.classes.title',
+    access: ['school_admin'],
+    tab: 'Portal',
+    portalMenu: { icon: 'google-classroom', tone: 'info', order: 120 },
+    loadScreen: async () =>
+      (await import('../../screens/school/admin/classes/ClassesScreen')).ClassesScreen,
+  },
+  SchoolClass: {
+    path: 'portal/:organizationId/classes/:classId',
+    titleKey: 'school.class',
+    access: ['school_admin'],
+    tab: 'Portal',
+    loadScreen: async () =>
+      (await import('../../screens/school/admin/classes/ClassScreen')).ClassScreen,
+  },
+};

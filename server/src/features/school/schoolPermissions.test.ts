@@ -112,6 +112,7 @@ testSchoolPermissions(server, [
       body: { name: 'Huda', relation: 'mother', phone: '', email: '' },
     })),
   ),
+  createAdminRoute('get', STUDENT_PATHS.seatedStudents),
   createAdminRoute('get', STUDENT_PATHS.accounts),
   createAdminRoute('delete', STUDENT_PATHS.account, () => ({
     params: { userId: randomUUID(), role: 'parent' },

@@ -39,6 +39,21 @@ export function listRoster(
   );
 }
 
+/** Unlike today's roster, it includes students whose first day is still to come. */
+export function listSeatedStudents(
+  database: Database,
+  organizationId: string,
+  sectionId: string,
+): Promise<RosterStudent[]> {
+  return queryRows(
+    database,
+    `SELECT id, name FROM students
+     WHERE organization_id = $1 AND section_id = $2 AND status = 'active'
+     ORDER BY search_name, id`,
+    [organizationId, sectionId],
+  );
+}
+
 export function listStudents(
   database: Database,
   organizationId: string,

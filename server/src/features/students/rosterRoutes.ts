@@ -14,10 +14,11 @@ import type { ServerContext } from '../../serverContext';
 import {
   isSchoolAdmin,
   listPermittedSectionIds,
+  requireSchoolAdmin,
   requireSchoolStaff,
   requireSectionRight,
 } from '../school/schoolAuthorization';
-import { listLinkedStudents, listRoster, listStudents } from './rosterQueries';
+import { listLinkedStudents, listRoster, listSeatedStudents, listStudents } from './rosterQueries';
 
 export function registerRosterRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
@@ -41,6 +42,12 @@ export function registerRosterRoutes(router: Router, context: ServerContext): vo
     const { date = access.today } = rosterQuerySchema.parse(request.query);
     await requireSectionRight(pool, access, 'canReadRoster', { sectionId, date });
     response.json(await listRoster(pool, sectionId, { startDate: date, endDate: date }));
+  });
+
+  router.get(STUDENT_PATHS.seatedStudents, async (request, response) => {
+    const { organizationId } = await requireSchoolAdmin(context, request);
+    const { sectionId } = sectionParamsSchema.parse(request.params);
+    response.json(await listSeatedStudents(pool, organizationId, sectionId));
   });
 
   router.get(STUDENT_PATHS.linkedStudents, async (request, response) => {

@@ -1,4 +1,4 @@
-import { formatSectionName, type SchoolSection } from '@riwaq/core';
+import { formatSectionName, type SchoolSection, type SectionOccupancy } from '@riwaq/core';
 import { t } from 'i18next';
 import type { Option } from '../../../types/option';
 
@@ -13,4 +13,10 @@ export function toSectionOptions(sections: readonly SchoolSection[]): Option<str
     label: formatSectionName(section),
     description: t('students.studentCount', { count: section.studentCount }),
   }));
+}
+
+export function describeFreeSeats({ capacity, studentCount }: SectionOccupancy): string {
+  return studentCount < capacity
+    ? t('school.seats.free', { count: capacity - studentCount })
+    : t('school.seats.full');
 }

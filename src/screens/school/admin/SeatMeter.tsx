@@ -1,0 +1,60 @@
+import { calculateShortfall, type SectionOccupancy } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { StatusLabel } from '../../../components/common/StatusLabel';
+import { Column, Row } from '../../../components/layout/Flex';
+import { joinDetails } from '../../../utils/joinDetails';
+import { describeFreeSeats } from '../shared/schoolOptions';
+
+interface SeatMeterProps {
+  title: string;
+  /** Shown before the seat count. */
+  detail?: string;
+  occupancy: SectionOccupancy;
+  /** Students who are about to join. */
+  addedCount?: number;
+  leading?: ReactNode;
+}
+
+/** A section's name with how full it is, and how many seats are free or short. */
+export function SeatMeter({
+  title,
+  detail,
+  occupancy,
+  addedCount = 0,
+  leading,
+}: SeatMeterProps): ReactNode {
+  const { t } = useTranslation();
+  const { studentCount, capacity } = occupancy;
+  const shortfall = calculateShortfall(occupancy, addedCount);
+  const takenText = t('school.seats.taken', { studentCount, capacity });
+
+  return (
+    <Column gap={8}>
+      <Row gap={12}>
+        {leading}
+        <Column isExpanded gap={0}>
+          <AppText weight="bold">{title}</AppText>
+          <AppText variant="caption" color="secondary">
+            {joinDetails(detail, takenText)}
+          </AppText>
+        </Column>
+        {shortfall > 0 ? (
+          <StatusLabel tone="danger" label={t('school.seats.short', { count: shortfall })} />
+        ) : (
+          <StatusLabel
+            tone={studentCount < capacity ? 'success' : 'warning'}
+            label={describeFreeSeats(occupancy)}
+          />
+        )}
+      </Row>
+      <ProgressBar
+        fraction={studentCount / capacity}
+        tone={shortfall > 0 ? 'danger' : 'primary'}
+        accessibilityLabel={takenText}
+      />
+    </Column>
+  );
+}

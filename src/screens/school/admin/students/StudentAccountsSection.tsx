@@ -1,0 +1,89 @@
+import type { Invitation } from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../../components/common/ListRow';
+import { RowGroup } from '../../../../components/common/RowGroup';
+import { Section } from '../../../../components/layout/Section';
+import { QueryView } from '../../../../components/states/QueryView';
+import { useMembership } from '../../../../hooks/useCurrentUser';
+import { useSnackbar } from '../../../../hooks/useOverlays';
+import { useGetStudentAccountsQuery } from '../../../../services/studentAccountsApi';
+import { InvitationCodeSheet } from '../../../mosqueAdmin/team/InvitationCodeSheet';
+import type { ProfileSectionProps } from './profileSectionProps';
+import { LinkedAccountRow, StudentInvitationRow } from './StudentAccountRows';
+import { StudentInvitationSheet } from './StudentInvitationSheet';
+
+export function StudentAccountsSection({
+  organizationId,
+  student,
+}: ProfileSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const { organizationName } = useMembership(organizationId);
+  const query = useGetStudentAccountsQuery({ organizationId, studentId: student.id });
+  const [isInviting, setIsInviting] = useState(false);
+  const [sharedInvitation, setSharedInvitation] = useState<Invitation | null>(null);
+
+  function showCreatedInvitation(invitation: Invitation): void {
+    setIsInviting(false);
+    if (invitation.email) {
+      showSnackbar({ message: t('team.invite.sent', { email: invitation.email }) });
+    } else {
+      setSharedInvitation(invitation);
+    }
+  }
+
+  return (
+    <Section
+      title={t('students.accounts.title')}
+      action={{ label: t('team.invite.action'), onPress: () => setIsInviting(true) }}
+    >
+      <QueryView isCompact query={query}>
+        {({ accounts, invitations }) => (
+          <RowGroup>
+            {accounts.map(account => (
+              <LinkedAccountRow
+                key={account.userId + account.role}
+                organizationId={organizationId}
+                student={student}
+                account={account}
+              />
+            ))}
+            {invitations.map(invitation => (
+              <StudentInvitationRow
+                key={invitation.id}
+                organizationId={organizationId}
+                invitation={invitation}
+                onShare={() => setSharedInvitation(invitation)}
+              />
+            ))}
+            {accounts.length + invitations.length === 0 && (
+              <ListRow
+                icon="email-plus-outline"
+                title={t('students.accounts.empty.title')}
+                subtitle={t('students.accounts.empty.message')}
+                onPress={() => setIsInviting(true)}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryView>
+      {isInviting && (
+        <StudentInvitationSheet
+          organizationId={organizationId}
+          student={student}
+          onCreated={showCreatedInvitation}
+          onClose={() => setIsInviting(false)}
+        />
+      )}
+      {sharedInvitation?.code ? (
+        <InvitationCodeSheet
+          code={sharedInvitation.code}
+          role={sharedInvitation.role}
+          organizationName={organizationName}
+          onClose={() => setSharedInvitation(null)}
+        />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Column } from '../../../../components/layout/Flex';
+import { Grid } from '../../../../components/layout/Grid';
+import { EnrolmentActionsSection } from './EnrolmentActionsSection';
+import { EnrolmentHistorySection } from './EnrolmentHistorySection';
+import { GuardiansSection } from './GuardiansSection';
+import type { ProfileSectionProps } from './profileSectionProps';
+import { StudentAccountsSection } from './StudentAccountsSection';
+import { StudentBanner } from './StudentBanner';
+import { StudentDetailsSection } from './StudentDetailsSection';
+
+/** Each section takes ProfileSectionProps and loads any further data itself. */
+export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
+  return (
+    <>
+      <StudentBanner {...props} />
+      <Grid wideColumnCount={2} gap={16}>
+        <Column>
+          <StudentDetailsSection {...props} />
+          <GuardiansSection {...props} />
+          {props.isAdmin && <StudentAccountsSection {...props} />}
+        </Column>
+        <Column>
+          <EnrolmentHistorySection {...props} />
+          {props.isAdmin && <EnrolmentActionsSection {...props} />}
+        </Column>
+      </Grid>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useConfirm, type ConfirmOptions } from '../../../hooks/useOverlays';
+import { useWrite } from '../../../hooks/useWrite';
+import type { WriteThunk } from '../../../store/writeQueue/submitWrite';
+
+interface ConfirmedWrite extends ConfirmOptions {
+  write: WriteThunk;
+  savedMessage: string;
+  /** Runs once the write is saved or queued. */
+  onSent?: () => void;
+}
+
+/** Asks first, as for a destructive action, and sends the write if the user agrees. */
+export function useConfirmedWrite(): (confirmedWrite: ConfirmedWrite) => Promise<void> {
+  const requestConfirmation = useConfirm();
+  const sendWrite = useWrite();
+  return async ({ write, savedMessage, onSent, ...confirmation }) => {
+    if (await requestConfirmation({ isDestructive: true, ...confirmation })) {
+      await sendWrite(write, savedMessage);
+      onSent?.();
+    }
+  };
+}
