@@ -9,6 +9,6 @@ test('Home shows the next prayer of a home mosque set from the finder', async ({
   await page.getByRole('link', { name: 'Your home' }).click();
 
   await expect(page).toHaveURL('/');
-  await expect(getVisibleText(page, /^Baitul Aman Mosque$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Baitul Aman Mosque' })).toBeVisible();
   await expect(getVisibleText(page, 'Asr in')).toBeVisible();
 });

@@ -97,9 +97,9 @@ function DetailTitle({ summary, detail }: OrganizationProps): ReactNode {
           </View>
         )}
       </Row>
+{summary.address ? <AppText variant="caption" color="secondary">{summary.address}</AppText> : null}
       <AppText variant="caption" color="secondary">
         {joinDetails(
-          summary.address,
           position && formatDistance(calculateDistanceKm(position, summary)),
           followerCount > 0 &&
             t('finder.detail.followers', {
