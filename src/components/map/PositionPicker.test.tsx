@@ -32,7 +32,10 @@ it('reports a position 1 km east for a press on the outer ring', async () => {
 
   fireEvent(surface, 'responderRelease', { nativeEvent: { locationX: 330, locationY: 105 } });
 
-  expect(onChange).toHaveBeenCalledWith({ latitude: expect.closeTo(0, 5), longitude: expect.closeTo(0.00899, 5) });
+  expect(onChange).toHaveBeenCalledWith({
+    latitude: expect.closeTo(0, 5),
+    longitude: expect.closeTo(0.00899, 5),
+  });
 });
 
 it('reports the device’s position', async () => {
@@ -40,5 +43,7 @@ it('reports the device’s position', async () => {
 
   fireEvent.press(await screen.findByText('Use my location'));
 
-  await waitFor(() => expect(onChange).toHaveBeenCalledWith({ latitude: 51.5205, longitude: -0.0615 }));
+  await waitFor(() =>
+    expect(onChange).toHaveBeenCalledWith({ latitude: 51.5205, longitude: -0.0615 }),
+  );
 });

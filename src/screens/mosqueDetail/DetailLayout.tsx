@@ -97,7 +97,11 @@ function DetailTitle({ summary, detail }: OrganizationProps): ReactNode {
           </View>
         )}
       </Row>
-{summary.address ? <AppText variant="caption" color="secondary">{summary.address}</AppText> : null}
+      {summary.address ? (
+        <AppText variant="caption" color="secondary">
+          {summary.address}
+        </AppText>
+      ) : null}
       <AppText variant="caption" color="secondary">
         {joinDetails(
           position && formatDistance(calculateDistanceKm(position, summary)),
