@@ -46,7 +46,7 @@ export function InboxList({ filters, selectedId, onClearFilters }: InboxListProp
         icon="email-outline"
         title={t('messages.empty.title')}
         message={t('messages.empty.message')}
-        action={{ label: t('messages.empty.action'), to: { screen: 'Home' } }}
+        action={{ label: t('messages.empty.action'), to: { screen: 'Mosques' } }}
       />
     );
 

@@ -66,7 +66,7 @@ function PreferenceList({ items, isPushAvailable }: NotificationPreferences): Re
         icon="bell-outline"
         title={t('messages.settings.empty.title')}
         message={t('messages.settings.empty.message')}
-        action={{ label: t('messages.empty.action'), to: { screen: 'Home' } }}
+        action={{ label: t('messages.empty.action'), to: { screen: 'Mosques' } }}
       />
     );
   }
