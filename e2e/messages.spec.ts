@@ -2,7 +2,11 @@ import { SEED_MOSQUE_ID } from '../dev/seed/seedIds';
 import { TEST_LOGINS } from '../dev/seed/testLogins';
 import { expect, signIn, test } from './support/fixtures';
 
-test("an admin's notice reaches a follower's open app, email and push", async ({ page, secondPage, server }) => {
+test("an admin's notice reaches a follower's open app, email and push", async ({
+  page,
+  secondPage,
+  server,
+}) => {
   await signIn(secondPage, 'member', '/messages');
   await expect(secondPage.getByRole('link', { name: /Car park closed/ })).toBeVisible();
   await signIn(page, 'mosqueAdmin', `/portal/${SEED_MOSQUE_ID}/notices`);

@@ -1,4 +1,6 @@
 import type { MessageAudience, MessageText, MessageType } from '@riwaq/core';
+import { createSeedListingId } from './seedCarpool';
+import { createSeedEventId } from './seedEvents';
 import { createSeedId, SEED_MOSQUE_ID, SEED_SCHOOL_ID } from './seedIds';
 import type { TestLoginName } from './testLogins';
 
@@ -95,13 +97,24 @@ export const SEED_MESSAGES: SeedMessage[] = [
     organizationId: null,
     type: 'carpool',
     recipient: 'member',
-    hoursAgo: 165.3,
-    subject: 'Your seat is confirmed',
-    body: 'Maryam Hassan accepted your request for the ride to Masjid an-Noor.',
+    hoursAgo: 26.3,
+    subject: 'Omar Siddiq accepted your reply',
+    body: 'You have a seat from Stratford station.',
+    arabicText: { subject: 'قُبل ردك على رحلة Omar Siddiq', body: 'لك مقعد من Stratford station.' },
+    linkPath: `/carpool/${createSeedListingId('Stratford station')}`,
+  },
+  {
+    organizationId: SEED_MOSQUE_ID,
+    type: 'event',
+    audience: 'followers',
+    hoursAgo: 42.9,
+    subject: 'New event: Community dinner',
+    body: 'Everyone is welcome. Open the event for the time and place, and to share a ride.',
     arabicText: {
-      subject: 'تم تأكيد مقعدك',
-      body: 'قبلت Maryam Hassan طلبك للرحلة إلى Masjid an-Noor.',
+      subject: 'فعالية جديدة: Community dinner',
+      body: 'الجميع مدعوون. افتح الفعالية لمعرفة الوقت والمكان ولمشاركة رحلة.',
     },
+    linkPath: `/events/${createSeedEventId('Community dinner')}`,
   },
   {
     organizationId: SEED_SCHOOL_ID,

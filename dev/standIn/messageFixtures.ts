@@ -65,8 +65,15 @@ export function addInboxRoutes(server: StandInServer, messages: InboxMessage[]):
     return message;
   }
 
-  server.addRoute('GET', MESSAGE_PATHS.inbox, (): Inbox => ({ recentMessages: messages, unreadCount: countUnread(), senders: [SENDER] }));
-  server.addRoute('GET', MESSAGE_PATHS.inboxStatus, (): InboxStatus => ({ unreadCount: countUnread(), latestMessageId: messages[0]?.id ?? null }));
+  server.addRoute('GET', MESSAGE_PATHS.inbox, (): Inbox => ({
+    recentMessages: messages,
+    unreadCount: countUnread(),
+    senders: [SENDER],
+  }));
+  server.addRoute('GET', MESSAGE_PATHS.inboxStatus, (): InboxStatus => ({
+    unreadCount: countUnread(),
+    latestMessageId: messages[0]?.id ?? null,
+  }));
   server.addRoute('GET', MESSAGE_PATHS.messages, ({ query }): Page<InboxMessage> => ({
     items: messages.filter(message => matchesInboxFilters(message, query)),
     nextCursor: null,
@@ -96,7 +103,10 @@ export function addNoticeRoutes(server: StandInServer, initialNotices: SentNotic
     ],
     isPushAvailable: true,
   }));
-  server.addRoute('GET', MESSAGE_PATHS.notices, (): Page<SentNotice> => ({ items: notices, nextCursor: null }));
+  server.addRoute('GET', MESSAGE_PATHS.notices, (): Page<SentNotice> => ({
+    items: notices,
+    nextCursor: null,
+  }));
   server.addRoute('PUT', MESSAGE_PATHS.notice, ({ params, body }) => {
     notices = [buildSentNotice({ ...noticeSchema.parse(body), id: params.messageId }), ...notices];
   });

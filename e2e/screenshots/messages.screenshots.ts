@@ -15,7 +15,9 @@ async function writeNotice(page) {
   await page.getByRole('textbox', { name: 'Subject' }).fill('Closed tomorrow for snow');
   await page
     .getByRole('textbox', { name: 'Message' })
-    .fill('Assalamu alaikum,\n\nHeavy snow is forecast, so there are no classes tomorrow. We hope to open as usual on Monday.');
+    .fill(
+      'Assalamu alaikum,\n\nHeavy snow is forecast, so there are no classes tomorrow. We hope to open as usual on Monday.',
+    );
 }
 
 test('messages inbox', async ({ page, context }) => {
@@ -82,7 +84,9 @@ test('messages notices', async ({ page, context, server }) => {
   await context.setOffline(false);
 
   const findEmail = async () =>
-    (await server.listEmails(TEST_LOGINS.parent.email)).find(email => email.subject === 'Closed tomorrow for snow');
+    (await server.listEmails(TEST_LOGINS.parent.email)).find(
+      email => email.subject === 'Closed tomorrow for snow',
+    );
   await expect.poll(findEmail).toBeDefined();
   await page.goto((await findEmail()).text.match(/Unsubscribe: (\S+)/)[1]);
   await captureScreen(page, 'messages/unsubscribe');
@@ -99,7 +103,9 @@ test('messages sent list', async ({ page, server }) => {
   await captureScreen(page, 'messages/sent-report', PHONE_ONLY);
 
   await server.runSql('DELETE FROM messages');
-  await server.runSql(`UPDATE organizations SET listing_status = 'pending' WHERE id = $1`, [SEED_MOSQUE_ID]);
+  await server.runSql(`UPDATE organizations SET listing_status = 'pending' WHERE id = $1`, [
+    SEED_MOSQUE_ID,
+  ]);
   await page.reload();
   await expect(getVisibleText(page, /once your listing is approved/)).toBeVisible();
   await captureScreen(page, 'messages/compose-pending');

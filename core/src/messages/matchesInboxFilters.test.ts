@@ -15,12 +15,14 @@ const MESSAGE: InboxMessage = {
   isRead: true,
 };
 
-it.each<InboxFilters>([{}, { search: 'MILL jumuah' }, { senderId: 'mosque' }, { sentFrom: '2027-01-07T00:00:00Z' }])(
-  'matches %j',
-  filters => {
-    expect(matchesInboxFilters(MESSAGE, filters)).toBe(true);
-  },
-);
+it.each<InboxFilters>([
+  {},
+  { search: 'MILL jumuah' },
+  { senderId: 'mosque' },
+  { sentFrom: '2027-01-07T00:00:00Z' },
+])('matches %j', filters => {
+  expect(matchesInboxFilters(MESSAGE, filters)).toBe(true);
+});
 
 it.each<InboxFilters>([
   { search: 'mill lane' },

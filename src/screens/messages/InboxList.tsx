@@ -1,28 +1,10 @@
-import { matchesInboxFilters, type InboxFilters, type InboxMessage } from '@riwaq/core';
+import type { InboxFilters } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, type PagedQueryState } from '../../components/lists/PagedList';
+import { PagedList } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
-import { useInbox } from '../../hooks/useInbox';
-import { useListInboxMessagesInfiniteQuery } from '../../services/inboxApi';
-import { selectIsOffline } from '../../store/connectionSlice';
-import { useAppSelector } from '../../store/storeHooks';
 import { MessageRow } from './MessageRow';
-
-/** Shows the matching stored messages until the server answers, which offline it never does. */
-function useInboxPages(filters: InboxFilters): PagedQueryState<InboxMessage> {
-  const query = useListInboxMessagesInfiniteQuery(filters, { refetchOnMountOrArgChange: true });
-  const inbox = useInbox();
-  const isOffline = useAppSelector(selectIsOffline);
-  if (query.currentData || !inbox) {
-    return query;
-  }
-  const items = inbox.recentMessages.filter(message => matchesInboxFilters(message, filters));
-  if (items.length === 0 && !isOffline) {
-    return query;
-  }
-  return { ...query, hasNextPage: false, currentData: { pages: [{ items, nextCursor: null }] } };
-}
+import { useInboxPages } from './useInboxPages';
 
 interface InboxListProps {
   filters: InboxFilters;

@@ -15,7 +15,12 @@ async function openInbox(messages, user = buildUser()) {
 
 function firePush(app, { id, subject, body, linkPath }, { wasOpened = false } = {}) {
   return act(async () =>
-    app.services.pushGateway.firePush({ title: subject, body, data: { messageId: id, linkPath }, wasOpened }),
+    app.services.pushGateway.firePush({
+      title: subject,
+      body,
+      data: { messageId: id, linkPath },
+      wasOpened,
+    }),
   );
 }
 
@@ -41,7 +46,10 @@ describe('the inbox', () => {
   });
 
   it('hides messages outside the chosen dates', async () => {
-    await openInbox([buildInboxMessage(), buildInboxMessage({ subject: 'Food bank', sentAt: '2026-12-01T12:00:00.000Z' })]);
+    await openInbox([
+      buildInboxMessage(),
+      buildInboxMessage({ subject: 'Food bank', sentAt: '2026-12-01T12:00:00.000Z' }),
+    ]);
 
     fireEvent.press(screen.getByRole('button', { name: 'Date' }));
     fireEvent.press(screen.getByRole('radio', { name: 'Last 7 days' }));
@@ -59,6 +67,17 @@ describe('the inbox', () => {
 
     await waitFor(() => expect(screen.queryByText('Car park closed')).toBeNull());
     expect(screen.getByText('Food bank')).toBeOnTheScreen();
+  });
+
+  it('lists a message that arrived while another was being marked as read', async () => {
+    const messages = [buildInboxMessage()];
+    await openInbox(messages);
+    messages.unshift(buildInboxMessage({ subject: 'Food bank' }));
+
+    fireEvent.press(screen.getByText('Car park closed'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByText('Food bank')).toBeOnTheScreen();
   });
 
   it('marks all as read up to the newest message', async () => {
@@ -125,7 +144,9 @@ describe('push', () => {
   it("registers the device's token", async () => {
     const app = await openInbox([]);
 
-    expect(app.server.listRequests('PUT', MESSAGE_PATHS.pushToken)).toMatchObject([{ body: { token: 'test-device-token' } }]);
+    expect(app.server.listRequests('PUT', MESSAGE_PATHS.pushToken)).toMatchObject([
+      { body: { token: 'test-device-token' } },
+    ]);
   });
 
   it('shows a banner that opens the subject', async () => {
@@ -150,7 +171,12 @@ describe('notification settings', () => {
   function createSettingsApp({ isPushAvailable = true } = {}) {
     const app = createTestApp();
     const items = [
-      { organizationId: SEED_MOSQUE_ID, organizationName: 'Masjid an-Noor', organizationType: 'mosque', mutedChannels: [] },
+      {
+        organizationId: SEED_MOSQUE_ID,
+        organizationName: 'Masjid an-Noor',
+        organizationType: 'mosque',
+        mutedChannels: [],
+      },
     ];
     app.server.addRoute('GET', MESSAGE_PATHS.preferences, () => ({ items, isPushAvailable }));
     app.server.addRoute('PUT', MESSAGE_PATHS.preference, () => undefined);
@@ -165,7 +191,10 @@ describe('notification settings', () => {
 
     await waitFor(() =>
       expect(app.server.listRequests('PUT', MESSAGE_PATHS.preference)).toMatchObject([
-        { params: { organizationId: SEED_MOSQUE_ID, channel: 'email' }, body: { isEnabled: false } },
+        {
+          params: { organizationId: SEED_MOSQUE_ID, channel: 'email' },
+          body: { isEnabled: false },
+        },
       ]),
     );
   });
@@ -176,12 +205,16 @@ describe('notification settings', () => {
 
     await app.openPath('/notification-settings');
 
-    expect(await screen.findByText('Notifications are off on this device. Email still arrives.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Notifications are off on this device. Email still arrives.'),
+    ).toBeOnTheScreen();
   });
 
   it('says that email still arrives when there is no push provider', async () => {
     await createSettingsApp({ isPushAvailable: false }).openPath('/notification-settings');
 
-    expect(await screen.findByText('Push notifications aren’t available here. Email still arrives.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Push notifications aren’t available here. Email still arrives.'),
+    ).toBeOnTheScreen();
   });
 });

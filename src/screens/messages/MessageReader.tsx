@@ -12,7 +12,7 @@ import { useSharing } from '../../hooks/useSharing';
 import { useWrite } from '../../hooks/useWrite';
 import { setMessageRead, useGetInboxMessageQuery } from '../../services/inboxApi';
 import { MessageCard } from './MessageCard';
-import { READER_TIME_ZONE } from './readerTimeZone';
+import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
 
 function OpenedMessage({
   message,
@@ -43,7 +43,7 @@ function OpenedMessage({
 
   return (
     <Column>
-      <MessageCard message={message} timeLabel={formatInstant(sentAt, READER_TIME_ZONE)}>
+      <MessageCard message={message} timeLabel={formatInstant(sentAt, DEVICE_TIME_ZONE)}>
         {linkPath ? (
           <Row>
             <Button

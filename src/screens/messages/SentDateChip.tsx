@@ -10,7 +10,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
-import { READER_TIME_ZONE } from './readerTimeZone';
+import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
 
 const PRESETS = [
   { labelKey: 'common.today', dayCount: 1 },
@@ -29,7 +29,7 @@ function SentDateSheet({
   onClose,
 }: SentDateProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const today = useToday(READER_TIME_ZONE);
+  const today = useToday(DEVICE_TIME_ZONE);
 
   function getLastDays(dayCount: number): DateRange {
     return { startDate: addCalendarDays(today, 1 - dayCount), endDate: today };

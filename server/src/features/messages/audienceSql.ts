@@ -1,3 +1,15 @@
+/** The (class_id, user_id) of active students, their parents, and class and subject teachers. */
+const CLASS_MEMBERS_SQL = `
+  SELECT class_id, user_id
+  FROM student_links
+  JOIN students ON students.id = student_id
+  JOIN sections ON sections.id = section_id
+  WHERE student_links.organization_id = $1 AND students.status = 'active'
+  UNION ALL
+  SELECT class_id, class_teacher_id FROM sections WHERE organization_id = $1 AND NOT is_archived
+  UNION ALL
+  SELECT class_id, teacher_id FROM subjects WHERE organization_id = $1 AND NOT is_archived`;
+
 /**
  * Every (audience, audience_name, user_id) of the organization $1 at the instant $2. Compose
  * offers, counts and addresses whatever this returns, so a new audience is one more branch.
@@ -11,4 +23,8 @@ export const AUDIENCE_MEMBERS_SQL = `
   FROM memberships WHERE organization_id = $1 AND role <> 'mosque_admin'
   UNION ALL
   SELECT 'role:' || role, NULL, user_id
-  FROM memberships WHERE organization_id = $1`;
+  FROM memberships WHERE organization_id = $1
+  UNION ALL
+  SELECT 'class:' || classes.id, classes.name, user_id
+  FROM classes JOIN (${CLASS_MEMBERS_SQL}) AS class_members ON class_id = classes.id
+  WHERE organization_id = $1 AND NOT is_archived AND user_id IS NOT NULL`;

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createOrganization, createUser, type TestUser } from '../../../../dev/testing/server/builders';
+import {
+  createOrganization,
+  createUser,
+  type TestUser,
+} from '../../../../dev/testing/server/builders';
 import { sendTestMessage } from '../../../../dev/testing/server/messageBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import type { PersonalMessage } from './outgoingMessage';
@@ -7,7 +11,11 @@ import type { PersonalMessage } from './outgoingMessage';
 const server = setUpTestServer();
 
 /** Returns the message's id, and leaves the clock a minute later. */
-async function sendToInbox(user: TestUser, subject: string, overrides: Partial<PersonalMessage> = {}): Promise<string> {
+async function sendToInbox(
+  user: TestUser,
+  subject: string,
+  overrides: Partial<PersonalMessage> = {},
+): Promise<string> {
   const texts = { en: { subject, body: 'Use Mill Road.' }, ar: { subject: 'إعلان', body: 'نص' } };
   await sendTestMessage(server, { organizationId: null, userIds: [user.id], texts, ...overrides });
   server.clock.advanceMinutes(1);
@@ -27,7 +35,10 @@ describe('the inbox', () => {
   it('holds the recent messages with their bodies, the unread count and the senders', async () => {
     const mosque = await createOrganization(server);
     const user = await createUser(server);
-    const id = await sendToInbox(user, 'Car park', { organizationId: mosque.id, linkPath: '/events' });
+    const id = await sendToInbox(user, 'Car park', {
+      organizationId: mosque.id,
+      linkPath: '/events',
+    });
 
     const { body } = await user.get('/me/inbox');
 

@@ -1,7 +1,11 @@
 import { runOnce } from 'graphile-worker';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createMember, createOrganization, createUser } from '../../../../dev/testing/server/builders';
+import {
+  createMember,
+  createOrganization,
+  createUser,
+} from '../../../../dev/testing/server/builders';
 import { createFollower, sendTestMessage } from '../../../../dev/testing/server/messageBuilders';
 import { createSmtpCatcher } from '../../../../dev/testing/server/smtpCatcher';
 import { createTestClient, setUpTestServer } from '../../../../dev/testing/server/testServer';
@@ -20,16 +24,28 @@ beforeEach(async () => {
 async function queueBroadcast(followerCount: number) {
   const { id: organizationId } = await createOrganization(server);
   const admin = await createMember(server, organizationId, 'mosque_admin');
-  const followers = await Promise.all(Array.from({ length: followerCount }, () => createFollower(server, organizationId)));
+  const followers = await Promise.all(
+    Array.from({ length: followerCount }, () => createFollower(server, organizationId)),
+  );
   await sendTestMessage(server, { organizationId, audience: 'followers' });
   return {
     addresses: followers.map(follower => follower.email).sort(),
-    getSentNotice: async () => (await admin.get(`/organizations/${organizationId}/notices`)).body.items[0],
+    getSentNotice: async () =>
+      (await admin.get(`/organizations/${organizationId}/notices`)).body.items[0],
   };
 }
 
 function createMailerSpy(sendEmail: Mailer['sendEmail'] = async () => 'sent') {
   return { sendEmail: vi.fn(sendEmail), close: () => undefined };
+}
+
+async function startSmtpServer() {
+  const catcher = await createSmtpCatcher();
+  const mailer = createSmtpMailer(catcher.smtpUrl, 'notices@riwaq.test');
+  onTestFinished(() => catcher.stop());
+  onTestFinished(() => mailer.close());
+  await catcher.start();
+  return { catcher, mailer };
 }
 
 function runQueuedJobs(overrides: Partial<ServerContext>): Promise<void> {
@@ -42,11 +58,7 @@ function runScheduledDelivery(mailer: Mailer): Promise<void> {
 
 describe('email delivery', () => {
   it('delivers each email once after the SMTP server is stopped and restarted', async () => {
-    const catcher = await createSmtpCatcher();
-    const mailer = createSmtpMailer(catcher.smtpUrl, 'notices@riwaq.test');
-    onTestFinished(() => catcher.stop());
-    onTestFinished(() => mailer.close());
-    await catcher.start();
+    const { catcher, mailer } = await startSmtpServer();
     const beforeOutage = await queueBroadcast(1);
     await runQueuedJobs({ mailer });
 
@@ -63,6 +75,21 @@ describe('email delivery', () => {
 
     const expectedAddresses = [...beforeOutage.addresses, ...duringOutage.addresses].sort();
     expect(catcher.emails.map(email => email.to).sort()).toEqual(expectedAddresses);
+  });
+
+  it('keeps a subject with a line break inside its header', async () => {
+    const { catcher, mailer } = await startSmtpServer();
+    const user = await createUser(server);
+    const text = { subject: 'Closed\r\nNote: snow', body: 'Stay warm.' };
+
+    await sendTestMessage(server, {
+      organizationId: null,
+      userIds: [user.id],
+      texts: { en: text, ar: text },
+    });
+    await runQueuedJobs({ mailer });
+
+    expect(catcher.emails).toMatchObject([{ subject: 'Closed Note: snow' }]);
   });
 
   it('doubles the delay between attempts', async () => {
@@ -87,7 +114,11 @@ describe('email delivery', () => {
 
     await runQueuedJobs({ mailer: createMailerSpy(async () => 'rejected') });
 
-    expect(await getSentNotice()).toMatchObject({ emailedCount: 0, failedEmailCount: 1, pendingEmailCount: 0 });
+    expect(await getSentNotice()).toMatchObject({
+      emailedCount: 0,
+      failedEmailCount: 1,
+      pendingEmailCount: 0,
+    });
   });
 
   it('delivers to everyone else while one address fails', async () => {
@@ -155,9 +186,16 @@ describe('email delivery', () => {
 
 describe('push delivery', () => {
   async function registerDevice(path: string, email: string, token: string) {
-    const credentials = { email, name: 'Amina Rahman', password: 'a long passphrase', language: 'en' };
+    const credentials = {
+      email,
+      name: 'Amina Rahman',
+      password: 'a long passphrase',
+      language: 'en',
+    };
     const { body: session } = await server.guest.post(path, credentials);
-    await createTestClient(server.httpServer, session.accessToken).put('/me/push-token', { token }).expect(204);
+    await createTestClient(server.httpServer, session.accessToken)
+      .put('/me/push-token', { token })
+      .expect(204);
     return session;
   }
 

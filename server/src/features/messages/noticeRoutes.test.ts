@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createMember, createOrganization, type ColumnValues } from '../../../../dev/testing/server/builders';
+import {
+  createMember,
+  createOrganization,
+  type ColumnValues,
+} from '../../../../dev/testing/server/builders';
 import { createFollower, sendTestMessage } from '../../../../dev/testing/server/messageBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import { insertMembership } from '../organizations/membershipQueries';
 
 const server = setUpTestServer();
 
-const NOTICE = { audience: 'followers', subject: 'Car park closed', body: 'Use Mill Road.', channels: ['email', 'push'] };
+const NOTICE = {
+  audience: 'followers',
+  subject: 'Car park closed',
+  body: 'Use Mill Road.',
+  channels: ['email', 'push'],
+};
 
 async function createFollowedMosque(columns?: ColumnValues) {
   const { id: organizationId } = await createOrganization(server, columns);
@@ -30,17 +39,22 @@ describe('sending a notice', () => {
     await admin.put(noticePath, NOTICE).expect(204);
     await server.runQueuedJobs();
 
-    expect(server.listEmails(follower.email)).toMatchObject([{ senderName: 'Masjid an-Noor', subject: 'Car park closed' }]);
+    expect(server.listEmails(follower.email)).toMatchObject([
+      { senderName: 'Masjid an-Noor', subject: 'Car park closed' },
+    ]);
   });
 
   it('reaches a follower who unfollows before the fan-out', async () => {
-    const { admin, follower, noticePath, noticesPath, organizationId } = await createFollowedMosque();
+    const { admin, follower, noticePath, noticesPath, organizationId } =
+      await createFollowedMosque();
 
     await admin.put(noticePath, NOTICE);
     await follower.delete(`/me/follows/${organizationId}`);
     await server.runQueuedJobs();
 
-    expect((await admin.get(noticesPath)).body.items).toMatchObject([{ recipientCount: 1, emailedCount: 1 }]);
+    expect((await admin.get(noticesPath)).body.items).toMatchObject([
+      { recipientCount: 1, emailedCount: 1 },
+    ]);
   });
 
   it('escapes the body in the HTML email', async () => {
@@ -94,7 +108,8 @@ describe('sending a notice', () => {
 
 describe('the sent list', () => {
   it('counts recipients, emails, pushes and reads', async () => {
-    const { admin, follower, noticePath, noticesPath, organizationId } = await createFollowedMosque();
+    const { admin, follower, noticePath, noticesPath, organizationId } =
+      await createFollowedMosque();
     await createFollower(server, organizationId);
     await createFollower(server, organizationId, { is_email_verified: false });
     await follower.put('/me/push-token', { token: randomUUID() });
@@ -166,7 +181,9 @@ describe('unsubscribing', () => {
     const page = await supertest(server.httpServer).get(unsubscribePath);
 
     expect(page.text).toContain('Stop emails from Masjid an-Noor?');
-    expect((await follower.get('/me/notification-preferences')).body.items).toMatchObject([{ mutedChannels: [] }]);
+    expect((await follower.get('/me/notification-preferences')).body.items).toMatchObject([
+      { mutedChannels: [] },
+    ]);
   });
 
   it("stops the emails of the organization's later broadcasts", async () => {

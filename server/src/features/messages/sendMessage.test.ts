@@ -9,6 +9,11 @@ import {
   sendTestMessage,
   TEST_MESSAGE_TEXTS,
 } from '../../../../dev/testing/server/messageBuilders';
+import {
+  createLinkedUser,
+  createSchool,
+  createStudent,
+} from '../../../../dev/testing/server/schoolBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import { runInTransaction } from '../../database/queries';
 import { insertMembership } from '../organizations/membershipQueries';
@@ -134,6 +139,29 @@ describe('a broadcast', () => {
 
     expect(server.listEmails(parent.email)).toHaveLength(1);
     expect(server.listEmails(teacher.email)).toEqual([]);
+  });
+
+  it("reaches a class's students, parents and teachers", async () => {
+    const { organizationId, classId, student, parent, classTeacher, subjectTeacher } =
+      await createSchool(server);
+
+    await sendTestMessage(server, { organizationId, audience: `class:${classId}` });
+    await server.runQueuedJobs();
+
+    const members = [student, parent, classTeacher, subjectTeacher];
+    expect(members.map(member => server.listEmails(member.email).length)).toEqual([1, 1, 1, 1]);
+  });
+
+  it('does not reach the parent of a student who has left the class', async () => {
+    const school = await createSchool(server);
+    const { organizationId, classId } = school;
+    const studentId = await createStudent(server, school, { status: 'withdrawn' });
+    const parent = await createLinkedUser(server, school, 'parent', [studentId]);
+
+    await sendTestMessage(server, { organizationId, audience: `class:${classId}` });
+    await server.runQueuedJobs();
+
+    expect(server.listEmails(parent.email)).toEqual([]);
   });
 
   it.each(['pending', 'unlisted'])('is not sent while the listing is %s', async listingStatus => {

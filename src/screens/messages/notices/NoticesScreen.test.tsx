@@ -9,7 +9,9 @@ import { createTestApp } from '../../../../dev/testing/app/createTestApp';
 const NOTICES_PATH = `/portal/${SEED_MOSQUE_ID}/notices`;
 
 async function openNotices({ sentNotices = [], listingStatus = 'listed' } = {}) {
-  const app = createTestApp({ user: buildUser({ memberships: [buildMembership('mosque_admin', { listingStatus })] }) });
+  const app = createTestApp({
+    user: buildUser({ memberships: [buildMembership('mosque_admin', { listingStatus })] }),
+  });
   addNoticeRoutes(app.server, sentNotices);
   await app.openPath(NOTICES_PATH);
   await screen.findByText('64 people');
@@ -17,7 +19,8 @@ async function openNotices({ sentNotices = [], listingStatus = 'listed' } = {}) 
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 async function previewNotice() {
@@ -45,7 +48,14 @@ describe('composing', () => {
 
     await screen.findByText('Your notice is on its way');
     expect(app.server.listRequests('PUT', MESSAGE_PATHS.notice)).toMatchObject([
-      { body: { audience: 'followers', subject: 'Eid prayer', body: 'At 8 and 9.', channels: ['email'] } },
+      {
+        body: {
+          audience: 'followers',
+          subject: 'Eid prayer',
+          body: 'At 8 and 9.',
+          channels: ['email'],
+        },
+      },
     ]);
   });
 
