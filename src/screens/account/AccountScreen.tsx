@@ -6,6 +6,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { RoleLinks } from '../onboarding/RoleLinks';
 import { SignOutButton } from './SignOutButton';
 
 export function AccountScreen(): ReactNode {
@@ -19,6 +20,7 @@ export function AccountScreen(): ReactNode {
         </RowGroup>
       )}
       <VerifyEmailNotice />
+      <RoleLinks />
       <SignOutButton />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { OrganizationDetail } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ErrorState } from '../../components/states/ErrorState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
@@ -13,7 +13,7 @@ interface OrganizationLoaderProps {
   organizationId: string;
   title: string;
   /** Renders a whole screen. */
-  children: (organization: OrganizationDetail, refetch: () => unknown) => ReactNode;
+  children: (organization: OrganizationDetail) => ReactNode;
 }
 
 /** Shows a loading or error screen until an editor can start from the organization's values. */
@@ -22,15 +22,21 @@ export function OrganizationLoader({
   title,
   children,
 }: OrganizationLoaderProps): ReactNode {
-  const query = useGetOrganizationQuery(organizationId);
+  const { currentData, error, refetch } = useGetOrganizationQuery(organizationId);
+  const [hasRefetched, setHasRefetched] = useState(false);
 
-  if (query.currentData) {
-    return children(query.currentData, query.refetch);
+  // A form that started from cached values would overwrite another admin's later changes.
+  useEffect(() => {
+    refetch().then(() => setHasRefetched(true));
+  }, [refetch]);
+
+  if (hasRefetched && currentData) {
+    return children(currentData);
   }
   return (
     <Screen title={title}>
-      {query.isError ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
+      {hasRefetched && error ? (
+        <ErrorState error={error} onRetry={refetch} />
       ) : (
         <LoadingPlaceholder shape="cards" />
       )}

@@ -1,4 +1,4 @@
-import { listingRequestSchema, type ListingRequest } from '@riwaq/core';
+import type { ListingRequest } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -6,51 +6,12 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { StatusLabel } from '../../components/common/StatusLabel';
-import { FormSheet } from '../../components/forms/FormSheet';
 import { Row } from '../../components/layout/Flex';
-import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useConfirm, useSnackbar } from '../../hooks/useOverlays';
-import {
-  useSubmitListingRequestMutation,
-  useWithdrawListingRequestMutation,
-} from '../../services/onboardingApi';
-import { ApplicantFields } from './ApplicantFields';
+import { useWithdrawListingRequestMutation } from '../../services/onboardingApi';
 import { OrganizationHeading } from './OrganizationHeading';
-
-function ResubmissionSheet({
-  request,
-  onClose,
-}: {
-  request: ListingRequest;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const [submitRequest] = useSubmitListingRequestMutation();
-  const { kind, organization, applicantTitle, evidence } = request;
-  const form = useAppForm({
-    schema: listingRequestSchema,
-    defaultValues: { applicantTitle, evidence },
-    async onSubmit(input) {
-      await submitRequest({ ...input, kind, organizationId: organization.id }).unwrap();
-      onClose();
-      showSnackbar({ message: t('onboarding.request.sent') });
-    },
-  });
-
-  return (
-    <FormSheet
-      form={form}
-      title={t('onboarding.request.edit')}
-      subtitle={organization.name}
-      submitLabel={t('onboarding.request.send')}
-      onClose={onClose}
-    >
-      <ApplicantFields form={form} />
-    </FormSheet>
-  );
-}
+import { ResubmissionSheet } from './ResubmissionSheet';
 
 /** A pending or rejected request, as its applicant sees it. */
 export function ListingRequestCard({ request }: { request: ListingRequest }): ReactNode {
@@ -114,7 +75,13 @@ export function ListingRequestCard({ request }: { request: ListingRequest }): Re
           onPress={() => setIsEditing(true)}
         />
       </Row>
-      {isEditing && <ResubmissionSheet request={request} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <ResubmissionSheet
+          request={request}
+          organization={organization}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,16 +1,44 @@
 import { ADMIN_ROLES, type Membership } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common/Notice';
 import type { TextButtonProps } from '../../components/common/TextButton';
 import { useListOwnListingRequestsQuery } from '../../services/onboardingApi';
+import { ResubmissionSheet } from './ResubmissionSheet';
 
-function PendingNotice({ organizationId }: { organizationId: string }): ReactNode {
+/** A registration is deleted with its applicant's account, and another admin must then send it. */
+function MissingRequestNotice({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
-  const { data: requests } = useListOwnListingRequestsQuery();
-  const request = requests?.find(({ organization }) => organization.id === organizationId);
+  const [isSending, setIsSending] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={t('onboarding.notices.missing')}
+        action={{ label: t('onboarding.request.send'), onPress: () => setIsSending(true) }}
+      />
+      {isSending && (
+        <ResubmissionSheet
+          request={{ kind: 'registration', applicantTitle: '', evidence: '' }}
+          organization={{ id: membership.organizationId, name: membership.organizationName }}
+          onClose={() => setIsSending(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PendingNotice({ membership }: { membership: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const { data: requests, isFetching } = useListOwnListingRequestsQuery();
+  const request = requests?.find(
+    ({ organization }) => organization.id === membership.organizationId,
+  );
   const action: TextButtonProps = { label: t('common.view'), to: { screen: 'Roles' } };
 
+  if (requests && !request && !isFetching) {
+    return <MissingRequestNotice membership={membership} />;
+  }
   return request?.status === 'rejected' ? (
     <Notice
       tone="danger"
@@ -34,7 +62,7 @@ export function ListingStatusNotice({ membership }: { membership: Membership }):
     return null;
   }
   return membership.listingStatus === 'pending' ? (
-    <PendingNotice organizationId={membership.organizationId} />
+    <PendingNotice membership={membership} />
   ) : (
     <Notice tone="danger" icon="eye-off-outline" message={t('onboarding.notices.unlisted')} />
   );

@@ -53,7 +53,7 @@ export function NearbyListings({
     return (
       <ListRow
         key={listing.id}
-        leading={<SkyTile organizationId={listing.id} width={48} />}
+        leading={<SkyTile organizationId={listing.id} imageId={listing.imageId} width={48} />}
         title={listing.name}
         subtitle={joinDetails(formatDistance(listing.distanceKm), listing.address)}
         actions={renderOwnership(listing)}

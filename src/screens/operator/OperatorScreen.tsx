@@ -28,6 +28,13 @@ export function OperatorScreen({ route }: RouteScreenProps<'Operator'>): ReactNo
       title={t('onboarding.operator.title')}
       subtitle={t('onboarding.operator.subtitle')}
       isScrollable={false}
+      actions={[
+        {
+          icon: 'flag-outline',
+          label: t('moderation.queue.title'),
+          to: { screen: 'ModerationQueue' },
+        },
+      ]}
       toolbar={
         <View style={{ maxWidth: 420 }}>
           <SegmentedControl

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useActiveMembership } from '../../hooks/useCurrentUser';
+import { MosqueOverview } from '../mosqueAdmin/overview/MosqueOverview';
 import { PortalHomeLayout, type PortalHomeProps } from './PortalHomeLayout';
 
 const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
-  mosque_admin: PortalHomeLayout,
+  mosque_admin: MosqueOverview,
   school_admin: PortalHomeLayout,
   teacher: PortalHomeLayout,
   parent: PortalHomeLayout,
@@ -25,7 +26,11 @@ export function PortalScreen(): ReactNode {
           icon="school-outline"
           title={t('navigation.noRole.title')}
           message={t('navigation.noRole.message')}
-          action={{ label: t('navigation.goHome'), to: { screen: 'Home' } }}
+          action={{ label: t('team.join.title'), to: { screen: 'JoinOrganization' } }}
+          secondaryAction={{
+            label: t('onboarding.register.title'),
+            to: { screen: 'RegisterOrganization' },
+          }}
         />
       </Screen>
     );

@@ -8,6 +8,7 @@ import {
   useConfirmInvitationMutation,
   useRevokeInvitationMutation,
 } from '../../../services/teamApi';
+import { joinDetails } from '../../../utils/joinDetails';
 
 interface InvitationActionsProps {
   organizationId: string;
@@ -32,8 +33,20 @@ export function InvitationActions({
   const key = { organizationId, invitationId: invitation.id };
 
   async function confirmRedeemer(): Promise<void> {
-    await confirmInvitation(key).unwrap();
-    showSnackbar({ message: t('team.confirm.done', { name }) });
+    const { role, redeemer, studentNames } = invitation;
+    const email = redeemer?.email;
+    const isConfirmed = await requestConfirmation({
+      title: t('team.confirm.title', { name }),
+      message:
+        studentNames.length > 0
+          ? t('team.confirm.studentsMessage', { email, names: joinDetails(...studentNames) })
+          : t('team.confirm.message', { email, description: t(`team.roleDescriptions.${role}`) }),
+      confirmLabel: t('team.confirm.submit'),
+    });
+    if (isConfirmed) {
+      await confirmInvitation(key).unwrap();
+      showSnackbar({ message: t('team.confirm.done', { name }) });
+    }
   }
 
   async function requestRevocation(action: 'revoke' | 'decline'): Promise<void> {

@@ -13,6 +13,7 @@ import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { useListInvitationsInfiniteQuery } from '../../../services/teamApi';
+import { joinDetails } from '../../../utils/joinDetails';
 import { InvitationActions } from './InvitationActions';
 import { RoleLabel } from './RoleLabel';
 
@@ -41,7 +42,13 @@ export function InvitationTable({
   const pagingProps = usePagingProps(query);
   const hasExpired = (invitation: Invitation): boolean => new Date(invitation.expiresAt) <= now;
 
-  function describeInvitee({ redeemer, email }: Invitation): string {
+  function describeInvitee({ redeemer, email, studentNames }: Invitation): string {
+    if (studentNames.length > 0) {
+      return joinDetails(
+        redeemer?.email,
+        t('team.invitations.students', { names: joinDetails(...studentNames) }),
+      );
+    }
     return (
       redeemer?.email ?? (email ? t('team.invitations.emailed') : t('team.invitations.shared'))
     );

@@ -78,6 +78,9 @@ export function NewInvitationSheet({
       <Notice
         message={t(`team.invite.methods.${method}.hint`, { days: INVITATION_LIFETIME_DAYS })}
       />
+      {(role === 'parent' || role === 'student') && (
+        <Notice tone="warning" message={t('team.invite.unlinkedHint')} />
+      )}
       {listingStatus !== 'listed' && (
         <Notice
           tone="warning"
