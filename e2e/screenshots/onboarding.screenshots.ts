@@ -69,7 +69,7 @@ test('operator', async ({ page }) => {
   await page.getByRole('button', { name: 'Unlist Baitul Aman Mosque' }).click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('The building has closed.');
   await captureScreen(page, 'onboarding/operator-unlist', { viewportNames: ['phone'] });
-  await page.getByRole('button', { name: 'Unlist', exact: true }).click();
+  await page.getByRole('button', { name: 'Unlist it' }).click();
   await captureWithText(page, /^Relist$/, 'operator-listings');
   await captureLoadingAndError(page, 'onboarding/operator', '**/api/operator/**');
 });

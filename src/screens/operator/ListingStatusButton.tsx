@@ -44,7 +44,7 @@ export function ListingStatusButton({ listing }: { listing: OrganizationListing 
           title={t('onboarding.operator.unlistTitle')}
           organizationName={name}
           hint={t('onboarding.operator.unlistHint')}
-          submitLabel={t('onboarding.operator.unlist')}
+          submitLabel={t('onboarding.operator.unlistSubmit')}
           onSubmit={reason => sendChange({ listingStatus: 'unlisted', reason })}
           onClose={() => setIsUnlisting(false)}
         />

@@ -25,7 +25,7 @@ export function useConfirmRoleRemoval({
     const isConfirmed = await requestConfirmation({
       title: t(`team.${action}.title`, names),
       message: t(`team.${action}.message`, names),
-      confirmLabel: t(`team.${action}.action`),
+      confirmLabel: t(`team.${action}.submit`),
       isDestructive: true,
     });
     if (!isConfirmed) {
