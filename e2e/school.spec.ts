@@ -7,7 +7,9 @@ test('an imported CSV file adds its students and their class', async ({ page }) 
   await signIn(page, 'schoolAdmin', `${PORTAL_PATH}/students/import`);
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await fileChooser).setFiles({
+  await (
+    await fileChooser
+  ).setFiles({
     name: 'roster.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from('Name;Class\r\nAadil Rafiq;Evening circle\r\nAaliya Rafiq;Evening circle'),

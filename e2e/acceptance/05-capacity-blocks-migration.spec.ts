@@ -9,7 +9,9 @@ test.beforeEach(async ({ page }) => {
   await page.getByRole('checkbox').first().click();
 });
 
-test('moving 2 students into a section with 19 of 20 is blocked with the shortfall', async ({ page }) => {
+test('moving 2 students into a section with 19 of 20 is blocked with the shortfall', async ({
+  page,
+}) => {
   await page.getByRole('checkbox').nth(1).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   const target = page.getByRole('radio', { name: 'Hifz 1 · Section A' });

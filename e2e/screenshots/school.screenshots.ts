@@ -28,12 +28,19 @@ test('school set-up and classes', async ({ page }) => {
 
 test('a school with nothing set up', async ({ page, server }) => {
   const organizationId = createSeedId('Qalam Weekend School');
-  await server.runSql(`INSERT INTO memberships VALUES ($1, $2, 'school_admin')`, [organizationId, TEST_LOGINS.member.id]);
+  await server.runSql(`INSERT INTO memberships VALUES ($1, $2, 'school_admin')`, [
+    organizationId,
+    TEST_LOGINS.member.id,
+  ]);
   await signIn(page, 'member', '/portal');
   await expect(getVisibleText(page, 'Get your school ready')).toBeVisible();
   await captureScreen(page, 'school/checklist');
 
-  for (const [pageName, text] of [['classes', 'No classes yet'], ['students', 'No students yet'], ['applications', 'Nothing to review']]) {
+  for (const [pageName, text] of [
+    ['classes', 'No classes yet'],
+    ['students', 'No students yet'],
+    ['applications', 'Nothing to review'],
+  ]) {
     await page.goto(`/portal/${organizationId}/${pageName}`);
     await expect(getVisibleText(page, text)).toBeVisible();
     await captureScreen(page, `school/${pageName}-empty`);

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { MarkdownText } from '../../components/common/MarkdownText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { openDirections } from '../../utils/openDirections';
+import { SchoolPrograms } from '../school/applicant/SchoolPrograms';
 
 export function AboutSection({ organization }: { organization: OrganizationDetail }): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function AboutSection({ organization }: { organization: OrganizationDetai
           <MarkdownText markdown={about} />
         </Card>
       ) : null}
+      {organization.type === 'school' && <SchoolPrograms organizationId={organization.id} />}
       <RowGroup>
         <ListRow
           icon="map-marker-outline"
