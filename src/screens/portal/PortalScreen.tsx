@@ -5,11 +5,12 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useActiveMembership } from '../../hooks/useCurrentUser';
 import { MosqueOverview } from '../mosqueAdmin/overview/MosqueOverview';
+import { SchoolAdminHome } from '../school/admin/SchoolAdminHome';
 import { PortalHomeLayout, type PortalHomeProps } from './PortalHomeLayout';
 
 const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
   mosque_admin: MosqueOverview,
-  school_admin: PortalHomeLayout,
+  school_admin: SchoolAdminHome,
   teacher: PortalHomeLayout,
   parent: PortalHomeLayout,
   student: PortalHomeLayout,
