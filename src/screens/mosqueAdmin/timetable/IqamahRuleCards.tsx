@@ -1,11 +1,5 @@
-import {
-  findIqamahConflictDate,
-  findIqamahRule,
-  PRAYERS,
-  type IqamahRule,
-  type Prayer,
-} from '@riwaq/core';
-import { useState, type ReactNode } from 'react';
+import { findIqamahConflictDate, findIqamahRule, PRAYERS, type Prayer } from '@riwaq/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -15,17 +9,9 @@ import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
 import { PRAYER_ICONS } from '../../../constants/icons';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { IqamahRuleSheet } from '../timetableRules/IqamahRuleSheet';
 import { describeIqamahRule, describeTimeField } from './timetableTexts';
 import type { AdminTimetable } from './useAdminTimetable';
 import { useHasFullGrid } from './useHasFullGrid';
-
-function findTodaysRule(
-  { timetable, today }: AdminTimetable,
-  prayer: Prayer,
-): IqamahRule | undefined {
-  return findIqamahRule(timetable.iqamahRules, prayer, today);
-}
 
 interface RuleCardProps {
   admin: AdminTimetable;
@@ -62,7 +48,7 @@ function RuleCard({ admin, prayer, onPress }: RuleCardProps): ReactNode {
             {describeTimeField(`${prayer}.iqamah`)}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {describeIqamahRule(findTodaysRule(admin, prayer), formatters)}
+            {describeIqamahRule(findIqamahRule(rules, prayer, admin.today), formatters)}
           </AppText>
           {conflictDate ? (
             <AppText variant="label" color="warning">
@@ -77,22 +63,15 @@ function RuleCard({ admin, prayer, onPress }: RuleCardProps): ReactNode {
   );
 }
 
-export function IqamahRuleCards({ admin }: { admin: AdminTimetable }): ReactNode {
-  const [openPrayer, setOpenPrayer] = useState<Prayer | null>(null);
+interface IqamahRuleCardsProps {
+  admin: AdminTimetable;
+  onOpen: (prayer: Prayer) => void;
+}
+
+export function IqamahRuleCards({ admin, onOpen }: IqamahRuleCardsProps): ReactNode {
+  const isWide = useIsWide();
   const cards = PRAYERS.map(prayer => (
-    <RuleCard key={prayer} admin={admin} prayer={prayer} onPress={() => setOpenPrayer(prayer)} />
+    <RuleCard key={prayer} admin={admin} prayer={prayer} onPress={() => onOpen(prayer)} />
   ));
-  return (
-    <>
-      {useIsWide() ? <Row gap={12}>{cards}</Row> : <HorizontalScroll>{cards}</HorizontalScroll>}
-      {openPrayer && (
-        <IqamahRuleSheet
-          admin={admin}
-          prayer={openPrayer}
-          rule={findTodaysRule(admin, openPrayer)}
-          onClose={() => setOpenPrayer(null)}
-        />
-      )}
-    </>
-  );
+  return isWide ? <Row gap={12}>{cards}</Row> : <HorizontalScroll>{cards}</HorizontalScroll>;
 }

@@ -1,21 +1,26 @@
 import {
   applyDraftEdits,
+  findIqamahRule,
   listEditorDays,
   resetDraftDay,
   type CalendarDate,
+  type Prayer,
   type PrayerTimetable,
 } from '@riwaq/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
-import { PeriodStepper } from '../../../components/common/PeriodStepper';
 import { RowGroup } from '../../../components/common/RowGroup';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { Column } from '../../../components/layout/Flex';
+import { ScrollArea } from '../../../components/layout/ScrollArea';
+import { GUTTER } from '../../../constants/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { IqamahRuleSheet } from '../timetableRules/IqamahRuleSheet';
 import { DayProblemNotice } from './DayProblemNotice';
 import { DaySheet } from './DaySheet';
 import { GridToolbar } from './GridToolbar';
+import { IqamahRuleCards } from './IqamahRuleCards';
 import { MonthGrid } from './MonthGrid';
 import { MonthList } from './MonthList';
 import type { AdminTimetable } from './useAdminTimetable';
@@ -28,8 +33,9 @@ interface MonthEditorProps {
   timetable: PrayerTimetable;
   monthDate: CalendarDate;
   draftControls: DraftControls;
-  onStepMonth: (direction: -1 | 1) => void;
+  stepper: ReactNode;
   onDiscard: () => unknown;
+  onRefresh: () => unknown;
 }
 
 /** A grid of cells when wide, and a list of days on a phone. Both open a day in a sheet. */
@@ -38,11 +44,12 @@ export function MonthEditor({
   timetable,
   monthDate,
   draftControls,
-  onStepMonth,
+  stepper,
   onDiscard,
+  onRefresh,
 }: MonthEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const isWide = useIsWide();
   const { draft, updateDraft } = draftControls;
   const days = useMemo(
     () => listEditorDays(timetable, draft, monthDate),
@@ -51,16 +58,13 @@ export function MonthEditor({
   const grid = useGridControls(timetable, monthDate, days, draftControls);
   const [openDate, setOpenDate] = useState<CalendarDate | null>(null);
   const openDay = days.find(day => day.date === openDate);
+  const [rulePrayer, setRulePrayer] = useState<Prayer | null>(null);
+  const ruleCards = <IqamahRuleCards admin={admin} onOpen={setRulePrayer} />;
 
-  function stepMonth(direction: -1 | 1): void {
-    grid.clearSelection();
-    onStepMonth(direction);
-  }
-
-  const stepper = <PeriodStepper label={formatDate(monthDate, 'monthYear')} onStep={stepMonth} />;
   return (
     <>
-      {useIsWide() ? (
+      {isWide && ruleCards}
+      {isWide ? (
         <Card padding={0} gap={0} style={{ flexShrink: 1, marginBottom: 24 }}>
           <GridToolbar
             admin={admin}
@@ -78,19 +82,30 @@ export function MonthEditor({
           <DayProblemNotice days={days} onOpenDay={setOpenDate} />
         </Card>
       ) : (
-        <>
-          <RowGroup>
-            <ListRow
-              icon="tune-variant"
-              title={t('timetable.rules.title')}
-              subtitle={t('timetable.rules.summary')}
-              to={{ screen: 'TimetableRules', params: { organizationId: admin.organizationId } }}
-            />
-          </RowGroup>
-          {stepper}
-          <DayProblemNotice days={days} onOpenDay={setOpenDate} />
-          <MonthList days={days} today={admin.today} onOpenDay={setOpenDate} />
-        </>
+        <Column isExpanded style={{ marginHorizontal: -GUTTER }}>
+          <ScrollArea onRefresh={onRefresh} contentStyle={{ paddingHorizontal: GUTTER }}>
+            {ruleCards}
+            <RowGroup>
+              <ListRow
+                icon="tune-variant"
+                title={t('timetable.rules.title')}
+                subtitle={t('timetable.rules.summary')}
+                to={{ screen: 'TimetableRules', params: { organizationId: admin.organizationId } }}
+              />
+            </RowGroup>
+            {stepper}
+            <DayProblemNotice days={days} onOpenDay={setOpenDate} />
+            <MonthList days={days} today={admin.today} onOpenDay={setOpenDate} />
+          </ScrollArea>
+        </Column>
+      )}
+      {rulePrayer && (
+        <IqamahRuleSheet
+          admin={admin}
+          prayer={rulePrayer}
+          rule={findIqamahRule(timetable.iqamahRules, rulePrayer, admin.today)}
+          onClose={() => setRulePrayer(null)}
+        />
       )}
       {openDay && (
         <DaySheet

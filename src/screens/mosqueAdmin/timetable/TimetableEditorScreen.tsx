@@ -7,20 +7,19 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { PeriodStepper } from '../../../components/common/PeriodStepper';
 import { Screen } from '../../../components/layout/Screen';
 import type { HeaderAction } from '../../../components/layout/ScreenHeader';
-import { QueryView } from '../../../components/states/QueryView';
+import { combineQueries, QueryView } from '../../../components/states/QueryView';
 import { useMembership } from '../../../hooks/useCurrentUser';
 import { useExportMonthPdf } from '../../../hooks/useExportMonthPdf';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { useToday } from '../../../hooks/useNow';
 import { useSnackbar } from '../../../hooks/useOverlays';
 import { useConfirmDiscard, useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWrite } from '../../../hooks/useWrite';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { publishDayChanges } from '../../../services/timetableApi';
-import { IqamahRuleCards } from './IqamahRuleCards';
 import { MonthEditor } from './MonthEditor';
 import { useAdminTimetable, useMonthTimetable } from './useAdminTimetable';
 import { useCoverageText } from './useCoverageText';
@@ -40,6 +39,7 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
   const [monthDate, setMonthDate] = useState(today);
   const adminQuery = useAdminTimetable(organizationId);
   const monthQuery = useMonthTimetable(organizationId, today, monthDate);
+  const coverageText = useCoverageText(organizationId, timeZone, today);
   const draftControls = useTimetableDraft();
   const { draft, removeDays } = draftControls;
   const changeCount = countDraftChanges(draft);
@@ -88,6 +88,12 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
     isDisabled: changeCount === 0,
     onPress: publishDraft,
   };
+  const stepper = (
+    <PeriodStepper
+      label={formatDate(monthDate, 'monthYear')}
+      onStep={direction => setMonthDate(getMonthRange(monthDate, direction).startDate)}
+    />
+  );
   const footer = (
     <>
       <Button variant="secondary" label={t('common.discard')} onPress={discardDraft} />
@@ -98,31 +104,24 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
   return (
     <Screen
       title={t('prayer.title')}
-      subtitle={useCoverageText(organizationId, timeZone, today)}
+      subtitle={coverageText}
       actions={hasFullGrid ? [...fileActions, publishAction] : fileActions}
       footer={!hasFullGrid && changeCount > 0 && footer}
-      isScrollable={!useIsWide()}
-      onRefresh={monthQuery.refetch}
+      isScrollable={false}
     >
-      <QueryView query={adminQuery}>
-        {admin => (
-          <>
-            <IqamahRuleCards admin={admin} />
-            <QueryView query={monthQuery}>
-              {timetable => (
-                <MonthEditor
-                  admin={admin}
-                  timetable={timetable}
-                  monthDate={monthDate}
-                  draftControls={draftControls}
-                  onStepMonth={direction =>
-                    setMonthDate(getMonthRange(monthDate, direction).startDate)
-                  }
-                  onDiscard={discardDraft}
-                />
-              )}
-            </QueryView>
-          </>
+      {/* Keeps a way back from a month that has not loaded. */}
+      {adminQuery.currentData && !monthQuery.currentData && stepper}
+      <QueryView query={combineQueries(adminQuery, monthQuery)}>
+        {([admin, timetable]) => (
+          <MonthEditor
+            admin={admin}
+            timetable={timetable}
+            monthDate={monthDate}
+            stepper={stepper}
+            draftControls={draftControls}
+            onDiscard={discardDraft}
+            onRefresh={monthQuery.refetch}
+          />
         )}
       </QueryView>
     </Screen>

@@ -25,7 +25,6 @@ export interface GridControls {
   /** Empty until a cell is selected. */
   range: GridRange;
   selectCell(position: GridPosition, isExtending: boolean): void;
-  clearSelection(): void;
   commitText(position: GridPosition, text: string): void;
   runCommand(command: GridCommand): void;
   fillToMonthEnd(): void;
@@ -41,7 +40,8 @@ export function useGridControls(
 ): GridControls {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const [selection, setSelection] = useState<GridSelection | null>(null);
+  const [lastSelection, setSelection] = useState<GridSelection & { monthDate: CalendarDate }>();
+  const selection = lastSelection?.monthDate === monthDate ? lastSelection : undefined;
   const range = selection ? getGridRange(days, selection) : { days: [], fields: [] };
 
   function applyEdits(edits: DayTimeEdit[]): void {
@@ -50,6 +50,7 @@ export function useGridControls(
 
   function selectCell(position: GridPosition, isExtending: boolean): void {
     setSelection({
+      monthDate,
       anchor: isExtending && selection ? selection.anchor : position,
       extent: position,
     });
@@ -109,7 +110,6 @@ export function useGridControls(
     activePosition: selection?.anchor,
     range,
     selectCell,
-    clearSelection: () => setSelection(null),
     commitText: (position, text) => enterText({ anchor: position, extent: position }, text),
     runCommand,
     fillToMonthEnd: () => fillDown(days.length),

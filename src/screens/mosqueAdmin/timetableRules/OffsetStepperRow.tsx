@@ -23,7 +23,7 @@ export function OffsetStepperRow({
   const { t } = useTranslation();
   const prayer = t(`prayer.names.${name}`);
   return (
-    <Row gap={4} style={{ paddingStart: 14, padding: 4 }}>
+    <Row gap={4} style={{ paddingStart: 14, paddingEnd: 6, paddingVertical: 4 }}>
       <Row isExpanded isWrapping>
         <AppText weight="bold" style={{ minWidth: 64 }}>
           {prayer}
