@@ -81,8 +81,9 @@ describe('reader', () => {
 
   it('groups ayahs by page in the continuous view', async () => {
     await openAsGuest('/quran/93');
+    await screen.findByLabelText('Ayah 1');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Continuous' }));
+    fireEvent.press(screen.getByRole('tab', { name: 'Continuous' }));
 
     expect(await screen.findByLabelText('Page 596')).toBeOnTheScreen();
   });
