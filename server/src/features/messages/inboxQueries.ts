@@ -2,6 +2,7 @@ import type {
   InboxFilters,
   InboxMessage,
   InboxStatus,
+  Language,
   MessageSender,
   MessageSortKey,
 } from '@riwaq/core';
@@ -12,13 +13,25 @@ import {
   queryRows,
   type Database,
 } from '../../database/queries';
+import { PAGE_SIZE } from '../../http/pagination';
+
+interface FirstPageReceipts {
+  language: Language;
+  /** Newest first, with one extra that signals a next page. */
+  messageIds: string[];
+  unreadIds: string[];
+}
+
+/** Needs `messages`, `organizations` and a `language` column. */
+const CONTENT_COLUMNS = `
+  messages.type, organization_id AS "senderId", organizations.name AS "senderName",
+  texts -> language ->> 'subject' AS subject, texts -> language ->> 'body' AS body,
+  link_path AS "linkPath"`;
 
 /** The InboxMessages of the user $1. */
 const INBOX_SQL = `
-  SELECT message_id AS id, messages.type, organization_id AS "senderId",
-         organizations.name AS "senderName", texts -> language ->> 'subject' AS subject,
-         texts -> language ->> 'body' AS body, link_path AS "linkPath",
-         message_receipts.sent_at AS "sentAt", read_at IS NOT NULL AS "isRead"
+  SELECT message_id AS id, message_receipts.sent_at AS "sentAt", ${CONTENT_COLUMNS},
+         read_at IS NOT NULL AS "isRead"
   FROM message_receipts
   JOIN users ON users.id = user_id
   JOIN messages ON messages.id = message_id
@@ -57,6 +70,44 @@ export function listInboxMessages(
       cursor?.[0],
       cursor?.[1],
     ],
+  );
+}
+
+export function findFirstPageReceipts(
+  database: Database,
+  userId: string,
+): Promise<FirstPageReceipts | undefined> {
+  return queryOptionalRow(
+    database,
+    `WITH page AS (
+       SELECT message_id, sent_at, read_at FROM message_receipts WHERE user_id = $1
+       ORDER BY sent_at DESC, message_id DESC
+       LIMIT ${PAGE_SIZE + 1}
+     )
+     SELECT language,
+            to_json(ARRAY(SELECT message_id FROM page ORDER BY sent_at DESC, message_id DESC))
+              AS "messageIds",
+            to_json(ARRAY(SELECT message_id FROM page WHERE read_at IS NULL)) AS "unreadIds"
+     FROM users
+     WHERE id = $1`,
+    [userId],
+  );
+}
+
+export function listMessageContents(
+  database: Database,
+  messageIds: string[],
+  language: Language,
+): Promise<Omit<InboxMessage, 'isRead'>[]> {
+  return queryRows(
+    database,
+    `SELECT messages.id, sent_at AS "sentAt", ${CONTENT_COLUMNS}
+     FROM messages
+     CROSS JOIN (SELECT $2::text AS language) AS reader
+     LEFT JOIN organizations ON organizations.id = organization_id
+     WHERE messages.id = ANY ($1)
+     ORDER BY sent_at DESC, messages.id DESC`,
+    [messageIds, language],
   );
 }
 

@@ -61,6 +61,19 @@ describe('the inbox', () => {
     });
   });
 
+  it('serializes the cached first page like a filtered page', async () => {
+    const user = await createUser(server);
+    const messageId = await sendToInbox(user, 'Read');
+    await sendToInbox(user, 'Unread');
+    await user.get('/me/messages');
+    await user.put(`/me/messages/${messageId}/read`);
+
+    const firstPage = await user.get('/me/messages');
+    const filteredPage = await user.get('/me/messages', { type: 'announcement' });
+
+    expect(firstPage.body).toEqual(filteredPage.body);
+  });
+
   it("is in the reader's language", async () => {
     const user = await createUser(server, { language: 'ar' });
     await sendToInbox(user, 'Notice');

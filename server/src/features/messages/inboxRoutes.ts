@@ -21,6 +21,7 @@ import {
   markReceiptsRead,
   updateReceiptReadTime,
 } from './inboxQueries';
+import { serializeFirstPage } from './serializeFirstPage';
 
 const messagesQuerySchema = inboxFiltersSchema.extend(pageQuerySchema.shape);
 
@@ -30,6 +31,10 @@ export function registerInboxRoutes(router: Router, context: ServerContext): voi
   router.get(MESSAGE_PATHS.messages, async (request, response) => {
     const { userId } = await requireUser(context, request);
     const { cursor, ...filters } = messagesQuerySchema.parse(request.query);
+    if (!cursor && Object.keys(filters).length === 0) {
+      response.type('json').send(await serializeFirstPage(pool, userId));
+      return;
+    }
     const sortKey = decodeCursor(cursor, messageSortKeySchema);
     const rows = await listInboxMessages(pool, userId, PAGE_SIZE + 1, filters, sortKey);
     response.json(createPage(rows, message => [message.sentAt, message.id]));

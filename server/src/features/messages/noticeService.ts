@@ -18,7 +18,11 @@ export async function sendNotice(
   if (listingStatus !== 'listed') {
     throw new ForbiddenError('NOTICE_REQUIRES_LISTING');
   }
-  if (!(await hasAudienceMembers(pool, organizationId, audience, now))) {
+  // Followers are left to the fan-out job, so that this request never reads them.
+  if (
+    audience !== 'followers' &&
+    !(await hasAudienceMembers(pool, organizationId, audience, now))
+  ) {
     throw new ConflictError('AUDIENCE_EMPTY', { audience });
   }
   const broadcast: Broadcast = {

@@ -155,7 +155,10 @@ describe('a broadcast', () => {
   it('does not reach the parent of a student who has left the class', async () => {
     const school = await createSchool(server);
     const { organizationId, classId } = school;
-    const studentId = await createStudent(server, school, { status: 'withdrawn' });
+    const studentId = await createStudent(server, school, {
+      status: 'withdrawn',
+      leftOn: '2026-12-01',
+    });
     const parent = await createLinkedUser(server, school, 'parent', [studentId]);
 
     await sendTestMessage(server, { organizationId, audience: `class:${classId}` });
