@@ -98,6 +98,25 @@ export function listListings(
   );
 }
 
+/** Listings yet to depart that the user owns, with a null `offerId`, or has an accepted offer on. */
+export function listUpcomingCarpools(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<{ listingId: string; offerId: string | null }[]> {
+  return queryRows(
+    database,
+    `SELECT id AS "listingId", NULL AS "offerId"
+     FROM carpool_listings WHERE owner_id = $1 AND departs_at > $2
+     UNION ALL
+     SELECT listing_id, carpool_offers.id
+     FROM carpool_offers JOIN carpool_listings ON carpool_listings.id = listing_id
+     WHERE author_id = $1 AND status = 'accepted' AND departs_at > $2
+     ORDER BY "listingId"`,
+    [userId, now],
+  );
+}
+
 /** Undefined unless the viewer is the owner or has an accepted offer. */
 export function findOwnerContact(
   database: Database,

@@ -8,6 +8,8 @@ import {
 } from '../../../../dev/testing/server/communityBuilders';
 import { createFollower } from '../../../../dev/testing/server/messageBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
+import { runInTransaction } from '../../database/queries';
+import { cancelCarpoolsOfUser } from './listingService';
 
 const server = setUpTestServer();
 
@@ -148,3 +150,26 @@ it('tells those who replied that the listing is deleted', async () => {
 
   expect(await listEmailSubjects(server, author)).toEqual(['Omar Siddiq’s carpool is cancelled']);
 });
+
+it.each([
+  ['owner', 'author', 'Omar Siddiq’s carpool is cancelled'],
+  ['author', 'owner', 'Amina Rahman withdrew from your carpool'],
+])(
+  'cancelCarpoolsOfUser for the %s tells the %s',
+  async (actorRole, recipientRole, expectedSubject) => {
+    const { owner, path } = await createListing(server);
+    const offer = await createOffer(server, path);
+    await owner.put(`${offer.path}/status`, { status: 'accepted' });
+    const usersByRole = { owner, author: offer.author };
+
+    await runInTransaction(server.pool, client =>
+      cancelCarpoolsOfUser({
+        client,
+        userId: usersByRole[actorRole].id,
+        now: server.clock.getNow(),
+      }),
+    );
+
+    expect(await listEmailSubjects(server, usersByRole[recipientRole])).toContain(expectedSubject);
+  },
+);

@@ -22,12 +22,13 @@ import {
   deleteListing,
   findOwnerContact,
   findVisibleListing,
+  listUpcomingCarpools,
   updateListingClosure,
   upsertListing,
   type ListingWrite,
 } from './listingQueries';
 import { listVisibleOffers } from './offerQueries';
-import { rejectOffersUnlessOpen } from './offerService';
+import { decideOffer, rejectOffersUnlessOpen } from './offerService';
 
 function requireOwner(listing: CarpoolListing, userId: string): void {
   if (listing.ownerId !== userId) {
@@ -143,4 +144,16 @@ export async function removeListing(
     await sendCarpoolNotice(transaction, { kind: 'removed', listing, userIds });
   }
   await deleteListing(client, listingId);
+}
+
+/** Call before deleting the user's account: the cascade alone would tell nobody. */
+export async function cancelCarpoolsOfUser(transaction: CarpoolTransaction): Promise<void> {
+  const { client, userId, now } = transaction;
+  for (const { listingId, offerId } of await listUpcomingCarpools(client, userId, now)) {
+    if (offerId) {
+      await decideOffer(transaction, { listingId, offerId }, 'withdrawn');
+    } else {
+      await removeListing(transaction, listingId);
+    }
+  }
 }
