@@ -8,8 +8,12 @@ export const IDEA_PATHS = {
 export const IDEA_STATUSES = ['open', 'planned', 'done'] as const;
 export type IdeaStatus = (typeof IDEA_STATUSES)[number];
 
+/** `own` holds the viewer's ideas of any status. */
+export const IDEA_LIST_NAMES = [...IDEA_STATUSES, 'own'] as const;
+export type IdeaListName = (typeof IDEA_LIST_NAMES)[number];
+
 export interface IdeaFilter {
-  status: IdeaStatus;
+  listName: IdeaListName;
   searchText: string;
 }
 

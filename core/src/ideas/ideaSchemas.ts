@@ -5,7 +5,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../api/commonSchemas';
-import { IDEA_STATUSES } from './ideaApi';
+import { IDEA_LIST_NAMES, IDEA_STATUSES } from './ideaApi';
 
 export const ideaSchema = z.object({ text: createRequiredTextSchema(500) });
 
@@ -14,6 +14,6 @@ export const ideaStatusSchema = z.object({ status: z.enum(IDEA_STATUSES) });
 export const ideaParamsSchema = z.object({ ideaId: idSchema });
 
 export const ideaListQuerySchema = pageQuerySchema.extend({
-  status: z.enum(IDEA_STATUSES).default('open'),
+  listName: z.enum(IDEA_LIST_NAMES).default('open'),
   searchText: createTextSchema(100).default(''),
 });

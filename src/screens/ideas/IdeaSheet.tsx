@@ -11,10 +11,11 @@ import { generateId } from '../../utils/generateId';
 interface IdeaSheetProps {
   /** The idea to edit. */
   idea?: Idea;
+  onSaved: () => void;
   onClose: () => void;
 }
 
-export function IdeaSheet({ idea, onClose }: IdeaSheetProps): ReactNode {
+export function IdeaSheet({ idea, onSaved, onClose }: IdeaSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const [ideaId] = useState(() => idea?.id ?? generateId());
@@ -23,7 +24,7 @@ export function IdeaSheet({ idea, onClose }: IdeaSheetProps): ReactNode {
     defaultValues: { text: idea?.text ?? '' },
     async onSubmit({ text }) {
       await sendWrite(saveIdea(ideaId, text), idea ? t('common.saved') : t('ideas.posted'));
-      onClose();
+      onSaved();
     },
   });
 

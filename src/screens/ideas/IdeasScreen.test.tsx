@@ -12,6 +12,12 @@ async function openIdeas(user = buildUser()) {
   return server;
 }
 
+async function postIdea(text) {
+  fireEvent.press(await screen.findByLabelText('Share an idea'));
+  fireEvent.changeText(await screen.findByLabelText('What would make Riwaq better?'), text);
+  fireEvent.press(screen.getByText('Post idea'));
+}
+
 it('restores the count when the server refuses a vote', async () => {
   await openIdeas();
 
@@ -26,13 +32,20 @@ it('keeps the text of an idea that exceeds the rate limit', async () => {
   server.addRoute('PUT', IDEA_PATHS.idea, () => {
     throw new StandInError(409, 'POST_LIMIT_REACHED', { retryAfterMinutes: 40 });
   });
-  fireEvent.press(await screen.findByLabelText('Share an idea'));
-  fireEvent.changeText(await screen.findByLabelText('What would make Riwaq better?'), 'A rota');
 
-  fireEvent.press(screen.getByText('Post idea'));
+  await postIdea('A rota');
 
   await screen.findByText(/Try again in 40 min/);
   expect(screen.getByDisplayValue('A rota')).toBeOnTheScreen();
+});
+
+it('shows the user’s own ideas after they post one', async () => {
+  const server = await openIdeas();
+  server.addRoute('PUT', IDEA_PATHS.idea, () => undefined);
+
+  await postIdea('A rota');
+
+  expect(await screen.findByRole('tab', { name: 'Mine', selected: true })).toBeOnTheScreen();
 });
 
 it('lets an operator set the status', async () => {

@@ -1,4 +1,4 @@
-import { IDEA_STATUSES, type Idea, type IdeaStatus } from '@riwaq/core';
+import { IDEA_LIST_NAMES, IDEA_STATUSES, type Idea, type IdeaListName } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,14 +48,21 @@ export function IdeasScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const sendWrite = useWrite();
-  const [status, setStatus] = useState<IdeaStatus>('open');
+  const [listName, setListName] = useState<IdeaListName>('open');
   const [typedText, setTypedText] = useState('');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const searchText = useDebouncedValue(typedText.trim());
   const query = useListIdeasInfiniteQuery(
-    { status, searchText },
+    { listName, searchText },
     { refetchOnMountOrArgChange: true },
   );
+
+  /** A new idea has no votes, so among the open ones it would be out of sight. */
+  function showOwnIdeas(): void {
+    setSheet(null);
+    setTypedText('');
+    setListName('own');
+  }
 
   const statusOptions = IDEA_STATUSES.map(value => ({ value, label: t(`ideas.${value}.label`) }));
   const addAction: HeaderAction = {
@@ -67,9 +74,9 @@ export function IdeasScreen(): ReactNode {
     <NoMatchesState />
   ) : (
     <EmptyState
-      {...IDEA_APPEARANCES[status]}
-      title={t(`ideas.${status}.emptyTitle`)}
-      message={t(`ideas.${status}.description`)}
+      {...IDEA_APPEARANCES[listName]}
+      title={t(`ideas.${listName}.emptyTitle`)}
+      message={t(`ideas.${listName}.description`)}
       action={addAction}
     />
   );
@@ -85,9 +92,9 @@ export function IdeasScreen(): ReactNode {
         <Column isExpanded>
           <SegmentedControl
             accessibilityLabel={t('ideas.title')}
-            options={statusOptions}
-            value={status}
-            onChange={setStatus}
+            options={IDEA_LIST_NAMES.map(value => ({ value, label: t(`ideas.${value}.label`) }))}
+            value={listName}
+            onChange={setListName}
           />
           <SearchField value={typedText} onChange={setTypedText} placeholder={t('ideas.search')} />
           <PagedList
@@ -106,7 +113,9 @@ export function IdeasScreen(): ReactNode {
         </Column>
         {isWide && <IdeaStatusGuide />}
       </Row>
-      {sheet?.name === 'text' && <IdeaSheet idea={sheet.idea} onClose={() => setSheet(null)} />}
+      {sheet?.name === 'text' && (
+        <IdeaSheet idea={sheet.idea} onSaved={showOwnIdeas} onClose={() => setSheet(null)} />
+      )}
       {sheet?.name === 'status' && (
         <OptionSheet
           title={t('ideas.changeStatus')}

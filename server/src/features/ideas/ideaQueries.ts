@@ -22,20 +22,22 @@ const IDEA_COLUMNS = `
 export function listIdeas(
   database: Database,
   viewerId: string,
-  { status, searchText }: IdeaFilter,
+  { listName, searchText }: IdeaFilter,
   after?: [voteCount: number, createdAt: string, id: string],
 ): Promise<Idea[]> {
+  const [filterColumn, filterValue] =
+    listName === 'own' ? ['author_id', viewerId] : ['status', listName];
   return queryRows(
     database,
     `SELECT ${IDEA_COLUMNS}
      FROM ideas JOIN users ON users.id = author_id
-     WHERE status = $2
+     WHERE ${filterColumn} = $2
        AND ($3 = '' OR to_search_text(text) LIKE ALL (to_search_patterns($3)))
        AND author_id NOT IN (SELECT author_id FROM hidden_authors WHERE viewer_id = $1)
        AND ($4::integer IS NULL OR (vote_count, ideas.created_at, ideas.id) < ($4, $5, $6))
      ORDER BY vote_count DESC, ideas.created_at DESC, ideas.id DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [viewerId, status, searchText, ...(after ?? [null, null, null])],
+    [viewerId, filterValue, searchText, ...(after ?? [null, null, null])],
   );
 }
 

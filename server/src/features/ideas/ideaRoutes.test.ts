@@ -64,13 +64,20 @@ it('finds an idea by its words', async () => {
   expect(await listIdeas(author, { searchText: 'countdown ramadan' })).toMatchObject([{ id }]);
 });
 
+it('lists only the user’s ideas as their own', async () => {
+  const { id, author } = await createIdea(server);
+  await createIdea(server);
+
+  expect(await listIdeas(author, { listName: 'own' })).toMatchObject([{ id }]);
+});
+
 it('lets an operator set the status', async () => {
   const { id, path } = await createIdea(server);
   const operator = await createUser(server, { is_operator: true });
 
   await operator.put(`${path}/status`, { status: 'planned' });
 
-  expect(await listIdeas(operator, { status: 'planned' })).toMatchObject([{ id }]);
+  expect(await listIdeas(operator, { listName: 'planned' })).toMatchObject([{ id }]);
 });
 
 it('refuses a status from the author', async () => {
