@@ -19,7 +19,10 @@ test('events', async ({ page, context }) => {
 
   await signIn(page, 'member', '/events');
   await captureWithText(page, 'events-today', 'Food bank');
-  await page.getByRole('link', { name: /Tafsir circle/ }).click();
+  await page
+    .getByRole('link', { name: /Tafsir circle/ })
+    .first()
+    .click();
   await captureWithText(page, 'event-detail', 'Organiser');
   await clickButton(page, 'Interested');
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -67,6 +70,9 @@ test('managing events', async ({ page, server }) => {
 test('carpool', async ({ page, context, server }) => {
   await signIn(page, 'member', '/carpool');
   await captureWithText(page, 'carpool', 'Stratford station');
+  await clickButton(page, 'Event');
+  await page.getByRole('radio', { name: /Community dinner/ }).click();
+  await captureWithText(page, 'carpool-filtered', 'Canary Wharf');
   await clickButton(page, 'Offer or ask for a lift');
   await captureWithText(page, 'carpool-new', 'Leaving from');
 
@@ -97,7 +103,10 @@ test('ideas and safety', async ({ page }) => {
   await captureWithText(page, 'ideas', '36');
   await clickButton(page, 'Share an idea');
   await captureWithText(page, 'ideas-new', 'Post idea');
-  await clickButton(page, 'Close');
+  await page.getByRole('textbox', { name: /What would make/ }).fill('A Ramadan countdown on Home');
+  await clickButton(page, 'Post idea');
+  await captureWithText(page, 'ideas-own', 'You · Just now');
+  await page.getByRole('tab', { name: 'Open' }).click();
   await page
     .getByRole('button', { name: /Report or block/ })
     .first()
@@ -127,4 +136,19 @@ test('moderation', async ({ page }) => {
   await clickButton(page, 'Remove post');
   await clickButton(page, 'Remove');
   await captureWithText(page, 'safety-queue-empty', 'Nothing to review');
+});
+
+test('in Arabic', async ({ page }) => {
+  await signIn(page, 'member');
+  await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
+
+  for (const [name, path, expectedText] of [
+    ['events', '/events', 'Food bank'],
+    ['event-detail', `/events/${createSeedEventId('Youth five-a-side')}`, 'Meadow Park'],
+    ['carpool-accepted', `/carpool/${createSeedListingId('Stratford station')}`, '900100'],
+    ['ideas', '/ideas', 'Janazah'],
+  ]) {
+    await page.goto(path);
+    await captureWithText(page, `arabic-${name}`, expectedText);
+  }
 });

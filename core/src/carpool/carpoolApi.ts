@@ -16,7 +16,7 @@ export const CARPOOL_DECISIONS = ['accepted', 'rejected', 'withdrawn'] as const;
 export type CarpoolDecision = (typeof CARPOOL_DECISIONS)[number];
 export type CarpoolOfferStatus = 'pending' | CarpoolDecision;
 
-export const MAX_CARPOOL_SEAT_COUNT = 8;
+export const MAX_CARPOOL_SEAT_COUNT = 7;
 
 export interface CarpoolFilter {
   eventId?: string;

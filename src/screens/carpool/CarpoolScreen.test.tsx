@@ -72,9 +72,8 @@ it('shows an offline acceptance as waiting and not as accepted', async () => {
 it('withdraws a reply after a confirmation', async () => {
   const { server } = await openListing({ offers: [buildCarpoolOffer({ authorId: USER_ID })] });
   fireEvent.press(await screen.findByText('Withdraw'));
-  await screen.findByText('Withdraw your reply?');
 
-  fireEvent.press(screen.getAllByText('Withdraw').at(-1));
+  fireEvent.press(await screen.findByText('Withdraw reply'));
 
   await screen.findByText('Reply withdrawn');
   expect(server.listRequests('PUT', CARPOOL_PATHS.offerStatus)).toMatchObject([

@@ -2,11 +2,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { CarpoolFilter } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { Grid } from '../../components/layout/Grid';
+import { Column } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import type { HeaderAction } from '../../components/layout/ScreenHeader';
-import { SplitView } from '../../components/layout/SplitView';
+import { LIST_PANE_WIDTH, SplitView } from '../../components/layout/SplitView';
 import { usePagingProps } from '../../components/lists/PagedList';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -84,15 +85,19 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
       subtitle={t('carpool.subtitle')}
       actions={[{ ...addAction, isPrimary: true }]}
       toolbar={
-        <Grid wideColumnCount={2} gap={isWide ? 24 : 8}>
-          <SegmentedControl
-            accessibilityLabel={t('carpool.title')}
-            options={LIST_NAMES.map(value => ({ value, label: t(`carpool.lists.${value}`) }))}
-            value={listName}
-            onChange={setListName}
-          />
-          <CarpoolFilters organizationId={destinationId} eventId={eventId} />
-        </Grid>
+        <Column gap={isWide ? 24 : 8} style={isWide && styles.wideToolbar}>
+          <View style={isWide && styles.wideTabs}>
+            <SegmentedControl
+              accessibilityLabel={t('carpool.title')}
+              options={LIST_NAMES.map(value => ({ value, label: t(`carpool.lists.${value}`) }))}
+              value={listName}
+              onChange={setListName}
+            />
+          </View>
+          <Column isExpanded={isWide}>
+            <CarpoolFilters organizationId={destinationId} eventId={eventId} />
+          </Column>
+        </Column>
       }
     >
       <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
@@ -117,3 +122,8 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  wideToolbar: { flexDirection: 'row' },
+  wideTabs: { flex: 1, maxWidth: LIST_PANE_WIDTH },
+});

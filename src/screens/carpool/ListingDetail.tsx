@@ -30,8 +30,8 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
   const { t } = useTranslation();
   const userId = useCurrentUser()?.id;
   const hasPendingWrite = useIsWritePending(buildPath(CARPOOL_PATHS.listing, { listingId }));
-  const isOffline = useAppSelector(
-    ({ connection }) => !connection.isConnected || !connection.isServerReachable,
+  const isQueueStalled = useAppSelector(
+    state => !state.connection.isConnected || state.writeQueue.isRetrying,
   );
   const query = useGetCarpoolQuery(listingId, {
     refetchOnMountOrArgChange: true,
@@ -54,7 +54,7 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
           </ListingSummary>
           {listing.note ? <AppText selectable>{listing.note}</AppText> : null}
         </Card>
-        {hasPendingWrite && isOffline && (
+        {hasPendingWrite && isQueueStalled && (
           <Notice tone="warning" icon="timer-sand" message={t('carpool.waiting')} />
         )}
         {isOwner ? (

@@ -62,7 +62,7 @@ export function ReplyPanel({ listing }: { listing: CarpoolListingDetail }): Reac
                   isCompact
                   isExpanded
                   variant="danger"
-                  label={t('carpool.withdraw.label')}
+                  label={t('carpool.replies.withdraw')}
                   isDisabled={isWaiting}
                   onPress={() => requestWithdrawal(ownOffer)}
                 />

@@ -12,6 +12,7 @@ import { Column } from '../../components/layout/Flex';
 import { RADII } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** The method shifts dawn and dusk by minutes, which is too little to matter for a picture. */
 const SKY_CALCULATION: CalculationSettings = { method: 'MuslimWorldLeague', asrSchool: 'standard' };
@@ -29,7 +30,7 @@ export function EventBanner({ event }: { event: CommunityEvent }): ReactNode {
     <Column gap={4} style={[styles.banner, isWide && styles.wideBanner]}>
       <SkyBackground period={period} maxSkylineScale={isWide ? 0.8 : 0.62} />
       <AppText variant="caption" weight="bold" color="onSky">
-        {formatInstant(event.startsAt, event.timeZone)}
+        {joinDetails(formatInstant(event.startsAt, event.timeZone), event.organizationName)}
       </AppText>
       <AppText role="heading" aria-level={2} variant="title" color="onSky">
         {event.title}

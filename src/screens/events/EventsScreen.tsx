@@ -1,14 +1,18 @@
+import type { CommunityEvent } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
 import type { ButtonProps } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
+import { LIST_PANE_WIDTH } from '../../components/layout/SplitView';
 import { usePagingProps } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useListBookmarkedEventsQuery } from '../../services/eventsApi';
+import { EventBanner } from './EventBanner';
 import { EventBrowser } from './EventBrowser';
 import { NearbyEvents } from './NearbyEvents';
 import { useTodayEvents } from './useEventQueries';
@@ -16,10 +20,27 @@ import { useTodayEvents } from './useEventQueries';
 const LIST_NAMES = ['today', 'nearby', 'bookmarks'] as const;
 type ListName = (typeof LIST_NAMES)[number];
 
+/** The event with the most interest. */
+function FeaturedEvent({ events }: { events: readonly CommunityEvent[] }): ReactNode {
+  const [event] = [...events].sort(
+    (first, second) => second.interestedCount - first.interestedCount,
+  );
+  return event ? (
+    <AnimatedPressable
+      pressedScale={0.98}
+      to={{ screen: 'EventDetail', params: { eventId: event.id } }}
+    >
+      <EventBanner event={event} />
+    </AnimatedPressable>
+  ) : null;
+}
+
 function TodayEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const query = useTodayEvents();
   const pagingProps = usePagingProps(query);
+  const header = isWide ? undefined : <FeaturedEvent events={pagingProps.items} />;
   const emptyState = (
     <EmptyState
       icon="calendar-today-outline"
@@ -30,7 +51,7 @@ function TodayEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
   );
   return (
     <QueryView query={query}>
-      {() => <EventBrowser {...pagingProps} emptyState={emptyState} />}
+      {() => <EventBrowser {...pagingProps} header={header} emptyState={emptyState} />}
     </QueryView>
   );
 }
@@ -88,4 +109,4 @@ export function EventsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ wideToolbar: { maxWidth: 420 } });
+const styles = StyleSheet.create({ wideToolbar: { maxWidth: LIST_PANE_WIDTH } });

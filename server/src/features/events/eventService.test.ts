@@ -57,6 +57,16 @@ describe('creating', () => {
     ]);
   });
 
+  it('keeps markup in a description as text in the email', async () => {
+    const { admin, organizationId, eventPath } = await createEventHost(server);
+    const follower = await createFollower(server, organizationId);
+
+    await admin.put(eventPath, { ...EVENT_INPUT, description: '<b>Tea</b>' });
+    await server.runQueuedJobs();
+
+    expect(server.listEmails(follower.email)[0].html).toContain('&lt;b&gt;Tea&lt;/b&gt;');
+  });
+
   it('creates one series from two concurrent copies of the write', async () => {
     const { admin, organizationId, eventPath } = await createEventHost(server);
 
