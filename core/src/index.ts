@@ -29,6 +29,7 @@ export * from './qibla';
 export * from './quran';
 export * from './reminders';
 export * from './reports';
+export * from './schedule';
 export * from './school';
 export * from './spreadsheets';
 export * from './students';

@@ -19,6 +19,7 @@ import { seedMessages } from './seedMessages';
 import { seedOnboarding } from './seedOnboarding';
 import { seedOrganizations } from './seedOrganizations';
 import { seedProfiles } from './seedProfiles';
+import { seedSchedule } from './seedSchedule';
 import { seedSchool } from './seedSchool';
 import { seedStudents } from './seedStudents';
 import { seedTeam } from './seedTeam';
@@ -37,6 +38,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedEvents,
   seedCarpool,
   seedIdeas,
+  seedSchedule,
   seedAttendance,
   seedLessons,
   seedExams,

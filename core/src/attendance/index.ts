@@ -1,1 +1,5 @@
-export {};
+export * from './attendanceApi';
+export * from './attendanceRules';
+export * from './attendanceSchemas';
+export * from './registerRights';
+export * from './teachingSchool';

@@ -21,6 +21,7 @@ import { outletsFeature } from './outlets';
 import { premiumFeature } from './premium';
 import { profileFeature } from './profile';
 import { reportsFeature } from './reports';
+import { scheduleFeature } from './schedule';
 import { schoolFeature } from './school';
 import { studentsFeature } from './students';
 import { teamFeature } from './team';
@@ -50,6 +51,7 @@ export const SERVER_FEATURES: ServerFeature[] = [
   premiumFeature,
   schoolFeature,
   studentsFeature,
+  scheduleFeature,
   attendanceFeature,
   lessonsFeature,
   examsFeature,

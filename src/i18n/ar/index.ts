@@ -24,6 +24,7 @@ import premium from './premium.json';
 import profile from './profile.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
+import schedule from './schedule.json';
 import school from './school.json';
 import spreadsheets from './spreadsheets.json';
 import students from './students.json';
@@ -61,6 +62,7 @@ export const ARABIC_CATALOGUE = {
   profile,
   reminders,
   reports,
+  schedule,
   school,
   spreadsheets,
   students,

@@ -1,3 +1,7 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerHistoryRoutes } from './historyRoutes';
+import { registerSheetRoutes } from './sheetRoutes';
 
-export const attendanceFeature: ServerFeature = {};
+export const attendanceFeature: ServerFeature = {
+  apiRoutes: [registerSheetRoutes, registerHistoryRoutes],
+};

@@ -103,6 +103,10 @@ export async function archiveClass(
      ), archived_subjects AS (
        UPDATE subjects SET is_archived = true, teacher_id = NULL
        WHERE organization_id = $1 AND class_id = $2
+       RETURNING id
+     ), deleted_slots AS (
+       DELETE FROM schedule_slots
+       WHERE organization_id = $1 AND subject_id IN (SELECT id FROM archived_subjects)
      )
      UPDATE classes SET is_archived = true WHERE organization_id = $1 AND id = $2`,
     [organizationId, id],
@@ -115,7 +119,10 @@ export async function archiveSection(
 ): Promise<void> {
   await executeStatement(
     database,
-    'UPDATE sections SET is_archived = true WHERE organization_id = $1 AND id = $2',
+    `WITH deleted_slots AS (
+       DELETE FROM schedule_slots WHERE organization_id = $1 AND section_id = $2
+     )
+     UPDATE sections SET is_archived = true WHERE organization_id = $1 AND id = $2`,
     [organizationId, id],
   );
 }
@@ -127,7 +134,10 @@ export async function archiveSubject(
 ): Promise<void> {
   await executeStatement(
     database,
-    'UPDATE subjects SET is_archived = true, teacher_id = NULL WHERE organization_id = $1 AND id = $2',
+    `WITH deleted_slots AS (
+       DELETE FROM schedule_slots WHERE organization_id = $1 AND subject_id = $2
+     )
+     UPDATE subjects SET is_archived = true, teacher_id = NULL WHERE organization_id = $1 AND id = $2`,
     [organizationId, id],
   );
 }

@@ -1,0 +1,61 @@
+import type {
+  AttendanceConflict,
+  AttendanceCounts,
+  AttendanceEntry,
+  AttendanceSave,
+  AttendanceSheetRow,
+  AttendanceStatus,
+} from './attendanceApi';
+
+const STATUSES_BY_SEVERITY: AttendanceStatus[] = ['absent', 'late', 'excused', 'present'];
+
+export function countAttendanceStatuses(statuses: readonly AttendanceStatus[]): AttendanceCounts {
+  const counts = { present: 0, absent: 0, late: 0, excused: 0 };
+  for (const status of statuses) {
+    counts[status] += 1;
+  }
+  return counts;
+}
+
+/** From 0 to 1. Excused records do not count, and the rate is null when no record does. */
+export function calculateAttendanceRate({
+  present,
+  late,
+  absent,
+}: Omit<AttendanceCounts, 'excused'>): number | null {
+  const recordCount = present + late + absent;
+  return recordCount === 0 ? null : (present + late) / recordCount;
+}
+
+/** The status that represents a date on which a student is in several registers. */
+export function findMostSevereStatus(
+  statuses: readonly AttendanceStatus[],
+): AttendanceStatus | undefined {
+  return STATUSES_BY_SEVERITY.find(status => statuses.includes(status));
+}
+
+/** The rows as they will be stored if the save meets no conflict. */
+export function applyAttendanceSave(
+  rows: AttendanceSheetRow[],
+  { version, entries }: AttendanceSave,
+): AttendanceSheetRow[] {
+  const statusByStudentId = new Map(entries.map(entry => [entry.studentId, entry.status]));
+  return rows.map(row => {
+    const status = statusByStudentId.get(row.id);
+    return status ? { ...row, record: { status, version } } : row;
+  });
+}
+
+/** The entries that differ from `storedRows`, which were read after saving the entries. */
+export function listAttendanceConflicts(
+  entries: readonly AttendanceEntry[],
+  storedRows: readonly AttendanceSheetRow[],
+): AttendanceConflict[] {
+  const statusByStudentId = new Map(entries.map(entry => [entry.studentId, entry.status]));
+  return storedRows.flatMap(({ id, name, record }) => {
+    const submittedStatus = statusByStudentId.get(id);
+    return record && submittedStatus && submittedStatus !== record.status
+      ? [{ studentId: id, studentName: name, submittedStatus, storedStatus: record.status }]
+      : [];
+  });
+}

@@ -1,0 +1,3 @@
+export * from './scheduleApi';
+export * from './scheduleRules';
+export * from './scheduleSchemas';
