@@ -4,11 +4,11 @@ test('Home shows the next prayer of a home mosque set from the finder', async ({
   await signUp(page, 'nadia@example.org');
 
   await page.getByRole('link', { name: 'Mosques', exact: true }).click();
-  await page.getByRole('link', { name: 'Baitul Aman Mosque' }).click();
+  await page.getByRole('link', { name: 'Masjid an-Noor' }).click();
   await page.getByRole('button', { name: 'Set as home' }).click();
   await page.getByRole('link', { name: 'Your home' }).click();
 
   await expect(page).toHaveURL('/');
-  await expect(page.getByRole('button', { name: 'Baitul Aman Mosque' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Masjid an-Noor' })).toBeVisible();
   await expect(getVisibleText(page, 'Asr in')).toBeVisible();
 });

@@ -10,7 +10,7 @@ import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { FLOATING_SHADOW, GUTTER } from '../../constants/theme';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
-import { PrayerColumns } from '../prayerTimes/PrayerColumns';
+import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 import { PrayerDayTable } from '../prayerTimes/PrayerDayTable';
 import type { TimetableSource } from './useTimetableSources';
 

@@ -11,7 +11,7 @@ import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
-import { PrayerColumns } from '../prayerTimes/PrayerColumns';
+import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 
 export function TimesSection({
   mosque: { id, timetable },

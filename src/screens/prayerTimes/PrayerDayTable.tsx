@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { ReminderButton } from '../reminders/ReminderButton';
-import { getPrayerProgress } from './getPrayerProgress';
+import { getPrayerProgress } from '../../components/prayer/getPrayerProgress';
 
 const PROGRESS_COLORS = { past: 'secondary', next: 'primary', later: 'text' } as const;
 

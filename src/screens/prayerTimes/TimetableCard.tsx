@@ -12,7 +12,7 @@ import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, type Tone } from '../../constants/theme';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
-import { PrayerColumns } from './PrayerColumns';
+import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 import { PrayerDayTable } from './PrayerDayTable';
 
 interface TimetableCardProps extends PressAction {
