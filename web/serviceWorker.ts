@@ -18,5 +18,7 @@ registerRoute(
   }),
 );
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|m)\//] }),
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), {
+    denylist: [/^\/(api|m|unsubscribe)\//],
+  }),
 );
