@@ -1,6 +1,7 @@
 import {
   createSkyCssGradient,
-  createSkylineMarkup,
+  createSkylineCssImage,
+  DARK_PALETTE,
   describeOutletCallTimes,
   describeOutletCountdown,
   describeOutletEvent,
@@ -78,8 +79,8 @@ export function TimesScreen({ content, now, isOffline, options }: TimesScreenPro
     <main className="times-screen">
       <header style={{ background: createSkyCssGradient(skyPeriod) }}>
         <div
-          className="artwork"
-          dangerouslySetInnerHTML={{ __html: createSkylineMarkup(skyPeriod) }}
+          className="skyline"
+          style={{ backgroundImage: createSkylineCssImage(skyPeriod, DARK_PALETTE.background) }}
         />
         <div>
           <h1>

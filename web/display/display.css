@@ -51,17 +51,11 @@ header {
   padding: 2.8rem 4rem 7.5rem;
   overflow: hidden;
 }
-.artwork {
+.skyline {
   position: absolute;
   z-index: -1;
   inset: 0;
-}
-.skyline {
-  position: absolute;
-  bottom: 0;
-  width: 100%;
-  height: 25.5rem;
-  color: var(--background);
+  background: right bottom -2.9rem / auto 32rem no-repeat;
 }
 [dir='rtl'] .skyline {
   transform: scaleX(-1);
@@ -218,7 +212,8 @@ small {
     padding-top: 4rem;
   }
   .skyline {
-    height: 16rem;
+    background-size: auto 20rem;
+    background-position: right bottom -1.8rem;
   }
   .countdown {
     font-size: 8.6rem;

@@ -6,4 +6,4 @@ export * from './outletNotices';
 export * from './outletSchemas';
 export * from './outletStatus';
 export * from './outletTexts';
-export * from './skyMarkup';
+export * from './skyCss';

@@ -50,7 +50,7 @@ export function createPageSecurityHeaders(
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
-      styleSrc: [`'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
+      styleSrc: ["'self'", `'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
       frameAncestors: [isFrameable ? '*' : "'none'"],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],

@@ -1,12 +1,12 @@
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
-export interface CachedDocument {
-  body: Buffer;
-  gzipBody: Buffer;
-}
+/** In order of preference. */
+const ENCODINGS = ['br', 'gzip'] as const;
+
+export type CachedDocument = Record<(typeof ENCODINGS)[number] | 'identity', Buffer>;
 
 type DocumentRenderer = () => Promise<string>;
 type DocumentCache = (key: string, renderDocument: DocumentRenderer) => Promise<CachedDocument>;
@@ -14,7 +14,10 @@ type DocumentCache = (key: string, renderDocument: DocumentRenderer) => Promise<
 /** How long a change that the key does not reflect, such as a new event, can stay unseen. */
 const TIME_TO_LIVE_MS = 5000;
 const MAX_DOCUMENT_COUNT = 500;
+/** The default quality is too slow to run on a request. */
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
+const compressWithBrotli = promisify(brotliCompress);
 const compressWithGzip = promisify(gzip);
 
 /** Concurrent requests for one key share a single render. */
@@ -25,7 +28,11 @@ export function createDocumentCache(): DocumentCache {
     ignoreFetchAbort: true,
     async fetchMethod(_key, _staleDocument, { context: renderDocument }) {
       const body = Buffer.from(await renderDocument());
-      return { body, gzipBody: await compressWithGzip(body) };
+      return {
+        identity: body,
+        br: await compressWithBrotli(body, BROTLI_OPTIONS),
+        gzip: await compressWithGzip(body),
+      };
     },
   });
   return (key, renderDocument) => cache.forceFetch(key, { context: renderDocument });
@@ -34,13 +41,13 @@ export function createDocumentCache(): DocumentCache {
 export function sendCachedDocument(
   request: Request,
   response: Response,
-  { body, gzipBody }: CachedDocument,
+  document: CachedDocument,
 ): void {
   // no-transform tells the compression middleware to leave the response alone.
   response.set({ 'Cache-Control': 'no-cache, no-transform', Vary: 'Accept-Encoding' });
-  if (request.acceptsEncodings('gzip')) {
-    response.set('Content-Encoding', 'gzip').end(gzipBody);
-  } else {
-    response.end(body);
+  const encoding = ENCODINGS.find(name => request.acceptsEncodings(name));
+  if (encoding) {
+    response.set('Content-Encoding', encoding);
   }
+  response.end(document[encoding ?? 'identity']);
 }

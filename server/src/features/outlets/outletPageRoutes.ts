@@ -14,11 +14,16 @@ import type { ServerContext } from '../../serverContext';
 import { createDocumentCache, sendCachedDocument } from './documentCache';
 import { loadOutletContent, type OutletContent } from './outletContent';
 import { findListedOrganizationBySlug, type ListedOrganization } from './outletQueries';
-import { PAGE_STYLESHEET } from './pages/pageStylesheet';
+import {
+  INLINE_STYLESHEET,
+  LINKED_STYLESHEET,
+  LINKED_STYLESHEET_PATH,
+} from './pages/pageStylesheets';
 import { renderEmbedPage } from './pages/renderEmbedPage';
 import { renderErrorPage } from './pages/renderErrorPage';
 import { renderPublicPage } from './pages/renderPublicPage';
 import { renderCalendarFeed } from './renderCalendarFeed';
+import { shareConcurrentCalls } from './shareConcurrentCalls';
 
 interface OutletDocument {
   contentType: string;
@@ -27,15 +32,18 @@ interface OutletDocument {
 }
 
 export function registerOutletPageRoutes(router: Router, context: ServerContext): void {
-  const pageHeaders = createPageSecurityHeaders(PAGE_STYLESHEET, { isFrameable: false });
-  const embedHeaders = createPageSecurityHeaders(PAGE_STYLESHEET, { isFrameable: true });
+  const pageHeaders = createPageSecurityHeaders(INLINE_STYLESHEET, { isFrameable: false });
+  const embedHeaders = createPageSecurityHeaders(INLINE_STYLESHEET, { isFrameable: true });
+  const findOrganization = shareConcurrentCalls(slug =>
+    findListedOrganizationBySlug(context.pool, slug),
+  );
 
   async function requireListedOrganization(
     request: Request,
     organizationTypes: OrganizationType[],
   ): Promise<ListedOrganization> {
     const { slug } = outletParamsSchema.parse(request.params);
-    const organization = await findListedOrganizationBySlug(context.pool, slug);
+    const organization = await findOrganization(slug);
     if (!organization || !organizationTypes.includes(organization.type)) {
       throw new NotFoundError('listed organization');
     }
@@ -75,6 +83,12 @@ export function registerOutletPageRoutes(router: Router, context: ServerContext)
       .send(renderErrorPage(status >= 500 ? 'unavailable' : 'notFound', language));
   };
 
+  router.get(LINKED_STYLESHEET_PATH, (_request, response) => {
+    response
+      .type('css')
+      .set('Cache-Control', 'public, max-age=31536000, immutable')
+      .send(LINKED_STYLESHEET);
+  });
   router.get(
     OUTLET_PAGE_PATHS.publicPage,
     pageHeaders,

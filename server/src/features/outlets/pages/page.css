@@ -1,4 +1,4 @@
-/* pageStylesheet.ts declares the colour variables. */
+/* Completes firstPaint.css. pageStylesheets.ts declares the colour variables. */
 @font-face {
   font-family: Riwaq;
   font-weight: 500;
@@ -26,25 +26,15 @@
   unicode-range: U+600-8FF;
 }
 
-* {
-  box-sizing: border-box;
-  margin: 0;
-}
 body {
-  font:
-    500 1rem/1.45 Riwaq,
-    sans-serif;
+  font-family: Riwaq, sans-serif;
+  font-weight: 500;
   font-variant-numeric: tabular-nums;
-  overflow-wrap: break-word;
-  color: var(--text);
-  background: var(--background);
 }
-h1 {
-  font-size: 1.65rem;
-  line-height: 1.25;
-}
-h2 {
+h2,
+.today table {
   font-size: 1.1rem;
+  line-height: 1.45rem;
 }
 a {
   color: var(--primary);
@@ -60,77 +50,28 @@ thead th,
   outline: 2px solid var(--primary);
   outline-offset: 2px;
 }
-[aria-current='true'] {
-  color: var(--primary);
-  background: var(--primaryTint);
-}
 
 .hero {
   position: relative;
-  min-height: 260px;
-  overflow: hidden;
-  color: var(--onSky);
 }
-.skyline {
+.hero::before {
+  content: '';
   position: absolute;
-  bottom: 14px;
-  width: 100%;
-  height: 104px;
-  color: var(--skyline);
+  inset: 0;
+  background: var(--skyline) right bottom / auto 132px no-repeat;
 }
-[dir='rtl'] .skyline {
+[dir='rtl'] .hero::before {
   transform: scaleX(-1);
 }
-.hero-text,
-main,
-footer {
-  position: relative;
-  max-width: 1160px;
-  margin: auto;
-  padding: 0 16px;
-}
-.hero-text {
-  padding-block: 24px 56px;
-}
 .countdown-label {
-  margin-top: 18px;
   font-weight: 700;
-  color: var(--gold);
-}
-.countdown {
-  font-size: 3rem;
-  font-weight: 700;
-  line-height: 1.1;
 }
 
-main,
-.profile,
-.card {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-content: start;
-  gap: 14px;
-}
-main {
-  margin-top: -16px;
-}
 footer {
-  padding-block: 16px;
+  padding-bottom: 16px;
 }
 .card {
-  padding: 16px;
-  border: 1px solid var(--border);
-  border-radius: 16px;
-  background: var(--surface);
-}
-.profile,
-.month,
-footer {
-  content-visibility: auto;
-}
-.profile,
-.month {
-  contain-intrinsic-height: auto 1200px;
+  box-shadow: inset 0 0 0 1px var(--border);
 }
 .card-header,
 .sessions,
@@ -142,7 +83,6 @@ footer {
   align-items: center;
   gap: 8px;
 }
-.card-header h2,
 .sessions b,
 .brand {
   margin-inline-end: auto;
@@ -151,7 +91,6 @@ footer {
   gap: 0 20px;
 }
 .error {
-  justify-items: center;
   padding-block: 40px;
   text-align: center;
 }
@@ -220,29 +159,15 @@ footer {
 }
 
 table {
-  width: 100%;
-  border-spacing: 0;
-  table-layout: fixed;
   overflow-wrap: normal;
 }
 tr > :first-child {
   border-start-start-radius: 12px;
   border-end-start-radius: 12px;
-  text-align: start;
 }
 tr > :last-child {
   border-start-end-radius: 12px;
   border-end-end-radius: 12px;
-}
-.today table {
-  font-size: 1.1rem;
-  text-align: end;
-}
-.today tr > * {
-  padding: 10px 12px;
-}
-.today thead tr > * {
-  padding-block: 0 4px;
 }
 .sessions {
   padding: 10px 12px;
@@ -336,33 +261,16 @@ tr > :last-child {
 }
 
 @media (min-width: 1060px) {
-  h1 {
-    max-width: 60%;
-    font-size: 2.4rem;
-  }
-  .hero {
-    min-height: 340px;
-  }
-  .hero-text {
-    padding-block: 40px 100px;
-  }
-  .skyline {
-    height: 270px;
-  }
-  .countdown {
-    font-size: 4.2rem;
-  }
-  .card {
-    padding: 22px;
-  }
-  .mosque {
-    grid-template: auto 1fr / minmax(0, 1fr) 380px;
+  .hero::before {
+    background-size: auto 330px;
   }
   .mosque .profile {
     grid-row: span 2;
   }
   .school .profile {
+    display: grid;
     grid-template-columns: 1fr 1fr;
+    column-gap: 14px;
   }
   .school .card:last-child:nth-child(odd) {
     grid-column: span 2;
@@ -382,25 +290,27 @@ tr > :last-child {
   min-height: 0;
 }
 .embed .hero-text {
-  padding-block: 14px 34px;
+  padding-block: 14px 40px;
 }
-.embed .skyline {
-  bottom: 0;
-  height: 108px;
+.embed .countdown-label {
+  margin-top: 8px;
 }
 .embed .countdown {
   font-size: 2.2rem;
 }
 .embed main {
-  gap: 0;
+  display: grid;
   width: 100%;
   margin-top: 0;
   padding: 0;
 }
 .embed .card {
-  gap: 8px;
+  margin: 0;
   padding: 12px 12px 0;
-  border: 0;
+  box-shadow: none;
+}
+.embed .card > * + * {
+  margin-top: 8px;
 }
 .embed tbody tr > * {
   padding-block: 5px;

@@ -1,6 +1,6 @@
 import { getTextDirection, SKY_COLORS, type Language, type SkyPeriod } from '@riwaq/core';
 import { html, SafeHtml } from '../../../http/html';
-import { PAGE_STYLESHEET } from './pageStylesheet';
+import { INLINE_STYLESHEET, LINKED_STYLESHEET_PATH } from './pageStylesheets';
 
 interface PageDocument {
   layout: 'full-page' | 'embed';
@@ -12,7 +12,10 @@ interface PageDocument {
 }
 
 // Outside the template, where the formatter would add whitespace and invalidate the CSP hash.
-const STYLE_ELEMENT = new SafeHtml(`<style>${PAGE_STYLESHEET}</style>`);
+const STYLE_ELEMENT = new SafeHtml(`<style>${INLINE_STYLESHEET}</style>`);
+
+/** Each `body` holds it once. A browser draws what precedes it at once, and the rest when it loads. */
+export const STYLESHEET_LINK = html`<link rel="stylesheet" href="${LINKED_STYLESHEET_PATH}" />`;
 
 export function renderDocument({
   layout,

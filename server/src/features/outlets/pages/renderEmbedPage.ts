@@ -2,7 +2,7 @@ import { buildOutletPath, type OutletPageQuery } from '@riwaq/core';
 import { html } from '../../../http/html';
 import type { OutletContent } from '../outletContent';
 import { createPageModel } from './pageModel';
-import { renderDocument } from './renderDocument';
+import { renderDocument, STYLESHEET_LINK } from './renderDocument';
 import { renderHero } from './renderHero';
 import { renderToday } from './renderToday';
 
@@ -16,7 +16,7 @@ export function renderEmbedPage(content: OutletContent, query: OutletPageQuery):
     language: query.language,
     skyPeriod,
     head: html`<meta name="robots" content="noindex" />`,
-    body: html`${renderHero(model)}
+    body: html`${STYLESHEET_LINK} ${renderHero(model)}
       <main>
         ${renderToday(model)}
         <a class="text-button" target="_blank" href="${publicPagePath}">${texts.fullTimetable}</a>

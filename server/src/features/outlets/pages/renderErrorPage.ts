@@ -1,7 +1,7 @@
 import type { Language } from '@riwaq/core';
 import { html } from '../../../http/html';
 import { PAGE_TEXTS, type PageTexts } from './pageTexts';
-import { renderDocument } from './renderDocument';
+import { renderDocument, STYLESHEET_LINK } from './renderDocument';
 import { renderSky } from './renderHero';
 
 export function renderErrorPage(kind: keyof PageTexts['errors'], language: Language): string {
@@ -13,7 +13,7 @@ export function renderErrorPage(kind: keyof PageTexts['errors'], language: Langu
     language,
     skyPeriod: 'night',
     head: html`<meta name="robots" content="noindex" />`,
-    body: html`${renderSky('night', html`<h1>${title}</h1>`)}
+    body: html`${STYLESHEET_LINK} ${renderSky('night', html`<h1>${title}</h1>`)}
       <main>
         <section class="card error">
           <p>${message}</p>

@@ -1,6 +1,5 @@
 import {
   addCalendarDays,
-  createSkylineMarkup,
   describeOutletCallTimes,
   describeOutletCountdown,
   formatCountdown,
@@ -8,12 +7,11 @@ import {
   type PrayerCall,
   type SkyPeriod,
 } from '@riwaq/core';
-import { html, SafeHtml } from '../../../http/html';
+import { html, type SafeHtml } from '../../../http/html';
 import type { PageModel } from './pageModel';
 
 export function renderSky(period: SkyPeriod, content: SafeHtml): SafeHtml {
   return html`<header id="hero" class="hero sky-${period}" data-live>
-    ${new SafeHtml(createSkylineMarkup(period))}
     <div class="hero-text">${content}</div>
   </header>`;
 }

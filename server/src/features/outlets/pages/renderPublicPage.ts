@@ -9,7 +9,7 @@ import { html, type SafeHtml } from '../../../http/html';
 import type { OutletContent } from '../outletContent';
 import { buildQueryLink, createPageModel, type PageModel } from './pageModel';
 import { PAGE_TEXTS } from './pageTexts';
-import { renderDocument } from './renderDocument';
+import { renderDocument, STYLESHEET_LINK } from './renderDocument';
 import { renderHero } from './renderHero';
 import { renderMonth } from './renderMonth';
 import { renderProfile } from './renderProfile';
@@ -64,7 +64,8 @@ export function renderPublicPage(content: OutletContent, query: OutletPageQuery)
     head: renderPreviewTags(model),
     body: html`${renderHero(model)}
       <main class="${organization.type}">
-        ${isMosque && renderToday(model)} ${renderProfile(model)} ${isMosque && renderMonth(model)}
+        ${isMosque && renderToday(model)} ${STYLESHEET_LINK} ${renderProfile(model)}
+        ${isMosque && renderMonth(model)}
       </main>
       ${renderFooter(model)}`,
   });

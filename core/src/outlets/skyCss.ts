@@ -2,9 +2,9 @@ import { createArcadePath, SKYLINE } from '../design/artwork';
 import { FIXED_COLORS, SKY_COLORS, SKY_GRADIENT_OFFSETS } from '../design/colors';
 import type { SkyPeriod } from '../prayer/skyPeriod';
 
-/** In skyline units: enough arcade for the widest screen. */
+// In skyline units: enough arcade for the widest screen, and room above for the sun's glow.
 const DRAWING_WIDTH = 2000;
-const DRAWING_HEIGHT = 140;
+const DRAWING_TOP = -20;
 
 export function createSkyCssGradient(period: SkyPeriod): string {
   const { gradient } = SKY_COLORS[period];
@@ -12,8 +12,8 @@ export function createSkyCssGradient(period: SkyPeriod): string {
   return `linear-gradient(177deg, ${stops.join(', ')})`;
 }
 
-/** Inline SVG that scales with its height and keeps the mosque at its right edge. CSS `color` fills the skyline. */
-export function createSkylineMarkup(period: SkyPeriod): string {
+/** A wide, transparent background image with the mosque at its right edge. */
+export function createSkylineCssImage(period: SkyPeriod, color: string): string {
   const { sun, moonPath, distantPath, mosquePath, wallTop } = SKYLINE;
   const { gold, sunGlow } = FIXED_COLORS;
   const left = SKYLINE.width - DRAWING_WIDTH;
@@ -26,13 +26,13 @@ export function createSkylineMarkup(period: SkyPeriod): string {
     <circle cx="${sun.x}" cy="${sun.y}" r="${sun.glowRadius}" fill="url(#sun-glow)"/>
     <circle cx="${sun.x}" cy="${sun.y}" r="${sun.radius}" fill="${FIXED_COLORS.sun}"/>`;
 
-  return `
-    <svg class="skyline" aria-hidden="true" overflow="visible" fill="currentColor"
-      viewBox="${left} 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}" preserveAspectRatio="xMaxYMax slice">
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" fill="${color}"
+      viewBox="${left} ${DRAWING_TOP} ${DRAWING_WIDTH} ${SKYLINE.height - DRAWING_TOP}">
       ${period === 'night' || period === 'dawn' ? moonMarkup : sunMarkup}
       <path d="${distantPath}" fill-opacity="0.35"/>
       <path d="${mosquePath}"/>
       <rect x="${left}" y="${wallTop}" width="${DRAWING_WIDTH}" height="${SKYLINE.height}"/>
       <path d="${createArcadePath(DRAWING_WIDTH)}" fill="${gold}" fill-opacity="0.55"/>
     </svg>`;
+  return `url("data:image/svg+xml,${encodeURIComponent(svg)}")`;
 }
