@@ -52,3 +52,32 @@ describe('month PDF', () => {
     expect(response.type).toBe('application/pdf');
   });
 });
+
+describe('poster', () => {
+  it('is one page', async () => {
+    const { id } = await createOrganization(server);
+    const admin = await createMember(server, id, 'mosque_admin');
+
+    expect(countPdfPages(await admin.get(`/organizations/${id}/poster.pdf`))).toBe(1);
+  });
+
+  it('does not exist before the public page does', async () => {
+    const { id } = await createOrganization(server, { listing_status: 'pending' });
+    const admin = await createMember(server, id, 'mosque_admin');
+
+    expect((await admin.get(`/organizations/${id}/poster.pdf`)).status).toBe(404);
+  });
+
+  it('is refused to a parent', async () => {
+    const { id } = await createOrganization(server, { type: 'school' });
+    const parent = await createMember(server, id, 'parent');
+
+    expect((await parent.get(`/organizations/${id}/poster.pdf`)).status).toBe(403);
+  });
+});
+
+it('sends a hall display nothing about an unlisted mosque', async () => {
+  const { slug } = await createOrganization(server, { listing_status: 'unlisted' });
+
+  expect((await server.guest.get(`/hall-displays/${slug}`)).status).toBe(404);
+});

@@ -1,0 +1,52 @@
+import { SEED_MOSQUE_ID } from '../../dev/seed/seedIds';
+import { expect, signIn, test } from '../support/fixtures';
+
+test('sign-in is a form that a password manager recognises', async ({ page }) => {
+  await page.goto('/sign-in');
+
+  await expect(page.locator('form input[autocomplete=username]')).toBeVisible();
+  await expect(
+    page.locator('form input[type=password][autocomplete=current-password]'),
+  ).toBeVisible();
+});
+
+test('closing a tab with unsaved changes asks first', async ({ page }) => {
+  await signIn(page, 'mosqueAdmin', `/portal/${SEED_MOSQUE_ID}/profile`);
+  await page.getByRole('textbox', { name: 'Phone' }).pressSequentially('12');
+  const dialogPromise = page.waitForEvent('dialog');
+
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialogPromise).type()).toBe('beforeunload');
+});
+
+test('Share copies the public page’s link where there is no share sheet', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  await page.goto(`/mosques/${SEED_MOSQUE_ID}`);
+
+  await page.getByRole('button', { name: 'Share' }).click();
+
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    `${baseURL}/m/masjid-an-noor`,
+  );
+});
+
+test('a dropped photo is uploaded', async ({ page }) => {
+  await signIn(page, 'mosqueAdmin', `/portal/${SEED_MOSQUE_ID}/gallery`);
+  const dataTransfer = await page.evaluateHandle(async () => {
+    const blob = await (await fetch('/icons/icon-192.png')).blob();
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([blob], 'dome.png', { type: 'image/png' }));
+    return transfer;
+  });
+
+  await page.getByRole('button', { name: 'Choose photos' }).dispatchEvent('drop', { dataTransfer });
+
+  await expect(page.getByText(/^6 of \d+ photos/)).toBeVisible();
+});
