@@ -44,6 +44,11 @@ textarea:focus-visible {
   visibility: hidden;
 }
 
+/* An inactive tab is only placed behind the active one, where its controls would still take focus. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 @media (prefers-reduced-motion: no-preference) {
   [aria-modal='true'] {
     animation: fade-in 150ms ease-out;

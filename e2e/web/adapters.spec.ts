@@ -50,3 +50,12 @@ test('a dropped photo is uploaded', async ({ page }) => {
 
   await expect(page.getByText(/^6 of \d+ photos/)).toBeVisible();
 });
+
+test('an export is downloaded under a readable name', async ({ page }) => {
+  await signIn(page, 'mosqueAdmin', `/portal/${SEED_MOSQUE_ID}/screen-and-website`);
+  const downloadPromise = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'QR poster' }).click();
+
+  expect((await downloadPromise).suggestedFilename()).toBe('Masjid an-Noor QR poster.pdf');
+});

@@ -7,6 +7,7 @@ async function auditPaths(page, paths) {
     await page.goto(path, { waitUntil: 'networkidle' });
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
+    await expect(page).not.toHaveTitle(/not found/);
     await expectNoSeriousViolation(page);
     await expectNoOverflow(page);
   }
@@ -36,7 +37,7 @@ test('a member’s screens pass axe and fit every width', async ({ page }) => {
 test('the portal passes axe at a desk and fits every width', async ({ page }) => {
   await page.setViewportSize({ width: 1360, height: 850 });
   await signIn(page, 'mosqueAdmin');
-  const pageNames = ['profile', 'timetable', 'team', 'screen-and-website'];
+  const pageNames = ['profile', 'prayer-times', 'team', 'screen-and-website'];
 
   await auditPaths(page, [
     '/portal',

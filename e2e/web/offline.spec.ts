@@ -68,18 +68,20 @@ test.describe('with the service worker', () => {
     test.slow();
     await signIn(page, 'member', `/mosques/${FIRST_MOSQUE_ID}`);
     await waitForServiceWorker(page);
-    await server.runSql('ALTER TABLE follows ADD CONSTRAINT outage CHECK (false) NOT VALID');
+    await page.context().route('**/api/me/follows/*', route => route.fulfill({ status: 503 }));
     await queueFollow(page);
     await deployNextRelease(server);
     await page.evaluate(async () => void (await navigator.serviceWorker.ready).update());
     await expect(page.getByText('A new version of Riwaq is ready.')).toBeVisible({
       timeout: 60_000,
     });
+    // The HTTP cache would otherwise still hold the previous release's chunks.
+    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 
     const reloadPromise = page.waitForEvent('load');
     await page.getByRole('link', { name: 'Whole month' }).click();
     await reloadPromise;
-    await server.runSql('ALTER TABLE follows DROP CONSTRAINT outage');
+    await page.context().unrouteAll();
 
     await expect(getVisibleText(page, 'January 2027').first()).toBeVisible();
     await expect.poll(() => countNewFollows(server)).toBe(1);

@@ -51,6 +51,7 @@ export function createPageSecurityHeaders(
     directives: {
       defaultSrc: ["'self'"],
       styleSrc: ["'self'", `'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
+      imgSrc: ["'self'", 'data:'],
       frameAncestors: [isFrameable ? '*' : "'none'"],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
