@@ -13,7 +13,7 @@ import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
 type ApplicationKey = { organizationId: string; applicationId: string };
 
-const applicationsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Application'] }).injectEndpoints({
+const applicationsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Application', 'School', 'Student'] }).injectEndpoints({
   endpoints: build => ({
     listApplications: build.infiniteQuery<
       ApplicationPage,

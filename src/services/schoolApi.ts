@@ -11,7 +11,7 @@ import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi } from './baseApi';
 
 export const schoolApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['School', 'Team'] })
+  .enhanceEndpoints({ addTagTypes: ['School', 'Student', 'Team'] })
   .injectEndpoints({
     endpoints: build => ({
       getSchool: build.query<SchoolStructure, string>({

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../locale/normalizeSearchText';
 import { detectDateOrder, parseDateCell, type DateOrder } from '../spreadsheets/dateColumn';
 import type { SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
 import type { CalendarDate } from '../time/calendarDate';
-import { GUARDIAN_COLUMN_GROUPS, type RosterField, type RosterLayout } from './rosterColumns';
+import { GUARDIAN_COLUMN_GROUPS, type GuardianColumnGroup, type RosterField, type RosterLayout } from './rosterColumns';
 import { rosterEntrySchema, type RosterEntry } from './rosterImportSchemas';
 import type { GuardianRelation } from './studentApi';
 import { rejectFutureBirthDate, type GuardianInput } from './studentSchemas';
@@ -60,26 +60,39 @@ function readName(readCell: CellReader): string {
   return readCell('name') || parts.filter(Boolean).join(' ');
 }
 
-/** Merges columns that name one person twice, such as the father and the guardian. */
+function readGuardian(readCell: CellReader, group: GuardianColumnGroup): GuardianInput {
+  const relationText = group === 'guardian' ? readCell('guardianRelation') : group;
+  return {
+    name: readCell(`${group}Name`),
+    phone: readCell(`${group}Phone`).replace(TEXT_MARKER_PATTERN, ''),
+    email: readCell(`${group}Email`),
+    relation: RELATIONS_BY_WORD.get(normalizeSearchText(relationText)) ?? 'guardian',
+  };
+}
+
+/** Within one row: a student has one father and one mother, however their names are spelled. */
+function isSamePerson(first: GuardianInput, second: GuardianInput): boolean {
+  const hasSameName = first.name !== '' && normalizeSearchText(first.name) === normalizeSearchText(second.name);
+  return hasSameName || (first.relation !== 'guardian' && first.relation === second.relation);
+}
+
+/** Merges columns that describe one person twice, such as the father and the guardian. */
 function readGuardians(readCell: CellReader): GuardianInput[] {
-  const guardiansByName = new Map<string, GuardianInput>();
-  for (const group of GUARDIAN_COLUMN_GROUPS) {
-    const phone = readCell(`${group}Phone`).replace(TEXT_MARKER_PATTERN, '');
-    const email = readCell(`${group}Email`);
-    const name = readCell(`${group}Name`) || email || phone;
-    const relationText = group === 'guardian' ? readCell('guardianRelation') : group;
-    const relation = RELATIONS_BY_WORD.get(normalizeSearchText(relationText));
-    const earlier = guardiansByName.get(normalizeSearchText(name));
-    if (name) {
-      guardiansByName.set(normalizeSearchText(name), {
-        name,
-        phone: earlier?.phone || phone,
-        email: earlier?.email || email,
-        relation: relation ?? earlier?.relation ?? 'guardian',
-      });
+  const guardians: GuardianInput[] = [];
+  for (const guardian of GUARDIAN_COLUMN_GROUPS.map(group => readGuardian(readCell, group))) {
+    const earlier = guardians.find(other => isSamePerson(other, guardian));
+    if (earlier) {
+      earlier.name ||= guardian.name;
+      earlier.phone ||= guardian.phone;
+      earlier.email ||= guardian.email;
+      earlier.relation = guardian.relation;
+    } else {
+      guardians.push(guardian);
     }
   }
-  return [...guardiansByName.values()];
+  return guardians
+    .map(guardian => ({ ...guardian, name: guardian.name || guardian.email || guardian.phone }))
+    .filter(guardian => guardian.name !== '');
 }
 
 /** The rows below the header, without repeats of it. */
