@@ -14,6 +14,16 @@ import type { SeedContext } from './seedContext';
 import { SEED_SCHOOL_ID } from './seedIds';
 import { TEST_LOGINS, type TestLogin } from './testLogins';
 
+const STAFF_BIOGRAPHIES = [
+  [
+    SEED_TEACHERS.hafsa,
+    'Qaida teacher',
+    'An early-years specialist who teaches our youngest readers.',
+  ],
+  [SEED_TEACHERS.salman, 'Hifz and tajwid teacher', 'Holds an ijazah in the recitation of Hafs.'],
+  [SEED_TEACHERS.harun, 'Arabic teacher', 'Studied Arabic in Amman, and leads the senior class.'],
+] as const;
+
 /** Inserts rows that belong to the seeded school. */
 export function insertSchoolRows(
   { client }: SeedContext,
@@ -59,6 +69,12 @@ export async function seedSchool(context: SeedContext): Promise<void> {
     school_settings: [{ currency: 'GBP', teaching_weekdays: listSeedTeachingWeekdays(today) }],
     terms: Object.values(getSeedTerms(today)).map(toDateRangeRow),
     holidays: listSeedHolidays(today).map(toDateRangeRow),
+    staff_members: STAFF_BIOGRAPHIES.map(([{ name }, title, biography], index) => ({
+      name,
+      title,
+      biography,
+      sort_index: 10 + index,
+    })),
     programs: Object.values(SEED_PROGRAMS),
     classes: SEED_CLASSES.map(({ programId, ...columns }) => ({
       ...columns,

@@ -60,6 +60,14 @@ const PARENT_LOGIN_FAMILY: SeedFamily = {
   hasAccount: true,
 };
 
+const ALUMNUS_LOGIN_FAMILY: SeedFamily = {
+  familyName: 'Aziz',
+  mother: createSchoolLogin('Shazia Aziz'),
+  fatherName: undefined,
+  phone: '07700 900199',
+  hasAccount: false,
+};
+
 const OTHER_FAMILIES = FAMILY_NAMES.map((familyName, index): SeedFamily => ({
   familyName,
   mother: createSchoolLogin(`${pickCyclically(MOTHER_NAMES, index)} ${familyName}`),
@@ -68,7 +76,7 @@ const OTHER_FAMILIES = FAMILY_NAMES.map((familyName, index): SeedFamily => ({
   hasAccount: index % 6 !== 5,
 }));
 
-export const SEED_FAMILIES = [PARENT_LOGIN_FAMILY, ...OTHER_FAMILIES];
+export const SEED_FAMILIES = [PARENT_LOGIN_FAMILY, ...OTHER_FAMILIES, ALUMNUS_LOGIN_FAMILY];
 
 /** The parent login's three children. Aisha is the student login and Tariq the alumnus login. */
 export const SEED_STUDENT_IDS = {
@@ -140,7 +148,12 @@ export function listSeedStudents(today: CalendarDate): SeedStudent[] {
   });
   return [
     ...activeStudents,
-    createFormerStudent(0, { id: SEED_STUDENT_IDS.tariq, name: TEST_LOGINS.alumnus.name }),
+    createFormerStudent(0, {
+      id: SEED_STUDENT_IDS.tariq,
+      name: TEST_LOGINS.alumnus.name,
+      family: ALUMNUS_LOGIN_FAMILY,
+      emergencyPhone: ALUMNUS_LOGIN_FAMILY.phone,
+    }),
     createFormerStudent(1),
     createFormerStudent(2),
     createFormerStudent(3),

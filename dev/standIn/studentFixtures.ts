@@ -11,16 +11,37 @@ export function buildStudentProfile(overrides: Partial<StudentProfile> = {}): St
     ...aisha,
     emergencyPhone: '07700 900100',
     medicalNote: 'Asthma',
-    guardians: [{ ...TEST_LOGINS.parent, phone: '07700 900100', relation: 'mother', children: [aisha, yusuf] }],
+    guardians: [
+      {
+        ...TEST_LOGINS.parent,
+        phone: '07700 900100',
+        relation: 'mother',
+        children: [aisha, yusuf],
+      },
+    ],
     enrolments: [
-      { className: 'Nazirah', sectionName: 'Section A', joinedOn: '2026-09-01', leftOn: '2027-01-04', leaveReason: 'moved' },
-      { className: 'Hifz 1', sectionName: 'Section A', joinedOn: '2027-01-04', leftOn: null, leaveReason: null },
+      {
+        className: 'Nazirah',
+        sectionName: 'Section A',
+        joinedOn: '2026-09-01',
+        leftOn: '2027-01-04',
+        leaveReason: 'moved',
+      },
+      {
+        className: 'Hifz 1',
+        sectionName: 'Section A',
+        joinedOn: '2027-01-04',
+        leftOn: null,
+        leaveReason: null,
+      },
     ],
     ...overrides,
   };
 }
 
-export function buildApplication(overrides: Partial<ReceivedApplication> = {}): ReceivedApplication {
+export function buildApplication(
+  overrides: Partial<ReceivedApplication> = {},
+): ReceivedApplication {
   return {
     id: createSeedId('fixture application'),
     organizationId: SEED_SCHOOL_ID,

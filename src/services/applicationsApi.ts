@@ -13,26 +13,28 @@ import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
 type ApplicationKey = { organizationId: string; applicationId: string };
 
-const applicationsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Application', 'School', 'Student'] }).injectEndpoints({
-  endpoints: build => ({
-    listApplications: build.infiniteQuery<
-      ApplicationPage,
-      { organizationId: string; status: ApplicationStatus },
-      string
-    >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: { status, ...key }, pageParam: cursor }) => ({
-        url: buildPath(APPLICATION_PATHS.applications, key),
-        params: { status, cursor },
+const applicationsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Application', 'School', 'Student'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      listApplications: build.infiniteQuery<
+        ApplicationPage,
+        { organizationId: string; status: ApplicationStatus },
+        string
+      >({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg: { status, ...key }, pageParam: cursor }) => ({
+          url: buildPath(APPLICATION_PATHS.applications, key),
+          params: { status, cursor },
+        }),
+        providesTags: ['Application'],
       }),
-      providesTags: ['Application'],
+      getOwnApplications: build.query<Application[], void>({
+        query: () => APPLICATION_PATHS.ownApplications,
+        providesTags: ['Application'],
+      }),
     }),
-    getOwnApplications: build.query<Application[], void>({
-      query: () => APPLICATION_PATHS.ownApplications,
-      providesTags: ['Application'],
-    }),
-  }),
-});
+  });
 
 export const { useListApplicationsInfiniteQuery, useGetOwnApplicationsQuery } = applicationsApi;
 

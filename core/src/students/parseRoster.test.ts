@@ -73,7 +73,10 @@ it('merges guardian columns that repeat the father', () => {
 });
 
 it('gives an unnamed father’s phone to the guardian who is the father', () => {
-  const { entries } = parseLines('name;father_phone;guardian_name;guardian_relation', 'Sara;07700900001;Adil Ali;Father');
+  const { entries } = parseLines(
+    'name;father_phone;guardian_name;guardian_relation',
+    'Sara;07700900001;Adil Ali;Father',
+  );
 
   expect(entries[0].guardians).toMatchObject([{ name: 'Adil Ali', phone: '07700900001' }]);
 });

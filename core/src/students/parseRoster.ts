@@ -3,7 +3,12 @@ import { normalizeSearchText } from '../locale/normalizeSearchText';
 import { detectDateOrder, parseDateCell, type DateOrder } from '../spreadsheets/dateColumn';
 import type { SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
 import type { CalendarDate } from '../time/calendarDate';
-import { GUARDIAN_COLUMN_GROUPS, type GuardianColumnGroup, type RosterField, type RosterLayout } from './rosterColumns';
+import {
+  GUARDIAN_COLUMN_GROUPS,
+  type GuardianColumnGroup,
+  type RosterField,
+  type RosterLayout,
+} from './rosterColumns';
 import { rosterEntrySchema, type RosterEntry } from './rosterImportSchemas';
 import type { GuardianRelation } from './studentApi';
 import { rejectFutureBirthDate, type GuardianInput } from './studentSchemas';
@@ -72,7 +77,8 @@ function readGuardian(readCell: CellReader, group: GuardianColumnGroup): Guardia
 
 /** Within one row: a student has one father and one mother, however their names are spelled. */
 function isSamePerson(first: GuardianInput, second: GuardianInput): boolean {
-  const hasSameName = first.name !== '' && normalizeSearchText(first.name) === normalizeSearchText(second.name);
+  const hasSameName =
+    first.name !== '' && normalizeSearchText(first.name) === normalizeSearchText(second.name);
   return hasSameName || (first.relation !== 'guardian' && first.relation === second.relation);
 }
 

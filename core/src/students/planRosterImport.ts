@@ -122,9 +122,9 @@ function planGuardians(
 ): Pick<RosterImportPlan, 'guardians' | 'guardianAssignments'> {
   const guardians: IdentifiedGuardian[] = [];
   const guardianAssignments: GuardianAssignment[] = [];
-  const guardiansByKey = new Map(
+  const guardiansByKey = new Map<string, IdentifiedGuardian>(
     stored.guardians.flatMap(guardian =>
-      listGuardianKeys(guardian).map(key => [key, guardian] as const),
+      listGuardianKeys(guardian).map(key => [key, { ...guardian }] as const),
     ),
   );
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServer } from '../../standIn/standInServer';
 
-/** Presses the last match, which is the one in the topmost sheet or dialog. */
+/** Presses the last match, which is the one in the topmost sheet. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   for (const control of (await screen.findAllByRole(role, { name })).slice(-1)) {
     fireEvent.press(control);
@@ -12,7 +12,10 @@ export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export function waitForRequestBody(server: StandInServer, ...route: Parameters<StandInServer['listRequests']>): Promise<unknown> {
+export function waitForRequestBody(
+  server: StandInServer,
+  ...route: Parameters<StandInServer['listRequests']>
+): Promise<unknown> {
   return waitFor(() => {
     const request = server.listRequests(...route).at(-1);
     if (!request) {

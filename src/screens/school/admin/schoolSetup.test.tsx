@@ -3,8 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { TEST_LOGINS } from '../../../../dev/seed/testLogins';
 import { buildSchool, SCHOOL_FIXTURE_IDS } from '../../../../dev/standIn/schoolFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
-import { createSchoolTestApp, SCHOOL_PORTAL_PATH } from '../../../../dev/testing/app/createSchoolTestApp';
-import { fillField, pressControl, waitForRequestBody } from '../../../../dev/testing/app/formActions';
+import {
+  createSchoolTestApp,
+  SCHOOL_PORTAL_PATH,
+} from '../../../../dev/testing/app/createSchoolTestApp';
+import {
+  fillField,
+  pressControl,
+  waitForRequestBody,
+} from '../../../../dev/testing/app/formActions';
 
 async function openAsAdmin(pagePath, school = buildSchool()) {
   const app = createSchoolTestApp('school_admin', { school });
@@ -26,7 +33,10 @@ it('saves a weekend-only week', async () => {
   await pressControl('Sat', 'checkbox');
   await pressControl('Save');
 
-  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.settings)).toEqual({ currency: 'GBP', teachingWeekdays: [6, 7] });
+  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.settings)).toEqual({
+    currency: 'GBP',
+    teachingWeekdays: [6, 7],
+  });
 });
 
 it('keeps a term’s input when it overlaps another', async () => {
@@ -53,7 +63,12 @@ it('adds a class with a first section', async () => {
   await fillField('Name', 'Qaida');
   await pressControl('Save');
 
-  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.class)).toEqual({ name: 'Qaida', capacity: 20, programId: null, firstSectionName: 'Section A' });
+  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.class)).toEqual({
+    name: 'Qaida',
+    capacity: 20,
+    programId: null,
+    firstSectionName: 'Section A',
+  });
 });
 
 it('adds a subject with its teacher', async () => {
@@ -66,7 +81,10 @@ it('adds a subject with its teacher', async () => {
   await pressControl('Idris Bello', 'radio');
   await pressControl('Save');
 
-  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.subject)).toMatchObject({ name: 'Fiqh', teacherId: TEST_LOGINS.teacher.id });
+  expect(await waitForRequestBody(server, 'PUT', SCHOOL_PATHS.subject)).toMatchObject({
+    name: 'Fiqh',
+    teacherId: TEST_LOGINS.teacher.id,
+  });
 });
 
 it('does not show set-up to a teacher', async () => {

@@ -1,16 +1,33 @@
 import { SPREADSHEET_PATHS, STUDENT_PATHS } from '@riwaq/core';
 import { act, screen } from '@testing-library/react-native';
 import { createSeedId } from '../../../../dev/seed/seedIds';
-import { buildSchool, buildSection, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
+import {
+  buildSchool,
+  buildSection,
+  STUDENT_FIXTURES,
+} from '../../../../dev/standIn/schoolFixtures';
 import { buildStudentProfile } from '../../../../dev/standIn/studentFixtures';
-import { createSchoolTestApp, SCHOOL_PORTAL_PATH } from '../../../../dev/testing/app/createSchoolTestApp';
-import { fillField, pressControl, waitForRequestBody } from '../../../../dev/testing/app/formActions';
+import {
+  createSchoolTestApp,
+  SCHOOL_PORTAL_PATH,
+} from '../../../../dev/testing/app/createSchoolTestApp';
+import {
+  fillField,
+  pressControl,
+  waitForRequestBody,
+} from '../../../../dev/testing/app/formActions';
 
 const { aisha, yusuf } = STUDENT_FIXTURES;
-const TARGET_SECTION = buildSection({ id: createSeedId('target'), sectionName: 'Section B', studentCount: 19 });
+const TARGET_SECTION = buildSection({
+  id: createSeedId('target'),
+  sectionName: 'Section B',
+  studentCount: 19,
+});
 
 async function openStudentsPage(pathSuffix, role = 'school_admin') {
-  const app = createSchoolTestApp(role, { school: buildSchool({ sections: [buildSection(), TARGET_SECTION] }) });
+  const app = createSchoolTestApp(role, {
+    school: buildSchool({ sections: [buildSection(), TARGET_SECTION] }),
+  });
   app.server.addRoute('GET', STUDENT_PATHS.student, () => buildStudentProfile());
   app.server.addRoute('GET', STUDENT_PATHS.accounts, () => ({ accounts: [], invitations: [] }));
   app.server.addRoute('GET', STUDENT_PATHS.seatedStudents, () => [aisha, yusuf]);
@@ -59,10 +76,12 @@ describe('profile', () => {
     server.addRoute('PUT', STUDENT_PATHS.departure, () => undefined);
 
     await pressControl('Withdraw');
-    await screen.findByText('Withdraw Aisha Mansour?');
-    await pressControl('Withdraw');
+    await pressControl('Yes, withdraw');
 
-    expect(await waitForRequestBody(server, 'PUT', STUDENT_PATHS.departure)).toEqual({ status: 'withdrawn', studentIds: [aisha.id] });
+    expect(await waitForRequestBody(server, 'PUT', STUDENT_PATHS.departure)).toEqual({
+      status: 'withdrawn',
+      studentIds: [aisha.id],
+    });
   });
 
   it('invites a parent for the chosen siblings', async () => {
@@ -73,7 +92,11 @@ describe('profile', () => {
     await pressControl('Yusuf Mansour', 'checkbox');
     await pressControl('Send invitation');
 
-    expect(await waitForRequestBody(server, 'PUT', STUDENT_PATHS.invitation)).toEqual({ role: 'parent', email: 'parent@riwaq.test', studentIds: [aisha.id, yusuf.id] });
+    expect(await waitForRequestBody(server, 'PUT', STUDENT_PATHS.invitation)).toEqual({
+      role: 'parent',
+      email: 'parent@riwaq.test',
+      studentIds: [aisha.id, yusuf.id],
+    });
   });
 });
 
@@ -90,7 +113,9 @@ describe('migration', () => {
   });
 
   it('reports a move made offline as waiting', async () => {
-    const { services } = await openStudentsPage(`/move?sectionId=${aisha.sectionId}&studentId=${aisha.id}`);
+    const { services } = await openStudentsPage(
+      `/move?sectionId=${aisha.sectionId}&studentId=${aisha.id}`,
+    );
     await screen.findByText('1 student');
     await pressControl('Hifz 1 · Section B', 'radio');
     await pressControl('Review move');
@@ -106,7 +131,10 @@ describe('import', () => {
   async function pasteRows(...cellRows) {
     const { server } = await openStudentsPage('/import');
     const rows = cellRows.map((cells, index) => ({ rowNumber: index + 1, cells }));
-    server.addRoute('POST', SPREADSHEET_PATHS.read, () => ({ fileName: '', sheets: [{ name: '', rows }] }));
+    server.addRoute('POST', SPREADSHEET_PATHS.read, () => ({
+      fileName: '',
+      sheets: [{ name: '', rows }],
+    }));
     await pressControl('Paste cells');
     await fillField('Cells', cellRows.join('\n'));
     await pressControl('Preview');
@@ -124,8 +152,18 @@ describe('import', () => {
   });
 
   it('names the row and the value that it leaves out', async () => {
-    const server = await pasteRows(['Name', 'Class', 'DOB'], ['Sara Ali', 'Qaida'], ['Hana Ali', 'Qaida', '31/02/2016']);
-    server.addRoute('POST', STUDENT_PATHS.importPreview, () => ({ studentCount: 1, guardianCount: 0, sections: [], existingRowNumbers: [], namesakeRowNumbers: [] }));
+    const server = await pasteRows(
+      ['Name', 'Class', 'DOB'],
+      ['Sara Ali', 'Qaida'],
+      ['Hana Ali', 'Qaida', '31/02/2016'],
+    );
+    server.addRoute('POST', STUDENT_PATHS.importPreview, () => ({
+      studentCount: 1,
+      guardianCount: 0,
+      sections: [],
+      existingRowNumbers: [],
+      namesakeRowNumbers: [],
+    }));
 
     await pressControl('Continue');
     await pressControl('Preview import');

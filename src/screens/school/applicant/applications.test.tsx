@@ -5,13 +5,25 @@ import { buildOrganization } from '../../../../dev/standIn/accountFixtures';
 import { buildSchool, SCHOOL_FIXTURE_IDS } from '../../../../dev/standIn/schoolFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
 import { buildApplication } from '../../../../dev/standIn/studentFixtures';
-import { createSchoolTestApp, SCHOOL_PORTAL_PATH } from '../../../../dev/testing/app/createSchoolTestApp';
+import {
+  createSchoolTestApp,
+  SCHOOL_PORTAL_PATH,
+} from '../../../../dev/testing/app/createSchoolTestApp';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
-import { fillField, pressControl, waitForRequestBody } from '../../../../dev/testing/app/formActions';
+import {
+  fillField,
+  pressControl,
+  waitForRequestBody,
+} from '../../../../dev/testing/app/formActions';
 
 async function openAsVisitor(path, { isGuest = false, applications = [] } = {}) {
-  const app = createTestApp({ isGuest, organizations: [buildOrganization({ id: SEED_SCHOOL_ID, type: 'school' })] });
-  app.server.addRoute('GET', SCHOOL_PATHS.programs, () => [{ ...buildSchool().programs[0], subjectNames: ['Tajwid'] }]);
+  const app = createTestApp({
+    isGuest,
+    organizations: [buildOrganization({ id: SEED_SCHOOL_ID, type: 'school' })],
+  });
+  app.server.addRoute('GET', SCHOOL_PATHS.programs, () => [
+    { ...buildSchool().programs[0], subjectNames: ['Tajwid'] },
+  ]);
   app.server.addRoute('GET', APPLICATION_PATHS.ownApplications, () => applications);
   await app.openPath(path);
   return app.server;
@@ -33,18 +45,27 @@ it('applies to the program chosen on the public page', async () => {
   await pressControl('Mother', 'radio');
   await pressControl('Send application');
 
-  expect(await waitForRequestBody(server, 'PUT', APPLICATION_PATHS.application)).toMatchObject({ programId: SCHOOL_FIXTURE_IDS.programId, studentName: 'Ilyas Rahman' });
+  expect(await waitForRequestBody(server, 'PUT', APPLICATION_PATHS.application)).toMatchObject({
+    programId: SCHOOL_FIXTURE_IDS.programId,
+    studentName: 'Ilyas Rahman',
+  });
 });
 
 it('shows the applicant why the school declined', async () => {
-  await openAsVisitor('/applications', { applications: [buildApplication({ status: 'rejected', decisionNote: 'We are full.' })] });
+  await openAsVisitor('/applications', {
+    applications: [buildApplication({ status: 'rejected', decisionNote: 'We are full.' })],
+  });
 
   expect(await screen.findByText('We are full.')).toBeOnTheScreen();
 });
 
 it('shows the admin the shortfall when accepting into a full section', async () => {
   const app = createSchoolTestApp('school_admin');
-  app.server.addRoute('GET', APPLICATION_PATHS.applications, () => ({ items: [buildApplication()], nextCursor: null, submittedCount: 1 }));
+  app.server.addRoute('GET', APPLICATION_PATHS.applications, () => ({
+    items: [buildApplication()],
+    nextCursor: null,
+    submittedCount: 1,
+  }));
   app.server.addRoute('PUT', APPLICATION_PATHS.decision, () => {
     throw new StandInError(409, 'SECTION_OVER_CAPACITY', { section: 'Hifz 1', shortfall: 1 });
   });
@@ -55,5 +76,7 @@ it('shows the admin the shortfall when accepting into a full section', async () 
   await pressControl('Hifz 1 · Section A', 'radio');
   await pressControl('Accept and enrol');
 
-  expect(await screen.findByText('Hifz 1 doesn’t have enough seats: it is short by 1.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Hifz 1 doesn’t have enough seats: it is short by 1.'),
+  ).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import type { SchoolSection, SchoolStructure } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { IconButton } from '../../../../components/common/IconButton';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Column, Row } from '../../../../components/layout/Flex';
-import { joinDetails } from '../../../../utils/joinDetails';
 import { RecordListSection } from '../RecordListSection';
 import { SeatMeter } from '../SeatMeter';
 import { getTeacherName } from './getTeacherName';
@@ -84,6 +84,7 @@ export function ClassSubjectList({
   classId,
   school,
 }: ClassRecordListProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <RecordListSection
       kind="subject"
@@ -93,10 +94,21 @@ export function ClassSubjectList({
           key={id}
           icon="book-education-outline"
           tone="success"
-          title={joinDetails(name, getTeacherName(school, teacherId))}
-          subtitle={joinDetails(syllabus, author)}
+          title={name}
+          subtitle={getTeacherName(school, teacherId)}
           onPress={openSheet}
-        />
+        >
+          {syllabus ? (
+            <AppText variant="caption" numberOfLines={3}>
+              {syllabus}
+            </AppText>
+          ) : null}
+          {author ? (
+            <AppText variant="caption" color="secondary">
+              {t('school.byAuthor', { author })}
+            </AppText>
+          ) : null}
+        </ListRow>
       )}
       renderSheet={(subject, closeSheet) => (
         <SubjectSheet

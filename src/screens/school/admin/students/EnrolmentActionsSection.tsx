@@ -25,7 +25,7 @@ export function EnrolmentActionsSection({
     return sendConfirmedWrite({
       title: t(`students.departure.${status}.title`, { name }),
       message: t(`students.departure.${status}.message`),
-      confirmLabel: t(`students.departure.${status}.action`),
+      confirmLabel: t(`students.departure.${status}.confirm`),
       isDestructive: status === 'withdrawn',
       write: recordDepartures(organizationId, { status, studentIds: [studentId] }),
       savedMessage: t(`students.departure.${status}.done`, { name }),
