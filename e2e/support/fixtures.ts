@@ -68,11 +68,6 @@ export const test = baseTest.extend({
   },
 });
 
-/** The app stores the session under this lock. A page load before that ends would lose it. */
-function waitForStoredSession(page) {
-  return page.evaluate(() => navigator.locks.request('state.session', () => undefined));
-}
-
 /** `login` is a key of TEST_LOGINS, or the email of any other seeded user. */
 export async function signIn(page, login, nextPath = '/') {
   await page.goto(`/sign-in?next=${encodeURIComponent(nextPath)}`);
@@ -80,7 +75,6 @@ export async function signIn(page, login, nextPath = '/') {
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
   await page.keyboard.press('Enter');
   await expect(page).not.toHaveURL(/\/sign-in/);
-  await waitForStoredSession(page);
 }
 
 export async function signUp(page, email) {
@@ -90,7 +84,6 @@ export async function signUp(page, email) {
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL('/');
-  await waitForStoredSession(page);
 }
 
 /** Waits for an email to `recipient` and returns the first link in the newest one. */

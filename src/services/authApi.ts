@@ -5,6 +5,7 @@ import {
   type SignInInput,
   type SignUpInput,
 } from '@riwaq/core';
+import { waitUntilSliceIsStored } from '../store/persistence/startPersistence';
 import { sessionRevoked, sessionStarted, signedOut } from '../store/sessionSlice';
 import type { AppThunk } from '../store/storeTypes';
 import { currentUserApi } from './currentUserApi';
@@ -21,6 +22,7 @@ function startSession(url: string, credentials: object): AppThunk {
     const tokens = await dispatch(postAuthRequest<SessionTokens>(url, credentials));
     await services.tokenStorage.writeTokens(tokens);
     dispatch(sessionStarted(tokens.userId));
+    await waitUntilSliceIsStored(services, 'session');
   };
 }
 

@@ -61,3 +61,11 @@ export async function startPersistence(
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }
+
+/** Resolves once every change to the slice that was dispatched before this call is stored. */
+export function waitUntilSliceIsStored(
+  { instanceCoordinator }: AppServices,
+  sliceName: string,
+): Promise<void> {
+  return instanceCoordinator.runExclusive(`state.${sliceName}`, async () => undefined);
+}
