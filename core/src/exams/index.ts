@@ -1,1 +1,4 @@
-export {};
+export * from './examApi';
+export * from './examSchemas';
+export * from './gradeRules';
+export * from './scoreArithmetic';

@@ -8,7 +8,8 @@ export interface Juz {
   start: AyahReference;
 }
 
-function toAyahId({ surah, ayah }: AyahReference): number {
+/** The position of the ayah in the whole Quran, from 1. */
+export function toAyahId({ surah, ayah }: AyahReference): number {
   return SURAHS.slice(0, surah - 1).reduce((sum, { ayahCount }) => sum + ayahCount, ayah);
 }
 

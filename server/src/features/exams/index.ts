@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerExamRoutes } from './examRoutes';
 
-export const examsFeature: ServerFeature = {};
+export const examsFeature: ServerFeature = { apiRoutes: [registerExamRoutes] };

@@ -1,3 +1,7 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerAssignmentRoutes } from './assignmentRoutes';
+import { registerRecognitionRoutes } from './recognitionRoutes';
 
-export const lessonsFeature: ServerFeature = {};
+export const lessonsFeature: ServerFeature = {
+  apiRoutes: [registerAssignmentRoutes, registerRecognitionRoutes],
+};

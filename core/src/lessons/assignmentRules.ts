@@ -1,0 +1,65 @@
+import { toHundredths } from '../exams/scoreArithmetic';
+import { findHoliday } from '../school/schoolRules';
+import {
+  addCalendarDays,
+  getDateParts,
+  getMonthRange,
+  getWeekday,
+  listDates,
+  type CalendarDate,
+  type DateRange,
+} from '../time/calendarDate';
+import type { Assignment, PreviousResult } from './assignmentApi';
+import { getNextPassage, type Passage } from './passageRules';
+
+const TEACHING_DAY_SEARCH_LIMIT = 120;
+
+interface AssignmentScoreInput {
+  fullMarks: number;
+  mistakeCount: number;
+  deductPerMistake: number;
+}
+
+export interface TeachingCalendar {
+  teachingWeekdays: readonly number[];
+  holidays: readonly DateRange[];
+}
+
+type AssignmentSchedule = Pick<Assignment, 'cycle' | 'dueDate'>;
+
+export function calculateAssignmentScore({
+  fullMarks,
+  mistakeCount,
+  deductPerMistake,
+}: AssignmentScoreInput): number {
+  return Math.max(0, toHundredths(fullMarks) - mistakeCount * toHundredths(deductPerMistake)) / 100;
+}
+
+function addCycle({ cycle, dueDate }: AssignmentSchedule): CalendarDate {
+  if (cycle !== 'monthly') {
+    return addCalendarDays(dueDate, cycle === 'daily' ? 1 : 7);
+  }
+  const nextMonth = getMonthRange(dueDate, 1);
+  const date = addCalendarDays(nextMonth.startDate, getDateParts(dueDate).day - 1);
+  return date < nextMonth.endDate ? date : nextMonth.endDate;
+}
+
+/** The first teaching day that is at least one cycle after `dueDate`, and not before `today`. */
+export function getNextDueDate(
+  schedule: AssignmentSchedule,
+  { teachingWeekdays, holidays }: TeachingCalendar,
+  today: CalendarDate,
+): CalendarDate {
+  const cycleDate = addCycle(schedule);
+  const startDate = cycleDate > today ? cycleDate : today;
+  const endDate = addCalendarDays(startDate, TEACHING_DAY_SEARCH_LIMIT);
+  const teachingDate = listDates({ startDate, endDate }).find(
+    date => teachingWeekdays.includes(getWeekday(date)) && !findHoliday(holidays, date),
+  );
+  return teachingDate ?? startDate;
+}
+
+/** A student who last recited their own passage continues from it. */
+export function getNextOwnPassage(previousResult: PreviousResult | undefined): Passage | null {
+  return previousResult?.ownPassage ? getNextPassage(previousResult.ownPassage) : null;
+}
