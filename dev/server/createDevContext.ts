@@ -2,6 +2,7 @@ import { createLogger } from '../../server/src/createLogger';
 import { createPool } from '../../server/src/database/pool';
 import type { ServerContext } from '../../server/src/serverContext';
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
+import { fakeStoreClient } from './fakeStoreClient';
 
 export interface DevContext extends ServerContext {
   pushGateway: FakePushGateway;
@@ -22,6 +23,7 @@ export function createDevContext(
     logger,
     pool,
     pushGateway: createFakePushGateway(pool),
+    storeClients: { app_store: fakeStoreClient },
     tokenSecret: DEV_TOKEN_SECRET,
     trustedProxyCount: 0,
   };

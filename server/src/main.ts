@@ -2,6 +2,7 @@ import { systemClock } from '@riwaq/core';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Pool } from 'pg';
+import { createStoreClients } from './billing/createStoreClients';
 import { createApp } from './createApp';
 import { createLogger } from './createLogger';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -36,6 +37,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.EMAIL_FROM),
     pushGateway: null,
     publicUrl: settings.PUBLIC_URL,
+    storeClients: createStoreClients(),
     tokenSecret: settings.TOKEN_SECRET,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
   };

@@ -1,6 +1,7 @@
 import type { Clock } from '@riwaq/core';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { StoreClients } from './billing/storeClient';
 import type { Mailer } from './email/mailer';
 import type { PushGateway } from './push/pushGateway';
 
@@ -14,6 +15,7 @@ export interface ServerContext {
   pushGateway: PushGateway | null;
   /** The origin at which users reach the server, with no trailing slash. */
   publicUrl: string;
+  storeClients: StoreClients;
   tokenSecret: string;
   /** How many reverse proxies in front of the server append to X-Forwarded-For. */
   trustedProxyCount: number;

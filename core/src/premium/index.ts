@@ -1,1 +1,3 @@
-export {};
+export * from './premiumApi';
+export * from './premiumRules';
+export * from './premiumSchemas';

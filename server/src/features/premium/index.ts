@@ -1,3 +1,8 @@
 import type { ServerFeature } from '../serverFeature';
+import { recheckSubscriptionsJob } from './premiumJobs';
+import { registerPremiumRoutes } from './premiumRoutes';
 
-export const premiumFeature: ServerFeature = {};
+export const premiumFeature: ServerFeature = {
+  apiRoutes: [registerPremiumRoutes],
+  jobs: [recheckSubscriptionsJob],
+};
