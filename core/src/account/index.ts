@@ -1,1 +1,2 @@
-export {};
+export * from './accountApi';
+export * from './accountSchemas';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerAccountRoutes } from './accountRoutes';
 
-export const accountFeature: ServerFeature = {};
+export const accountFeature: ServerFeature = { apiRoutes: [registerAccountRoutes] };

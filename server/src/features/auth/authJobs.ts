@@ -28,7 +28,7 @@ export const sendAccountEmailJob: Job<{ email: string; purpose: EmailTokenPurpos
     const expiresAt = new Date(clock.getNow().getTime() + lifetimeMs);
     await insertEmailToken(pool, {
       tokenHash: hashToken(token),
-      userId: user.id,
+      email,
       purpose,
       expiresAt,
     });

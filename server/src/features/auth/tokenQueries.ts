@@ -10,7 +10,7 @@ export type EmailTokenPurpose = 'verify_email' | 'reset_password';
 
 interface EmailToken {
   tokenHash: Buffer;
-  userId: string;
+  email: string;
   purpose: EmailTokenPurpose;
   expiresAt: Date;
 }
@@ -90,11 +90,13 @@ export async function deleteUserSessions(
   );
 }
 
+/** Inserts nothing if the account's address has just changed from `token.email`. */
 export async function insertEmailToken(database: Database, token: EmailToken): Promise<void> {
   await executeStatement(
     database,
-    'INSERT INTO email_tokens (token_hash, user_id, purpose, expires_at) VALUES ($1, $2, $3, $4)',
-    [token.tokenHash, token.userId, token.purpose, token.expiresAt],
+    `INSERT INTO email_tokens (token_hash, user_id, purpose, expires_at)
+     SELECT $1, id, $3, $4 FROM users WHERE email = $2 FOR SHARE`,
+    [token.tokenHash, token.email, token.purpose, token.expiresAt],
   );
 }
 
