@@ -56,7 +56,9 @@ export function describeOutletCallTimes(
   { language, timeFormat }: OutletOptions,
 ): string {
   if (prayer === 'jumuah') {
-    return formatWallClockTime(time, timeFormat, language);
+    return OUTLET_TEXTS[language].describeStartTime(
+      formatWallClockTime(time, timeFormat, language),
+    );
   }
   return (['adhan', 'iqamah'] as const)
     .flatMap(kind => {

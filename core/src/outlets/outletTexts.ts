@@ -23,6 +23,7 @@ const ENGLISH_TEXTS = {
   describeUpdate: (date: string) => `Times last updated ${date}`,
   today: 'Today',
   tomorrow: 'Tomorrow',
+  describeStartTime: (time: string) => `Starts at ${time}`,
   describeAdhanCountdown: (prayer: string) => `${prayer} in`,
   describeIqamahCountdown: (prayer: string) => `${prayer} iqamah in`,
   describeIqamahChange: (prayer: string, time: string, weekday: string) =>
@@ -54,6 +55,7 @@ const ARABIC_TEXTS: OutletTexts = {
   describeUpdate: date => `آخر تحديث للمواقيت ${date}`,
   today: 'اليوم',
   tomorrow: 'غدًا',
+  describeStartTime: time => `تبدأ الساعة ${time}`,
   describeAdhanCountdown: prayer => `${prayer} بعد`,
   describeIqamahCountdown: prayer => `إقامة ${prayer} بعد`,
   describeIqamahChange: (prayer, time, weekday) =>

@@ -7,7 +7,9 @@
   margin: 0;
 }
 body {
-  font: 1rem/1.45 sans-serif;
+  font:
+    1rem/1.45 Arial,
+    sans-serif;
   overflow-wrap: break-word;
   color: var(--text);
   background: var(--background);

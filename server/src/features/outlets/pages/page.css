@@ -27,7 +27,7 @@
 }
 
 body {
-  font-family: Riwaq, sans-serif;
+  font-family: Riwaq, Arial, sans-serif;
   font-weight: 500;
   font-variant-numeric: tabular-nums;
 }
@@ -178,7 +178,7 @@ tr > :last-child {
 .month table {
   width: calc(100% + 20px);
   margin-inline: -10px;
-  font-size: 0.82rem;
+  font-size: min(0.82rem, 3.6vw);
   text-align: center;
 }
 .month thead th {

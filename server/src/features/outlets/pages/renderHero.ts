@@ -42,7 +42,7 @@ export function renderHero(model: PageModel): SafeHtml {
   return renderSky(
     skyPeriod,
     html`<h1><bdi>${organization.name}</bdi></h1>
-      <p><bdi>${isMosque ? dateLine : organization.address}</bdi></p>
+      <p>${isMosque ? dateLine : html`<bdi>${organization.address}</bdi>`}</p>
       ${isMosque && nextCall && renderCountdown(model, nextCall)}`,
   );
 }
