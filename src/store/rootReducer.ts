@@ -1,5 +1,6 @@
 import { combineReducers, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../services/baseApi';
+import { attendanceSlice } from './attendanceSlice';
 import { connectionSlice } from './connectionSlice';
 import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
@@ -13,6 +14,7 @@ import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 /** Stored on the device. Changing a stored field needs an entry in storageMigrations.ts. */
 export const PERSISTED_REDUCERS = {
+  attendance: attendanceSlice.reducer,
   location: locationSlice.reducer,
   quran: quranSlice.reducer,
   noticeDrafts: noticeDraftsSlice.reducer,

@@ -31,6 +31,18 @@ export function buildRegisterPath({ subjectId, ...parameters }: RegisterKey): st
   return subjectId ? `${path}?subjectId=${subjectId}` : path;
 }
 
+export function isSameRegister(first: RegisterKey, second: RegisterKey): boolean {
+  return (
+    first.sectionId === second.sectionId &&
+    first.subjectId === second.subjectId &&
+    first.date === second.date
+  );
+}
+
+export interface NamedRegister extends RegisterKey, SectionName {
+  subjectName: string | null;
+}
+
 export interface AttendanceRecord {
   status: AttendanceStatus;
   version: string;
@@ -40,8 +52,7 @@ export interface AttendanceSheetRow extends RosterStudent {
   record: AttendanceRecord | null;
 }
 
-export interface AttendanceSheet extends RegisterKey, SectionName {
-  subjectName: string | null;
+export interface AttendanceSheet extends NamedRegister {
   holidayName: string | null;
   /** False for a class teacher who reads another teacher's subject. */
   canRecord: boolean;
@@ -87,4 +98,10 @@ export interface StudentAttendanceRecord {
   subjectId: string | null;
   subjectName: string | null;
   status: AttendanceStatus;
+}
+
+export interface StudentAttendance {
+  studentName: string;
+  /** In date order. */
+  records: StudentAttendanceRecord[];
 }

@@ -59,3 +59,18 @@ export function listAttendanceConflicts(
       : [];
   });
 }
+
+/** What Save sends: each changed row, and `present` for each untouched row that has no record. */
+export function listUnsavedEntries(
+  rows: readonly AttendanceSheetRow[],
+  editsByStudentId: Record<string, AttendanceEntry>,
+): AttendanceEntry[] {
+  return rows.flatMap(({ id, record }) => {
+    const entry = editsByStudentId[id] ?? {
+      studentId: id,
+      status: record?.status ?? 'present',
+      baseVersion: null,
+    };
+    return entry.status === record?.status ? [] : [entry];
+  });
+}

@@ -3,3 +3,4 @@ export * from './attendanceRules';
 export * from './attendanceSchemas';
 export * from './registerRights';
 export * from './teachingSchool';
+export * from './teachingSchoolRules';

@@ -26,8 +26,7 @@ export function listCoveredTeacherIds(
 
 /** Empty on a holiday and outside every term. */
 export function listSlotOccurrences(
-  { slots, substitutions }: TermSchedule,
-  { terms, holidays }: SchoolCalendar,
+  { slots, substitutions, terms, holidays }: TermSchedule & SchoolCalendar,
   date: CalendarDate,
 ): SlotOccurrence[] {
   const term = terms.find(candidate => isDateInRange(date, candidate));

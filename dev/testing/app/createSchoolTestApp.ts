@@ -1,7 +1,8 @@
-import type { LinkedStudent } from '@riwaq/core';
+import { ATTENDANCE_PATHS, SCHOOL_STAFF_ROLES, type LinkedStudent } from '@riwaq/core';
 import { SEED_SCHOOL_ID } from '../../seed/seedIds';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import { buildMembership, buildUser } from '../../standIn/accountFixtures';
+import { buildTeachingSchool } from '../../standIn/attendanceFixtures';
 import {
   addSchoolRoutes,
   buildSchool,
@@ -39,5 +40,10 @@ export function createSchoolTestApp(
     linkedStudents: LINKED_STUDENTS.filter(student => student.role === role),
     ...fixtures,
   });
+  app.server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, () =>
+    SCHOOL_STAFF_ROLES.includes(role)
+      ? [buildTeachingSchool({ userId: LOGINS_BY_ROLE[role].id, isAdmin: role === 'school_admin' })]
+      : [],
+  );
   return app;
 }

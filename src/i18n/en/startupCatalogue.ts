@@ -1,3 +1,4 @@
+import attendance from './attendance.json';
 import auth from './auth.json';
 import carpool from './carpool.json';
 import common from './common.json';
@@ -14,6 +15,7 @@ import tools from './tools.json';
 
 /** The areas whose texts appear on sign-in, Home or the tab bar. The others load on demand. */
 export const STARTUP_CATALOGUE = {
+  attendance,
   auth,
   carpool,
   common,

@@ -20,6 +20,7 @@ import { OUTLETS_ROUTES, type OutletsRouteParams } from './outletsRoutes';
 import { PREMIUM_ROUTES, type PremiumRouteParams } from './premiumRoutes';
 import { PROFILE_ROUTES, type ProfileRouteParams } from './profileRoutes';
 import { REPORTS_ROUTES, type ReportsRouteParams } from './reportsRoutes';
+import { SCHEDULE_ROUTES, type ScheduleRouteParams } from './scheduleRoutes';
 import { SCHOOL_ROUTES, type SchoolRouteParams } from './schoolRoutes';
 import { SHELL_ROUTES, type ShellRouteParams } from './shellRoutes';
 import { STUDENTS_ROUTES, type StudentsRouteParams } from './studentsRoutes';
@@ -50,6 +51,7 @@ export type AppRouteParams = AccountRouteParams &
   PremiumRouteParams &
   ProfileRouteParams &
   ReportsRouteParams &
+  ScheduleRouteParams &
   SchoolRouteParams &
   ShellRouteParams &
   StudentsRouteParams &
@@ -81,6 +83,7 @@ export const ROUTES: Record<keyof AppRouteParams, RouteDefinition> = {
   ...PREMIUM_ROUTES,
   ...PROFILE_ROUTES,
   ...REPORTS_ROUTES,
+  ...SCHEDULE_ROUTES,
   ...SCHOOL_ROUTES,
   ...SHELL_ROUTES,
   ...STUDENTS_ROUTES,

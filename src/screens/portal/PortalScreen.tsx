@@ -6,12 +6,13 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useActiveMembership } from '../../hooks/useCurrentUser';
 import { MosqueOverview } from '../mosqueAdmin/overview/MosqueOverview';
 import { SchoolAdminHome } from '../school/admin/SchoolAdminHome';
+import { TeacherHome } from '../school/teacher/TeacherHome';
 import { PortalHomeLayout, type PortalHomeProps } from './PortalHomeLayout';
 
 const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
   mosque_admin: MosqueOverview,
   school_admin: SchoolAdminHome,
-  teacher: PortalHomeLayout,
+  teacher: TeacherHome,
   parent: PortalHomeLayout,
   student: PortalHomeLayout,
 };

@@ -1,3 +1,4 @@
+import { attendanceApi } from '../../services/attendanceApi';
 import { currentUserApi } from '../../services/currentUserApi';
 import { eventsApi } from '../../services/eventsApi';
 import { inboxApi } from '../../services/inboxApi';
@@ -22,4 +23,5 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
   currentUserApi.endpoints.getFollowedOrganizations,
   eventsApi.endpoints.listBookmarkedEvents,
   inboxApi.endpoints.getInbox,
+  attendanceApi.endpoints.listTeachingSchools,
 ];

@@ -104,7 +104,7 @@ describe('history', () => {
       JANUARY,
     );
 
-    expect(response.body.map(record => record.subjectName)).toEqual(expectedSubjectNames);
+    expect(response.body.records.map(record => record.subjectName)).toEqual(expectedSubjectNames);
   });
 });
 

@@ -6,6 +6,7 @@ import {
   sectionParamsSchema,
   STUDENT_ATTENDANCE_ROLES,
   studentParamsSchema,
+  type StudentAttendance,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
@@ -37,6 +38,7 @@ export function registerHistoryRoutes(router: Router, context: ServerContext): v
     const { studentId } = studentParamsSchema.parse(request.params);
     const student = await requireStudentAccess(pool, access, STUDENT_ATTENDANCE_ROLES, studentId);
     const range = dateRangeSchema.parse(request.query);
-    response.json(await listReadableStudentRecords(pool, access, student, range));
+    const records = await listReadableStudentRecords(pool, access, student, range);
+    response.json({ studentName: student.name, records } satisfies StudentAttendance);
   });
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
+import { StudentAttendanceSection } from '../../attendance/student/StudentAttendanceSection';
 import { EnrolmentActionsSection } from './EnrolmentActionsSection';
 import { EnrolmentHistorySection } from './EnrolmentHistorySection';
 import { GuardiansSection } from './GuardiansSection';
@@ -21,6 +22,7 @@ export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
           {props.isAdmin && <StudentAccountsSection {...props} />}
         </Column>
         <Column>
+          <StudentAttendanceSection {...props} />
           <EnrolmentHistorySection {...props} />
           {props.isAdmin && <EnrolmentActionsSection {...props} />}
         </Column>

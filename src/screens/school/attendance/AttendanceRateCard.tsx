@@ -1,0 +1,46 @@
+import {
+  calculateAttendanceRate,
+  countAttendanceStatuses,
+  type AttendanceStatus,
+} from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { Column, Row } from '../../../components/layout/Flex';
+import { formatAttendanceRate, getRateTone } from './attendanceAppearance';
+import { AttendanceCountTiles } from './AttendanceCountTiles';
+
+interface AttendanceRateCardProps {
+  /** The period that `statuses` cover. */
+  title: string;
+  statuses: AttendanceStatus[];
+}
+
+export function AttendanceRateCard({ title, statuses }: AttendanceRateCardProps): ReactNode {
+  const { t } = useTranslation();
+  const counts = countAttendanceStatuses(statuses);
+  const rate = calculateAttendanceRate(counts);
+  return (
+    <Card>
+      <Row gap={12}>
+        <Column isExpanded gap={0}>
+          <AppText weight="bold">{title}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t(statuses.length === 0 ? 'attendance.noRegisters' : 'attendance.rateHint')}
+          </AppText>
+        </Column>
+        <AppText variant="title" isNumeric>
+          {formatAttendanceRate(rate)}
+        </AppText>
+      </Row>
+      <ProgressBar
+        fraction={rate ?? 0}
+        tone={getRateTone(rate)}
+        accessibilityLabel={t('attendance.rate')}
+      />
+      <AttendanceCountTiles counts={counts} />
+    </Card>
+  );
+}

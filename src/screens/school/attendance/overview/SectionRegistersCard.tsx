@@ -1,0 +1,104 @@
+import {
+  calculateAttendanceRate,
+  formatSectionName,
+  getTeachingRights,
+  isSameRegister,
+  isSectionMeetingDate,
+  listEnrolledStudents,
+  type AttendanceCounts,
+  type CalendarDate,
+  type RegisterKey,
+  type TakenRegister,
+  type TeachingSchool,
+  type TeachingSection,
+} from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/common/AppText';
+import { Button } from '../../../../components/common/Button';
+import { Card } from '../../../../components/common/Card';
+import { StatusLabel } from '../../../../components/common/StatusLabel';
+import { Column, Row } from '../../../../components/layout/Flex';
+import { joinDetails } from '../../../../utils/joinDetails';
+import { formatAttendanceRate, getRateTone } from '../attendanceAppearance';
+import { listRegisterOptions } from '../registerOptions';
+import { toSheetDestination } from '../toSheetDestination';
+import { CountsBar } from './CountsBar';
+import { describeCounts } from './describeCounts';
+
+interface SectionRegistersCardProps {
+  school: TeachingSchool;
+  section: TeachingSection;
+  date: CalendarDate;
+  /** Undefined until the server has answered. */
+  takenRegisters: TakenRegister[] | undefined;
+}
+
+export function SectionRegistersCard({
+  school,
+  section,
+  date,
+  takenRegisters,
+}: SectionRegistersCardProps): ReactNode {
+  const { t } = useTranslation();
+  const sectionName = formatSectionName(section);
+  const options = listRegisterOptions(getTeachingRights(school, section, date), section.subjects);
+  const buildKey = (subjectId: string | null): RegisterKey => ({
+    organizationId: school.organizationId,
+    sectionId: section.id,
+    subjectId,
+    date,
+  });
+  const findCounts = (subjectId: string | null): AttendanceCounts | undefined =>
+    takenRegisters?.find(register => isSameRegister(register, buildKey(subjectId)))?.counts;
+  // The daily register is the first option, so a subject is summarized only in its absence.
+  const summaryOption = options.find(option => findCounts(option.value));
+  const counts = summaryOption && findCounts(summaryOption.value);
+
+  function renderStatus(): ReactNode {
+    if (counts) {
+      const rate = calculateAttendanceRate(counts);
+      return <StatusLabel label={formatAttendanceRate(rate)} tone={getRateTone(rate)} />;
+    }
+    return isSectionMeetingDate(school, section.id, date) ? (
+      takenRegisters && <StatusLabel tone="warning" label={t('attendance.notTaken')} />
+    ) : (
+      <StatusLabel label={t('attendance.noClass')} />
+    );
+  }
+
+  return (
+    <Card accessibilityLabel={sectionName} style={{ flexGrow: 1 }}>
+      <Row>
+        <AppText variant="heading" style={{ flex: 1 }}>
+          {sectionName}
+        </AppText>
+        {renderStatus()}
+      </Row>
+      <Column gap={8}>
+        <CountsBar counts={counts} />
+        <AppText variant="caption" color="secondary">
+          {counts
+            ? joinDetails(summaryOption.value && summaryOption.label, describeCounts(counts))
+            : t('students.studentCount', { count: listEnrolledStudents(section, date).length })}
+        </AppText>
+      </Column>
+      <Row isWrapping>
+        {options.map(({ value, label }) => (
+          <Button
+            key={label}
+            isCompact
+            variant={value === null ? 'tinted' : 'secondary'}
+            icon={findCounts(value) && 'check'}
+            label={label}
+            accessibilityLabel={joinDetails(
+              label,
+              findCounts(value) && t('attendance.progress.taken'),
+            )}
+            to={toSheetDestination(buildKey(value))}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  getDateParts,
+  getTeachingRights,
+  isSectionMeetingDate,
+  type CalendarDate,
+  type RegisterKey,
+} from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AnimatedPressable } from '../../../../components/animations/AnimatedPressable';
+import { AppText } from '../../../../components/common/AppText';
+import { ChipGroup } from '../../../../components/common/ChipGroup';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../../../constants/theme';
+import { useStyles } from '../../../../hooks/useAppTheme';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { useSchoolToday } from '../../shared/useSchoolToday';
+import { MonthCalendar } from '../MonthCalendar';
+import { MonthStepper } from '../MonthStepper';
+import { listRegisterOptions } from '../registerOptions';
+import { useTeachingSchool } from '../useTeachingSchool';
+
+interface RegisterPickerSheetProps {
+  registerKey: RegisterKey;
+  onSelect: (key: RegisterKey) => unknown;
+  onClose: () => void;
+}
+
+export function RegisterPickerSheet({
+  registerKey,
+  onSelect,
+  onClose,
+}: RegisterPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles(createStyles);
+  const today = useSchoolToday(registerKey.organizationId);
+  const school = useTeachingSchool(registerKey.organizationId).currentData;
+  const section = school?.sections.find(({ id }) => id === registerKey.sectionId);
+  const [monthDate, setMonthDate] = useState(registerKey.date);
+
+  function renderDay(date: CalendarDate): ReactNode {
+    const isSelected = date === registerKey.date;
+    const isFuture = date > today;
+    const isMeetingDate =
+      school !== undefined && isSectionMeetingDate(school, registerKey.sectionId, date);
+    const unselectedColor = isMeetingDate ? 'primary' : 'secondary';
+    return (
+      <AnimatedPressable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={formatDate(date, 'weekdayDayMonth')}
+        disabled={isFuture}
+        onPress={() => onSelect({ ...registerKey, date })}
+        style={[
+          styles.day,
+          isMeetingDate && styles.meetingDay,
+          isSelected && styles.selectedDay,
+          isFuture && styles.futureDay,
+        ]}
+      >
+        <AppText weight="bold" color={isSelected ? 'onPrimary' : unselectedColor} isNumeric>
+          {getDateParts(date).day}
+        </AppText>
+      </AnimatedPressable>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('attendance.changeRegister')}
+      subtitle={t('attendance.meetingDaysHint')}
+      onClose={onClose}
+    >
+      {school && section && (
+        <ChipGroup
+          accessibilityLabel={t('attendance.register')}
+          options={listRegisterOptions(
+            getTeachingRights(school, section, registerKey.date),
+            section.subjects,
+          )}
+          value={registerKey.subjectId}
+          onChange={subjectId => onSelect({ ...registerKey, subjectId })}
+        />
+      )}
+      <MonthStepper date={monthDate} today={today} onChange={setMonthDate} />
+      <MonthCalendar date={monthDate} renderDay={renderDay} />
+    </Sheet>
+  );
+}
+
+function createStyles({ colors }: AppTheme) {
+  return StyleSheet.create({
+    day: {
+      minHeight: MIN_TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.tile,
+    },
+    meetingDay: { backgroundColor: colors.primaryTint },
+    selectedDay: { backgroundColor: colors.primary },
+    futureDay: { opacity: 0.4 },
+  });
+}

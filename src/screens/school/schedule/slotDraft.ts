@@ -1,0 +1,31 @@
+import {
+  toMinuteOfDay,
+  toWallClockTime,
+  type ScheduleSlot,
+  type ScheduleSlotInput,
+} from '@riwaq/core';
+import type { ScheduleOwner } from './scheduleDays';
+
+const DEFAULT_DURATION_MINUTES = 45;
+
+/** A SlotSheet's initial values. Only an existing slot has an id. */
+export type SlotDraft = ScheduleSlotInput & { id?: string };
+
+/** A new slot for `owner`, which starts when `previousSlot` ends. */
+export function createSlotDraft(
+  termId: string,
+  owner: ScheduleOwner,
+  weekday: number,
+  previousSlot?: ScheduleSlot,
+): SlotDraft {
+  const startTime = previousSlot?.endTime;
+  return {
+    termId,
+    sectionId: owner.kind === 'section' ? owner.id : '',
+    subjectId: '',
+    teacherId: owner.kind === 'teacher' ? owner.id : null,
+    weekday,
+    startTime: startTime ?? '',
+    endTime: startTime ? toWallClockTime(toMinuteOfDay(startTime) + DEFAULT_DURATION_MINUTES) : '',
+  };
+}
