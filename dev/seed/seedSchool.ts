@@ -39,7 +39,7 @@ export function insertSchoolRows(
 
 export async function insertSchoolMembers(
   context: SeedContext,
-  role: 'teacher' | 'parent',
+  role: 'teacher' | 'parent' | 'student',
   logins: TestLogin[],
 ): Promise<void> {
   await insertRows(

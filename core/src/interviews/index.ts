@@ -1,1 +1,3 @@
-export {};
+export * from './interviewApi';
+export * from './interviewRules';
+export * from './interviewSchemas';

@@ -1,1 +1,2 @@
-export {};
+export * from './verdictApi';
+export * from './verdictSchemas';

@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerVerdictRoutes } from './verdictRoutes';
 
-export const verdictsFeature: ServerFeature = {};
+export const verdictsFeature: ServerFeature = { apiRoutes: [registerVerdictRoutes] };

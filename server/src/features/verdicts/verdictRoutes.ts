@@ -1,0 +1,96 @@
+import {
+  pageQuerySchema,
+  studentParamsSchema,
+  VERDICT_PATHS,
+  verdictDecisionSchema,
+  verdictListQuerySchema,
+  verdictSchema,
+  type OwnVerdict,
+  type PublicVerdict,
+  type StudentSummary,
+  type Verdict,
+} from '@riwaq/core';
+import type { Request, Router } from 'express';
+import { runInTransaction } from '../../database/queries';
+import {
+  requireRole,
+  requireVisibleOrganization,
+  type OrganizationAccess,
+} from '../../http/authorization';
+import { ForbiddenError } from '../../http/httpErrors';
+import { createPage } from '../../http/pagination';
+import { decodeTimeCursor } from '../../http/timeCursor';
+import type { ServerContext } from '../../serverContext';
+import { requireSchoolAdmin, requireStudentAccess } from '../school/schoolAuthorization';
+import { decideVerdict } from './decideVerdict';
+import { deleteVerdict, findVerdict, listVerdicts, upsertVerdict } from './verdictQueries';
+
+function getSortKey({ submittedAt, studentId }: PublicVerdict): string[] {
+  return [submittedAt, studentId];
+}
+
+function toPublicVerdict(verdict: Verdict): PublicVerdict {
+  const { studentId, studentName, graduationYear, text, submittedAt } = verdict;
+  return { studentId, studentName, graduationYear, text, submittedAt };
+}
+
+/** The path's `:studentId` must be the caller's own record. */
+async function requireOwnStudent(
+  context: ServerContext,
+  request: Request,
+): Promise<{ access: OrganizationAccess; student: StudentSummary }> {
+  const access = await requireRole(context, request, ['student']);
+  const { studentId } = studentParamsSchema.parse(request.params);
+  const student = await requireStudentAccess(context.pool, access, ['student'], studentId);
+  return { access, student };
+}
+
+export function registerVerdictRoutes(router: Router, context: ServerContext): void {
+  const { pool, clock } = context;
+
+  router.get(VERDICT_PATHS.approvedVerdicts, async (request, response) => {
+    const { id } = await requireVisibleOrganization(context, request);
+    const { cursor } = pageQuerySchema.parse(request.query);
+    const verdicts = await listVerdicts(pool, id, 'approved', decodeTimeCursor(cursor));
+    response.json(createPage(verdicts.map(toPublicVerdict), getSortKey));
+  });
+
+  router.get(VERDICT_PATHS.verdicts, async (request, response) => {
+    const { organizationId } = await requireSchoolAdmin(context, request);
+    const { status, cursor } = verdictListQuerySchema.parse(request.query);
+    const verdicts = await listVerdicts(pool, organizationId, status, decodeTimeCursor(cursor));
+    response.json(createPage(verdicts, getSortKey));
+  });
+
+  router.get(VERDICT_PATHS.verdict, async (request, response) => {
+    const { access, student } = await requireOwnStudent(context, request);
+    const verdict = await findVerdict(pool, access.organizationId, student.id);
+    response.json({ verdict: verdict ?? null } satisfies OwnVerdict);
+  });
+
+  router.put(VERDICT_PATHS.verdict, async (request, response) => {
+    const { access, student } = await requireOwnStudent(context, request);
+    if (student.status !== 'alumni') {
+      throw new ForbiddenError('ALUMNI_ONLY');
+    }
+    const { text } = verdictSchema.parse(request.body);
+    await upsertVerdict(pool, access, student.id, text, clock.getNow());
+    response.sendStatus(204);
+  });
+
+  router.delete(VERDICT_PATHS.verdict, async (request, response) => {
+    const { student } = await requireOwnStudent(context, request);
+    await deleteVerdict(pool, student.id);
+    response.sendStatus(204);
+  });
+
+  router.put(VERDICT_PATHS.decision, async (request, response) => {
+    const { organizationId } = await requireSchoolAdmin(context, request);
+    const { studentId } = studentParamsSchema.parse(request.params);
+    const decision = verdictDecisionSchema.parse(request.body);
+    await runInTransaction(pool, client =>
+      decideVerdict(client, organizationId, studentId, decision, clock.getNow()),
+    );
+    response.sendStatus(204);
+  });
+}
