@@ -13,7 +13,7 @@ import type { AppTheme } from '../constants/theme';
 import { useStyles } from '../hooks/useAppTheme';
 import { useActiveMembership, useCurrentUser, useIsSignedIn } from '../hooks/useCurrentUser';
 import { MembershipSwitcher } from '../screens/portal/MembershipSwitcher';
-import { usePortalItems, useTabItems, type NavigationItem } from './navigationItems';
+import { usePortalGroups, useTabItems, type NavigationItem } from './navigationItems';
 import { findRoute, type NamedRoute } from './routeRegistry';
 import type { OrganizationParams } from './routeTypes';
 import { SidebarLink } from './SidebarLink';
@@ -31,6 +31,7 @@ interface PortalLinksProps {
 
 function PortalLinks({ membership, portalTab, currentRoute }: PortalLinksProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   return (
     <>
       <View style={{ marginTop: 12, marginBottom: 8 }}>
@@ -45,12 +46,21 @@ function PortalLinks({ membership, portalTab, currentRoute }: PortalLinksProps):
         }}
         isActive={currentRoute?.name === 'Portal'}
       />
-      {usePortalItems(membership).map(item => (
-        <SidebarLink
-          key={item.route.name}
-          item={item}
-          isActive={`${currentRoute?.path}/`.startsWith(`${item.route.path}/`)}
-        />
+      {usePortalGroups(membership).map(({ title, items }, index) => (
+        <View key={index} role="group" aria-label={title}>
+          {title ? (
+            <AppText variant="label" color="secondary" style={styles.groupTitle}>
+              {title}
+            </AppText>
+          ) : null}
+          {items.map(item => (
+            <SidebarLink
+              key={item.route.name}
+              item={item}
+              isActive={`${currentRoute?.path}/`.startsWith(`${item.route.path}/`)}
+            />
+          ))}
+        </View>
       ))}
     </>
   );
@@ -128,5 +138,6 @@ function createStyles({ colors }: AppTheme) {
       backgroundColor: colors.surface,
     },
     brand: { paddingHorizontal: 8 },
+    groupTitle: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 4 },
   });
 }

@@ -4,7 +4,14 @@ import type { IconName } from '../constants/icons';
 import type { Tone } from '../constants/theme';
 import { useActiveMembership } from '../hooks/useCurrentUser';
 import { STACK_ROUTES, TAB_ROUTES, type NamedRoute } from './routeRegistry';
-import type { Destination, PortalMenuEntry, TabName } from './routeTypes';
+import {
+  PORTAL_MENU_GROUPS,
+  type Destination,
+  type PortalMenuEntry,
+  type TabName,
+} from './routeTypes';
+
+const MAX_UNGROUPED_ITEM_COUNT = 12;
 
 export interface NavigationItem {
   route: NamedRoute;
@@ -13,6 +20,12 @@ export interface NavigationItem {
   activeIcon?: IconName;
   tone?: Tone;
   destination: Destination;
+}
+
+export interface NavigationGroup {
+  /** Undefined when the group is the whole menu. */
+  title?: string;
+  items: NavigationItem[];
 }
 
 const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }> = {
@@ -59,4 +72,16 @@ export function usePortalItems(membership: Membership): NavigationItem[] {
         params: { organizationId: membership.organizationId },
       } as Destination,
     }));
+}
+
+export function usePortalGroups(membership: Membership): NavigationGroup[] {
+  const { t } = useTranslation();
+  const items = usePortalItems(membership);
+  if (items.length <= MAX_UNGROUPED_ITEM_COUNT) {
+    return [{ items }];
+  }
+  return PORTAL_MENU_GROUPS.map(group => ({
+    title: t(`navigation.groups.${group}`),
+    items: items.filter(({ route }) => (route.portalMenu?.group ?? 'teaching') === group),
+  })).filter(group => group.items.length > 0);
 }

@@ -27,9 +27,14 @@ export interface RouteScreenProps<Name extends RouteName> {
 
 export type OrganizationParams = { organizationId: string };
 
+export const PORTAL_MENU_GROUPS = ['teaching', 'office', 'community', 'publicPage'] as const;
+export type PortalMenuGroup = (typeof PORTAL_MENU_GROUPS)[number];
+
 export interface PortalMenuEntry {
   icon: IconName;
   tone: Tone;
+  /** Its heading in a long menu. Defaults to `teaching`. */
+  group?: PortalMenuGroup;
   /** Entries are listed in ascending order. */
   order: number;
   /** Narrows the route's `access` roles, for the menu only. */

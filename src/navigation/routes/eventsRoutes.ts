@@ -31,7 +31,7 @@ export const EVENTS_ROUTES: RouteTable<EventsRouteParams> = {
     titleKey: 'events.manage.title',
     access: ADMIN_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'calendar-edit-outline', tone: 'warning', order: 30 },
+    portalMenu: { icon: 'calendar-edit-outline', tone: 'warning', group: 'community', order: 30 },
     loadScreen: async () =>
       (await import('../../screens/events/admin/ManageEventsScreen')).ManageEventsScreen,
   },

@@ -40,7 +40,7 @@ export const MESSAGES_ROUTES: RouteTable<MessagesRouteParams> = {
     titleKey: 'messages.notices.title',
     access: ADMIN_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'bullhorn-outline', tone: 'warning', order: 20 },
+    portalMenu: { icon: 'bullhorn-outline', tone: 'warning', group: 'community', order: 20 },
     loadScreen: async () =>
       (await import('../../screens/messages/notices/NoticesScreen')).NoticesScreen,
   },

@@ -9,7 +9,7 @@ export const OUTLETS_ROUTES: RouteTable<OutletsRouteParams> = {
     titleKey: 'outlets.title',
     access: ADMIN_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'monitor', tone: 'info', order: 950 },
+    portalMenu: { icon: 'monitor', tone: 'info', group: 'publicPage', order: 950 },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/outlets/OutletsScreen')).OutletsScreen,
   },

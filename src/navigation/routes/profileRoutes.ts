@@ -16,7 +16,7 @@ export const PROFILE_ROUTES: RouteTable<ProfileRouteParams> = {
     ...ADMIN_ROUTE,
     path: 'portal/:organizationId/profile',
     titleKey: 'profile.title',
-    portalMenu: { icon: 'card-text-outline', tone: 'primary', order: 900 },
+    portalMenu: { icon: 'card-text-outline', tone: 'primary', group: 'publicPage', order: 900 },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/profile/ProfileEditorScreen')).ProfileEditorScreen,
   },
@@ -24,7 +24,7 @@ export const PROFILE_ROUTES: RouteTable<ProfileRouteParams> = {
     ...ADMIN_ROUTE,
     path: 'portal/:organizationId/staff',
     titleKey: 'profile.staff.title',
-    portalMenu: { icon: 'badge-account-outline', tone: 'info', order: 910 },
+    portalMenu: { icon: 'badge-account-outline', tone: 'info', group: 'publicPage', order: 910 },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/staff/StaffEditorScreen')).StaffEditorScreen,
   },
@@ -32,7 +32,12 @@ export const PROFILE_ROUTES: RouteTable<ProfileRouteParams> = {
     ...ADMIN_ROUTE,
     path: 'portal/:organizationId/facilities',
     titleKey: 'profile.facilities.title',
-    portalMenu: { icon: 'wheelchair-accessibility', tone: 'success', order: 920 },
+    portalMenu: {
+      icon: 'wheelchair-accessibility',
+      tone: 'success',
+      group: 'publicPage',
+      order: 920,
+    },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/facilities/FacilitiesEditorScreen'))
         .FacilitiesEditorScreen,
@@ -41,7 +46,12 @@ export const PROFILE_ROUTES: RouteTable<ProfileRouteParams> = {
     ...ADMIN_ROUTE,
     path: 'portal/:organizationId/gallery',
     titleKey: 'profile.gallery.title',
-    portalMenu: { icon: 'image-multiple-outline', tone: 'warning', order: 930 },
+    portalMenu: {
+      icon: 'image-multiple-outline',
+      tone: 'warning',
+      group: 'publicPage',
+      order: 930,
+    },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/gallery/GalleryEditorScreen')).GalleryEditorScreen,
   },
@@ -49,7 +59,7 @@ export const PROFILE_ROUTES: RouteTable<ProfileRouteParams> = {
     ...ADMIN_ROUTE,
     path: 'portal/:organizationId/media-links',
     titleKey: 'profile.media.title',
-    portalMenu: { icon: 'play-circle-outline', tone: 'danger', order: 940 },
+    portalMenu: { icon: 'play-circle-outline', tone: 'danger', group: 'publicPage', order: 940 },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/mediaLinks/MediaLinksEditorScreen'))
         .MediaLinksEditorScreen,

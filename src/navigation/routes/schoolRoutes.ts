@@ -12,7 +12,7 @@ export const SCHOOL_ROUTES: RouteTable<SchoolRouteParams> = {
     titleKey: 'school.setup.title',
     access: ['school_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'tune-variant', tone: 'info', order: 800 },
+    portalMenu: { icon: 'tune-variant', tone: 'info', group: 'office', order: 800 },
     loadScreen: async () =>
       (await import('../../screens/school/admin/setup/SchoolSetupScreen')).SchoolSetupScreen,
   },
@@ -21,7 +21,7 @@ export const SCHOOL_ROUTES: RouteTable<SchoolRouteParams> = {
     titleKey: 'school.classes.title',
     access: ['school_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'google-classroom', tone: 'info', order: 120 },
+    portalMenu: { icon: 'google-classroom', tone: 'info', group: 'teaching', order: 120 },
     loadScreen: async () =>
       (await import('../../screens/school/admin/classes/ClassesScreen')).ClassesScreen,
   },

@@ -17,7 +17,7 @@ export const STUDENTS_ROUTES: RouteTable<StudentsRouteParams> = {
     titleKey: 'students.title',
     access: SCHOOL_STAFF_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'account-group-outline', tone: 'primary', order: 100 },
+    portalMenu: { icon: 'account-group-outline', tone: 'primary', group: 'teaching', order: 100 },
     loadScreen: async () =>
       (await import('../../screens/school/admin/students/StudentsScreen')).StudentsScreen,
   },
@@ -51,7 +51,12 @@ export const STUDENTS_ROUTES: RouteTable<StudentsRouteParams> = {
     titleKey: 'students.applications.title',
     access: ['school_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'file-document-edit-outline', tone: 'warning', order: 140 },
+    portalMenu: {
+      icon: 'file-document-edit-outline',
+      tone: 'warning',
+      group: 'office',
+      order: 140,
+    },
     loadScreen: async () =>
       (await import('../../screens/school/admin/applications/ApplicationsScreen'))
         .ApplicationsScreen,

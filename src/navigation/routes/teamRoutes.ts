@@ -12,7 +12,7 @@ export const TEAM_ROUTES: RouteTable<TeamRouteParams> = {
     titleKey: 'team.title',
     access: ADMIN_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'account-key-outline', tone: 'primary', order: 990 },
+    portalMenu: { icon: 'account-key-outline', tone: 'primary', group: 'office', order: 990 },
     loadScreen: async () => (await import('../../screens/mosqueAdmin/team/TeamScreen')).TeamScreen,
   },
   JoinOrganization: {

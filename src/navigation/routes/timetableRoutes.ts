@@ -11,7 +11,7 @@ export const TIMETABLE_ROUTES: RouteTable<TimetableRouteParams> = {
     titleKey: 'prayer.title',
     access: ['mosque_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'clock-outline', tone: 'primary', order: 10 },
+    portalMenu: { icon: 'clock-outline', tone: 'primary', group: 'publicPage', order: 10 },
     loadScreen: async () =>
       (await import('../../screens/mosqueAdmin/timetable/TimetableEditorScreen'))
         .TimetableEditorScreen,

@@ -63,19 +63,27 @@ function MembershipSheet({
   );
 }
 
+interface MembershipSwitcherProps {
+  membership: Membership;
+  appearance: 'card' | 'title';
+  /** In place of the organization's name. */
+  title?: string;
+  /** In place of the role's name. */
+  subtitle?: string;
+}
+
 /** Shows the active organization and role: as a `card` in the sidebar, or as a phone's `title`. */
 export function MembershipSwitcher({
   membership,
   appearance,
-}: {
-  membership: Membership;
-  appearance: 'card' | 'title';
-}): ReactNode {
+  title = membership.organizationName,
+  subtitle,
+}: MembershipSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const roleText = (
     <AppText variant="caption" color="secondary">
-      {t(`common.roles.${membership.role}`)}
+      {subtitle ?? t(`common.roles.${membership.role}`)}
     </AppText>
   );
 
@@ -87,7 +95,7 @@ export function MembershipSwitcher({
             <IconTile icon={ORGANIZATION_ICONS[membership.organizationType]} />
             <Column isExpanded gap={0}>
               <AppText weight="bold" numberOfLines={2}>
-                {membership.organizationName}
+                {title}
               </AppText>
               {roleText}
             </Column>
@@ -99,7 +107,7 @@ export function MembershipSwitcher({
           {roleText}
           <Row gap={4}>
             <AppText variant="title" numberOfLines={2} style={{ flexShrink: 1 }}>
-              {membership.organizationName}
+              {title}
             </AppText>
             <Icon name="chevron-down" />
           </Row>

@@ -1,56 +1,56 @@
 import type { Membership } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ShortcutTile } from '../../components/common/ShortcutTile';
-import { Grid } from '../../components/layout/Grid';
 import { Screen, type ScreenProps } from '../../components/layout/Screen';
-import { Section } from '../../components/layout/Section';
 import { useIsWide } from '../../hooks/useIsWide';
-import { usePortalItems } from '../../navigation/navigationItems';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListingStatusNotice } from '../onboarding/ListingStatusNotice';
 import { MembershipSwitcher } from './MembershipSwitcher';
+import { PortalShortcuts } from './PortalShortcuts';
 
 export interface PortalHomeProps {
   membership: Membership;
 }
 
+interface PortalHomeLayoutProps
+  extends
+    PortalHomeProps,
+    Partial<Pick<ScreenProps, 'title' | 'actions' | 'toolbar' | 'onRefresh' | 'children'>> {
+  /** Follows the role's name in the header. */
+  roleDetail?: string;
+  /** False when `children` include their own shortcuts. */
+  hasShortcuts?: boolean;
+}
+
 /** The frame of every role's portal home. On a phone it ends with the shortcuts that replace the sidebar. */
 export function PortalHomeLayout({
   membership,
+  title = membership.organizationName,
+  roleDetail,
+  hasShortcuts = true,
   children,
   ...screenProps
-}: PortalHomeProps &
-  Partial<Pick<ScreenProps, 'actions' | 'toolbar' | 'onRefresh' | 'children'>>): ReactNode {
+}: PortalHomeLayoutProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const items = usePortalItems(membership);
+  const headings = {
+    title,
+    subtitle: joinDetails(t(`common.roles.${membership.role}`), roleDetail),
+  };
 
   return (
     <Screen
       {...screenProps}
-      title={membership.organizationName}
-      subtitle={t(`common.roles.${membership.role}`)}
+      {...headings}
       titleContent={
-        isWide ? undefined : <MembershipSwitcher membership={membership} appearance="title" />
+        isWide ? undefined : (
+          <MembershipSwitcher {...headings} membership={membership} appearance="title" />
+        )
       }
     >
       <ListingStatusNotice membership={membership} />
       {children}
-      {!isWide && items.length > 0 && (
-        <Section title={t('navigation.shortcuts')}>
-          <Grid columnCount={4} gap={8}>
-            {items.map(({ route, label, icon, tone, destination }) => (
-              <ShortcutTile
-                key={route.name}
-                label={label}
-                icon={icon}
-                tone={tone}
-                to={destination}
-              />
-            ))}
-          </Grid>
-        </Section>
-      )}
+      {!isWide && hasShortcuts && <PortalShortcuts membership={membership} />}
     </Screen>
   );
 }

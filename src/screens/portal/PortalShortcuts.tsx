@@ -1,0 +1,27 @@
+import type { Membership } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShortcutTile } from '../../components/common/ShortcutTile';
+import { Grid } from '../../components/layout/Grid';
+import { Section } from '../../components/layout/Section';
+import { usePortalGroups, type NavigationItem } from '../../navigation/navigationItems';
+
+export function ShortcutGrid({ items }: { items: NavigationItem[] }): ReactNode {
+  return (
+    <Grid columnCount={4} wideColumnCount={8} gap={8}>
+      {items.map(({ route, label, icon, tone, destination }) => (
+        <ShortcutTile key={route.name} label={label} icon={icon} tone={tone} to={destination} />
+      ))}
+    </Grid>
+  );
+}
+
+/** The role's whole menu. */
+export function PortalShortcuts({ membership }: { membership: Membership }): ReactNode {
+  const { t } = useTranslation();
+  return usePortalGroups(membership).map(({ title = t('navigation.shortcuts'), items }) => (
+    <Section key={title} title={title}>
+      <ShortcutGrid items={items} />
+    </Section>
+  ));
+}
