@@ -1,1 +1,6 @@
-export {};
+export * from './billingPeriods';
+export * from './chargeRules';
+export * from './feeApi';
+export * from './feeSchemas';
+export * from './money';
+export * from './planCharges';

@@ -1,1 +1,3 @@
-export {};
+export * from './libraryApi';
+export * from './librarySchemas';
+export * from './loanRules';

@@ -1,3 +1,5 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerCatalogueRoutes } from './catalogueRoutes';
+import { registerLoanRoutes } from './loanRoutes';
 
-export const libraryFeature: ServerFeature = {};
+export const libraryFeature: ServerFeature = { apiRoutes: [registerCatalogueRoutes, registerLoanRoutes] };
