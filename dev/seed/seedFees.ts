@@ -1,6 +1,16 @@
-import { addCalendarDays, countDaysBetween, type CalendarDate, type FeeCharge, type FeeFrequency, type MinorUnits } from '@riwaq/core';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  type CalendarDate,
+  type FeeCharge,
+  type FeeFrequency,
+  type MinorUnits,
+} from '@riwaq/core';
 import { generateCharges } from '../../server/src/features/fees/billingService';
-import { claimNewlyOverdueCharges, listChargesByStudents } from '../../server/src/features/fees/chargeQueries';
+import {
+  claimNewlyOverdueCharges,
+  listChargesByStudents,
+} from '../../server/src/features/fees/chargeQueries';
 import { getSeedClassId, getSeedTerms } from './schoolList';
 import type { SeedContext } from './seedContext';
 import { createSeedId, SEED_SCHOOL_ID } from './seedIds';
@@ -8,7 +18,13 @@ import { insertSchoolRows } from './seedSchool';
 import { listSeedStudents, SEED_STUDENT_IDS } from './studentList';
 import { TEST_LOGINS } from './testLogins';
 
-const FEE_PLANS: [className: string, name: string, amount: MinorUnits, frequency: FeeFrequency, dueDay: number][] = [
+const FEE_PLANS: [
+  className: string,
+  name: string,
+  amount: MinorUnits,
+  frequency: FeeFrequency,
+  dueDay: number,
+][] = [
   ['Qaida 1', 'Tuition', 2000, 'monthly', 15],
   ['Qaida 1', 'Registration', 1500, 'once', 15],
   ['Nazirah', 'Tuition', 2500, 'monthly', 15],
@@ -19,11 +35,19 @@ const FEE_PLANS: [className: string, name: string, amount: MinorUnits, frequency
 ];
 
 const METHODS = ['transfer', 'cash', 'transfer', 'card', 'cash'];
-const PARENT_LOGIN_CHILD_IDS = [SEED_STUDENT_IDS.aisha, SEED_STUDENT_IDS.yusuf, SEED_STUDENT_IDS.zaynab];
+const PARENT_LOGIN_CHILD_IDS = [
+  SEED_STUDENT_IDS.aisha,
+  SEED_STUDENT_IDS.yusuf,
+  SEED_STUDENT_IDS.zaynab,
+];
 const BURSARY_STUDENT_INDEX = 40;
 
 /** Most families pay on time, some pay in part, and a few are a month or two behind. */
-function choosePaidAmount(charge: FeeCharge, studentIndex: number, today: CalendarDate): MinorUnits {
+function choosePaidAmount(
+  charge: FeeCharge,
+  studentIndex: number,
+  today: CalendarDate,
+): MinorUnits {
   const overdueDayCount = countDaysBetween(charge.dueDate, today);
   if (charge.status === 'upcoming' || studentIndex === BURSARY_STUDENT_INDEX) {
     return 0;
@@ -40,9 +64,15 @@ function choosePaidAmount(charge: FeeCharge, studentIndex: number, today: Calend
   return studentIndex % 13 === 1 && overdueDayCount < 30 ? charge.amount / 2 : charge.amount;
 }
 
-function listPaymentRows(charges: FeeCharge[], studentIds: string[], today: CalendarDate): Record<string, unknown>[] {
+function listPaymentRows(
+  charges: FeeCharge[],
+  studentIds: string[],
+  today: CalendarDate,
+): Record<string, unknown>[] {
   // The parent login's one overdue charge.
-  const unpaidCharge = charges.findLast(charge => charge.studentId === SEED_STUDENT_IDS.aisha && charge.status === 'overdue');
+  const unpaidCharge = charges.findLast(
+    charge => charge.studentId === SEED_STUDENT_IDS.aisha && charge.status === 'overdue',
+  );
   return charges
     .filter(charge => charge !== unpaidCharge)
     .map(charge => {
@@ -51,7 +81,10 @@ function listPaymentRows(charges: FeeCharge[], studentIds: string[], today: Cale
         charge_id: charge.id,
         amount: choosePaidAmount(charge, studentIndex, today),
         method: METHODS[studentIndex % METHODS.length],
-        paid_on: addCalendarDays(charge.dueDate < today ? charge.dueDate : today, -(studentIndex % 4)),
+        paid_on: addCalendarDays(
+          charge.dueDate < today ? charge.dueDate : today,
+          -(studentIndex % 4),
+        ),
         recorded_by: TEST_LOGINS.schoolAdmin.id,
       };
     })
@@ -65,16 +98,20 @@ export async function seedFees(context: SeedContext): Promise<void> {
   const scope = { organizationId: SEED_SCHOOL_ID, today };
   const studentIds = listSeedStudents(today).map(student => student.id);
 
-  await insertSchoolRows(context, 'fees', FEE_PLANS.map(([className, name, amount, frequency, dueDay]) => ({
-    id: createSeedId(`fee ${className} ${name}`),
-    class_id: getSeedClassId(className),
-    name,
-    amount,
-    frequency,
-    due_day: dueDay,
-    bills_from: getSeedTerms(today).past.startDate,
-    processed_on: today,
-  })));
+  await insertSchoolRows(
+    context,
+    'fees',
+    FEE_PLANS.map(([className, name, amount, frequency, dueDay]) => ({
+      id: createSeedId(`fee ${className} ${name}`),
+      class_id: getSeedClassId(className),
+      name,
+      amount,
+      frequency,
+      due_day: dueDay,
+      bills_from: getSeedTerms(today).past.startDate,
+      processed_on: today,
+    })),
+  );
   await generateCharges(client, scope);
 
   const charges = await listChargesByStudents(client, scope, studentIds);

@@ -1,4 +1,9 @@
-import { addCalendarDays, DEFAULT_LOAN_DAY_COUNT, normalizeSearchText, type CalendarDate } from '@riwaq/core';
+import {
+  addCalendarDays,
+  DEFAULT_LOAN_DAY_COUNT,
+  normalizeSearchText,
+  type CalendarDate,
+} from '@riwaq/core';
 import { SEED_SHELVES } from './bookList';
 import type { SeedContext } from './seedContext';
 import { createSeedId } from './seedIds';
@@ -28,11 +33,17 @@ const PARENT_LOGIN_LOANS: LoanPlan[] = [
 
 /** Every book was borrowed once before, and two in three have a copy out now. */
 function listLoanPlans(today: CalendarDate): LoanPlan[] {
-  const borrowers = listSeedStudents(today).filter(student => !Object.values(SEED_STUDENT_IDS).includes(student.id));
+  const borrowers = listSeedStudents(today).filter(
+    student => !Object.values(SEED_STUDENT_IDS).includes(student.id),
+  );
   const otherLoans = BOOKS.flatMap(({ title }, bookIndex) =>
     borrowers
       .slice(bookIndex * 5, bookIndex * 5 + (bookIndex % 3 === 2 ? 1 : 2))
-      .map(({ id }, loanIndex): LoanPlan => loanIndex === 0 ? [title, id, 40 + bookIndex, true] : [title, id, (bookIndex * 5) % 23, false]),
+      .map(({ id }, loanIndex): LoanPlan =>
+        loanIndex === 0
+          ? [title, id, 40 + bookIndex, true]
+          : [title, id, (bookIndex * 5) % 23, false],
+      ),
   );
   return [...PARENT_LOGIN_LOANS, ...otherLoans];
 }
@@ -48,8 +59,14 @@ export async function seedLibrary(context: SeedContext): Promise<void> {
     outcome: isReturned ? 'returned' : null,
   }));
   const rowsByTable = {
-    library_categories: SEED_SHELVES.map(({ category }) => ({ id: getLabelId(category), name: category })),
-    library_locations: SEED_SHELVES.map(({ location }) => ({ id: getLabelId(location), name: location })),
+    library_categories: SEED_SHELVES.map(({ category }) => ({
+      id: getLabelId(category),
+      name: category,
+    })),
+    library_locations: SEED_SHELVES.map(({ location }) => ({
+      id: getLabelId(location),
+      name: location,
+    })),
     library_items: BOOKS.map(({ title, author, copyCount, category, location }) => ({
       id: getSeedBookId(title),
       title,
@@ -58,7 +75,8 @@ export async function seedLibrary(context: SeedContext): Promise<void> {
       category_id: getLabelId(category),
       location_id: getLabelId(location),
       copy_count: copyCount,
-      loaned_count: loans.filter(loan => loan.item_id === getSeedBookId(title) && !loan.outcome).length,
+      loaned_count: loans.filter(loan => loan.item_id === getSeedBookId(title) && !loan.outcome)
+        .length,
     })),
     library_acquisitions: BOOKS.map(({ title, copyCount }, index) => ({
       item_id: getSeedBookId(title),
@@ -66,7 +84,11 @@ export async function seedLibrary(context: SeedContext): Promise<void> {
       copy_count: copyCount,
       ...(index % 4 === 1
         ? { source: 'donation', supplier: 'The Rahman family', cost: null }
-        : { source: 'purchase', supplier: 'Whitechapel Books', cost: copyCount * (599 + (index % 5) * 150) }),
+        : {
+            source: 'purchase',
+            supplier: 'Whitechapel Books',
+            cost: copyCount * (599 + (index % 5) * 150),
+          }),
     })),
     library_loans: loans,
   };

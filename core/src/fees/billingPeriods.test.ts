@@ -17,7 +17,12 @@ function listDueDates(overrides: Partial<FeeSchedule>, terms = [SPRING]): string
 
 describe('a monthly fee', () => {
   it('falls due on the last day of a month that has no day 31', () => {
-    expect(listDueDates({ dueDay: 31 })).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
+    expect(listDueDates({ dueDay: 31 })).toEqual([
+      '2027-01-31',
+      '2027-02-28',
+      '2027-03-31',
+      '2027-04-30',
+    ]);
   });
 
   it('never falls due before the term starts', () => {
@@ -43,7 +48,10 @@ describe('a monthly fee', () => {
 
 describe('a termly fee', () => {
   it('falls due on the first due day within each term', () => {
-    expect(listDueDates({ frequency: 'termly', dueDay: 5 }, [SPRING, AUTUMN])).toEqual(['2027-01-05', '2027-10-05']);
+    expect(listDueDates({ frequency: 'termly', dueDay: 5 }, [SPRING, AUTUMN])).toEqual([
+      '2027-01-05',
+      '2027-10-05',
+    ]);
   });
 
   it('falls due on the last day of a term that contains no due day', () => {

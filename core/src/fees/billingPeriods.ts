@@ -1,5 +1,11 @@
 import type { Term } from '../school/schoolApi';
-import { addCalendarDays, countDaysBetween, getMonthRange, type CalendarDate, type DateRange } from '../time/calendarDate';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getMonthRange,
+  type CalendarDate,
+  type DateRange,
+} from '../time/calendarDate';
 import type { FeeSchedule } from './feeApi';
 
 const DAYS_PER_YEAR = 365.25;
@@ -69,7 +75,8 @@ function listYearlyPeriods(terms: readonly Term[], dueDay: number): BillingPerio
   const periodsByYearIndex = new Map<number, BillingPeriod>();
   for (const term of terms) {
     const midpointOffsetDays =
-      countDaysBetween(firstTerm.startDate, term.startDate) + countDaysBetween(term.startDate, term.endDate) / 2;
+      countDaysBetween(firstTerm.startDate, term.startDate) +
+      countDaysBetween(term.startDate, term.endDate) / 2;
     const yearIndex = Math.floor(midpointOffsetDays / DAYS_PER_YEAR);
     const period = periodsByYearIndex.get(yearIndex) ?? createTermPeriod(term, dueDay);
     periodsByYearIndex.set(yearIndex, { ...period, endDate: term.endDate });
@@ -81,7 +88,10 @@ function listYearlyPeriods(terms: readonly Term[], dueDay: number): BillingPerio
  * `terms` is in date order. A fee billed once has monthly periods, of which planCharges bills each
  * student's first.
  */
-export function listBillingPeriods({ frequency, dueDay, billsFrom }: FeeSchedule, terms: readonly Term[]): BillingPeriod[] {
+export function listBillingPeriods(
+  { frequency, dueDay, billsFrom }: FeeSchedule,
+  terms: readonly Term[],
+): BillingPeriod[] {
   const remainingTerms = terms.filter(term => term.endDate >= billsFrom);
   switch (frequency) {
     case 'termly':
@@ -95,7 +105,15 @@ export function listBillingPeriods({ frequency, dueDay, billsFrom }: FeeSchedule
 }
 
 /** Charges are issued a term at a time: up to the end of the first billed term that is not over. */
-export function listIssuedPeriods(schedule: FeeSchedule, terms: readonly Term[], today: CalendarDate): BillingPeriod[] {
-  const lastIssuedTerm = terms.find(term => term.endDate >= getLaterDate(today, schedule.billsFrom));
-  return listBillingPeriods(schedule, terms).filter(period => !lastIssuedTerm || period.startDate <= lastIssuedTerm.endDate);
+export function listIssuedPeriods(
+  schedule: FeeSchedule,
+  terms: readonly Term[],
+  today: CalendarDate,
+): BillingPeriod[] {
+  const lastIssuedTerm = terms.find(
+    term => term.endDate >= getLaterDate(today, schedule.billsFrom),
+  );
+  return listBillingPeriods(schedule, terms).filter(
+    period => !lastIssuedTerm || period.startDate <= lastIssuedTerm.endDate,
+  );
 }

@@ -11,12 +11,19 @@ export function sumChargeBalances(
   charges: readonly Pick<FeeCharge, 'status' | 'balance'>[],
   statuses: readonly ChargeStatus[],
 ): MinorUnits {
-  return charges.filter(charge => statuses.includes(charge.status)).reduce((total, charge) => total + charge.balance, 0);
+  return charges
+    .filter(charge => statuses.includes(charge.status))
+    .reduce((total, charge) => total + charge.balance, 0);
 }
 
 /** "January 2027" or "Spring term" */
-export function formatBillingPeriod({ frequency, periodStart, termName }: BillingPeriodName, language: Language): string {
-  return frequency === 'termly' || frequency === 'yearly' ? termName : formatCalendarDate(periodStart, 'monthYear', language);
+export function formatBillingPeriod(
+  { frequency, periodStart, termName }: BillingPeriodName,
+  language: Language,
+): string {
+  return frequency === 'termly' || frequency === 'yearly'
+    ? termName
+    : formatCalendarDate(periodStart, 'monthYear', language);
 }
 
 /** "00042" */

@@ -29,7 +29,14 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
  * `upcoming` is unpaid for a period that has not begun. `cancelled` had a payment or a waiver before
  * it ceased to apply, as when a student who paid in advance leaves.
  */
-export const CHARGE_STATUSES = ['overdue', 'due', 'upcoming', 'paid', 'waived', 'cancelled'] as const;
+export const CHARGE_STATUSES = [
+  'overdue',
+  'due',
+  'upcoming',
+  'paid',
+  'waived',
+  'cancelled',
+] as const;
 export type ChargeStatus = (typeof CHARGE_STATUSES)[number];
 
 export interface FeeSchedule {

@@ -1,12 +1,21 @@
 import * as z from 'zod';
-import { calendarDateSchema, createRequiredTextSchema, createTextSchema, idSchema, pageQuerySchema } from '../api/commonSchemas';
+import {
+  calendarDateSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../api/commonSchemas';
 import { LANGUAGES } from '../locale/language';
 import { schoolRecordNameSchema } from '../school/schoolSchemas';
 import { CHARGE_STATUSES, FEE_FREQUENCIES, PAYMENT_METHODS } from './feeApi';
 
 const MAX_MINOR_UNITS = 100_000_000_000;
 
-export const moneySchema = z.int('invalidAmount').min(1, 'amountNotPositive').max(MAX_MINOR_UNITS, 'amountTooLarge');
+export const moneySchema = z
+  .int('invalidAmount')
+  .min(1, 'amountNotPositive')
+  .max(MAX_MINOR_UNITS, 'amountTooLarge');
 
 export const feePreviewSchema = z.object({
   classId: idSchema,
@@ -16,7 +25,10 @@ export const feePreviewSchema = z.object({
 });
 export type FeePreviewInput = z.infer<typeof feePreviewSchema>;
 
-export const feeSchema = feePreviewSchema.extend({ name: schoolRecordNameSchema, amount: moneySchema });
+export const feeSchema = feePreviewSchema.extend({
+  name: schoolRecordNameSchema,
+  amount: moneySchema,
+});
 export type FeeInput = z.infer<typeof feeSchema>;
 
 /** The class and the frequency identify a fee's charges, so they cannot change. */
@@ -48,7 +60,9 @@ export type ChargeFilter = Omit<z.infer<typeof chargeListQuerySchema>, 'cursor'>
 
 export const chargeCursorSchema = z.tuple([calendarDateSchema, createTextSchema(1000), idSchema]);
 
-export const paymentListQuerySchema = pageQuerySchema.extend({ query: createTextSchema(100).optional() });
+export const paymentListQuerySchema = pageQuerySchema.extend({
+  query: createTextSchema(100).optional(),
+});
 
 export const paymentCursorSchema = z.tuple([calendarDateSchema, z.int32()]);
 

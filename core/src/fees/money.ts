@@ -5,7 +5,15 @@ import { toLatinDigits } from '../locale/toLatinDigits';
 export type MinorUnits = number;
 
 // From ISO 4217, and not from Intl, whose values differ between engines and versions.
-const DECIMAL_COUNTS: Record<string, number> = { JPY: 0, XOF: 0, BHD: 3, JOD: 3, KWD: 3, OMR: 3, TND: 3 };
+const DECIMAL_COUNTS: Record<string, number> = {
+  JPY: 0,
+  XOF: 0,
+  BHD: 3,
+  JOD: 3,
+  KWD: 3,
+  OMR: 3,
+  TND: 3,
+};
 const DEFAULT_DECIMAL_COUNT = 2;
 const AMOUNT_PATTERN = /^(?=.*\d)(\d*)(?:[.,٫](\d*))?$/;
 
@@ -49,7 +57,8 @@ export function toMoneyText(amount: MinorUnits, currency: string): string {
 /** NaN unless `text` is digits with at most one decimal separator and the currency's decimals. */
 export function parseMoneyText(text: string, currency: string): MinorUnits {
   const decimalCount = getCurrencyDecimalCount(currency);
-  const [, integerDigits, decimalDigits = ''] = AMOUNT_PATTERN.exec(toLatinDigits(text).trim()) ?? [];
+  const [, integerDigits, decimalDigits = ''] =
+    AMOUNT_PATTERN.exec(toLatinDigits(text).trim()) ?? [];
   if (integerDigits === undefined || decimalDigits.length > decimalCount) {
     return NaN;
   }

@@ -47,9 +47,13 @@ export interface ChargeChanges {
 }
 
 /** The first enrolment in a period decides which class bills it, so a move takes effect in the next. */
-function findBilledEnrolment(student: BillableStudent, period: BillingPeriod): ClassEnrolment | undefined {
+function findBilledEnrolment(
+  student: BillableStudent,
+  period: BillingPeriod,
+): ClassEnrolment | undefined {
   return student.enrolments.find(
-    ({ joinedOn, leftOn }) => joinedOn <= period.endDate && (leftOn === null || leftOn > period.startDate),
+    ({ joinedOn, leftOn }) =>
+      joinedOn <= period.endDate && (leftOn === null || leftOn > period.startDate),
   );
 }
 
@@ -65,16 +69,21 @@ export function planCharges(
 
   function planPeriod(student: BillableStudent, period: BillingPeriod): PlannedCharge[] {
     const enrolment = findBilledEnrolment(student, period);
-    if (enrolment?.classId !== fee.classId || (fee.stoppedOn !== null && enrolment.joinedOn > fee.stoppedOn)) {
+    if (
+      enrolment?.classId !== fee.classId ||
+      (fee.stoppedOn !== null && enrolment.joinedOn > fee.stoppedOn)
+    ) {
       return [];
     }
-    return [{
-      studentId: student.id,
-      periodKey: isBilledOnce ? ONCE_PERIOD_KEY : period.key,
-      periodStart: period.startDate,
-      termId: period.term.id,
-      dueDate: getLaterDate(period.dueDate, enrolment.joinedOn),
-    }];
+    return [
+      {
+        studentId: student.id,
+        periodKey: isBilledOnce ? ONCE_PERIOD_KEY : period.key,
+        periodStart: period.startDate,
+        termId: period.term.id,
+        dueDate: getLaterDate(period.dueDate, enrolment.joinedOn),
+      },
+    ];
   }
 
   return students.flatMap(student => {
@@ -91,15 +100,23 @@ function isUpToDate(stored: StoredCharge | undefined, planned: PlannedCharge): b
   if (!stored || stored.isCancelled) {
     return false;
   }
-  return stored.hasFinalDates || (stored.dueDate === planned.dueDate && stored.periodStart === planned.periodStart);
+  return (
+    stored.hasFinalDates ||
+    (stored.dueDate === planned.dueDate && stored.periodStart === planned.periodStart)
+  );
 }
 
 /** What turns one fee's `storedCharges` into its `plannedCharges`. */
-export function diffCharges(plannedCharges: PlannedCharge[], storedCharges: StoredCharge[]): ChargeChanges {
+export function diffCharges(
+  plannedCharges: PlannedCharge[],
+  storedCharges: StoredCharge[],
+): ChargeChanges {
   const storedByKey = new Map(storedCharges.map(charge => [getChargeKey(charge), charge]));
   const plannedKeys = new Set(plannedCharges.map(getChargeKey));
   return {
-    upsertedCharges: plannedCharges.filter(charge => !isUpToDate(storedByKey.get(getChargeKey(charge)), charge)),
+    upsertedCharges: plannedCharges.filter(
+      charge => !isUpToDate(storedByKey.get(getChargeKey(charge)), charge),
+    ),
     removedChargeIds: storedCharges
       .filter(charge => !charge.isCancelled && !plannedKeys.has(getChargeKey(charge)))
       .map(charge => charge.id),

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { calendarDateSchema, createRequiredTextSchema, createTextSchema, idSchema, pageQuerySchema } from '../api/commonSchemas';
+import {
+  calendarDateSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../api/commonSchemas';
 import { moneySchema } from '../fees/feeSchemas';
 import { schoolRecordNameSchema } from '../school/schoolSchemas';
 import { ACQUISITION_SOURCES, LIBRARY_LABEL_KINDS, LOAN_OUTCOMES } from './libraryApi';
@@ -45,7 +51,11 @@ export const loanListQuerySchema = pageQuerySchema.extend({
 });
 export type LoanFilter = Omit<z.infer<typeof loanListQuerySchema>, 'cursor'>;
 
-export const loanSchema = z.object({ itemId: idSchema, studentId: idSchema, dueDate: calendarDateSchema });
+export const loanSchema = z.object({
+  itemId: idSchema,
+  studentId: idSchema,
+  dueDate: calendarDateSchema,
+});
 export type LoanInput = z.infer<typeof loanSchema>;
 
 export const loanRenewalSchema = loanSchema.pick({ dueDate: true });

@@ -4,7 +4,10 @@ import type { LibraryLoan } from './libraryApi';
 export const DEFAULT_LOAN_DAY_COUNT = 14;
 
 /** 0 until the day after the due date, and for a closed loan. */
-export function countLoanOverdueDays(loan: Pick<LibraryLoan, 'dueDate' | 'closedOn'>, today: CalendarDate): number {
+export function countLoanOverdueDays(
+  loan: Pick<LibraryLoan, 'dueDate' | 'closedOn'>,
+  today: CalendarDate,
+): number {
   return loan.closedOn === null ? Math.max(0, countDaysBetween(loan.dueDate, today)) : 0;
 }
 

@@ -15,7 +15,10 @@ export interface BillableSchool {
   timeZone: string;
 }
 
-export function getBillingInputs(database: Database, { organizationId, today, studentIds }: BillingScope): Promise<BillingInputs> {
+export function getBillingInputs(
+  database: Database,
+  { organizationId, today, studentIds }: BillingScope,
+): Promise<BillingInputs> {
   return queryRow(
     database,
     `SELECT $2::date AS today,
@@ -38,7 +41,11 @@ export function getBillingInputs(database: Database, { organizationId, today, st
   );
 }
 
-export function listStoredCharges(database: Database, feeId: string, studentIds: string[] | undefined): Promise<StoredCharge[]> {
+export function listStoredCharges(
+  database: Database,
+  feeId: string,
+  studentIds: string[] | undefined,
+): Promise<StoredCharge[]> {
   return queryRows(
     database,
     `SELECT id, student_id AS "studentId", period_key AS "periodKey", period_start AS "periodStart",
@@ -50,7 +57,11 @@ export function listStoredCharges(database: Database, feeId: string, studentIds:
 }
 
 /** A new charge copies the fee's amount, and an existing one keeps its own. */
-export async function upsertCharges(database: Database, feeId: string, charges: PlannedCharge[]): Promise<void> {
+export async function upsertCharges(
+  database: Database,
+  feeId: string,
+  charges: PlannedCharge[],
+): Promise<void> {
   await executeStatement(
     database,
     `INSERT INTO fee_charges (organization_id, fee_id, amount, student_id, term_id, period_key,
@@ -95,6 +106,12 @@ export function listUnprocessedSchools(database: Database, now: Date): Promise<B
   );
 }
 
-export async function markFeesProcessed(database: Database, { organizationId, today }: BillingScope): Promise<void> {
-  await executeStatement(database, 'UPDATE fees SET processed_on = $2 WHERE organization_id = $1', [organizationId, today]);
+export async function markFeesProcessed(
+  database: Database,
+  { organizationId, today }: BillingScope,
+): Promise<void> {
+  await executeStatement(database, 'UPDATE fees SET processed_on = $2 WHERE organization_id = $1', [
+    organizationId,
+    today,
+  ]);
 }

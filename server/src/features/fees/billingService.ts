@@ -2,7 +2,13 @@ import { diffCharges, planCharges } from '@riwaq/core';
 import type { Pool, PoolClient } from 'pg';
 import type { Database } from '../../database/queries';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
-import { getBillingInputs, listStoredCharges, removeCharges, upsertCharges, type BillingScope } from './billingQueries';
+import {
+  getBillingInputs,
+  listStoredCharges,
+  removeCharges,
+  upsertCharges,
+  type BillingScope,
+} from './billingQueries';
 import { listFees } from './feeQueries';
 
 /** Makes the stored charges match the school's fees, terms and enrolments. Idempotent. */
@@ -14,7 +20,10 @@ export async function generateCharges(database: Database, scope: BillingScope): 
   const inputs = await getBillingInputs(database, scope);
   for (const fee of fees) {
     const storedCharges = await listStoredCharges(database, fee.id, scope.studentIds);
-    const { upsertedCharges, removedChargeIds } = diffCharges(planCharges(fee, inputs), storedCharges);
+    const { upsertedCharges, removedChargeIds } = diffCharges(
+      planCharges(fee, inputs),
+      storedCharges,
+    );
     if (upsertedCharges.length > 0) {
       await upsertCharges(database, fee.id, upsertedCharges);
     }

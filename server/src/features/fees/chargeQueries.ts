@@ -1,5 +1,16 @@
-import { normalizeSearchText, type CalendarDate, type ChargeFilter, type FeeCharge, type FeeChargeDetail } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import {
+  normalizeSearchText,
+  type CalendarDate,
+  type ChargeFilter,
+  type FeeCharge,
+  type FeeChargeDetail,
+} from '@riwaq/core';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -51,11 +62,24 @@ export function listCharges(
      )
      SELECT ${CHARGE_COLUMNS} FROM charges ${CHARGE_JOINS}
      ORDER BY abs(due_date - $2), due_date, search_name, charges.id`,
-    [organizationId, today, normalizeSearchText(query), status, classId, afterDueDate, afterSearchName, afterId],
+    [
+      organizationId,
+      today,
+      normalizeSearchText(query),
+      status,
+      classId,
+      afterDueDate,
+      afterSearchName,
+      afterId,
+    ],
   );
 }
 
-export function listChargesByStudents(database: Database, { organizationId, today }: SchoolDate, studentIds: string[]): Promise<FeeCharge[]> {
+export function listChargesByStudents(
+  database: Database,
+  { organizationId, today }: SchoolDate,
+  studentIds: string[],
+): Promise<FeeCharge[]> {
   return queryRows(
     database,
     `SELECT ${CHARGE_COLUMNS} FROM fee_charges AS charges ${CHARGE_JOINS}
@@ -80,7 +104,10 @@ export function findCharge(
 }
 
 /** Marks and returns the overdue charges that no earlier call returned. */
-export function claimNewlyOverdueCharges(database: Database, { organizationId, today }: SchoolDate): Promise<FeeCharge[]> {
+export function claimNewlyOverdueCharges(
+  database: Database,
+  { organizationId, today }: SchoolDate,
+): Promise<FeeCharge[]> {
   return queryRows(
     database,
     `WITH charges AS (

@@ -1,8 +1,21 @@
 import type { FeeCharge, FeeChargeDetail } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createCharge, createFee, createPayment, listStudentCharges, putPayment, runBillingJobAt } from '../../../../dev/testing/server/feeBuilders';
-import { createSchool, createSchoolRow, createStudent, createStudents, type TestSchool } from '../../../../dev/testing/server/schoolBuilders';
+import {
+  createCharge,
+  createFee,
+  createPayment,
+  listStudentCharges,
+  putPayment,
+  runBillingJobAt,
+} from '../../../../dev/testing/server/feeBuilders';
+import {
+  createSchool,
+  createSchoolRow,
+  createStudent,
+  createStudents,
+  type TestSchool,
+} from '../../../../dev/testing/server/schoolBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 
 const server = setUpTestServer();
@@ -18,11 +31,15 @@ async function getCharge(chargeId: string): Promise<FeeChargeDetail> {
 }
 
 async function reversePayment(paymentId: string): Promise<void> {
-  await school.admin.put(`${school.path}/payments/${paymentId}/reversal`, { reason: 'Wrong child' }).expect(204);
+  await school.admin
+    .put(`${school.path}/payments/${paymentId}/reversal`, { reason: 'Wrong child' })
+    .expect(204);
 }
 
 async function waiveCharge(chargeId: string): Promise<void> {
-  await school.admin.put(`${school.path}/charges/${chargeId}/waiver`, { reason: 'Bursary' }).expect(204);
+  await school.admin
+    .put(`${school.path}/charges/${chargeId}/waiver`, { reason: 'Bursary' })
+    .expect(204);
 }
 
 describe('a payment', () => {
@@ -31,14 +48,21 @@ describe('a payment', () => {
 
     await createPayment(school, chargeId, { amount: 1000, method: 'card' });
 
-    expect(await getCharge(chargeId)).toMatchObject({ status: 'due', balance: 2000, payments: [{ method: 'card', receiptNumber: 1 }] });
+    expect(await getCharge(chargeId)).toMatchObject({
+      status: 'due',
+      balance: 2000,
+      payments: [{ method: 'card', receiptNumber: 1 }],
+    });
   });
 
   it('is recorded once when it is replayed', async () => {
     const chargeId = await createCharge(school);
     const id = randomUUID();
 
-    await Promise.all([putPayment(school, chargeId, { id }).expect(204), putPayment(school, chargeId, { id }).expect(204)]);
+    await Promise.all([
+      putPayment(school, chargeId, { id }).expect(204),
+      putPayment(school, chargeId, { id }).expect(204),
+    ]);
 
     expect(await getCharge(chargeId)).toMatchObject({ paidAmount: 1000, payments: [{ id }] });
   });
@@ -46,7 +70,10 @@ describe('a payment', () => {
   it('has one winner when two settle the charge concurrently', async () => {
     const chargeId = await createCharge(school);
 
-    const responses = await Promise.all([putPayment(school, chargeId, { amount: 3000 }), putPayment(school, chargeId, { amount: 3000 })]);
+    const responses = await Promise.all([
+      putPayment(school, chargeId, { amount: 3000 }),
+      putPayment(school, chargeId, { amount: 3000 }),
+    ]);
 
     expect(responses.map(response => response.status).sort()).toEqual([204, 409]);
   });
@@ -99,7 +126,11 @@ describe('a waiver', () => {
 
     await waiveCharge(chargeId);
 
-    expect(await getCharge(chargeId)).toMatchObject({ status: 'waived', paidAmount: 1000, balance: 0 });
+    expect(await getCharge(chargeId)).toMatchObject({
+      status: 'waived',
+      paidAmount: 1000,
+      balance: 0,
+    });
   });
 
   it('can be removed', async () => {
@@ -117,9 +148,14 @@ describe('the lists of charges', () => {
     await createStudent(server, school, { name: 'Bilal Osman' });
     await createFee(school, { dueDay: 5 });
 
-    const response = await school.admin.get(`${school.path}/charges`, { status: 'overdue', query: 'bilal' });
+    const response = await school.admin.get(`${school.path}/charges`, {
+      status: 'overdue',
+      query: 'bilal',
+    });
 
-    expect(response.body.items).toMatchObject([{ studentName: 'Bilal Osman', dueDate: '2027-01-05' }]);
+    expect(response.body.items).toMatchObject([
+      { studentName: 'Bilal Osman', dueDate: '2027-01-05' },
+    ]);
   });
 
   it('returns each charge once across pages', async () => {
@@ -127,7 +163,9 @@ describe('the lists of charges', () => {
     await createFee(school);
 
     const { body: firstPage } = await school.admin.get(`${school.path}/charges`);
-    const { body: secondPage } = await school.admin.get(`${school.path}/charges`, { cursor: firstPage.nextCursor });
+    const { body: secondPage } = await school.admin.get(`${school.path}/charges`, {
+      cursor: firstPage.nextCursor,
+    });
 
     const ids = [...firstPage.items, ...secondPage.items].map((charge: FeeCharge) => charge.id);
     expect([ids.length, new Set(ids).size]).toEqual([40, 40]);
@@ -150,7 +188,12 @@ describe('the lists of charges', () => {
 
     const response = await school.admin.get(`${school.path}/fee-summary`);
 
-    expect(response.body).toEqual({ feeCount: 2, overdueAmount: 2000, dueAmount: 3000, collectedAmount: 1000 });
+    expect(response.body).toEqual({
+      feeCount: 2,
+      overdueAmount: 2000,
+      dueAmount: 3000,
+      collectedAmount: 1000,
+    });
   });
 });
 
@@ -198,11 +241,18 @@ describe('the billing job', () => {
   });
 
   it('issues the next term’s charges when a term ends', async () => {
-    await createSchoolRow(server, school, 'terms', { name: 'Summer term', start_date: '2027-05-10', end_date: '2027-07-20' });
+    await createSchoolRow(server, school, 'terms', {
+      name: 'Summer term',
+      start_date: '2027-05-10',
+      end_date: '2027-07-20',
+    });
     await createFee(school, { frequency: 'termly' });
 
     await runBillingJobAt(server, '2027-05-01T00:00:00Z');
 
-    expect(await listStudentCharges(school)).toMatchObject([{ termName: 'Spring term' }, { termName: 'Summer term' }]);
+    expect(await listStudentCharges(school)).toMatchObject([
+      { termName: 'Spring term' },
+      { termName: 'Summer term' },
+    ]);
   });
 });

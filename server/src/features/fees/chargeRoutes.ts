@@ -1,4 +1,12 @@
-import { chargeCursorSchema, chargeListQuerySchema, FEE_PATHS, feeAdjustmentSchema, normalizeSearchText, schoolRecordParamsSchema, studentParamsSchema } from '@riwaq/core';
+import {
+  chargeCursorSchema,
+  chargeListQuerySchema,
+  FEE_PATHS,
+  feeAdjustmentSchema,
+  normalizeSearchText,
+  schoolRecordParamsSchema,
+  studentParamsSchema,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -15,8 +23,19 @@ export function registerChargeRoutes(router: Router, context: ServerContext): vo
   router.get(FEE_PATHS.charges, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const { cursor, ...filter } = chargeListQuerySchema.parse(request.query);
-    const charges = await listCharges(pool, access, filter, decodeCursor(cursor, chargeCursorSchema));
-    response.json(createPage(charges, charge => [charge.dueDate, normalizeSearchText(charge.studentName), charge.id]));
+    const charges = await listCharges(
+      pool,
+      access,
+      filter,
+      decodeCursor(cursor, chargeCursorSchema),
+    );
+    response.json(
+      createPage(charges, charge => [
+        charge.dueDate,
+        normalizeSearchText(charge.studentName),
+        charge.id,
+      ]),
+    );
   });
 
   router.get(FEE_PATHS.studentCharges, async (request, response) => {

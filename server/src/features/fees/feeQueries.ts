@@ -1,5 +1,19 @@
-import { getMonthRange, type CalendarDate, type Fee, type FeeInput, type FeeRevisionInput, type FeeSummary, type SchoolRecordKey } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../../database/queries';
+import {
+  getMonthRange,
+  type CalendarDate,
+  type Fee,
+  type FeeInput,
+  type FeeRevisionInput,
+  type FeeSummary,
+  type SchoolRecordKey,
+} from '@riwaq/core';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import type { UpsertResult } from '../school/setupQueries';
 
 export function listFees(database: Database, organizationId: string): Promise<Fee[]> {
@@ -15,7 +29,12 @@ export function listFees(database: Database, organizationId: string): Promise<Fe
 }
 
 /** A replay leaves the stored fee unchanged. */
-export function insertFee(database: Database, { organizationId, id }: SchoolRecordKey, fee: FeeInput, today: CalendarDate): UpsertResult {
+export function insertFee(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+  fee: FeeInput,
+  today: CalendarDate,
+): UpsertResult {
   return queryOptionalRow(
     database,
     `INSERT INTO fees (organization_id, id, class_id, name, amount, frequency, due_day, bills_from,
@@ -23,7 +42,17 @@ export function insertFee(database: Database, { organizationId, id }: SchoolReco
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT (id) DO UPDATE SET name = fees.name WHERE fees.organization_id = $1
      RETURNING id`,
-    [organizationId, id, fee.classId, fee.name, fee.amount, fee.frequency, fee.dueDay, fee.billsFrom, today],
+    [
+      organizationId,
+      id,
+      fee.classId,
+      fee.name,
+      fee.amount,
+      fee.frequency,
+      fee.dueDay,
+      fee.billsFrom,
+      today,
+    ],
   );
 }
 
@@ -46,7 +75,11 @@ export function updateFee(
   );
 }
 
-export function stopFee(database: Database, { organizationId, id }: SchoolRecordKey, today: CalendarDate): UpsertResult {
+export function stopFee(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+  today: CalendarDate,
+): UpsertResult {
   return queryOptionalRow(
     database,
     `UPDATE fees SET stopped_on = coalesce(stopped_on, $3) WHERE organization_id = $1 AND id = $2
@@ -55,15 +88,32 @@ export function stopFee(database: Database, { organizationId, id }: SchoolRecord
   );
 }
 
-export async function resumeFee(database: Database, { organizationId, id }: SchoolRecordKey): Promise<void> {
-  await executeStatement(database, 'UPDATE fees SET stopped_on = NULL WHERE organization_id = $1 AND id = $2', [organizationId, id]);
+export async function resumeFee(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE fees SET stopped_on = NULL WHERE organization_id = $1 AND id = $2',
+    [organizationId, id],
+  );
 }
 
-export async function deleteFee(database: Database, { organizationId, id }: SchoolRecordKey): Promise<void> {
-  await executeStatement(database, 'DELETE FROM fees WHERE organization_id = $1 AND id = $2', [organizationId, id]);
+export async function deleteFee(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<void> {
+  await executeStatement(database, 'DELETE FROM fees WHERE organization_id = $1 AND id = $2', [
+    organizationId,
+    id,
+  ]);
 }
 
-export function getFeeSummary(database: Database, organizationId: string, today: CalendarDate): Promise<FeeSummary> {
+export function getFeeSummary(
+  database: Database,
+  organizationId: string,
+  today: CalendarDate,
+): Promise<FeeSummary> {
   return queryRow(
     database,
     `SELECT (SELECT count(*) FROM fees WHERE organization_id = $1) AS "feeCount",

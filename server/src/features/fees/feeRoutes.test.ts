@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildFee, createCharge, createFee, createPayment, listStudentCharges } from '../../../../dev/testing/server/feeBuilders';
-import { createSchool, createSchoolRow, createSection, createStudent, type TestSchool } from '../../../../dev/testing/server/schoolBuilders';
+import {
+  buildFee,
+  createCharge,
+  createFee,
+  createPayment,
+  listStudentCharges,
+} from '../../../../dev/testing/server/feeBuilders';
+import {
+  createSchool,
+  createSchoolRow,
+  createSection,
+  createStudent,
+  type TestSchool,
+} from '../../../../dev/testing/server/schoolBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import { generateCharges } from './billingService';
 
@@ -22,7 +34,12 @@ async function payChargeAtIndex(chargeIndex: number): Promise<void> {
 }
 
 async function withdrawStudent(): Promise<void> {
-  await school.admin.put(`${school.path}/student-departure`, { studentIds: [school.studentId], status: 'withdrawn' }).expect(204);
+  await school.admin
+    .put(`${school.path}/student-departure`, {
+      studentIds: [school.studentId],
+      status: 'withdrawn',
+    })
+    .expect(204);
 }
 
 describe('creating a fee', () => {
@@ -53,13 +70,22 @@ describe('creating a fee', () => {
   it('previews the charges from the chosen first period', async () => {
     await createStudent(server, school, { joinedOn: '2027-04-10' });
 
-    const response = await school.admin.post(`${school.path}/fee-preview`, buildFee(school, { billsFrom: '2027-03-01' }));
+    const response = await school.admin.post(
+      `${school.path}/fee-preview`,
+      buildFee(school, { billsFrom: '2027-03-01' }),
+    );
 
-    expect(response.body).toMatchObject([{ dueDate: '2027-03-15', chargeCount: 1 }, { dueDate: '2027-04-15', chargeCount: 2 }]);
+    expect(response.body).toMatchObject([
+      { dueDate: '2027-03-15', chargeCount: 1 },
+      { dueDate: '2027-04-15', chargeCount: 2 },
+    ]);
   });
 
   it('counts the previewed charges that would be overdue at once', async () => {
-    const response = await school.admin.post(`${school.path}/fee-preview`, buildFee(school, { dueDay: 5 }));
+    const response = await school.admin.post(
+      `${school.path}/fee-preview`,
+      buildFee(school, { dueDay: 5 }),
+    );
 
     expect(response.body[0].overdueCount).toBe(1);
   });
@@ -67,15 +93,22 @@ describe('creating a fee', () => {
   it('refuses another school’s class', async () => {
     const otherSchool = await createSchool(server);
 
-    await school.admin.put(`${school.path}/fees/${randomUUID()}`, buildFee(otherSchool)).expect(404);
+    await school.admin
+      .put(`${school.path}/fees/${randomUUID()}`, buildFee(otherSchool))
+      .expect(404);
   });
 
   it('prevents a change of the school’s currency', async () => {
     await createFee(school);
 
-    const response = await school.admin.put(`${school.path}/school/settings`, { currency: 'KWD', teachingWeekdays: [6] });
+    const response = await school.admin.put(`${school.path}/school/settings`, {
+      currency: 'KWD',
+      teachingWeekdays: [6],
+    });
 
-    expect(response.body.error.details.issues).toEqual([{ path: 'currency', messageKey: 'currencyInUse' }]);
+    expect(response.body.error.details.issues).toEqual([
+      { path: 'currency', messageKey: 'currencyInUse' },
+    ]);
   });
 });
 
@@ -84,14 +117,22 @@ describe('changing a fee', () => {
     ['none', [3000, 3000, 3000, 3000]],
     ['upcoming', [3000, 3500, 3500, 3000]],
     ['unpaid', [3500, 3500, 3500, 3000]],
-  ])('with repricing "%s" keeps the amount of a part-paid last charge', async (repricing, expected) => {
-    const feeId = await createFee(school);
-    await payChargeAtIndex(3);
+  ])(
+    'with repricing "%s" keeps the amount of a part-paid last charge',
+    async (repricing, expected) => {
+      const feeId = await createFee(school);
+      await payChargeAtIndex(3);
 
-    await school.admin.put(`${school.path}/fees/${feeId}/revision`, { name: 'Tuition', amount: 3500, dueDay: 15, repricing });
+      await school.admin.put(`${school.path}/fees/${feeId}/revision`, {
+        name: 'Tuition',
+        amount: 3500,
+        dueDay: 15,
+        repricing,
+      });
 
-    expect((await listStudentCharges(school)).map(charge => charge.amount)).toEqual(expected);
-  });
+      expect((await listStudentCharges(school)).map(charge => charge.amount)).toEqual(expected);
+    },
+  );
 
   it('removes later charges when the fee is stopped', async () => {
     const feeId = await createFee(school);
@@ -125,21 +166,35 @@ describe('without a job run', () => {
     const studentId = randomUUID();
 
     await school.admin.put(`${school.path}/students/${studentId}`, {
-      name: 'Bilal Osman', dateOfBirth: null, emergencyPhone: '', medicalNote: '', sectionId: school.sectionId, joinedOn: '2027-03-20',
+      name: 'Bilal Osman',
+      dateOfBirth: null,
+      emergencyPhone: '',
+      medicalNote: '',
+      sectionId: school.sectionId,
+      joinedOn: '2027-03-20',
     });
 
     expect(await listDueDates(studentId)).toEqual(['2027-03-20', '2027-04-15']);
   });
 
   it('bills the new class from the period after a move', async () => {
-    const classId = await createSchoolRow(server, school, 'classes', { name: 'Hifz 2', capacity: 20 });
+    const classId = await createSchoolRow(server, school, 'classes', {
+      name: 'Hifz 2',
+      capacity: 20,
+    });
     const targetSectionId = await createSection(server, school, { class_id: classId });
     await createFee(school);
     await createFee(school, { classId, amount: 4000 });
 
-    await school.admin.put(`${school.path}/student-migration`, { sourceSectionId: school.sectionId, targetSectionId, studentIds: [school.studentId] });
+    await school.admin.put(`${school.path}/student-migration`, {
+      sourceSectionId: school.sectionId,
+      targetSectionId,
+      studentIds: [school.studentId],
+    });
 
-    expect((await listStudentCharges(school)).map(charge => charge.amount)).toEqual([3000, 4000, 4000, 4000]);
+    expect((await listStudentCharges(school)).map(charge => charge.amount)).toEqual([
+      3000, 4000, 4000, 4000,
+    ]);
   });
 
   it('removes the later charges of a student who leaves', async () => {
@@ -156,13 +211,21 @@ describe('without a job run', () => {
 
     await withdrawStudent();
 
-    expect((await listStudentCharges(school))[1]).toMatchObject({ status: 'cancelled', paidAmount: 1000, balance: 0 });
+    expect((await listStudentCharges(school))[1]).toMatchObject({
+      status: 'cancelled',
+      paidAmount: 1000,
+      balance: 0,
+    });
   });
 
   it('bills the month added to a term', async () => {
     await createFee(school);
 
-    await school.admin.put(`${school.path}/terms/${school.termId}`, { name: 'Spring term', startDate: '2027-01-04', endDate: '2027-05-20' });
+    await school.admin.put(`${school.path}/terms/${school.termId}`, {
+      name: 'Spring term',
+      startDate: '2027-01-04',
+      endDate: '2027-05-20',
+    });
 
     expect((await listDueDates()).at(-1)).toBe('2027-05-15');
   });

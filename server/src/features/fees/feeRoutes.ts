@@ -1,4 +1,10 @@
-import { FEE_PATHS, feePreviewSchema, feeRevisionSchema, feeSchema, schoolRecordParamsSchema } from '@riwaq/core';
+import {
+  FEE_PATHS,
+  feePreviewSchema,
+  feeRevisionSchema,
+  feeSchema,
+  schoolRecordParamsSchema,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
@@ -31,7 +37,10 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
     const fee = feeSchema.parse(request.body);
-    requireFound(await runWithBilling(pool, access, client => insertFee(client, key, fee, access.today)), 'fee');
+    requireFound(
+      await runWithBilling(pool, access, client => insertFee(client, key, fee, access.today)),
+      'fee',
+    );
     response.sendStatus(204);
   });
 
@@ -45,14 +54,20 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
     const revision = feeRevisionSchema.parse(request.body);
-    requireFound(await runWithBilling(pool, access, client => updateFee(client, key, revision, access.today)), 'fee');
+    requireFound(
+      await runWithBilling(pool, access, client => updateFee(client, key, revision, access.today)),
+      'fee',
+    );
     response.sendStatus(204);
   });
 
   router.put(FEE_PATHS.stop, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
-    requireFound(await runWithBilling(pool, access, client => stopFee(client, key, access.today)), 'fee');
+    requireFound(
+      await runWithBilling(pool, access, client => stopFee(client, key, access.today)),
+      'fee',
+    );
     response.sendStatus(204);
   });
 

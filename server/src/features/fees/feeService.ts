@@ -1,4 +1,10 @@
-import { listIssuedPeriods, planCharges, type FeePreviewInput, type FeePreviewPeriod, type SchoolRecordKey } from '@riwaq/core';
+import {
+  listIssuedPeriods,
+  planCharges,
+  type FeePreviewInput,
+  type FeePreviewPeriod,
+  type SchoolRecordKey,
+} from '@riwaq/core';
 import { isForeignKeyViolation } from '../../database/databaseErrors';
 import type { Database } from '../../database/queries';
 import { ConflictError, InvalidFieldError } from '../../http/httpErrors';
@@ -7,23 +13,32 @@ import { getBillingInputs, type BillingScope } from './billingQueries';
 import { deleteFee, listFees } from './feeQueries';
 
 /** The charges that creating the fee would issue, counted by period. */
-export async function previewFee(database: Database, scope: BillingScope, fee: FeePreviewInput): Promise<FeePreviewPeriod[]> {
+export async function previewFee(
+  database: Database,
+  scope: BillingScope,
+  fee: FeePreviewInput,
+): Promise<FeePreviewPeriod[]> {
   const inputs = await getBillingInputs(database, scope);
   const plannedCharges = planCharges({ ...fee, stoppedOn: null }, inputs);
-  return listIssuedPeriods(fee, inputs.terms, scope.today).map(period => {
-    const charges = plannedCharges.filter(charge => charge.periodStart === period.startDate);
-    return {
-      frequency: fee.frequency,
-      periodStart: period.startDate,
-      termName: period.term.name,
-      dueDate: period.dueDate,
-      chargeCount: charges.length,
-      overdueCount: charges.filter(charge => charge.dueDate < scope.today).length,
-    };
-  }).filter(period => period.chargeCount > 0);
+  return listIssuedPeriods(fee, inputs.terms, scope.today)
+    .map(period => {
+      const charges = plannedCharges.filter(charge => charge.periodStart === period.startDate);
+      return {
+        frequency: fee.frequency,
+        periodStart: period.startDate,
+        termName: period.term.name,
+        dueDate: period.dueDate,
+        chargeCount: charges.length,
+        overdueCount: charges.filter(charge => charge.dueDate < scope.today).length,
+      };
+    })
+    .filter(period => period.chargeCount > 0);
 }
 
-export async function deleteFeeWithoutPayments(database: Database, key: SchoolRecordKey): Promise<void> {
+export async function deleteFeeWithoutPayments(
+  database: Database,
+  key: SchoolRecordKey,
+): Promise<void> {
   try {
     await deleteFee(database, key);
   } catch (error) {
@@ -32,7 +47,11 @@ export async function deleteFeeWithoutPayments(database: Database, key: SchoolRe
 }
 
 /** Stored amounts are minor units of the current currency, so a school with fees must keep it. */
-export async function assertCurrencyAllowed(database: Database, organizationId: string, currency: string): Promise<void> {
+export async function assertCurrencyAllowed(
+  database: Database,
+  organizationId: string,
+  currency: string,
+): Promise<void> {
   const settings = await getSchoolSettings(database, organizationId);
   if (currency !== settings.currency && (await listFees(database, organizationId)).length > 0) {
     throw new InvalidFieldError('currency', 'currencyInUse');

@@ -1,5 +1,15 @@
-import { normalizeSearchText, type CalendarDate, type FeePayment, type FeePaymentInput } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import {
+  normalizeSearchText,
+  type CalendarDate,
+  type FeePayment,
+  type FeePaymentInput,
+} from '@riwaq/core';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -34,11 +44,23 @@ export function listPayments(
 }
 
 export function listPaymentsByCharge(database: Database, chargeId: string): Promise<FeePayment[]> {
-  return queryRows(database, `${SELECT_PAYMENTS} WHERE charge_id = $1 ORDER BY receipt_number DESC`, [chargeId]);
+  return queryRows(
+    database,
+    `${SELECT_PAYMENTS} WHERE charge_id = $1 ORDER BY receipt_number DESC`,
+    [chargeId],
+  );
 }
 
-export function findPayment(database: Database, organizationId: string, paymentId: string): Promise<FeePayment | undefined> {
-  return queryOptionalRow(database, `${SELECT_PAYMENTS} WHERE payments.organization_id = $1 AND payments.id = $2`, [organizationId, paymentId]);
+export function findPayment(
+  database: Database,
+  organizationId: string,
+  paymentId: string,
+): Promise<FeePayment | undefined> {
+  return queryOptionalRow(
+    database,
+    `${SELECT_PAYMENTS} WHERE payments.organization_id = $1 AND payments.id = $2`,
+    [organizationId, paymentId],
+  );
 }
 
 /** Takes the school's next receipt number, and adds the amount to the charge's paid_amount. */
@@ -62,7 +84,12 @@ export async function insertPayment(
 }
 
 /** Subtracts the amount from the charge's paid_amount, unless the payment is already reversed. */
-export async function markPaymentReversed(database: Database, paymentId: string, today: CalendarDate, reason: string): Promise<void> {
+export async function markPaymentReversed(
+  database: Database,
+  paymentId: string,
+  today: CalendarDate,
+  reason: string,
+): Promise<void> {
   await executeStatement(
     database,
     `WITH reversed_payment AS (

@@ -1,4 +1,13 @@
-import { FEE_PATHS, feeAdjustmentSchema, feePaymentSchema, formatReceiptNumber, paymentCursorSchema, paymentListQuerySchema, receiptQuerySchema, schoolRecordParamsSchema } from '@riwaq/core';
+import {
+  FEE_PATHS,
+  feeAdjustmentSchema,
+  feePaymentSchema,
+  formatReceiptNumber,
+  paymentCursorSchema,
+  paymentListQuerySchema,
+  receiptQuerySchema,
+  schoolRecordParamsSchema,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
@@ -7,7 +16,12 @@ import { sendPdf } from '../../pdf/sendPdf';
 import type { ServerContext } from '../../serverContext';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { getSchoolSettings } from '../school/structureQueries';
-import { FEE_READER_ROLES, recordPayment, requireChargeDetail, reversePayment } from './chargeService';
+import {
+  FEE_READER_ROLES,
+  recordPayment,
+  requireChargeDetail,
+  reversePayment,
+} from './chargeService';
 import { findPayment, listPayments } from './paymentQueries';
 
 export function registerPaymentRoutes(router: Router, context: ServerContext): void {
@@ -16,7 +30,12 @@ export function registerPaymentRoutes(router: Router, context: ServerContext): v
   router.get(FEE_PATHS.payments, async (request, response) => {
     const { organizationId } = await requireSchoolAdmin(context, request);
     const { cursor, query = '' } = paymentListQuerySchema.parse(request.query);
-    const payments = await listPayments(pool, organizationId, query, decodeCursor(cursor, paymentCursorSchema));
+    const payments = await listPayments(
+      pool,
+      organizationId,
+      query,
+      decodeCursor(cursor, paymentCursorSchema),
+    );
     response.json(createPage(payments, payment => [payment.paidOn, payment.receiptNumber]));
   });
 
@@ -42,7 +61,14 @@ export function registerPaymentRoutes(router: Router, context: ServerContext): v
     const charge = await requireChargeDetail(pool, access, payment.chargeId);
     const { currency } = await getSchoolSettings(pool, organizationId);
     const { renderReceiptPdf } = await import('./renderReceiptPdf');
-    const pdf = await renderReceiptPdf({ organizationName: access.organizationName, today: access.today, payment, charge, currency, language });
+    const pdf = await renderReceiptPdf({
+      organizationName: access.organizationName,
+      today: access.today,
+      payment,
+      charge,
+      currency,
+      language,
+    });
     sendPdf(response, `receipt-${formatReceiptNumber(payment.receiptNumber)}`, pdf);
   });
 }

@@ -15,7 +15,13 @@ const ENGLISH_TEXTS = {
   charged: 'Charged',
   paid: 'Paid so far',
   balance: 'Left to pay',
-  methods: { cash: 'Cash', transfer: 'Bank transfer', card: 'Card', cheque: 'Cheque', other: 'Other' },
+  methods: {
+    cash: 'Cash',
+    transfer: 'Bank transfer',
+    card: 'Card',
+    cheque: 'Cheque',
+    other: 'Other',
+  },
 };
 
 export const RECEIPT_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {

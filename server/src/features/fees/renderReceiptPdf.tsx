@@ -1,5 +1,15 @@
 import { View } from '@react-pdf/renderer';
-import { formatBillingPeriod, formatCalendarDate, formatMoney, formatReceiptNumber, LIGHT_PALETTE, type CalendarDate, type FeeCharge, type FeePayment, type Language } from '@riwaq/core';
+import {
+  formatBillingPeriod,
+  formatCalendarDate,
+  formatMoney,
+  formatReceiptNumber,
+  LIGHT_PALETTE,
+  type CalendarDate,
+  type FeeCharge,
+  type FeePayment,
+  type Language,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { PdfPage } from '../../pdf/PdfPage';
 import { PdfRow } from '../../pdf/PdfRow';
@@ -16,7 +26,12 @@ interface Receipt {
   language: Language;
 }
 
-const LINE_STYLE = { padding: 8, gap: 12, borderBottomWidth: 0.5, borderBottomColor: LIGHT_PALETTE.border };
+const LINE_STYLE = {
+  padding: 8,
+  gap: 12,
+  borderBottomWidth: 0.5,
+  borderBottomColor: LIGHT_PALETTE.border,
+};
 
 function ReceiptLine({ label, value }: { label: string; value: string | null }): ReactNode {
   if (!value) {
@@ -25,10 +40,14 @@ function ReceiptLine({ label, value }: { label: string; value: string | null }):
   return (
     <PdfRow style={LINE_STYLE}>
       <View style={{ flex: 1 }}>
-        <PdfText size={11} color={LIGHT_PALETTE.secondary}>{label}</PdfText>
+        <PdfText size={11} color={LIGHT_PALETTE.secondary}>
+          {label}
+        </PdfText>
       </View>
       <View style={{ flex: 3 }}>
-        <PdfText size={11} isBold align="end">{value}</PdfText>
+        <PdfText size={11} isBold align="end">
+          {value}
+        </PdfText>
       </View>
     </PdfRow>
   );
@@ -41,9 +60,13 @@ function ReceiptAmount({ payment, currency, language }: Receipt): ReactNode {
   const backgroundColor = reversedOn ? LIGHT_PALETTE.dangerTint : LIGHT_PALETTE.successTint;
   return (
     <View style={{ padding: 20, gap: 2, borderRadius: 12, backgroundColor }}>
-      <PdfText size={34} isBold color={color} align="center">{formatMoney(amount, currency, language)}</PdfText>
+      <PdfText size={34} isBold color={color} align="center">
+        {formatMoney(amount, currency, language)}
+      </PdfText>
       <PdfText size={12} color={color} align="center">
-        {reversedOn ? `${texts.reversed} ${formatCalendarDate(reversedOn, 'dayMonthYear', language)}: ${reversalReason}` : texts.received}
+        {reversedOn
+          ? `${texts.reversed} ${formatCalendarDate(reversedOn, 'dayMonthYear', language)}: ${reversalReason}`
+          : texts.received}
       </PdfText>
     </View>
   );
@@ -55,7 +78,11 @@ export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
   const title = `${texts.title} ${formatReceiptNumber(payment.receiptNumber)}`;
   return renderPdf(
     { title, language },
-    <PdfPage organizationName={organizationName} title={title} subtitle={formatCalendarDate(payment.paidOn, 'dayMonthYear', language)}>
+    <PdfPage
+      organizationName={organizationName}
+      title={title}
+      subtitle={formatCalendarDate(payment.paidOn, 'dayMonthYear', language)}
+    >
       <ReceiptAmount {...receipt} />
       <View>
         <ReceiptLine label={texts.student} value={charge.studentName} />
@@ -73,8 +100,14 @@ export function renderReceiptPdf(receipt: Receipt): Promise<Buffer> {
           </PdfText>
         </View>
         <ReceiptLine label={texts.charged} value={formatMoney(charge.amount, currency, language)} />
-        <ReceiptLine label={texts.paid} value={formatMoney(charge.paidAmount, currency, language)} />
-        <ReceiptLine label={texts.balance} value={formatMoney(charge.balance, currency, language)} />
+        <ReceiptLine
+          label={texts.paid}
+          value={formatMoney(charge.paidAmount, currency, language)}
+        />
+        <ReceiptLine
+          label={texts.balance}
+          value={formatMoney(charge.balance, currency, language)}
+        />
       </View>
     </PdfPage>,
   );

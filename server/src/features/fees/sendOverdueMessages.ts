@@ -1,4 +1,10 @@
-import { formatBillingPeriod, formatCalendarDate, formatMoney, type FeeCharge, type MessageTexts } from '@riwaq/core';
+import {
+  formatBillingPeriod,
+  formatCalendarDate,
+  formatMoney,
+  type FeeCharge,
+  type MessageTexts,
+} from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import type { PersonalMessage } from '../messages/outgoingMessage';
 import { sendPersonalMessages } from '../messages/sendMessage';
@@ -7,7 +13,11 @@ import { listStudentLinks } from '../students/rosterQueries';
 import type { BillableSchool, BillingScope } from './billingQueries';
 import { claimNewlyOverdueCharges } from './chargeQueries';
 
-function createOverdueTexts(charge: FeeCharge, currency: string, organizationName: string): MessageTexts {
+function createOverdueTexts(
+  charge: FeeCharge,
+  currency: string,
+  organizationName: string,
+): MessageTexts {
   const { studentName, feeName, balance, dueDate } = charge;
   return {
     en: {
@@ -22,11 +32,19 @@ function createOverdueTexts(charge: FeeCharge, currency: string, organizationNam
 }
 
 /** Tells the guardians of each overdue charge, once per charge. */
-export async function sendOverdueMessages(client: PoolClient, school: BillableSchool & BillingScope, now: Date): Promise<void> {
+export async function sendOverdueMessages(
+  client: PoolClient,
+  school: BillableSchool & BillingScope,
+  now: Date,
+): Promise<void> {
   const { organizationId, organizationName } = school;
   const charges = await claimNewlyOverdueCharges(client, school);
   const { currency } = await getSchoolSettings(client, organizationId);
-  const links = await listStudentLinks(client, charges.map(charge => charge.studentId), ['parent']);
+  const links = await listStudentLinks(
+    client,
+    charges.map(charge => charge.studentId),
+    ['parent'],
+  );
   const messages = charges.map((charge): PersonalMessage => ({
     organizationId,
     userIds: links.filter(link => link.studentId === charge.studentId).map(link => link.userId),
@@ -39,5 +57,9 @@ export async function sendOverdueMessages(client: PoolClient, school: BillableSc
     linkPath: `/portal/${organizationId}/charges/${charge.id}`,
     deduplicationKey: `fee_overdue:${charge.id}`,
   }));
-  await sendPersonalMessages(client, messages.filter(message => message.userIds.length > 0), now);
+  await sendPersonalMessages(
+    client,
+    messages.filter(message => message.userIds.length > 0),
+    now,
+  );
 }

@@ -1,5 +1,15 @@
-import type { AcquisitionInput, CalendarDate, LibraryAcquisition, SchoolRecordKey } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import type {
+  AcquisitionInput,
+  CalendarDate,
+  LibraryAcquisition,
+  SchoolRecordKey,
+} from '@riwaq/core';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
 import type { UpsertResult } from '../school/setupQueries';
 
@@ -23,12 +33,25 @@ export function listAcquisitions(
   );
 }
 
-export function listAcquisitionsByItem(database: Database, { organizationId, id }: SchoolRecordKey): Promise<LibraryAcquisition[]> {
-  return queryRows(database, `${SELECT_SCHOOL_ACQUISITIONS} AND item_id = $2 ORDER BY acquired_on DESC, acquisitions.id`, [organizationId, id]);
+export function listAcquisitionsByItem(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<LibraryAcquisition[]> {
+  return queryRows(
+    database,
+    `${SELECT_SCHOOL_ACQUISITIONS} AND item_id = $2 ORDER BY acquired_on DESC, acquisitions.id`,
+    [organizationId, id],
+  );
 }
 
-export function findAcquisition(database: Database, { organizationId, id }: SchoolRecordKey): Promise<LibraryAcquisition | undefined> {
-  return queryOptionalRow(database, `${SELECT_SCHOOL_ACQUISITIONS} AND acquisitions.id = $2`, [organizationId, id]);
+export function findAcquisition(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<LibraryAcquisition | undefined> {
+  return queryOptionalRow(database, `${SELECT_SCHOOL_ACQUISITIONS} AND acquisitions.id = $2`, [
+    organizationId,
+    id,
+  ]);
 }
 
 export function upsertAcquisition(
@@ -50,5 +73,7 @@ export function upsertAcquisition(
 }
 
 export async function deleteAcquisition(database: Database, acquisitionId: string): Promise<void> {
-  await executeStatement(database, 'DELETE FROM library_acquisitions WHERE id = $1', [acquisitionId]);
+  await executeStatement(database, 'DELETE FROM library_acquisitions WHERE id = $1', [
+    acquisitionId,
+  ]);
 }

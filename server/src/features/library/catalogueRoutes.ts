@@ -1,4 +1,14 @@
-import { acquisitionSchema, catalogueCursorSchema, catalogueQuerySchema, LIBRARY_PATHS, libraryDateCursorSchema, libraryItemSchema, libraryLabelParamsSchema, libraryLabelSchema, pageQuerySchema } from '@riwaq/core';
+import {
+  acquisitionSchema,
+  catalogueCursorSchema,
+  catalogueQuerySchema,
+  LIBRARY_PATHS,
+  libraryDateCursorSchema,
+  libraryItemSchema,
+  libraryLabelParamsSchema,
+  libraryLabelSchema,
+  pageQuerySchema,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireFound } from '../../http/httpErrors';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -6,7 +16,14 @@ import type { ServerContext } from '../../serverContext';
 import { requireAdminRecordKey } from '../school/requireAdminRecordKey';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { listAcquisitions } from './acquisitionQueries';
-import { getItemDetail, getLibraryOverview, removeAcquisition, removeItem, saveAcquisition, saveItem } from './catalogueService';
+import {
+  getItemDetail,
+  getLibraryOverview,
+  removeAcquisition,
+  removeItem,
+  saveAcquisition,
+  saveItem,
+} from './catalogueService';
 import { listItems } from './itemQueries';
 import { deleteLabel, upsertLabel } from './labelQueries';
 
@@ -56,7 +73,10 @@ export function registerCatalogueRoutes(router: Router, context: ServerContext):
 
   router.get(LIBRARY_PATHS.acquisitions, async (request, response) => {
     const { organizationId } = await requireSchoolAdmin(context, request);
-    const sortKey = decodeCursor(pageQuerySchema.parse(request.query).cursor, libraryDateCursorSchema);
+    const sortKey = decodeCursor(
+      pageQuerySchema.parse(request.query).cursor,
+      libraryDateCursorSchema,
+    );
     const acquisitions = await listAcquisitions(pool, organizationId, sortKey);
     response.json(createPage(acquisitions, ({ acquiredOn, id }) => [acquiredOn, id]));
   });

@@ -1,15 +1,36 @@
-import type { AcquisitionInput, LibraryItemDetail, LibraryItemInput, LibraryOverview, SchoolRecordKey } from '@riwaq/core';
+import type {
+  AcquisitionInput,
+  LibraryItemDetail,
+  LibraryItemInput,
+  LibraryOverview,
+  SchoolRecordKey,
+} from '@riwaq/core';
 import type { Pool } from 'pg';
 import { runInTransaction } from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 import { ConflictError, requireFound } from '../../http/httpErrors';
-import { deleteAcquisition, findAcquisition, listAcquisitionsByItem, upsertAcquisition } from './acquisitionQueries';
-import { archiveItem, findItem, getLibraryCounts, lockItem, updateCopyCounts, upsertItem } from './itemQueries';
+import {
+  deleteAcquisition,
+  findAcquisition,
+  listAcquisitionsByItem,
+  upsertAcquisition,
+} from './acquisitionQueries';
+import {
+  archiveItem,
+  findItem,
+  getLibraryCounts,
+  lockItem,
+  updateCopyCounts,
+  upsertItem,
+} from './itemQueries';
 import { listLabels } from './labelQueries';
 import { listLoanHistory } from './loanQueries';
 import { runWithItemLock } from './runWithItemLock';
 
-export async function getLibraryOverview(pool: Pool, { organizationId, today }: OrganizationAccess): Promise<LibraryOverview> {
+export async function getLibraryOverview(
+  pool: Pool,
+  { organizationId, today }: OrganizationAccess,
+): Promise<LibraryOverview> {
   const [counts, categories, locations] = await Promise.all([
     getLibraryCounts(pool, organizationId, today),
     listLabels(pool, 'categories', organizationId),
@@ -53,7 +74,11 @@ export function removeItem(pool: Pool, key: SchoolRecordKey): Promise<void> {
   });
 }
 
-export function saveAcquisition(pool: Pool, key: SchoolRecordKey, acquisition: AcquisitionInput): Promise<void> {
+export function saveAcquisition(
+  pool: Pool,
+  key: SchoolRecordKey,
+  acquisition: AcquisitionInput,
+): Promise<void> {
   return runWithItemLock(pool, key.organizationId, acquisition.itemId, async client => {
     requireFound(await upsertAcquisition(client, key, acquisition), 'acquisition');
   });
@@ -62,6 +87,8 @@ export function saveAcquisition(pool: Pool, key: SchoolRecordKey, acquisition: A
 export async function removeAcquisition(pool: Pool, key: SchoolRecordKey): Promise<void> {
   const acquisition = await findAcquisition(pool, key);
   if (acquisition) {
-    await runWithItemLock(pool, key.organizationId, acquisition.itemId, client => deleteAcquisition(client, acquisition.id));
+    await runWithItemLock(pool, key.organizationId, acquisition.itemId, client =>
+      deleteAcquisition(client, acquisition.id),
+    );
   }
 }

@@ -1,6 +1,21 @@
-import { normalizeSearchText, type CalendarDate, type CatalogueFilter, type LibraryItem, type LibraryItemInput, type LibraryLabelKind, type LibraryOverview, type SchoolRecordKey } from '@riwaq/core';
+import {
+  normalizeSearchText,
+  type CalendarDate,
+  type CatalogueFilter,
+  type LibraryItem,
+  type LibraryItemInput,
+  type LibraryLabelKind,
+  type LibraryOverview,
+  type SchoolRecordKey,
+} from '@riwaq/core';
 import type { PoolClient } from 'pg';
-import { executeStatement, queryOptionalRow, queryRow, queryRows, type Database } from '../../database/queries';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
 import type { UpsertResult } from '../school/setupQueries';
 
@@ -17,7 +32,9 @@ export function listItems(
   { query = '', categoryId, locationId }: CatalogueFilter,
   afterItemId: string | undefined,
 ): Promise<LibraryItem[]> {
-  const likePatterns = normalizeSearchText(query).split(' ').map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const likePatterns = normalizeSearchText(query)
+    .split(' ')
+    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   return queryRows(
     database,
     `${SELECT_SCHOOL_ITEMS}
@@ -33,12 +50,21 @@ export function listItems(
   );
 }
 
-export function findItem(database: Database, { organizationId, id }: SchoolRecordKey): Promise<LibraryItem | undefined> {
+export function findItem(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<LibraryItem | undefined> {
   return queryOptionalRow(database, `${SELECT_SCHOOL_ITEMS} AND id = $2`, [organizationId, id]);
 }
 
-export function lockItem(client: PoolClient, { organizationId, id }: SchoolRecordKey): Promise<LibraryItem | undefined> {
-  return queryOptionalRow(client, `${SELECT_SCHOOL_ITEMS} AND id = $2 FOR UPDATE`, [organizationId, id]);
+export function lockItem(
+  client: PoolClient,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<LibraryItem | undefined> {
+  return queryOptionalRow(client, `${SELECT_SCHOOL_ITEMS} AND id = $2 FOR UPDATE`, [
+    organizationId,
+    id,
+  ]);
 }
 
 export function upsertItem(
@@ -75,10 +101,16 @@ export async function updateCopyCounts(client: PoolClient, itemId: string): Prom
 }
 
 export async function archiveItem(client: PoolClient, itemId: string): Promise<void> {
-  await executeStatement(client, 'UPDATE library_items SET is_archived = true WHERE id = $1', [itemId]);
+  await executeStatement(client, 'UPDATE library_items SET is_archived = true WHERE id = $1', [
+    itemId,
+  ]);
 }
 
-export function getLibraryCounts(database: Database, organizationId: string, today: CalendarDate): Promise<Omit<LibraryOverview, LibraryLabelKind>> {
+export function getLibraryCounts(
+  database: Database,
+  organizationId: string,
+  today: CalendarDate,
+): Promise<Omit<LibraryOverview, LibraryLabelKind>> {
   return queryRow(
     database,
     `SELECT count(*) AS "loanedCount", count(*) FILTER (WHERE due_date < $2) AS "overdueCount",

@@ -1,11 +1,20 @@
 import type { LibraryLabel, LibraryLabelKind, SchoolRecordKey } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import type { UpsertResult } from '../school/setupQueries';
 
 const TABLE_NAMES = { categories: 'library_categories', locations: 'library_locations' };
 const ITEM_COLUMN_NAMES = { categories: 'category_id', locations: 'location_id' };
 
-export function listLabels(database: Database, kind: LibraryLabelKind, organizationId: string): Promise<LibraryLabel[]> {
+export function listLabels(
+  database: Database,
+  kind: LibraryLabelKind,
+  organizationId: string,
+): Promise<LibraryLabel[]> {
   return queryRows(
     database,
     `SELECT labels.id, name, count(items.id) AS "itemCount"
@@ -19,7 +28,12 @@ export function listLabels(database: Database, kind: LibraryLabelKind, organizat
   );
 }
 
-export function upsertLabel(database: Database, kind: LibraryLabelKind, { organizationId, id }: SchoolRecordKey, name: string): UpsertResult {
+export function upsertLabel(
+  database: Database,
+  kind: LibraryLabelKind,
+  { organizationId, id }: SchoolRecordKey,
+  name: string,
+): UpsertResult {
   return queryOptionalRow(
     database,
     `INSERT INTO ${TABLE_NAMES[kind]} AS labels (organization_id, id, name) VALUES ($1, $2, $3)
@@ -29,6 +43,14 @@ export function upsertLabel(database: Database, kind: LibraryLabelKind, { organi
   );
 }
 
-export async function deleteLabel(database: Database, kind: LibraryLabelKind, { organizationId, id }: SchoolRecordKey): Promise<void> {
-  await executeStatement(database, `DELETE FROM ${TABLE_NAMES[kind]} WHERE organization_id = $1 AND id = $2`, [organizationId, id]);
+export async function deleteLabel(
+  database: Database,
+  kind: LibraryLabelKind,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `DELETE FROM ${TABLE_NAMES[kind]} WHERE organization_id = $1 AND id = $2`,
+    [organizationId, id],
+  );
 }

@@ -2,8 +2,20 @@ import type { LibraryItem, LibraryItemDetail, LoanOutcome } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildAcquisition, buildLibraryItem, createLibraryItem, createLoan, putLoan } from '../../../../dev/testing/server/libraryBuilders';
-import { createSchool, createSchoolRow, createStudent, createStudents, type TestSchool } from '../../../../dev/testing/server/schoolBuilders';
+import {
+  buildAcquisition,
+  buildLibraryItem,
+  createLibraryItem,
+  createLoan,
+  putLoan,
+} from '../../../../dev/testing/server/libraryBuilders';
+import {
+  createSchool,
+  createSchoolRow,
+  createStudent,
+  createStudents,
+  type TestSchool,
+} from '../../../../dev/testing/server/schoolBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 
 const server = setUpTestServer();
@@ -56,14 +68,20 @@ describe('the catalogue', () => {
   });
 
   it('continues on a second page', async () => {
-    await Promise.all(Array.from({ length: 31 }, (_, index) => createLibraryItem(school, { title: `Volume ${index + 10}` })));
+    await Promise.all(
+      Array.from({ length: 31 }, (_, index) =>
+        createLibraryItem(school, { title: `Volume ${index + 10}` }),
+      ),
+    );
     const { body: firstPage } = await school.admin.get(`${libraryPath}/items`);
 
     expect(await listTitles({ cursor: firstPage.nextCursor })).toEqual(['Volume 40']);
   });
 
   it('keeps an item whose category is deleted', async () => {
-    const categoryId = await createSchoolRow(server, school, 'library_categories', { name: 'Sirah' });
+    const categoryId = await createSchoolRow(server, school, 'library_categories', {
+      name: 'Sirah',
+    });
     const itemId = await createLibraryItem(school, { categoryId });
 
     await school.admin.delete(`${libraryPath}/labels/categories/${categoryId}`);
@@ -82,7 +100,10 @@ describe('the catalogue', () => {
   it('adds the copies of a later acquisition', async () => {
     const itemId = await createLibraryItem(school);
 
-    await school.admin.put(`${libraryPath}/acquisitions/${randomUUID()}`, { ...buildAcquisition(3), itemId });
+    await school.admin.put(`${libraryPath}/acquisitions/${randomUUID()}`, {
+      ...buildAcquisition(3),
+      itemId,
+    });
 
     expect((await getItem(itemId)).copyCount).toBe(4);
   });
@@ -92,7 +113,9 @@ describe('the catalogue', () => {
     await createLoan(school, itemId);
     const { acquisitions } = await getItem(itemId);
 
-    const response = await school.admin.delete(`${libraryPath}/acquisitions/${acquisitions[0]?.id}`);
+    const response = await school.admin.delete(
+      `${libraryPath}/acquisitions/${acquisitions[0]?.id}`,
+    );
 
     expect(response.body.error.code).toBe('NOT_ENOUGH_COPIES');
   });
@@ -118,9 +141,14 @@ describe('lending', () => {
     const itemId = await createLibraryItem(school);
     const studentIds = await createStudents(server, school, 50);
 
-    const responses = await Promise.all(studentIds.map(studentId => putLoan(school, itemId, { studentId })));
+    const responses = await Promise.all(
+      studentIds.map(studentId => putLoan(school, itemId, { studentId })),
+    );
 
-    expect(responses.map(response => response.status).sort()).toEqual([204, ...Array(49).fill(409)]);
+    expect(responses.map(response => response.status).sort()).toEqual([
+      204,
+      ...Array(49).fill(409),
+    ]);
     expect((await getItem(itemId)).loans).toHaveLength(1);
   });
 
@@ -145,7 +173,10 @@ describe('lending', () => {
   });
 
   it('refuses a student who has left', async () => {
-    const studentId = await createStudent(server, school, { status: 'withdrawn', leftOn: '2026-12-01' });
+    const studentId = await createStudent(server, school, {
+      status: 'withdrawn',
+      leftOn: '2026-12-01',
+    });
 
     await putLoan(school, await createLibraryItem(school), { studentId }).expect(400);
   });
@@ -170,7 +201,9 @@ describe('a loan of the only copy', () => {
     await putRenewal(loanId, '2027-02-04').expect(204);
     await putRenewal(loanId, '2027-02-04').expect(204);
 
-    expect((await getItem(itemId)).loans).toMatchObject([{ dueDate: '2027-02-04', renewalCount: 1 }]);
+    expect((await getItem(itemId)).loans).toMatchObject([
+      { dueDate: '2027-02-04', renewalCount: 1 },
+    ]);
   });
 
   it('cannot be renewed after its return', async () => {

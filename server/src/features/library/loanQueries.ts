@@ -1,5 +1,18 @@
-import { normalizeSearchText, type CalendarDate, type LibraryLoan, type LoanFilter, type LoanInput, type LoanOutcome, type SchoolRecordKey } from '@riwaq/core';
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import {
+  normalizeSearchText,
+  type CalendarDate,
+  type LibraryLoan,
+  type LoanFilter,
+  type LoanInput,
+  type LoanOutcome,
+  type SchoolRecordKey,
+} from '@riwaq/core';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+} from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -29,7 +42,14 @@ export function listOpenLoans(
        AND ($5::date IS NULL OR (due_date, loans.id) > ($5, $6))
      ORDER BY due_date, loans.id
      LIMIT ${PAGE_SIZE + 1}`,
-    [organizationId, status, today, normalizeSearchText(query), afterSortKey?.[0], afterSortKey?.[1]],
+    [
+      organizationId,
+      status,
+      today,
+      normalizeSearchText(query),
+      afterSortKey?.[0],
+      afterSortKey?.[1],
+    ],
   );
 }
 
@@ -50,11 +70,22 @@ export function listLoanHistory(
   );
 }
 
-export function findLoan(database: Database, { organizationId, id }: SchoolRecordKey): Promise<LibraryLoan | undefined> {
-  return queryOptionalRow(database, `${SELECT_SCHOOL_LOANS} AND loans.id = $2`, [organizationId, id]);
+export function findLoan(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+): Promise<LibraryLoan | undefined> {
+  return queryOptionalRow(database, `${SELECT_SCHOOL_LOANS} AND loans.id = $2`, [
+    organizationId,
+    id,
+  ]);
 }
 
-export async function insertLoan(database: Database, { organizationId, id }: SchoolRecordKey, loan: LoanInput, today: CalendarDate): Promise<void> {
+export async function insertLoan(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+  loan: LoanInput,
+  today: CalendarDate,
+): Promise<void> {
   await executeStatement(
     database,
     `INSERT INTO library_loans (organization_id, id, item_id, student_id, lent_on, due_date)
@@ -64,7 +95,11 @@ export async function insertLoan(database: Database, { organizationId, id }: Sch
 }
 
 /** A replay finds the due date already set, and counts no second renewal. */
-export async function extendLoan(database: Database, loanId: string, dueDate: CalendarDate): Promise<void> {
+export async function extendLoan(
+  database: Database,
+  loanId: string,
+  dueDate: CalendarDate,
+): Promise<void> {
   await executeStatement(
     database,
     `UPDATE library_loans SET due_date = $2, renewal_count = renewal_count + 1
@@ -73,7 +108,12 @@ export async function extendLoan(database: Database, loanId: string, dueDate: Ca
   );
 }
 
-export async function updateLoanOutcome(database: Database, loanId: string, outcome: LoanOutcome | null, today: CalendarDate): Promise<void> {
+export async function updateLoanOutcome(
+  database: Database,
+  loanId: string,
+  outcome: LoanOutcome | null,
+  today: CalendarDate,
+): Promise<void> {
   await executeStatement(
     database,
     'UPDATE library_loans SET outcome = $2, closed_on = $3 WHERE id = $1 AND outcome IS DISTINCT FROM $2',

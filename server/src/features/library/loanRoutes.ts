@@ -1,4 +1,15 @@
-import { FAMILY_ROLES, LIBRARY_PATHS, libraryDateCursorSchema, loanListQuerySchema, loanOutcomeSchema, loanRenewalSchema, loanSchema, schoolRecordParamsSchema, studentParamsSchema, type Role } from '@riwaq/core';
+import {
+  FAMILY_ROLES,
+  LIBRARY_PATHS,
+  libraryDateCursorSchema,
+  loanListQuerySchema,
+  loanOutcomeSchema,
+  loanRenewalSchema,
+  loanSchema,
+  schoolRecordParamsSchema,
+  studentParamsSchema,
+  type Role,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -16,7 +27,12 @@ export function registerLoanRoutes(router: Router, context: ServerContext): void
   router.get(LIBRARY_PATHS.loans, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const { cursor, ...filter } = loanListQuerySchema.parse(request.query);
-    const loans = await listOpenLoans(pool, access, filter, decodeCursor(cursor, libraryDateCursorSchema));
+    const loans = await listOpenLoans(
+      pool,
+      access,
+      filter,
+      decodeCursor(cursor, libraryDateCursorSchema),
+    );
     response.json(createPage(loans, loan => [loan.dueDate, loan.id]));
   });
 

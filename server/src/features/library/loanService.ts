@@ -5,7 +5,12 @@ import { listStudentsById } from '../students/studentQueries';
 import { deleteLoan, extendLoan, findLoan, insertLoan, updateLoanOutcome } from './loanQueries';
 import { runWithItemLock } from './runWithItemLock';
 
-export function lendItem(pool: Pool, key: SchoolRecordKey, loan: LoanInput, today: CalendarDate): Promise<void> {
+export function lendItem(
+  pool: Pool,
+  key: SchoolRecordKey,
+  loan: LoanInput,
+  today: CalendarDate,
+): Promise<void> {
   return runWithItemLock(pool, key.organizationId, loan.itemId, async client => {
     const isReplay = (await findLoan(client, key)) !== undefined;
     if (isReplay) {
@@ -22,7 +27,11 @@ export function lendItem(pool: Pool, key: SchoolRecordKey, loan: LoanInput, toda
   });
 }
 
-export async function renewLoan(pool: Pool, key: SchoolRecordKey, dueDate: CalendarDate): Promise<void> {
+export async function renewLoan(
+  pool: Pool,
+  key: SchoolRecordKey,
+  dueDate: CalendarDate,
+): Promise<void> {
   const loan = requireFound(await findLoan(pool, key), 'loan');
   if (loan.closedOn !== null) {
     throw new ConflictError('LOAN_CLOSED', { title: loan.title });
@@ -33,15 +42,24 @@ export async function renewLoan(pool: Pool, key: SchoolRecordKey, dueDate: Calen
   await extendLoan(pool, loan.id, dueDate);
 }
 
-export async function setLoanOutcome(pool: Pool, key: SchoolRecordKey, outcome: LoanOutcome | null, today: CalendarDate): Promise<void> {
+export async function setLoanOutcome(
+  pool: Pool,
+  key: SchoolRecordKey,
+  outcome: LoanOutcome | null,
+  today: CalendarDate,
+): Promise<void> {
   const loan = requireFound(await findLoan(pool, key), 'loan');
-  await runWithItemLock(pool, key.organizationId, loan.itemId, client => updateLoanOutcome(client, loan.id, outcome, today));
+  await runWithItemLock(pool, key.organizationId, loan.itemId, client =>
+    updateLoanOutcome(client, loan.id, outcome, today),
+  );
 }
 
 /** For a loan recorded by mistake. */
 export async function removeLoan(pool: Pool, key: SchoolRecordKey): Promise<void> {
   const loan = await findLoan(pool, key);
   if (loan) {
-    await runWithItemLock(pool, key.organizationId, loan.itemId, client => deleteLoan(client, loan.id));
+    await runWithItemLock(pool, key.organizationId, loan.itemId, client =>
+      deleteLoan(client, loan.id),
+    );
   }
 }

@@ -23,7 +23,10 @@ export function runWithItemLock(
   runStatements: (client: PoolClient) => Promise<void>,
 ): Promise<void> {
   return runInTransaction(pool, async client => {
-    const item = requireFound(await lockItem(client, { organizationId, id: itemId }), 'library item');
+    const item = requireFound(
+      await lockItem(client, { organizationId, id: itemId }),
+      'library item',
+    );
     try {
       await runStatements(client);
       await updateCopyCounts(client, itemId);

@@ -2,12 +2,15 @@ import {
   namedDateRangeSchema,
   programSchema,
   SCHOOL_PATHS,
+  schoolRecordParamsSchema,
   schoolSettingsSchema,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { requireVisibleOrganization } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
+import { runWithBilling } from '../fees/billingService';
+import { assertCurrencyAllowed } from '../fees/feeService';
 import { requireAdminRecordKey } from './requireAdminRecordKey';
 import { requireSchoolAdmin, requireSchoolMember } from './schoolAuthorization';
 import { getSchoolStructure } from './schoolService';
@@ -30,13 +33,17 @@ export function registerSchoolRoutes(router: Router, context: ServerContext): vo
 
   router.put(SCHOOL_PATHS.settings, async (request, response) => {
     const { organizationId } = await requireSchoolAdmin(context, request);
-    await upsertSchoolSettings(pool, organizationId, schoolSettingsSchema.parse(request.body));
+    const settings = schoolSettingsSchema.parse(request.body);
+    await assertCurrencyAllowed(pool, organizationId, settings.currency);
+    await upsertSchoolSettings(pool, organizationId, settings);
     response.sendStatus(204);
   });
 
   router.put(SCHOOL_PATHS.term, async (request, response) => {
-    const key = await requireAdminRecordKey(context, request);
-    await saveTerm(pool, key, namedDateRangeSchema.parse(request.body));
+    const access = await requireSchoolAdmin(context, request);
+    const key = schoolRecordParamsSchema.parse(request.params);
+    const term = namedDateRangeSchema.parse(request.body);
+    await runWithBilling(pool, access, client => saveTerm(client, key, term));
     response.sendStatus(204);
   });
 

@@ -19,6 +19,7 @@ import {
 import { createPage, decodeCursor } from '../../http/pagination';
 import { createRateLimiter } from '../../http/rateLimiter';
 import type { ServerContext } from '../../serverContext';
+import { runWithBilling } from '../fees/billingService';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import {
@@ -75,7 +76,7 @@ export function registerApplicationRoutes(router: Router, context: ServerContext
     const access = await requireSchoolAdmin(context, request);
     const { applicationId } = applicationParamsSchema.parse(request.params);
     const decision = applicationDecisionSchema.parse(request.body);
-    await runWithSchoolLock(pool, access, client =>
+    await runWithBilling(pool, access, client =>
       decideApplication(client, access.organizationId, applicationId, decision, clock.getNow()),
     );
     response.sendStatus(204);

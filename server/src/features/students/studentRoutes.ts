@@ -10,6 +10,7 @@ import {
 } from '@riwaq/core';
 import type { Router } from 'express';
 import type { ServerContext } from '../../serverContext';
+import { runWithBilling } from '../fees/billingService';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
 import {
   requireSchoolAdmin,
@@ -39,7 +40,7 @@ export function registerStudentRoutes(router: Router, context: ServerContext): v
     const access = await requireSchoolAdmin(context, request);
     const { studentId } = studentParamsSchema.parse(request.params);
     const input = rejectFutureBirthDate(studentSchema, access.today).parse(request.body);
-    await runWithSchoolLock(pool, access, client =>
+    await runWithBilling(pool, { ...access, studentIds: [studentId] }, client =>
       saveStudent(client, access.organizationId, studentId, input),
     );
     response.sendStatus(204);
@@ -58,7 +59,7 @@ export function registerStudentRoutes(router: Router, context: ServerContext): v
     const access = await requireSchoolAdmin(context, request);
     const { studentId } = studentParamsSchema.parse(request.params);
     const { sectionId } = reenrolmentSchema.parse(request.body);
-    await runWithSchoolLock(pool, access, client =>
+    await runWithBilling(pool, { ...access, studentIds: [studentId] }, client =>
       reenrolStudent(client, access, studentId, sectionId),
     );
     response.sendStatus(204);
@@ -67,14 +68,18 @@ export function registerStudentRoutes(router: Router, context: ServerContext): v
   router.put(STUDENT_PATHS.migration, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const input = studentMigrationSchema.parse(request.body);
-    await runWithSchoolLock(pool, access, client => migrateStudents(client, access, input));
+    await runWithBilling(pool, { ...access, studentIds: input.studentIds }, client =>
+      migrateStudents(client, access, input),
+    );
     response.sendStatus(204);
   });
 
   router.put(STUDENT_PATHS.departure, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const input = studentDepartureSchema.parse(request.body);
-    await runWithSchoolLock(pool, access, client => recordDepartures(client, access, input));
+    await runWithBilling(pool, { ...access, studentIds: input.studentIds }, client =>
+      recordDepartures(client, access, input),
+    );
     response.sendStatus(204);
   });
 }
