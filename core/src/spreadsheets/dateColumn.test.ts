@@ -18,12 +18,19 @@ it.each([
   expect(parseDateCell(cell, 'dayFirst')).toBe('2027-03-04');
 });
 
-it.each(['', 'Total', '31/02/2016', '0/1/2027', '4 March', 'March 2027', '1/9/1448'])(
-  'finds no date in "%s"',
-  cell => {
-    expect(parseDateCell(cell, 'dayFirst')).toBeNull();
-  },
-);
+it.each([
+  '',
+  'Total',
+  '31/02/2016',
+  '0/1/2027',
+  '4 March',
+  'March 2027',
+  '1/9/1448',
+  '1-10 Jan',
+  '3 sty 4 27',
+])('finds no date in "%s"', cell => {
+  expect(parseDateCell(cell, 'dayFirst')).toBeNull();
+});
 
 it('reads a two-digit year first when the order is yearFirst', () => {
   expect(parseDateCell('18-01-02', 'yearFirst')).toBe('2018-01-02');

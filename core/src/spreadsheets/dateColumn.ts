@@ -24,6 +24,10 @@ export const REFERENCE_LEAP_YEAR = 2000;
 const SERIAL_DATE_EPOCH = '1899-12-30';
 const MAX_TWO_DIGIT_YEAR_AFTER_2000 = 69;
 const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}.*$/;
+/** "1-10 Jan" must not become 1 January 2010. */
+const DAY_RANGE_PATTERN = /(^|\s)\d{1,2} ?(-|–|to) ?\d{1,2}(\s|$)/;
+/** "03 sty 27" must not become 27 March. */
+const UNKNOWN_MONTH_PATTERN = /\d\W{0,2}\p{L}{3,}\W{0,2}\d/u;
 
 function expandYear(year: number | undefined): number | null {
   if (year === undefined || year >= 100) {
@@ -66,7 +70,10 @@ export function parseDateCellParts(cell: string, order: DateOrder): DateCellPart
   const numbers = digitGroups.map(Number);
   // A leading weekday can abbreviate like a month: "mar. 2 févr.".
   const month = listNamedMonths(text).at(-1);
-  return month ? arrangeAroundMonth(numbers, month) : arrangeNumbers(numbers, order);
+  if (month) {
+    return DAY_RANGE_PATTERN.test(text) ? null : arrangeAroundMonth(numbers, month);
+  }
+  return UNKNOWN_MONTH_PATTERN.test(text) ? null : arrangeNumbers(numbers, order);
 }
 
 /** Null for 31 February, and for a year outside 1900 to 2099. */

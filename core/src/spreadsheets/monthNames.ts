@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../locale/normalizeSearchText';
 
 /** One entry per month, spelled as normalizeSearchText returns it. */
 const MONTH_NAMES = [
-  'january januari januar janvier janner enero janeiro gennaio janar ocak يناير جانفي جنوری',
+  'january januari januar janvier janner enero janeiro gennaio janar ocak يناير كانونالثاني جانفي جنوری',
   'february februari februar fevrier febrero fevereiro febbraio shkurt subat فبراير شباط فيفري فروری',
   'march maart mrt mars marts marz mrz marzo marco mart maret mac مارس اذار مارچ',
   'april avril abril aprile prill nisan ابريل نيسان افريل اپریل',
@@ -11,9 +11,9 @@ const MONTH_NAMES = [
   'july juli juillet julio julho julai luglio korrik temmuz يوليو يوليوز تموز جويلية جولايی',
   'august augustus augusti aout agosto agustus agt agustos avgust ogos gusht اغسطس اب غشت اوت اگست',
   'september septembre septiembre setembro settembre septembar shtator eylul سبتمبر ايلول شتنبر ستمبر',
-  'october oktober octobre octubre outubro ottobre oktobar tetor ekim اكتوبر اکتوبر',
-  'november novembre noviembre novembro novembar nentor kasım kasim نوفمبر نونبر نومبر',
-  'december dezember desember disember decembre diciembre dezembro dicembre decembar dhjetor aralık aralik ديسمبر دجنبر دسمبر',
+  'october oktober octobre octubre outubro ottobre oktobar tetor ekim اكتوبر تشرينالاول اکتوبر',
+  'november novembre noviembre novembro novembar nentor kasım kasim نوفمبر تشرينالثاني نونبر نومبر',
+  'december dezember desember disember decembre diciembre dezembro dicembre decembar dhjetor aralık aralik ديسمبر كانونالاول دجنبر دسمبر',
 ].map(names => names.split(' '));
 
 const MIN_ABBREVIATION_LENGTH = 3;
@@ -33,5 +33,7 @@ export function findNameNumber(nameLists: string[][], word: string): number | nu
 
 /** The months, from 1 to 12, that `text` names, in the order in which it names them. */
 export function listNamedMonths(text: string): number[] {
-  return splitIntoWords(text).flatMap(word => findNameNumber(MONTH_NAMES, word) ?? []);
+  // Four Levantine names have two words, which MONTH_NAMES joins.
+  const words = splitIntoWords(text.replace(/(كانون|تشرين)\s+/g, '$1'));
+  return words.flatMap(word => findNameNumber(MONTH_NAMES, word) ?? []);
 }

@@ -1,4 +1,4 @@
-import type { DailyTime, PrayerEntry } from '../prayer/prayerTypes';
+import { PRAYERS, type DailyTime, type Prayer, type PrayerEntry } from '../prayer/prayerTypes';
 import { findNameNumber, splitIntoWords } from '../spreadsheets/monthNames';
 
 export type HeaderTimeName = DailyTime | 'suhoorEnd' | 'sunset';
@@ -18,6 +18,14 @@ const TIME_NAME_PATTERNS: [HeaderTimeName, RegExp][] = [
   ['sunset', /^(sunset|ghur[ou]+b|coucher|sonnenunter|zonsonder|غروب)/],
 ];
 
+const PRAYER_INITIALS = {
+  fajr: ['f'],
+  dhuhr: ['d', 'z'],
+  asr: ['a'],
+  maghrib: ['m'],
+  isha: ['i', 'e'],
+};
+
 const HEADER_WORD_PATTERNS = {
   iqamah:
     /^(j|iq|jam)$|[ie][qk]u?a+m[ae]|^j[ae]m+a+[ht]|jama+[ht]$|^congregation|^cemaat|اقام|جماع/,
@@ -29,7 +37,8 @@ const HEADER_WORD_PATTERNS = {
     /^(hijr|hicri|hegir|islamic|lunar|rama[dz]h?an|muharram|safar|rabi|jumad|rajab|shaban|shawwal|dhul|هجري|رمضان)/,
   ramadan: /^(rama[dz]h?an|رمضان)/,
   date: /^(dat[aeou]|tari[hk]|tanggal|fecha|gregorian|تاريخ|تاریخ)/,
-  month: /^(month|mm$|maand|mois|monat|manad|mes$|ay$|bulan|muaji|شهر)/,
+  day: /^(day|dd?|dag|tag|jour|dia|gun|hari|dita|يوم)$/,
+  month: /^(month|m[mo]?$|maand|mois|monat|manad|mes$|ay$|bulan|muaji|شهر)/,
 };
 
 /** From Monday, in English, Dutch, German, French and Swedish. */
@@ -43,11 +52,12 @@ const WEEKDAY_NAMES = [
   'sunday zondag sonntag dimanche sondag zo so su',
 ].map(names => names.split(' '));
 
-/** Also splits camelCase and removes the Arabic definite article. */
+/** Also splits camelCase and "iqamafajr", and removes the Arabic definite article. */
 function splitHeader(header: string): string[] {
-  return splitIntoWords(header.replace(/([a-z])([A-Z])/g, '$1 $2')).map(word =>
-    word.replace(/^ال/, ''),
-  );
+  const spacedHeader = header
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/^(adhan|athan|azan|iqamah?)/i, '$1 ');
+  return splitIntoWords(spacedHeader).map(word => word.replace(/^ال/, ''));
 }
 
 export function hasHeaderWord(header: string, meaning: keyof typeof HEADER_WORD_PATTERNS): boolean {
@@ -59,6 +69,13 @@ export function findTimeName(header: string): HeaderTimeName | undefined {
   return splitHeader(header)
     .flatMap(word => TIME_NAME_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0] ?? [])
     .at(-1);
+}
+
+/** For a header such as "Z Iqamah". */
+export function findPrayerByInitial(header: string): Prayer | undefined {
+  return PRAYERS.find(prayer =>
+    splitHeader(header).some(word => PRAYER_INITIALS[prayer].includes(word)),
+  );
 }
 
 export function findTimeKind(header: string): keyof PrayerEntry | undefined {

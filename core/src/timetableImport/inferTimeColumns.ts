@@ -47,7 +47,7 @@ function isPlausibleDay(day: EnteredPrayerDay): boolean {
   return Math.abs(midpoint - toMinuteOfDay(noon)) <= MAX_NOON_ERROR_MINUTES;
 }
 
-/** For missing or unknown headers: the layout that fits the values and the `recognized` columns. */
+/** For missing or unknown headers: the layout that fits the values and extends `recognized`. */
 export function inferTimeColumns(
   timeColumns: TableColumn[],
   rows: SpreadsheetRow[],
@@ -58,9 +58,12 @@ export function inferTimeColumns(
       new Map(layout.flatMap((field, index) => (field ? [[field, timeColumns[index]]] : []))),
   );
 
-  function isConsistent(candidate: FieldColumns): boolean {
-    return [...recognized].every(
-      ([field, column]) => !column || field === 'suhoorEnd' || candidate.get(field) === column,
+  function isExtension(candidate: FieldColumns): boolean {
+    const entries = [...recognized].filter(([field, column]) => column && field !== 'suhoorEnd');
+    const recognizedIndexes = [...recognized.values()].map(column => column?.index);
+    return (
+      entries.every(([field, column]) => candidate.get(field)?.index === column?.index) &&
+      [...candidate.values()].some(column => !recognizedIndexes.includes(column?.index))
     );
   }
 
@@ -71,7 +74,7 @@ export function inferTimeColumns(
   }
 
   return candidates
-    .filter(isConsistent)
+    .filter(isExtension)
     .find(candidate =>
       isTrueForMost(rows.slice(0, SAMPLE_ROW_COUNT), row =>
         isPlausibleDay(readDay(candidate, row)),

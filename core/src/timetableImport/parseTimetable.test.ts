@@ -49,6 +49,27 @@ describe('columns', () => {
     expect(readDay('Fajr,Asr 1,Asr 2,Isha', '6:20,1:45,2:15,5:40').asr.iqamah).toBeNull();
   });
 
+  it('takes the standard Asr when the Hanafi one comes first', () => {
+    expect(readDay('Fajr,Asr Hanafi,Asr', '6:20,2:15,1:45').asr.adhan).toBe('13:45');
+  });
+
+  it('ignores the time at which a prayer ends', () => {
+    expect(readDay('Fajr,Fajr Ends,Isha,Isha Ends', '6:20,8:03,5:40,11:30').isha.iqamah).toBeNull();
+  });
+
+  it('gives an iqamah column to the prayer of its initial', () => {
+    expect(readDay('Zuhr,Isha,Z Iqama', '12:10,5:40,1:00').dhuhr.iqamah).toBe('13:00');
+  });
+
+  it('infers the iqamah under a merged prayer header', () => {
+    const day = readDay(
+      'Fajr,,Dhuhr,,Asr,,Maghrib,,Isha',
+      '6:20,6:45,12:10,1:00,2:15,2:30,4:05,4:10,5:40,7:30',
+    );
+
+    expect(day.isha.iqamah).toBe('19:30');
+  });
+
   it('takes Fajr from the end of suhoor when its own cell is empty', () => {
     expect(readDay('Sehri Ends,Fajr Start,Iftar', '5:43,,5:29').fajr.adhan).toBe('05:43');
   });
@@ -237,6 +258,16 @@ describe('problems', () => {
     expect(parseDateCells('Date', ['2027-01-10', date]).problems).toEqual([
       { kind, rowNumber: 3, date },
     ]);
+  });
+
+  it('warns of a prayer whose cell is empty', () => {
+    const { problems } = parseLines([
+      `Date,${HEADERS}`,
+      '2027-01-01,6:20,,2:15,4:05,5:40',
+      `2027-01-02,${TIMES}`,
+    ]);
+
+    expect(problems).toMatchObject([{ kind: 'missingTime', field: 'dhuhr.adhan' }]);
   });
 
   it('warns when the weekday does not fit the answered year', () => {

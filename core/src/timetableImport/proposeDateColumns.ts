@@ -53,6 +53,7 @@ function findDayColumn(
     candidates.find(column => hasMonthHeader(column) || hasHeaderWord(column.header, 'date')) ??
     candidates.find(column => column.index - 1 === monthColumn?.index) ??
     candidates.find(column => column.index + 1 === monthColumn?.index) ??
+    candidates.find(column => hasHeaderWord(column.header, 'day')) ??
     candidates[0]
   );
 }

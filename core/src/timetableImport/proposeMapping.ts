@@ -1,4 +1,3 @@
-import { PRAYERS } from '../prayer/prayerTypes';
 import { isTimeCell, type TimesTable } from './extractTable';
 import { findTimeName, hasHeaderWord } from './headerVocabulary';
 import { inferTimeColumns } from './inferTimeColumns';
@@ -16,19 +15,17 @@ export function proposeMapping(table: TimesTable): MappingProposal {
   const columns = listColumns(table);
   // A date written as 08.01 also reads as a time, so its header decides.
   const timeColumns = columns.filter(
-    ({ header, samples }) => isTrueForMost(samples, isTimeCell) && !hasHeaderWord(header, 'date'),
+    ({ header, samples }) =>
+      isTrueForMost(samples, isTimeCell) &&
+      !hasHeaderWord(header, 'date') &&
+      !hasHeaderWord(header, 'day'),
   );
   const otherColumns = columns.filter(
     column => !timeColumns.includes(column) && !findTimeName(column.header),
   );
 
   const recognized = proposeTimeColumns(columns, table.titles);
-  const hasEveryPrayer = PRAYERS.every(
-    prayer => recognized.get(`${prayer}.adhan`) ?? recognized.get(`${prayer}.iqamah`),
-  );
-  const inferred = hasEveryPrayer
-    ? undefined
-    : inferTimeColumns(timeColumns, table.rows, recognized);
+  const inferred = inferTimeColumns(timeColumns, table.rows, recognized);
 
   const fieldColumns = [
     ...(inferred ?? recognized),

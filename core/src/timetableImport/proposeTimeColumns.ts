@@ -1,7 +1,13 @@
 import { PRAYERS, type Prayer, type PrayerEntry } from '../prayer/prayerTypes';
 import { toMinuteOfDay } from '../time/wallClockTime';
 import { parseTimeText } from '../timetable/parseTimeText';
-import { findTimeKind, findTimeName, hasHeaderWord, type HeaderTimeName } from './headerVocabulary';
+import {
+  findPrayerByInitial,
+  findTimeKind,
+  findTimeName,
+  hasHeaderWord,
+  type HeaderTimeName,
+} from './headerVocabulary';
 import type { FieldColumns, TableColumn } from './tableColumns';
 
 interface NamedColumn extends TableColumn {
@@ -15,15 +21,22 @@ const MIN_DISTINCT_SUNSET_COUNT = 14;
 function nameColumns(columns: TableColumn[]): NamedColumn[] {
   let previousPrayer: Prayer | undefined;
   return columns.flatMap(column => {
-    const ownName = findTimeName(column.header);
     const kind = findTimeKind(column.header);
+    const ownName = findTimeName(column.header) ?? (kind && findPrayerByInitial(column.header));
     if (!ownName && hasHeaderWord(column.header, 'otherTime')) {
       previousPrayer = undefined;
     }
     previousPrayer = PRAYERS.find(prayer => prayer === ownName) ?? previousPrayer;
     const name = ownName ?? (kind && previousPrayer);
-    return name && column.samples.length > 0 ? [{ ...column, name, kind }] : [];
+    const isPrayerEnd = name !== 'suhoorEnd' && /ends?$/i.test(column.header);
+    return name && !isPrayerEnd && column.samples.length > 0 ? [{ ...column, name, kind }] : [];
   });
+}
+
+/** Puts "Asr 1" before "Asr 2" and "Asr Hanafi", whatever the order of their columns. */
+function compareVariants(first: TableColumn, second: TableColumn): number {
+  const getRank = ({ header }: TableColumn): number => (/2|hanafi/i.test(header) ? 2 : 1);
+  return getRank(first) - getRank(second);
 }
 
 function hasRoundedTimes({ samples }: TableColumn): boolean {
@@ -62,7 +75,7 @@ export function proposeTimeColumns(tableColumns: TableColumn[], titles: string[]
     ['suhoorEnd', listNamed('suhoorEnd')[0]],
   ]);
   for (const prayer of PRAYERS) {
-    const candidates = listNamed(prayer);
+    const candidates = listNamed(prayer).sort(compareVariants);
     const unlabelled = candidates.filter(column => !column.kind);
     const adhanColumn = candidates.find(column => column.kind === 'adhan') ?? unlabelled[0];
     const repeatedColumn = unlabelled

@@ -1,4 +1,4 @@
-import type { EnteredPrayerDay } from '../prayer/prayerTypes';
+import { PRAYERS, type EnteredPrayerDay } from '../prayer/prayerTypes';
 import type { SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
 import type { CalendarDate } from '../time/calendarDate';
 import { toMinuteOfDay, toWallClockTime, type WallClockTime } from '../time/wallClockTime';
@@ -66,12 +66,20 @@ export function readRowTimes(
   const unreadableCells = DAY_TIME_FIELDS.filter(
     field => getTimeCell(row, mapping, field) && !getDayTime(readDay, field),
   ).map(field => ({ kind: 'invalidTime' as const, field }));
-  const problems = [...unreadableCells, ...listPrayerDayProblems(readDay)].map(problem => ({
-    ...problem,
-    rowNumber: row.rowNumber,
-    date,
-    value: getTimeCell(row, mapping, problem.field),
-  }));
+  const blankCells = PRAYERS.flatMap(prayer => {
+    const fields = [`${prayer}.adhan`, `${prayer}.iqamah`] as const;
+    const field = fields.find(candidate => mapping.includes(candidate));
+    const isBlank = fields.every(candidate => !getTimeCell(row, mapping, candidate));
+    return field && isBlank ? [{ kind: 'missingTime' as const, field }] : [];
+  });
+  const problems = [...unreadableCells, ...blankCells, ...listPrayerDayProblems(readDay)].map(
+    problem => ({
+      ...problem,
+      rowNumber: row.rowNumber,
+      date,
+      value: getTimeCell(row, mapping, problem.field),
+    }),
+  );
 
   if (problems.some(problem => problem.kind === 'timeOutOfOrder')) {
     return { day: null, problems: problems.filter(problem => problem.kind === 'timeOutOfOrder') };

@@ -41,6 +41,7 @@ export interface TimetableRowProblem {
     | 'duplicateDate'
     | 'differentColumns'
     | 'invalidTime'
+    | 'missingTime'
     | 'missingDates'
     | 'dateOutOfSequence'
     | 'weekdayMismatch'

@@ -40,6 +40,7 @@ const PROBLEM_MESSAGES: Record<TimetableRowProblem['kind'], string> = {
   invalidTime: 'invalid time; cell skipped',
   iqamahBeforeAdhan: 'iqamah before adhan; cell skipped',
   iqamahTooLate: 'iqamah over 6 hours after adhan; cell skipped',
+  missingTime: 'empty cell; the prayer is not listed',
   missingDates: 'the preceding date is missing',
   dateOutOfSequence: 'date out of sequence',
   weekdayMismatch: 'the weekday does not match the date',

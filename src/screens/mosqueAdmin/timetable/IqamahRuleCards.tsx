@@ -32,6 +32,7 @@ function RuleCard({ admin, prayer, onPress }: RuleCardProps): ReactNode {
   return (
     <Card
       padding={12}
+      gap={4}
       onPress={onPress}
       style={[{ alignSelf: 'stretch', justifyContent: 'center' }, isWide && { flex: 1 }]}
     >
@@ -50,15 +51,15 @@ function RuleCard({ admin, prayer, onPress }: RuleCardProps): ReactNode {
           <AppText variant="caption" color="secondary">
             {describeIqamahRule(findIqamahRule(rules, prayer, admin.today), formatters)}
           </AppText>
-          {conflictDate ? (
-            <AppText variant="label" color="warning">
-              {t('timetable.iqamah.shortConflict', {
-                date: formatters.formatDate(conflictDate, 'dayMonthShort'),
-              })}
-            </AppText>
-          ) : null}
         </Column>
       </Row>
+      {conflictDate ? (
+        <AppText variant="label" color="warning">
+          {t('timetable.iqamah.shortConflict', {
+            date: formatters.formatDate(conflictDate, 'dayMonthShort'),
+          })}
+        </AppText>
+      ) : null}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { PRAYER_TIMETABLE_PATHS } from '@riwaq/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../../dev/seed/seedIds';
 import {
   buildMembership,
@@ -23,7 +23,8 @@ async function openScreen(pathSuffix, timetableOverrides) {
 }
 
 async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  const element = await screen.findByText(text);
+  await act(async () => void fireEvent.press(element));
 }
 
 async function openFriday() {

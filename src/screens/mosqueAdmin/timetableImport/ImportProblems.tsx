@@ -8,6 +8,7 @@ import { describeTimeField } from '../timetable/timetableTexts';
 
 /** These rows are imported in full. */
 const WARNING_KINDS: TimetableRowProblem['kind'][] = [
+  'missingTime',
   'missingDates',
   'dateOutOfSequence',
   'weekdayMismatch',

@@ -1,5 +1,5 @@
 import { SPREADSHEET_PATHS, TIMETABLE_IMPORT_PATHS } from '@riwaq/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../../dev/seed/seedIds';
 import { buildMembership, buildUser } from '../../../../dev/standIn/accountFixtures';
 import { addTimetableRoutes, buildSpreadsheet } from '../../../../dev/standIn/timetableFixtures';
@@ -8,7 +8,8 @@ import { createTestApp } from '../../../../dev/testing/app/createTestApp';
 const LINES = ['Date,Fajr,Dhuhr', '2027-01-08,6:21,12:30', '2027-01-09,6:20,12:30'];
 
 async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  const element = await screen.findByText(text);
+  await act(async () => void fireEvent.press(element));
 }
 
 async function chooseFile(lines, byteCount = 100) {
