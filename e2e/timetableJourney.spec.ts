@@ -23,10 +23,10 @@ test('a follower of a new mosque sees its imported times and iqamah rules offlin
 
   await test.step('add iqamah rules', async () => {
     await page.getByRole('link', { name: 'Set iqamah times' }).click();
-    await page.getByRole('button', { name: 'Asr iqamah' }).click();
+    await page.getByRole('button', { name: 'Add a rule for Asr' }).click();
     await page.getByRole('textbox', { name: 'Minutes after the adhan' }).fill('20');
     await page.getByRole('button', { name: 'Save' }).click();
-    await page.getByRole('button', { name: 'Isha iqamah' }).click();
+    await page.getByRole('button', { name: 'Add a rule for Isha' }).click();
     await page.getByRole('radio', { name: 'At a fixed time' }).click();
     await page.getByLabel('Iqamah time', { exact: true }).fill('19:30');
     await page.getByRole('button', { name: 'Save' }).click();
@@ -42,6 +42,10 @@ test('a follower of a new mosque sees its imported times and iqamah rules offlin
     await response;
     await secondPage.goto('/prayer-times');
     await expect(timesCard).toBeVisible();
+    // The app stores the followed mosques under this lock.
+    await secondPage.evaluate(() =>
+      navigator.locks.request('query.getFollowedOrganizations', () => undefined),
+    );
   });
 
   // The reload reaches no API route, so the times must come from the device's storage.
