@@ -38,6 +38,15 @@ export function createMarkEntriesSchema(maxMarks: number): z.ZodType<MarkEntries
   });
 }
 
+/** Undefined is a student who joined the section while the form was open. */
+export type ScoresByStudentId = Record<string, number | null | undefined>;
+
+export function createMarksFormSchema(
+  maxMarks: number,
+): z.ZodType<ScoresByStudentId, ScoresByStudentId> {
+  return z.record(z.string(), createScoreSchema(maxMarks).nullish());
+}
+
 const gradeSchema = z.object({
   letter: createRequiredTextSchema(12),
   // The precision of calculatePercentage, so a displayed percentage always agrees with its grade.

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { calculateScoreTotal, formatPercentage } from './scoreArithmetic';
+import { calculateAverageScore, calculateScoreTotal, formatPercentage } from './scoreArithmetic';
 
 describe('formatPercentage', () => {
   it.each([
@@ -31,5 +31,11 @@ describe('calculateScoreTotal', () => {
 
   it('returns undefined when every score is blank', () => {
     expect(calculateScoreTotal([null], 50)).toBeUndefined();
+  });
+});
+
+describe('calculateAverageScore', () => {
+  it('rounds down to one decimal', () => {
+    expect(calculateAverageScore({ score: 110, maxMarks: 150 }, 50)).toBe(36.6);
   });
 });

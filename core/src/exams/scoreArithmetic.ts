@@ -34,3 +34,10 @@ export function calculatePercentage({ score, maxMarks }: ScoreRatio): number {
 export function formatPercentage(ratio: ScoreRatio): string {
   return `${calculatePercentage(ratio)}%`;
 }
+
+/** The score out of `maxMarks` that equals `total`, rounded down to one decimal. */
+export function calculateAverageScore(total: ScoreRatio, maxMarks: number): number {
+  return (
+    Math.floor((toHundredths(total.score) * maxMarks * 10) / toHundredths(total.maxMarks)) / 10
+  );
+}

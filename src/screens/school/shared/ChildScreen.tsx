@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../../components/layout/Screen';
+import type { StudentKey } from '../../../services/studentRecordsApi';
+import { joinDetails } from '../../../utils/joinDetails';
+import { ChildSwitcher } from './ChildSwitcher';
+import { SelectedChildView } from './SelectedChildView';
+import { useSelectedChild } from './useSelectedChild';
+
+interface ChildScreenProps {
+  organizationId: string;
+  title: string;
+  /** Scrolls by itself. */
+  children: (studentKey: StudentKey) => ReactNode;
+}
+
+/** A family page about the selected child, below the child switcher. */
+export function ChildScreen({ organizationId, title, children }: ChildScreenProps): ReactNode {
+  const { student } = useSelectedChild(organizationId);
+  return (
+    <Screen
+      title={title}
+      subtitle={student && joinDetails(student.name, student.className)}
+      toolbar={<ChildSwitcher organizationId={organizationId} />}
+      isScrollable={false}
+    >
+      <SelectedChildView organizationId={organizationId}>
+        {({ id }) => children({ organizationId, studentId: id })}
+      </SelectedChildView>
+    </Screen>
+  );
+}
