@@ -23,6 +23,7 @@ export const BEHAVIOURS = ['excellent', 'good', 'fair', 'poor'] as const;
 export type Behaviour = (typeof BEHAVIOURS)[number];
 
 export const MAX_MISTAKE_COUNT = 999;
+export const MAX_RESULT_NOTE_LENGTH = 500;
 
 export interface Assignment extends SectionName {
   id: string;

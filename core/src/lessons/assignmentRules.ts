@@ -1,4 +1,4 @@
-import { toHundredths } from '../exams/scoreArithmetic';
+import { sumScores, toHundredths } from '../exams/scoreArithmetic';
 import { findHoliday } from '../school/schoolRules';
 import {
   addCalendarDays,
@@ -9,7 +9,13 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../time/calendarDate';
-import type { Assignment, PreviousResult } from './assignmentApi';
+import type {
+  Assignment,
+  AssignmentSummary,
+  AssignmentWithResults,
+  MarkingSheet,
+  PreviousResult,
+} from './assignmentApi';
 import { getNextPassage, type Passage } from './passageRules';
 
 const TEACHING_DAY_SEARCH_LIMIT = 120;
@@ -62,4 +68,48 @@ export function getNextDueDate(
 /** A student who last recited their own passage continues from it. */
 export function getNextOwnPassage(previousResult: PreviousResult | undefined): Passage | null {
   return previousResult?.ownPassage ? getNextPassage(previousResult.ownPassage) : null;
+}
+
+export function summarizeMarkingSheet({
+  assignment,
+  students,
+  results,
+}: MarkingSheet): AssignmentSummary {
+  return {
+    ...assignment,
+    studentCount: students.length,
+    markedCount: results.length,
+    totalScore: sumScores(results.map(result => result.score)),
+  };
+}
+
+/** For an assignment that is set offline: the previous results that the stored `sheets` hold. */
+export function derivePreviousResults(
+  { sectionId, cycle, subjectId, dueDate }: Assignment,
+  sheets: readonly AssignmentWithResults[],
+): PreviousResult[] {
+  const [latestSheet] = sheets
+    .filter(
+      ({ assignment }) =>
+        assignment.sectionId === sectionId &&
+        assignment.cycle === cycle &&
+        assignment.subjectId === subjectId &&
+        assignment.dueDate < dueDate,
+    )
+    .sort((first, second) => second.assignment.dueDate.localeCompare(first.assignment.dueDate));
+  if (!latestSheet) {
+    return [];
+  }
+  const { assignment, results, previousResults } = latestSheet;
+  return [
+    ...results.map(({ studentId, score, ownPassage }) => ({
+      studentId,
+      score,
+      maxMarks: assignment.fullMarks,
+      ownPassage,
+    })),
+    ...previousResults.filter(
+      ({ studentId }) => !results.some(result => result.studentId === studentId),
+    ),
+  ];
 }

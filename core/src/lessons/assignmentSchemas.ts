@@ -9,7 +9,12 @@ import {
 import { createScoreSchema, fullMarksSchema } from '../exams/examSchemas';
 import { MAX_FULL_MARKS } from '../exams/scoreArithmetic';
 import { findSurah, SURAHS } from '../quran/surahs';
-import { ASSIGNMENT_CYCLES, BEHAVIOURS, MAX_MISTAKE_COUNT } from './assignmentApi';
+import {
+  ASSIGNMENT_CYCLES,
+  BEHAVIOURS,
+  MAX_MISTAKE_COUNT,
+  MAX_RESULT_NOTE_LENGTH,
+} from './assignmentApi';
 
 const MAX_DESCRIPTION_LENGTH = 1000;
 
@@ -30,6 +35,8 @@ export const passageSchema = z
       context.addIssue({ code: 'custom', message: 'endBeforeStart', path: ['ayahTo'] });
     }
   });
+
+export const passageFormSchema = z.object({ passage: passageSchema });
 
 const baseAssignmentSchema = z.object({
   sectionId: idSchema,
@@ -61,7 +68,7 @@ export type AssignmentInput = z.infer<typeof assignmentSchema>;
 export const assignmentResultSchema = z.object({
   mistakeCount: z.int().min(0).max(MAX_MISTAKE_COUNT),
   behaviour: z.enum(BEHAVIOURS),
-  note: createTextSchema(500),
+  note: createTextSchema(MAX_RESULT_NOTE_LENGTH),
   ownPassage: passageSchema.nullable(),
 });
 export type AssignmentResultInput = z.infer<typeof assignmentResultSchema>;

@@ -9,5 +9,7 @@ export const recognitionSchema = z.object({
 });
 export type RecognitionInput = z.infer<typeof recognitionSchema>;
 
+export const recognitionFormSchema = recognitionSchema.extend({ studentId: idSchema });
+
 export const recognitionParamsSchema = schoolRecordParamsSchema.extend({ studentId: idSchema });
 export type RecognitionKey = z.infer<typeof recognitionParamsSchema>;

@@ -25,6 +25,7 @@ export interface ButtonProps extends PressAction {
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   variant?: ButtonVariant;
   isDisabled?: boolean;
   /** The button also shows progress by itself while a promise from `onPress` is pending. */
@@ -38,6 +39,7 @@ export function Button({
   label,
   accessibilityLabel,
   icon,
+  trailingIcon,
   variant = 'primary',
   isDisabled = false,
   isLoading = false,
@@ -75,6 +77,7 @@ export function Button({
       >
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color={content} />}
     </AnimatedPressable>
   );
 }

@@ -1,4 +1,5 @@
 import { attendanceApi } from '../../services/attendanceApi';
+import { currentAssignmentsApi } from '../../services/currentAssignmentsApi';
 import { currentUserApi } from '../../services/currentUserApi';
 import { eventsApi } from '../../services/eventsApi';
 import { inboxApi } from '../../services/inboxApi';
@@ -24,4 +25,5 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
   eventsApi.endpoints.listBookmarkedEvents,
   inboxApi.endpoints.getInbox,
   attendanceApi.endpoints.listTeachingSchools,
+  currentAssignmentsApi.endpoints.listCurrentAssignments,
 ];

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
 import { StudentAttendanceSection } from '../../attendance/student/StudentAttendanceSection';
+import { StudentMarksSection } from '../../exams/student/StudentMarksSection';
+import { StudentRecognitionsSection } from '../../lessons/recognitions/StudentRecognitionsSection';
+import { StudentLessonsSection } from '../../lessons/student/StudentLessonsSection';
 import { EnrolmentActionsSection } from './EnrolmentActionsSection';
 import { EnrolmentHistorySection } from './EnrolmentHistorySection';
 import { GuardiansSection } from './GuardiansSection';
@@ -23,6 +26,9 @@ export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
         </Column>
         <Column>
           <StudentAttendanceSection {...props} />
+          <StudentLessonsSection {...props} />
+          <StudentMarksSection {...props} />
+          <StudentRecognitionsSection {...props} />
           <EnrolmentHistorySection {...props} />
           {props.isAdmin && <EnrolmentActionsSection {...props} />}
         </Column>
