@@ -1,19 +1,17 @@
-import { detect } from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { SpreadsheetError } from './spreadsheetErrors';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-const ENCODING_SAMPLE_BYTE_COUNT = 1024 * 1024;
 /** Includes blank lines, which a spreadsheet program can export by the thousand. */
 const MAX_LINE_COUNT = 100_000;
 
+/** Refuses anything but UTF-8: a guessed code page could misspell names without any error. */
 export function decodeText(data: Buffer): string {
-  const encoding = detect(data.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? '';
-  if (!iconv.encodingExists(encoding)) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(data);
+  } catch {
     throw new SpreadsheetError('SPREADSHEET_UNREADABLE');
   }
-  return iconv.decode(data, encoding);
 }
 
 export function readDelimitedText(text: string): string[][] {

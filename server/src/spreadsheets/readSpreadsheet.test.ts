@@ -13,7 +13,6 @@ it.each([
   ['tabs', 'a\tb\n1\t2'],
   ['mixed line endings', 'a,b\r1,2\r\n'],
   ['a byte order mark', '\uFEFFa,b\n1,2'],
-  ['UTF-16', Buffer.from('\uFEFFa\tb\n1\t2', 'utf16le')],
   ['padding', ' a , b ,,\n,,,\n1,2,,'],
 ])('reads text with %s', async (_description, content) => {
   expect(await readCells(content)).toEqual([
@@ -52,4 +51,10 @@ it.each([
   ['SPREADSHEET_UNPACKS_TOO_LARGE', zipSync({ 'sheet.xml': new Uint8Array(21 * 1024 * 1024) })],
 ])('refuses with %s', async (code, content) => {
   await expect(readCells(content)).rejects.toMatchObject({ code });
+});
+
+it('refuses text that is not UTF-8 and says how to save it', async () => {
+  await expect(readCells(Buffer.from('name\nZoë', 'latin1'))).rejects.toThrow(
+    'Save it as XLSX or CSV UTF-8',
+  );
 });

@@ -12,7 +12,8 @@ const ERROR_MESSAGES = {
   SPREADSHEET_TOO_MANY_COLUMNS: `The file exceeds the limit of ${MAX_SPREADSHEET_COLUMN_COUNT} columns`,
   SPREADSHEET_LEGACY_FORMAT:
     'The file is a legacy .xls or password-protected workbook. Save it as XLSX or CSV',
-  SPREADSHEET_UNREADABLE: 'The file is neither delimited text nor a valid XLSX workbook',
+  SPREADSHEET_UNREADABLE:
+    'The file is neither UTF-8 delimited text nor a valid XLSX workbook. Save it as XLSX or CSV UTF-8',
   SPREADSHEET_UNCLOSED_QUOTE: 'A quoted cell has no closing quotation mark',
   SPREADSHEET_EMPTY: 'The file has no rows',
 };
