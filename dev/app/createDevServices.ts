@@ -1,11 +1,13 @@
 import type { AppServices } from '../../src/platform/appServices';
 import { generateId } from '../../src/utils/generateId';
+import { createFakeBilling, type FakeBilling } from '../standIn/fakeBilling';
 import { createFakeCompass, type FakeCompass } from '../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../standIn/fakeConnectivity';
 import { createFakeDevicePush, type FakeDevicePush } from '../standIn/fakeDevicePush';
 import { createFakeLocation, type FakeLocation } from '../standIn/fakeLocation';
 
 export interface DevServices extends AppServices {
+  billing: FakeBilling;
   compass: FakeCompass;
   connectivity: FakeConnectivity;
   location: FakeLocation;
@@ -18,6 +20,7 @@ export function createDevServices(realServices: AppServices): DevServices {
   realServices.connectivity.subscribe(connectivity.setConnected);
   return {
     ...realServices,
+    billing: createFakeBilling(realServices.clock),
     compass: createFakeCompass(realServices.compass),
     connectivity,
     httpAdapter: connectivity.wrapAdapter(realServices.httpAdapter),

@@ -6,6 +6,7 @@ import { locateDevice } from '../../src/store/locationThunks';
 import type { AppStore } from '../../src/store/storeTypes';
 import { SEED_POSITION } from '../seed/seedIds';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
+import { listBillingCommands } from './billingCommands';
 import type { DevServices } from './createDevServices';
 import { fireLatestMessagePush } from './fireLatestMessagePush';
 
@@ -55,6 +56,7 @@ export function listDeveloperCommands(
       { label: 'Go offline', run: () => services.connectivity.setConnected(false) },
       { label: 'Go online', run: () => services.connectivity.setConnected(true) },
     ],
+    ...listBillingCommands(services.billing, store),
     Push: [{ label: 'Fire a push', run: () => fireLatestMessagePush(services.pushGateway, store) }],
     Email: [
       {

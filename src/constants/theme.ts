@@ -1,12 +1,6 @@
-import {
-  DARK_PALETTE,
-  FIXED_COLORS,
-  getTextDirection,
-  LIGHT_PALETTE,
-  type Language,
-  type Palette,
-} from '@riwaq/core';
+import { getTextDirection, type Language, type Palette } from '@riwaq/core';
 import { Platform } from 'react-native';
+import { DEFAULT_COLOR_THEME, getThemeColors, type ThemeColors } from './colorThemes';
 
 export type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 20 | 24 | 32;
 
@@ -63,21 +57,25 @@ export const TONE_COLORS: Record<Tone, { foreground: keyof Palette; background: 
 export interface AppTheme {
   isDark: boolean;
   isRightToLeft: boolean;
-  colors: Palette & typeof FIXED_COLORS;
+  colors: ThemeColors;
   fonts: Record<FontWeight, string>;
   textAlignments: Record<'start' | 'center' | 'end', 'left' | 'center' | 'right'>;
 }
 
 export type ColorName = keyof AppTheme['colors'];
 
-export function createTheme(isDark: boolean, language: Language): AppTheme {
+export function createTheme(
+  isDark: boolean,
+  language: Language,
+  colorThemeName = DEFAULT_COLOR_THEME,
+): AppTheme {
   const isRightToLeft = getTextDirection(language) === 'rtl';
   // Phones mirror `left` and `right` in a right-to-left layout. Browsers do not.
   const startsAtRight = isRightToLeft && Platform.OS === 'web';
   return {
     isDark,
     isRightToLeft,
-    colors: { ...FIXED_COLORS, ...(isDark ? DARK_PALETTE : LIGHT_PALETTE) },
+    colors: getThemeColors(colorThemeName, isDark),
     fonts: FONT_FAMILIES[language],
     textAlignments: {
       start: startsAtRight ? 'right' : 'left',

@@ -1,5 +1,7 @@
 import { useReleaseNotice } from '../hooks/useReleaseNotice';
 import { useInboxPolling } from '../hooks/useInbox';
+import { useLanguageSync } from '../hooks/useLanguageSync';
+import { usePurchaseSync } from '../hooks/usePurchaseSync';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useReminderScheduling } from '../screens/reminders/useReminderScheduling';
 
@@ -9,5 +11,7 @@ export function BackgroundTasks(): null {
   useInboxPolling();
   usePushRegistration();
   useReleaseNotice();
+  useLanguageSync();
+  usePurchaseSync();
   return null;
 }

@@ -5,13 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../components/artwork/Logo';
 import { AppText } from '../components/common/AppText';
-import { Avatar } from '../components/common/Avatar';
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
+import { CurrentUserAvatar } from '../components/common/CurrentUserAvatar';
+import { IconButton } from '../components/common/IconButton';
 import { Column, Row } from '../components/layout/Flex';
 import type { AppTheme } from '../constants/theme';
 import { useStyles } from '../hooks/useAppTheme';
-import { useActiveMembership, useCurrentUser, useIsSignedIn } from '../hooks/useCurrentUser';
+import { useActiveMembership, useIsSignedIn } from '../hooks/useCurrentUser';
 import { MembershipSwitcher } from '../screens/portal/MembershipSwitcher';
 import { usePortalGroups, useTabItems, type NavigationItem } from './navigationItems';
 import { findRoute, type NamedRoute } from './routeRegistry';
@@ -68,11 +69,10 @@ function PortalLinks({ membership, portalTab, currentRoute }: PortalLinksProps):
 
 function AccountLink(): ReactNode {
   const { t } = useTranslation();
-  const user = useCurrentUser();
   return (
     <Card padding={8} to={{ screen: 'Account' }}>
       <Row gap={12}>
-        <Avatar name={user?.name ?? ''} />
+        <CurrentUserAvatar />
         <Column isExpanded gap={0}>
           <AppText weight="bold">{t('navigation.account')}</AppText>
           <AppText variant="caption" color="secondary">
@@ -81,6 +81,22 @@ function AccountLink(): ReactNode {
         </Column>
       </Row>
     </Card>
+  );
+}
+
+function GuestLinks(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Button
+        isExpanded
+        variant="tinted"
+        icon="login"
+        label={t('auth.signIn')}
+        to={{ screen: 'SignIn' }}
+      />
+      <IconButton icon="cog-outline" label={t('navigation.settings')} to={{ screen: 'Account' }} />
+    </Row>
   );
 }
 
@@ -118,11 +134,7 @@ export function Sidebar({ focusedRoute }: { focusedRoute: FocusedRoute }): React
           );
         })}
       </ScrollView>
-      {isSignedIn ? (
-        <AccountLink />
-      ) : (
-        <Button variant="tinted" icon="login" label={t('auth.signIn')} to={{ screen: 'SignIn' }} />
-      )}
+      {isSignedIn ? <AccountLink /> : <GuestLinks />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import type { Clock } from '@riwaq/core';
 import type { AxiosAdapter } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Compass } from './compass';
 import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInputProps } from './dateTimeInput';
+import type { DeviceDetails } from './deviceDetails';
 import type { DeviceLocale } from './deviceLocale';
 import type { FilePicker } from './filePicker';
 import type { GridCellInputProps } from './gridCellInput';
@@ -25,6 +27,8 @@ export interface AppServices {
   /** The server's origin, with no trailing slash. */
   serverUrl: string;
   httpAdapter: AxiosAdapter;
+  /** Null in a browser, which has no app store. */
+  billing: Billing | null;
   /** Null on a phone. */
   browserTab: BrowserTab | null;
   clock: Clock;
@@ -32,6 +36,7 @@ export interface AppServices {
   connectivity: Connectivity;
   filePicker: FilePicker;
   fontLoader: FontLoader;
+  getDeviceDetails: () => DeviceDetails;
   haptics: Haptics;
   instanceCoordinator: InstanceCoordinator;
   locale: DeviceLocale;

@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CalculationSettings, Language, TimeFormat } from '@riwaq/core';
+import { DEFAULT_COLOR_THEME, type ColorThemeName } from '../constants/colorThemes';
 
 export interface Settings {
   colorScheme: 'system' | 'light' | 'dark';
+  /** Read it through useColorThemeName, which checks for Premium. */
+  colorTheme: ColorThemeName;
   language: 'system' | Language;
   timeFormat: 'system' | TimeFormat;
   /** For the current location. A mosque's times use the mosque's own settings. */
@@ -11,6 +14,7 @@ export interface Settings {
 
 const initialState: Settings = {
   colorScheme: 'system',
+  colorTheme: DEFAULT_COLOR_THEME,
   language: 'system',
   timeFormat: 'system',
   calculation: { method: 'MuslimWorldLeague', asrSchool: 'standard' },

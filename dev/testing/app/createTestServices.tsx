@@ -5,6 +5,7 @@ import { bundledFontLoader } from '../../../src/platform/fontLoader';
 import { createSingleInstanceCoordinator } from '../../../src/platform/native/singleInstanceCoordinator';
 import { createMemoryTokenStorage, type KeyValueStorage } from '../../../src/platform/storage';
 import { SEED_POSITION } from '../../seed/seedIds';
+import { createFakeBilling, type FakeBilling } from '../../standIn/fakeBilling';
 import { createFakeClock, type FakeClock } from '../../standIn/fakeClock';
 import { createFakeCompass, type FakeCompass } from '../../standIn/fakeCompass';
 import { createFakeConnectivity, type FakeConnectivity } from '../../standIn/fakeConnectivity';
@@ -17,6 +18,7 @@ import {
 import type { StandInServer } from '../../standIn/standInServer';
 
 export interface TestServices extends AppServices {
+  billing: FakeBilling;
   clock: FakeClock;
   compass: FakeCompass;
   connectivity: FakeConnectivity;
@@ -35,16 +37,19 @@ export function createMemoryStorage(): KeyValueStorage {
 }
 
 export function createTestServices(server: StandInServer): TestServices {
+  const clock = createFakeClock();
   const connectivity = createFakeConnectivity();
   return {
     serverUrl: 'https://riwaq.test',
     httpAdapter: connectivity.wrapAdapter(server.adapter),
+    billing: createFakeBilling(clock),
     browserTab: null,
-    clock: createFakeClock(),
+    clock,
     compass: createFakeCompass(),
     connectivity,
     filePicker: { pickImages: async () => [], pickSpreadsheet: async () => [], DropTarget: null },
     fontLoader: bundledFontLoader,
+    getDeviceDetails: () => ({ appVersion: '1.0 (1)', system: 'iOS 18.0', model: 'Test phone' }),
     haptics: { playFeedback: () => undefined },
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: {

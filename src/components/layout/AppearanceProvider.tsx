@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { createTheme } from '../../constants/theme';
 import { AppThemeContext } from '../../hooks/useAppTheme';
+import { useColorThemeName } from '../../hooks/useColorThemeName';
 import { ReducedMotionContext, useSystemReducedMotion } from '../../hooks/useIsReducedMotion';
 import { toSupportedLanguage, useLanguage } from '../../hooks/useLanguage';
 import { applyLanguage } from '../../i18n/i18n';
@@ -15,6 +16,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const systemColorScheme = useColorScheme();
   const isReducedMotion = useSystemReducedMotion();
   const language = useLanguage();
+  const colorThemeName = useColorThemeName();
   const [hasLoadedLanguage, setHasLoadedLanguage] = useState(false);
 
   const preferredLanguage =
@@ -23,7 +25,10 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       : settings.language;
   const isDark =
     (settings.colorScheme === 'system' ? systemColorScheme : settings.colorScheme) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, language), [isDark, language]);
+  const theme = useMemo(
+    () => createTheme(isDark, language, colorThemeName),
+    [isDark, language, colorThemeName],
+  );
 
   useEffect(() => {
     applyLanguage(preferredLanguage)

@@ -6,7 +6,9 @@ import Config from 'react-native-config';
 import type { AppServices } from '../appServices';
 import { bundledFontLoader } from '../fontLoader';
 import { STORAGE_DATABASE_NAME } from '../storage';
+import { getNativeDeviceDetails } from './getNativeDeviceDetails';
 import { createKeychainTokenStorage } from './keychainTokenStorage';
+import { nativeBilling } from './nativeBilling';
 import { nativeCompass } from './nativeCompass';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
@@ -28,12 +30,14 @@ export function createNativeServices(serverUrl: string): AppServices {
   return {
     serverUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    billing: nativeBilling,
     browserTab: null,
     clock: systemClock,
     compass: nativeCompass,
     connectivity: nativeConnectivity,
     filePicker: nativeFilePicker,
     fontLoader: bundledFontLoader,
+    getDeviceDetails: getNativeDeviceDetails,
     haptics: nativeHaptics,
     instanceCoordinator: createSingleInstanceCoordinator(),
     locale: nativeLocale,

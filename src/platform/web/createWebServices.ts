@@ -4,6 +4,7 @@ import axios from 'axios';
 import { lazy } from 'react';
 import type { AppServices } from '../appServices';
 import { createMemoryTokenStorage, STORAGE_DATABASE_NAME } from '../storage';
+import { getWebDeviceDetails } from './getWebDeviceDetails';
 import { createTabCoordinator } from './tabCoordinator';
 import { webCompass } from './webCompass';
 import { webBrowserTab } from './webBrowserTab';
@@ -27,12 +28,14 @@ export function createWebServices(): AppServices {
   return {
     serverUrl: window.location.origin,
     httpAdapter: axios.getAdapter('xhr'),
+    billing: null,
     browserTab: webBrowserTab,
     clock: systemClock,
     compass: webCompass,
     connectivity: webConnectivity,
     filePicker: webFilePicker,
     fontLoader: webFontLoader,
+    getDeviceDetails: getWebDeviceDetails,
     haptics: webHaptics,
     instanceCoordinator: createTabCoordinator(),
     locale: webLocale,

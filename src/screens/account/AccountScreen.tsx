@@ -1,27 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/common/Avatar';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
+import { Column } from '../../components/layout/Flex';
+import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { RoleLinks } from '../onboarding/RoleLinks';
+import { useIsSignedIn } from '../../hooks/useCurrentUser';
+import { AppearanceSection } from './AppearanceSection';
+import { AppInformationSection } from './AppInformationSection';
+import { DataSection } from './DataSection';
+import { GuestCard } from './GuestCard';
+import { OrganizationsSection } from './OrganizationsSection';
+import { PreferencesSection } from './PreferencesSection';
+import { PremiumLinkCard } from './PremiumLinkCard';
+import { ProfileCard } from './ProfileCard';
+import { SecuritySection } from './SecuritySection';
 import { SignOutButton } from './SignOutButton';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const isSignedIn = useIsSignedIn();
   return (
-    <Screen isNarrow title={t('navigation.account')}>
-      {user && (
-        <RowGroup>
-          <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
-        </RowGroup>
-      )}
+    <Screen title={isSignedIn ? t('navigation.account') : t('navigation.settings')}>
+      <Grid wideColumnCount={2} gap={16}>
+        {isSignedIn ? <ProfileCard /> : <GuestCard />}
+        <PremiumLinkCard />
+      </Grid>
       <VerifyEmailNotice />
-      <RoleLinks />
-      <SignOutButton />
+      <Grid wideColumnCount={2} gap={16}>
+        <Column>
+          <AppearanceSection />
+          <PreferencesSection />
+          {isSignedIn && <OrganizationsSection />}
+        </Column>
+        <Column>
+          {isSignedIn && <SecuritySection />}
+          {isSignedIn && <DataSection />}
+          <AppInformationSection />
+          {isSignedIn && <SignOutButton />}
+        </Column>
+      </Grid>
     </Screen>
   );
 }

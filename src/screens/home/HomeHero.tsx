@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
 import { SkyBackground } from '../../components/artwork/SkyBackground';
-import { Avatar } from '../../components/common/Avatar';
+import { CurrentUserAvatar } from '../../components/common/CurrentUserAvatar';
 import { Column, Row } from '../../components/layout/Flex';
 import { MIN_TOUCH_SIZE, RADII, WIDE_GUTTER } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
 
 interface HomeHeroProps {
@@ -21,7 +20,6 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const user = useCurrentUser();
 
   return (
     <Column
@@ -43,7 +41,7 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
             to={{ screen: 'Account' }}
             style={styles.accountLink}
           >
-            <Avatar isOnSky name={user?.name ?? ''} size={MIN_TOUCH_SIZE} />
+            <CurrentUserAvatar isOnSky size={MIN_TOUCH_SIZE} />
           </AnimatedPressable>
         )}
       </Row>

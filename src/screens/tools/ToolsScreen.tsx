@@ -36,7 +36,12 @@ function CommunitySection(): ReactNode {
 export function ToolsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('tools.title')}>
+    <Screen
+      title={t('tools.title')}
+      actions={[
+        { icon: 'cog-outline', label: t('navigation.settings'), to: { screen: 'Account' } },
+      ]}
+    >
       <EntranceTransition>
         <ContinueReadingCard />
       </EntranceTransition>

@@ -2,11 +2,11 @@ import { BASMALA, getSurah, hasBasmalaHeading } from '@riwaq/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ArchBackground } from '../../../components/artwork/ArchBackground';
 import { AppText } from '../../../components/common/AppText';
 import { Column } from '../../../components/layout/Flex';
 import { ScriptureText } from '../../../components/quran/ScriptureText';
 import { RADII } from '../../../constants/theme';
-import { ArchBackground } from './ArchBackground';
 import { useQuranLabels } from './useQuranLabels';
 import { ViewModeSwitch } from './ViewModeSwitch';
 

@@ -21,6 +21,7 @@ function HistoryContent(): ReactNode {
         icon="chart-bar"
         title={t('tools.history.supportersOnly.title')}
         message={t('tools.history.supportersOnly.message')}
+        action={{ label: t('premium.open'), to: { screen: 'Premium' } }}
         secondaryAction={{ label: t('tools.history.keepCounting'), onPress: goBack }}
       />
     );

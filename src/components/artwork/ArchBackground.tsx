@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { BrandGradient } from '../../../components/artwork/BrandGradient';
-import { Row } from '../../../components/layout/Flex';
-import { useAppTheme } from '../../../hooks/useAppTheme';
+import { BrandGradient } from './BrandGradient';
+import { Row } from '../layout/Flex';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 const ARCH_PAIR_PATH = [1, 61]
   .map(x => `M${x} 106V41c0-22 16-29 25-40c9 11 25 18 25 40v65`)
