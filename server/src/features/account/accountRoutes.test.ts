@@ -5,7 +5,11 @@ import {
   createListing,
   createOffer,
 } from '../../../../dev/testing/server/communityBuilders';
-import { createSchool, createStudent } from '../../../../dev/testing/server/schoolBuilders';
+import {
+  createSchool,
+  createSchoolRow,
+  createStudent,
+} from '../../../../dev/testing/server/schoolBuilders';
 import { createTestClient, setUpTestServer } from '../../../../dev/testing/server/testServer';
 
 const PASSWORD = 'correct horse';
@@ -33,6 +37,28 @@ async function readEmailedToken(email) {
     .listEmails(email)
     .at(-1)
     .text.match(/token=([\w-]+)/)[1];
+}
+
+async function createFeeCharge(school) {
+  const date = '2027-01-07';
+  const feeId = await createSchoolRow(server, school, 'fees', {
+    class_id: school.classId,
+    name: 'Books',
+    amount: 3000,
+    frequency: 'once',
+    due_day: 7,
+    bills_from: date,
+    processed_on: date,
+  });
+  await createSchoolRow(server, school, 'fee_charges', {
+    fee_id: feeId,
+    student_id: school.studentId,
+    term_id: school.termId,
+    period_key: 'once',
+    period_start: date,
+    due_date: date,
+    amount: 3000,
+  });
 }
 
 it.each([
@@ -207,5 +233,17 @@ describe('the export', () => {
     const { body } = await school.parent.get('/me/export');
 
     expect(body.enrolments).toMatchObject([{ student: 'Aisha Mansour', class: 'Hifz 1' }]);
+  });
+
+  it.each([
+    ['parent', 1],
+    ['student', 0],
+  ])('gives a %s %i of the student’s fee charges', async (role, expectedCount) => {
+    const school = await createSchool(server);
+    await createFeeCharge(school);
+
+    const { body } = await school[role].get('/me/export');
+
+    expect(body.fee_charges).toHaveLength(expectedCount);
   });
 });

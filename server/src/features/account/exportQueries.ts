@@ -2,8 +2,11 @@ import type { AccountExport } from '@riwaq/core';
 import { queryRow, type Database } from '../../database/queries';
 import { PERSONAL_EXPORT_SQL } from './personalExportSql';
 import { SCHOOL_EXPORT_SQL } from './schoolExportSql';
+import { STUDENT_EXPORT_SQL } from './studentExportSql';
 
-const EXPORT_COLUMNS = Object.entries({ ...PERSONAL_EXPORT_SQL, ...SCHOOL_EXPORT_SQL }).map(
+const EXPORT_SQL = { ...PERSONAL_EXPORT_SQL, ...SCHOOL_EXPORT_SQL, ...STUDENT_EXPORT_SQL };
+
+const EXPORT_COLUMNS = Object.entries(EXPORT_SQL).map(
   ([tableName, sql]) =>
     `(SELECT coalesce(json_agg(exported), '[]') FROM (${sql}) exported) AS ${tableName}`,
 );
