@@ -16,6 +16,12 @@ function readDay(headers, times) {
 }
 
 describe('columns', () => {
+  it('names a column of times that it does not import', () => {
+    const parsed = parseLines([`Date,${HEADERS},Midnight`, `2027-01-01,${TIMES},23:15`]);
+
+    expect(parsed.skippedTimeColumns).toEqual(['Midnight']);
+  });
+
   it.each([
     'Fadjr,Dhohr,Asr,Magreb,Ishaa',
     'Sobh,Dohr,Assr,Maghreb,Icha',

@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '../api/commonSchemas';
 import { PRAYERS, type Prayer } from '../prayer/prayerTypes';
 import type { Spreadsheet, SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
-import { extractTable, hasDifferentColumns, type TimesTable } from './extractTable';
+import { extractTable, hasDifferentColumns, isTimeCell, type TimesTable } from './extractTable';
 import { proposeMapping } from './proposeMapping';
 import { readRowDates } from './readRowDates';
 import { readRowTimes } from './readRowTimes';
@@ -11,7 +11,7 @@ import {
   listWeekdayWarnings,
   type DatedRow,
 } from './sequenceWarnings';
-import { getFieldCell } from './tableColumns';
+import { getFieldCell, isTrueForMost, listColumns } from './tableColumns';
 import type {
   ImportedDay,
   TimetableAnswers,
@@ -39,6 +39,8 @@ export interface ParsedTimetable {
   isMappingInferred: boolean;
   /** Prayers that no column holds. */
   missingPrayers: Prayer[];
+  /** The headers, or else the numbers, of the columns of times that `mapping` leaves out. */
+  skippedTimeColumns: string[];
   questions: TimetableQuestion[];
   answers: TimetableAnswers;
   /** In date order. */
@@ -53,6 +55,12 @@ function listMissingPrayers(mapping: TimetableMapping): Prayer[] {
   return PRAYERS.filter(
     prayer => !fields.includes(`${prayer}.adhan`) && !fields.includes(`${prayer}.iqamah`),
   );
+}
+
+function listSkippedTimeColumns(table: TimesTable, mapping: TimetableMapping): string[] {
+  return listColumns(table)
+    .filter(({ index, samples }) => !mapping[index] && isTrueForMost(samples, isTimeCell))
+    .map(({ index, header }) => header || String(index + 1));
 }
 
 function getDateText(row: SpreadsheetRow, mapping: TimetableMapping): string {
@@ -124,6 +132,7 @@ export function parseTimetable(
     mapping,
     isMappingInferred: isInferred,
     missingPrayers: listMissingPrayers(mapping),
+    skippedTimeColumns: listSkippedTimeColumns(table, mapping),
     questions: [],
     answers: {},
     days: [],

@@ -83,6 +83,11 @@ function listWarnings(parsed: ParsedTimetable, givenAnswers: TimetableAnswers): 
   if (parsed.isMappingInferred) {
     warnings.push('The prayer columns were inferred from their times; check `columns`');
   }
+  if (parsed.skippedTimeColumns.length > 0) {
+    warnings.push(
+      `Columns of times that are not imported: ${parsed.skippedTimeColumns.join(', ')}`,
+    );
+  }
   if (parsed.missingPrayers.length > 0) {
     warnings.push(`No column for ${parsed.missingPrayers.join(', ')}`);
   }

@@ -12,7 +12,7 @@ interface ImportNoticesProps {
 
 /** What concerns the whole file. Problems of single rows are listed by ImportProblems. */
 export function ImportNotices({
-  parsed: { status, isMappingInferred, missingPrayers },
+  parsed: { status, isMappingInferred, missingPrayers, skippedTimeColumns },
   comparison: { days, hasPrefilledAdhans, divergentDayCount },
   today,
 }: ImportNoticesProps): ReactNode {
@@ -37,6 +37,13 @@ export function ImportNotices({
       )}
       {isMappingInferred && (
         <Notice tone="warning" message={t('timetableImport.notices.inferred')} />
+      )}
+      {skippedTimeColumns.length > 0 && (
+        <Notice
+          message={t('timetableImport.notices.skippedColumns', {
+            columns: joinDetails(...skippedTimeColumns),
+          })}
+        />
       )}
       {missingPrayers.length > 0 && (
         <Notice tone="warning" message={t('timetableImport.notices.missingPrayers', { prayers })} />
