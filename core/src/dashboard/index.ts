@@ -1,1 +1,4 @@
-export {};
+export * from './activityApi';
+export * from './dashboardApi';
+export * from './dashboardRules';
+export * from './dashboardSchemas';

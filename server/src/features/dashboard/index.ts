@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../serverFeature';
+import { registerDashboardRoutes } from './dashboardRoutes';
 
-export const dashboardFeature: ServerFeature = {};
+export const dashboardFeature: ServerFeature = { apiRoutes: [registerDashboardRoutes] };

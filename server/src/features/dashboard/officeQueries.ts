@@ -1,0 +1,37 @@
+import type { DateRange, OfficeStatistics } from '@riwaq/core';
+import { queryRow, type Database } from '../../database/queries';
+import type { OrganizationAccess } from '../../http/authorization';
+
+export function getOfficeStatistics(
+  database: Database,
+  { organizationId, today, timeZone }: OrganizationAccess,
+  { startDate, endDate }: DateRange,
+): Promise<OfficeStatistics> {
+  return queryRow(
+    database,
+    `SELECT
+       (SELECT json_build_object(
+          'collectedAmount', (
+            SELECT coalesce(sum(amount), 0) FROM fee_payments
+            WHERE organization_id = $1 AND paid_on BETWEEN $3 AND $4 AND reversed_on IS NULL
+          ),
+          'dueAmount', coalesce(sum(balance) FILTER (WHERE $2 BETWEEN period_start AND due_date), 0),
+          'overdueAmount', coalesce(sum(balance) FILTER (WHERE due_date < $2), 0),
+          'overdueStudentCount', count(DISTINCT student_id) FILTER (WHERE due_date < $2)
+        ) FROM fee_charges WHERE organization_id = $1 AND balance > 0
+       ) AS fees,
+       (SELECT json_build_object(
+          'lentCount', count(*) FILTER (WHERE lent_on BETWEEN $3 AND $4),
+          'loanedCount', count(*) FILTER (WHERE closed_on IS NULL),
+          'overdueCount', count(*) FILTER (WHERE closed_on IS NULL AND due_date < $2)
+        ) FROM library_loans WHERE organization_id = $1
+       ) AS library,
+       (SELECT json_build_object(
+          'submittedCount', count(*), 'oldestDate', (min(submitted_at) AT TIME ZONE $5)::date
+        ) FROM applications WHERE organization_id = $1 AND status = 'submitted'
+       ) AS applications,
+       (SELECT count(*) FROM verdicts WHERE organization_id = $1 AND status = 'pending'
+       ) AS "pendingVerdictCount"`,
+    [organizationId, today, startDate, endDate, timeZone],
+  );
+}
