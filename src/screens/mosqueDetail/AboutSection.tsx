@@ -8,6 +8,7 @@ import { MarkdownText } from '../../components/common/MarkdownText';
 import { RowGroup } from '../../components/common/RowGroup';
 import { openDirections } from '../../utils/openDirections';
 import { SchoolPrograms } from '../school/applicant/SchoolPrograms';
+import { SchoolVerdicts } from '../school/verdicts/SchoolVerdicts';
 
 export function AboutSection({ organization }: { organization: OrganizationDetail }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,12 @@ export function AboutSection({ organization }: { organization: OrganizationDetai
           <MarkdownText markdown={about} />
         </Card>
       ) : null}
-      {organization.type === 'school' && <SchoolPrograms organizationId={organization.id} />}
+      {organization.type === 'school' && (
+        <>
+          <SchoolPrograms organizationId={organization.id} />
+          <SchoolVerdicts organizationId={organization.id} />
+        </>
+      )}
       <RowGroup>
         <ListRow
           icon="map-marker-outline"

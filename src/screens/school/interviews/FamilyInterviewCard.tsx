@@ -1,0 +1,54 @@
+import type { Interview, StudentSummary } from '@riwaq/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { Row } from '../../../components/layout/Flex';
+import { useWrite } from '../../../hooks/useWrite';
+import { confirmInterview } from '../../../services/interviewsApi';
+import { AppointmentSummary } from './AppointmentSummary';
+import { TeacherSummary } from './TeacherSummary';
+import { useCancelInterview } from './useCancelInterview';
+
+interface FamilyInterviewCardProps {
+  interview: Interview;
+  student: StudentSummary;
+}
+
+export function FamilyInterviewCard({ interview, student }: FamilyInterviewCardProps): ReactNode {
+  const { t } = useTranslation();
+  const sendWrite = useWrite();
+  const requestCancellation = useCancelInterview(interview);
+  const { organizationId, teacherId, teacherName, note } = interview;
+  const isProposed = interview.status === 'proposed';
+
+  return (
+    <Card accessibilityLabel={t('interviews.withTeacher', { name: teacherName })}>
+      <AppointmentSummary organizationId={organizationId} appointment={interview} />
+      <TeacherSummary
+        organizationId={organizationId}
+        student={student}
+        teacher={{ id: teacherId, name: teacherName }}
+      />
+      {note ? <Notice tone="neutral" icon="comment-text-outline" message={note} /> : null}
+      <Row>
+        <Button
+          isCompact
+          isExpanded
+          variant="secondary"
+          label={isProposed ? t('interviews.confirm.decline') : t('interviews.cancel.action')}
+          onPress={requestCancellation}
+        />
+        {isProposed && (
+          <Button
+            isCompact
+            isExpanded
+            label={t('interviews.confirm.action')}
+            onPress={() => sendWrite(confirmInterview(interview), t('interviews.confirm.done'))}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
