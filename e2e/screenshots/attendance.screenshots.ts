@@ -29,6 +29,7 @@ test('taking a register', async ({ page, server }) => {
   await getStatusButton(page, 4, 'Late').click();
   await getStatusButton(page, 6, 'Excused').click();
   await captureScreen(page, 'attendance/sheet');
+  await page.setViewportSize({ width: 390, height: 844 });
   await captureSheet(page, 'Change date or subject', 'attendance/register-picker');
 
   await page.context().setOffline(true);

@@ -27,6 +27,10 @@ export function calculateAttendanceRate({
   return recordCount === 0 ? null : (present + late) / recordCount;
 }
 
+export function formatAttendanceRate(rate: number | null): string {
+  return rate === null ? '–' : `${Math.round(rate * 100)}%`;
+}
+
 /** The status that represents a date on which a student is in several registers. */
 export function findMostSevereStatus(
   statuses: readonly AttendanceStatus[],

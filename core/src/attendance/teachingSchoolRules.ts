@@ -52,8 +52,8 @@ export function isSectionMeetingDate(
 function listDailyRegisters(school: TeachingSchool, date: CalendarDate): TeachingClass[] {
   const { organizationId, userId } = school;
   const teacherIds = [userId, ...listCoveredTeacherIds(school.substitutions, userId, date)];
-  return school.sections
-    .filter(section => teacherIds.some(teacherId => teacherId === section.classTeacherId))
+  return [...new Set(teacherIds)]
+    .flatMap(teacherId => school.sections.filter(section => section.classTeacherId === teacherId))
     .filter(section => isSectionMeetingDate(school, section.id, date))
     .map(({ id, className, sectionName, classTeacherId }) => ({
       registerKey: { organizationId, sectionId: id, subjectId: null, date },

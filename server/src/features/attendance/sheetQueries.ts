@@ -8,9 +8,13 @@ function toKeyValues({ organizationId, sectionId, date, subjectId }: RegisterKey
   return [organizationId, sectionId, date, subjectId];
 }
 
-/** A recorded student stays on the sheet even if a move or withdrawal was later backdated. */
+/**
+ * A recorded student stays on the sheet even if a move or withdrawal was later backdated.
+ * With `period @> $3`, the planner would also scan the index of every school's enrolments.
+ */
 const SHEET_STUDENT_IDS_SQL = `
-  SELECT student_id FROM enrolments WHERE section_id = $2 AND period @> $3::date
+  SELECT student_id FROM enrolments
+  WHERE section_id = $2 AND joined_on <= $3::date AND (left_on IS NULL OR left_on > $3)
   UNION
   SELECT student_id FROM attendance
   WHERE section_id = $2 AND date = $3 AND subject_id IS NOT DISTINCT FROM $4::uuid`;
@@ -20,7 +24,7 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
     database,
     `SELECT sections.organization_id AS "organizationId", sections.id AS "sectionId",
             $3::date AS date, $4::uuid AS "subjectId",
-            classes.name AS "className", sections.name AS "sectionName",
+            (SELECT name FROM classes WHERE id = class_id) AS "className", name AS "sectionName",
             (SELECT name FROM subjects WHERE id = $4) AS "subjectName",
             (SELECT min(name) FROM holidays
              WHERE organization_id = $1 AND $3 BETWEEN start_date AND end_date) AS "holidayName",
@@ -34,7 +38,7 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
               WHERE id = ANY(ARRAY(${SHEET_STUDENT_IDS_SQL}))
               ORDER BY search_name, id
             )) AS rows
-     FROM sections JOIN classes ON classes.id = class_id
+     FROM sections
      WHERE sections.organization_id = $1 AND sections.id = $2`,
     toKeyValues(key),
   );

@@ -39,7 +39,7 @@ export function registerSheetRoutes(router: Router, context: ServerContext): voi
     const key = parseRegisterKey(request);
     await requireRegisterRight(pool, access, 'record', key);
     const save = attendanceSaveSchema.parse(request.body);
-    response.json(await saveAttendance(context, access, key, save));
+    response.json(await saveAttendance(pool, key, save, access.today));
   });
 
   router.delete(ATTENDANCE_PATHS.sheet, async (request, response) => {

@@ -2,23 +2,24 @@ import {
   listAttendanceConflicts,
   type AttendanceSave,
   type AttendanceSaveResult,
+  type CalendarDate,
   type RegisterKey,
 } from '@riwaq/core';
+import type { Pool } from 'pg';
 import { runInTransaction } from '../../database/queries';
-import type { OrganizationAccess } from '../../http/authorization';
 import { ConflictError } from '../../http/httpErrors';
-import type { ServerContext } from '../../serverContext';
-import { sendAbsenceMessages } from './sendAbsenceMessages';
+import { enqueueJob } from '../../jobs/jobQueue';
+import { sendAbsenceMessagesJob } from './absenceJobs';
 import { getStoredSheet, upsertAttendance } from './sheetQueries';
 
 export async function saveAttendance(
-  { pool, clock }: ServerContext,
-  access: OrganizationAccess,
+  pool: Pool,
   key: RegisterKey,
   save: AttendanceSave,
+  today: CalendarDate,
 ): Promise<AttendanceSaveResult> {
-  if (key.date > access.today) {
-    throw new ConflictError('ATTENDANCE_DATE_IN_FUTURE', { date: key.date, today: access.today });
+  if (key.date > today) {
+    throw new ConflictError('ATTENDANCE_DATE_IN_FUTURE', { date: key.date, today });
   }
   return runInTransaction(pool, async client => {
     await upsertAttendance(client, key, save);
@@ -27,11 +28,12 @@ export async function saveAttendance(
       // Throwing rolls the upsert back.
       throw new ConflictError('ATTENDANCE_ON_HOLIDAY', { holidayName: sheet.holidayName });
     }
-    const submittedIds = new Set(save.entries.map(entry => entry.studentId));
-    const absentStudents = sheet.rows.filter(
-      row => submittedIds.has(row.id) && row.record?.status === 'absent',
-    );
-    await sendAbsenceMessages(client, access, { date: key.date, absentStudents }, clock.getNow());
+    const absentIds = save.entries
+      .filter(entry => entry.status === 'absent')
+      .map(entry => entry.studentId);
+    if (absentIds.length > 0) {
+      await enqueueJob(client, sendAbsenceMessagesJob, { studentIds: absentIds, date: key.date });
+    }
     return {
       sheet: { ...sheet, canRecord: true },
       conflicts: listAttendanceConflicts(save.entries, sheet.rows),

@@ -5,7 +5,6 @@ import {
   type Language,
   type NamedRegister,
 } from '@riwaq/core';
-import { t } from 'i18next';
 import type { Tone } from '../../../constants/theme';
 import { joinDetails } from '../../../utils/joinDetails';
 
@@ -18,10 +17,6 @@ export const STATUS_TONES: Record<AttendanceStatus, Tone> = {
   late: 'warning',
   excused: 'info',
 };
-
-export function formatAttendanceRate(rate: number | null): string {
-  return rate === null ? '–' : t('attendance.percent', { value: Math.round(rate * 100) });
-}
 
 export function getRateTone(rate: number | null): Tone {
   if (rate === null) {

@@ -68,14 +68,16 @@ export function DayColumn({ day, isToday, actions, ...slotProps }: DayColumnProp
         </Column>
       )}
       {actions && day.holidayName === undefined && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="plus"
-          label={t('common.add')}
-          accessibilityLabel={t('schedule.slot.addOnWeekday', { weekday: weekdayName })}
-          onPress={() => actions.addSlot(day)}
-        />
+        <Column style={{ marginTop: 'auto' }}>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="plus"
+            label={t('common.add')}
+            accessibilityLabel={t('schedule.slot.addOnWeekday', { weekday: weekdayName })}
+            onPress={() => actions.addSlot(day)}
+          />
+        </Column>
       )}
     </Card>
   );

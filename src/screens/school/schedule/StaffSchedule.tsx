@@ -6,10 +6,9 @@ import type { HeaderAction } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
-import { useHasRole } from '../../../hooks/useCurrentUser';
+import { useHasRole, useMembership } from '../../../hooks/useCurrentUser';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
 import { useGetTermScheduleQuery } from '../../../services/scheduleApi';
-import { useDateRangeFormatter } from '../shared/useDateRangeFormatter';
 import type { SlotActions } from './DayColumn';
 import type { ScheduleOwner } from './scheduleDays';
 import { ScheduleToolbar } from './ScheduleToolbar';
@@ -27,7 +26,7 @@ interface StaffScheduleProps extends OrganizationParams {
 export function StaffSchedule(props: StaffScheduleProps): ReactNode {
   const { organizationId, school, term, owner } = props;
   const { t } = useTranslation();
-  const formatDateRange = useDateRangeFormatter();
+  const { organizationName } = useMembership(organizationId);
   const isAdmin = useHasRole(organizationId, ['school_admin']);
   const query = useGetTermScheduleQuery({ organizationId, termId: term.id });
   const [draft, setDraft] = useState<SlotDraft>();
@@ -51,7 +50,7 @@ export function StaffSchedule(props: StaffScheduleProps): ReactNode {
   return (
     <Screen
       title={t('schedule.title')}
-      subtitle={formatDateRange(term)}
+      subtitle={organizationName}
       actions={headerActions}
       toolbar={<ScheduleToolbar school={school} term={term} owner={owner} />}
       onRefresh={query.refetch}

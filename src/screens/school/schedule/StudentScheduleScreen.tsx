@@ -42,11 +42,20 @@ function NoScheduleState({ student }: { student: LinkedStudent }): ReactNode {
 }
 
 function StudentWeek({ student, ...props }: StudentWeekProps): ReactNode {
+  const { setParams } = useAppNavigation();
   const query = useGetStudentScheduleQuery({
     organizationId: props.organizationId,
     termId: props.term.id,
     studentId: student.id,
   });
+  const termPicker = (
+    <TermPicker
+      terms={props.school.terms}
+      value={props.term.id}
+      onChange={termId => setParams({ termId })}
+    />
+  );
+
   return (
     <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
       {schedule =>
@@ -54,10 +63,14 @@ function StudentWeek({ student, ...props }: StudentWeekProps): ReactNode {
           <WeekSchedule
             {...props}
             schedule={schedule}
+            termPicker={termPicker}
             owner={{ kind: 'section', id: student.sectionId }}
           />
         ) : (
-          <NoScheduleState student={student} />
+          <>
+            <Row>{termPicker}</Row>
+            <NoScheduleState student={student} />
+          </>
         )
       }
     </QueryView>
@@ -68,7 +81,6 @@ export function StudentScheduleScreen({ route }: RouteScreenProps<'StudentSchedu
   const { organizationId } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { setParams } = useAppNavigation();
   const { query, term } = useScheduleTerm(organizationId, route.params.termId);
   const selectedStudent = useSelectedChild(organizationId).student;
 
@@ -77,22 +89,13 @@ export function StudentScheduleScreen({ route }: RouteScreenProps<'StudentSchedu
       return <NoScheduleState student={student} />;
     }
     return (
-      <>
-        <Row>
-          <TermPicker
-            terms={school.terms}
-            value={term.id}
-            onChange={termId => setParams({ termId })}
-          />
-        </Row>
-        <StudentWeek
-          key={term.id}
-          organizationId={organizationId}
-          school={school}
-          term={term}
-          student={student}
-        />
-      </>
+      <StudentWeek
+        key={term.id}
+        organizationId={organizationId}
+        school={school}
+        term={term}
+        student={student}
+      />
     );
   }
 

@@ -10,8 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { PeriodStepper } from '../../../components/common/PeriodStepper';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { Row } from '../../../components/layout/Flex';
-import { Grid } from '../../../components/layout/Grid';
+import { Column, Row } from '../../../components/layout/Flex';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
@@ -24,12 +23,16 @@ import {
   type ScheduleOwner,
 } from './scheduleDays';
 
+const WIDE_STEPPER_WIDTH = 340;
+
 interface WeekScheduleProps extends OrganizationParams {
   school: SchoolStructure;
   term: Term;
   schedule: TermSchedule;
   owner: ScheduleOwner;
   actions?: SlotActions;
+  /** Shown beside the week stepper. */
+  termPicker?: ReactNode;
 }
 
 /** One week of the term: a column per day when wide, and one day at a time on a phone. */
@@ -40,6 +43,7 @@ export function WeekSchedule({
   schedule,
   owner,
   actions,
+  termPicker,
 }: WeekScheduleProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -63,17 +67,20 @@ export function WeekSchedule({
 
   return (
     <>
-      <Grid wideColumnCount={3}>
-        <PeriodStepper
-          label={t('schedule.range', {
-            start: formatDate(week.startDate, 'dayMonthShort'),
-            end: formatDate(week.endDate, 'dayMonthShort'),
-          })}
-          hasPrevious={week.startDate > term.startDate}
-          hasNext={week.endDate < term.endDate}
-          onStep={direction => setDate(addCalendarDays(date, direction * 7))}
-        />
-      </Grid>
+      <Row gap={12}>
+        <Column isExpanded style={isWide && { maxWidth: WIDE_STEPPER_WIDTH }}>
+          <PeriodStepper
+            label={t('schedule.range', {
+              start: formatDate(week.startDate, 'dayMonthShort'),
+              end: formatDate(week.endDate, 'dayMonthShort'),
+            })}
+            hasPrevious={week.startDate > term.startDate}
+            hasNext={week.endDate < term.endDate}
+            onStep={direction => setDate(addCalendarDays(date, direction * 7))}
+          />
+        </Column>
+        {termPicker}
+      </Row>
       {!selectedDay && <Notice message={t('schedule.noTeachingDays')} />}
       {isWide && <Row align="stretch">{days.map(renderDay)}</Row>}
       {!isWide && selectedDay && (

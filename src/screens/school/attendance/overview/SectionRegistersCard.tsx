@@ -14,6 +14,7 @@ import {
 } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Card } from '../../../../components/common/Card';
@@ -22,6 +23,8 @@ import { Column, Row } from '../../../../components/layout/Flex';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { formatAttendanceRate, getRateTone } from '../attendanceAppearance';
 import { listRegisterOptions } from '../registerOptions';
+import { RegisterProgressLabel } from '../today/RegisterProgressLabel';
+import { useRegisterProgress } from '../today/useRegisterProgress';
 import { toSheetDestination } from '../toSheetDestination';
 import { CountsBar } from './CountsBar';
 import { describeCounts } from './describeCounts';
@@ -41,6 +44,7 @@ export function SectionRegistersCard({
   takenRegisters,
 }: SectionRegistersCardProps): ReactNode {
   const { t } = useTranslation();
+  const getProgress = useRegisterProgress();
   const sectionName = formatSectionName(section);
   const options = listRegisterOptions(getTeachingRights(school, section, date), section.subjects);
   const buildKey = (subjectId: string | null): RegisterKey => ({
@@ -56,6 +60,9 @@ export function SectionRegistersCard({
   const counts = summaryOption && findCounts(summaryOption.value);
 
   function renderStatus(): ReactNode {
+    if (options.some(option => getProgress(buildKey(option.value)) === 'queued')) {
+      return <RegisterProgressLabel progress="queued" />;
+    }
     if (counts) {
       const rate = calculateAttendanceRate(counts);
       return <StatusLabel label={formatAttendanceRate(rate)} tone={getRateTone(rate)} />;
@@ -85,20 +92,26 @@ export function SectionRegistersCard({
       </Column>
       <Row isWrapping>
         {options.map(({ value, label }) => (
-          <Button
-            key={label}
-            isCompact
-            variant={value === null ? 'tinted' : 'secondary'}
-            icon={findCounts(value) && 'check'}
-            label={label}
-            accessibilityLabel={joinDetails(
-              label,
-              findCounts(value) && t('attendance.progress.taken'),
-            )}
-            to={toSheetDestination(buildKey(value))}
-          />
+          <View key={label} style={value === null ? styles.dailyLink : styles.subjectLink}>
+            <Button
+              isCompact
+              variant={value === null ? 'tinted' : 'secondary'}
+              icon={findCounts(value) && 'check'}
+              label={label}
+              accessibilityLabel={joinDetails(
+                label,
+                findCounts(value) && t('attendance.progress.taken'),
+              )}
+              to={toSheetDestination(buildKey(value))}
+            />
+          </View>
         ))}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dailyLink: { width: '100%' },
+  subjectLink: { flexGrow: 1, maxWidth: '100%' },
+});

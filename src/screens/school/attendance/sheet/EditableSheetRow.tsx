@@ -22,7 +22,7 @@ export const EditableSheetRow = memo(function EditableSheetRow({
 }: EditableSheetRowProps): ReactNode {
   const isWide = useIsWide();
   return (
-    <Row gap={isWide ? 12 : 8} style={styles.row}>
+    <Row isWrapping gap={isWide ? 12 : 8} style={styles.row}>
       {isWide && <Avatar name={name} />}
       <AppText weight="bold" style={styles.name}>
         {name}
@@ -43,5 +43,5 @@ export const EditableSheetRow = memo(function EditableSheetRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 9, paddingStart: 14, paddingEnd: 10 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

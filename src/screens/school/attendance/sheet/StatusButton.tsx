@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.tile,
   },
-  wideButton: { minWidth: 88 },
+  wideButton: { minWidth: 76, paddingHorizontal: 8 },
 });

@@ -11,7 +11,6 @@ import { StyleSheet } from 'react-native';
 import { AnimatedPressable } from '../../../../components/animations/AnimatedPressable';
 import { AppText } from '../../../../components/common/AppText';
 import { ChipGroup } from '../../../../components/common/ChipGroup';
-import { Sheet } from '../../../../components/overlays/Sheet';
 import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../../../constants/theme';
 import { useStyles } from '../../../../hooks/useAppTheme';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -21,17 +20,12 @@ import { MonthStepper } from '../MonthStepper';
 import { listRegisterOptions } from '../registerOptions';
 import { useTeachingSchool } from '../useTeachingSchool';
 
-interface RegisterPickerSheetProps {
+interface RegisterPickerProps {
   registerKey: RegisterKey;
   onSelect: (key: RegisterKey) => unknown;
-  onClose: () => void;
 }
 
-export function RegisterPickerSheet({
-  registerKey,
-  onSelect,
-  onClose,
-}: RegisterPickerSheetProps): ReactNode {
+export function RegisterPicker({ registerKey, onSelect }: RegisterPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles(createStyles);
@@ -68,11 +62,7 @@ export function RegisterPickerSheet({
   }
 
   return (
-    <Sheet
-      title={t('attendance.changeRegister')}
-      subtitle={t('attendance.meetingDaysHint')}
-      onClose={onClose}
-    >
+    <>
       {school && section && (
         <ChipGroup
           accessibilityLabel={t('attendance.register')}
@@ -86,7 +76,10 @@ export function RegisterPickerSheet({
       )}
       <MonthStepper date={monthDate} today={today} onChange={setMonthDate} />
       <MonthCalendar date={monthDate} renderDay={renderDay} />
-    </Sheet>
+      <AppText variant="caption" color="secondary" align="center">
+        {t('attendance.meetingDaysHint')}
+      </AppText>
+    </>
   );
 }
 
