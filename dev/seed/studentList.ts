@@ -48,7 +48,7 @@ export interface SeedStudent extends StudentFixture {
   family: SeedFamily;
 }
 
-function pickCyclically<Item>(items: Item[], index: number): Item {
+export function pickCyclically<Item>(items: Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 

@@ -1,6 +1,7 @@
 import {
   calculateAttendanceRate,
   countAttendanceStatuses,
+  formatAttendanceRate,
   type AttendanceStatus,
 } from '@riwaq/core';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Column, Row } from '../../../components/layout/Flex';
-import { formatAttendanceRate, getRateTone } from './attendanceAppearance';
+import { getRateTone } from './attendanceAppearance';
 import { AttendanceCountTiles } from './AttendanceCountTiles';
 
 interface AttendanceRateCardProps {

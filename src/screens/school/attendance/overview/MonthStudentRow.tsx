@@ -1,6 +1,7 @@
 import {
   calculateAttendanceRate,
   countAttendanceStatuses,
+  formatAttendanceRate,
   type AttendanceStatus,
   type CalendarDate,
   type SectionAttendanceRow,
@@ -19,7 +20,7 @@ import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { Destination } from '../../../../navigation/routeTypes';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { formatAttendanceRate, getRateTone, STATUS_TONES } from '../attendanceAppearance';
+import { getRateTone, STATUS_TONES } from '../attendanceAppearance';
 import { describeCounts } from './describeCounts';
 import { monthTableStyles } from './monthTableStyles';
 

@@ -1,5 +1,6 @@
 import {
   calculateAttendanceRate,
+  formatAttendanceRate,
   formatSectionName,
   getTeachingRights,
   isSameRegister,
@@ -21,7 +22,7 @@ import { Card } from '../../../../components/common/Card';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { formatAttendanceRate, getRateTone } from '../attendanceAppearance';
+import { getRateTone } from '../attendanceAppearance';
 import { listRegisterOptions } from '../registerOptions';
 import { RegisterProgressLabel } from '../today/RegisterProgressLabel';
 import { useRegisterProgress } from '../today/useRegisterProgress';
