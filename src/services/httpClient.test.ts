@@ -72,3 +72,20 @@ it.each([
 
   expect(onSessionExpired).not.toHaveBeenCalled();
 });
+
+it('reads the error code of a refused file request', async () => {
+  const data = new Blob([JSON.stringify({ error: { code: 'REPORT_TOO_LARGE' } })]);
+  const error = new AxiosError('Bad request', 'ERR_BAD_REQUEST', {}, {}, { status: 400, data });
+  const server = createStandInServer();
+  server.addRoute('GET', '/report', () => Promise.reject(error));
+  const client = createHttpClient({
+    services: createTestServices(server),
+    getUserId: () => null,
+    onSessionExpired: jest.fn(),
+    onReachabilityChange: jest.fn(),
+  });
+
+  const request = client.sendRequest({ url: '/report', responseType: 'blob' });
+
+  await expect(request).rejects.toMatchObject({ code: 'REPORT_TOO_LARGE' });
+});

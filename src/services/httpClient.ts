@@ -1,5 +1,5 @@
 import { API_BASE_PATH, AUTH_PATHS, TOKEN_TRANSPORT_HEADER, type SessionTokens } from '@riwaq/core';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { AppServices } from '../platform/appServices';
 import { toApiError, type ApiError } from './apiError';
 
@@ -22,6 +22,14 @@ function isUnauthenticated(error: unknown): boolean {
   return toApiError(error).code === UNAUTHENTICATED_ERROR.code;
 }
 
+/** A request for a file also receives its JSON error body as a Blob. */
+async function parseBlobErrorBody(error: unknown): Promise<never> {
+  if (isAxiosError(error) && error.response?.data instanceof Blob) {
+    error.response.data = await new Response(error.response.data).json().catch(() => undefined);
+  }
+  throw error;
+}
+
 export function createHttpClient({
   services,
   getUserId,
@@ -37,6 +45,7 @@ export function createHttpClient({
     paramsSerializer: { indexes: null },
     headers: { [TOKEN_TRANSPORT_HEADER]: tokenStorage.transport },
   });
+  axiosInstance.interceptors.response.use(undefined, parseBlobErrorBody);
   let pendingRefresh: Promise<string> | undefined;
 
   async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
