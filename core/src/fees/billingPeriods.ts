@@ -6,7 +6,7 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../time/calendarDate';
-import type { FeeSchedule } from './feeApi';
+import type { FeeFrequency, FeeSchedule } from './feeApi';
 
 const DAYS_PER_YEAR = 365.25;
 
@@ -116,4 +116,9 @@ export function listIssuedPeriods(
   return listBillingPeriods(schedule, terms).filter(
     period => !lastIssuedTerm || period.startDate <= lastIssuedTerm.endDate,
   );
+}
+
+/** The periods with which a fee can start. A yearly fee can start with any term. */
+export function listFirstPeriodChoices(frequency: FeeFrequency, terms: readonly Term[]): Omit<BillingPeriod, 'dueDate'>[] {
+  return frequency === 'monthly' || frequency === 'once' ? listMonthlyPeriods(terms, 1) : terms.map(term => createTermPeriod(term, 1));
 }

@@ -1,19 +1,24 @@
 import { formatCalendarDate } from '../locale/formatDates';
 import type { Language } from '../locale/language';
-import type { CalendarDate } from '../time/calendarDate';
-import type { BillingPeriodName, ChargeStatus, FeeCharge } from './feeApi';
+import type { BillingPeriodName, FeeCharge } from './feeApi';
 import type { MinorUnits } from './money';
 
-/** The statuses that count towards what a family owes now. */
-export const OWED_CHARGE_STATUSES: readonly ChargeStatus[] = ['overdue', 'due'];
+function isOwed({ status }: FeeCharge): boolean {
+  return status === 'overdue' || status === 'due';
+}
 
-export function sumChargeBalances(
-  charges: readonly Pick<FeeCharge, 'status' | 'balance'>[],
-  statuses: readonly ChargeStatus[],
-): MinorUnits {
-  return charges
-    .filter(charge => statuses.includes(charge.status))
-    .reduce((total, charge) => total + charge.balance, 0);
+/** What is owed now, which leaves out periods that have not begun. */
+export function sumOwedBalance(charges: readonly FeeCharge[]): MinorUnits {
+  return charges.filter(isOwed).reduce((total, charge) => total + charge.balance, 0);
+}
+
+/** `charges` is in due date order. `settled` is returned newest first. */
+export function groupCharges(charges: readonly FeeCharge[]): Record<'owed' | 'upcoming' | 'settled', FeeCharge[]> {
+  return {
+    owed: charges.filter(isOwed),
+    upcoming: charges.filter(charge => charge.status === 'upcoming'),
+    settled: charges.filter(charge => charge.balance === 0).reverse(),
+  };
 }
 
 /** "January 2027" or "Spring term" */
@@ -31,14 +36,3 @@ export function formatReceiptNumber(receiptNumber: number): string {
   return String(receiptNumber).padStart(5, '0');
 }
 
-/** The rules of a payment that depend on its charge's balance and the school's date. */
-export function findPaymentIssue(
-  payment: { amount: MinorUnits; paidOn: CalendarDate },
-  balance: MinorUnits,
-  today: CalendarDate,
-): { path: 'amount' | 'paidOn'; messageKey: string } | undefined {
-  if (payment.amount > balance) {
-    return { path: 'amount', messageKey: 'amountAboveBalance' };
-  }
-  return payment.paidOn > today ? { path: 'paidOn', messageKey: 'futurePaymentDate' } : undefined;
-}

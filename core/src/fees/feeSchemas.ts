@@ -8,7 +8,9 @@ import {
 } from '../api/commonSchemas';
 import { LANGUAGES } from '../locale/language';
 import { schoolRecordNameSchema } from '../school/schoolSchemas';
+import type { CalendarDate } from '../time/calendarDate';
 import { CHARGE_STATUSES, FEE_FREQUENCIES, PAYMENT_METHODS } from './feeApi';
+import type { MinorUnits } from './money';
 
 const MAX_MINOR_UNITS = 100_000_000_000;
 
@@ -46,6 +48,14 @@ export const feePaymentSchema = z.object({
   note: createTextSchema(200),
 });
 export type FeePaymentInput = z.infer<typeof feePaymentSchema>;
+
+/** Adds the rules that depend on the charge's balance and the school's current date. */
+export function limitFeePayment(balance: MinorUnits, today: CalendarDate): typeof feePaymentSchema {
+  return feePaymentSchema.extend({
+    amount: moneySchema.max(balance, 'amountAboveBalance'),
+    paidOn: calendarDateSchema.refine(date => date <= today, 'futurePaymentDate'),
+  });
+}
 
 /** A waiver or a reversal. */
 export const feeAdjustmentSchema = z.object({ reason: createRequiredTextSchema(200) });

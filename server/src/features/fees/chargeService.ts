@@ -1,12 +1,12 @@
 import {
-  findPaymentIssue,
+  limitFeePayment,
   type FeeChargeDetail,
   type FeePaymentInput,
   type Role,
 } from '@riwaq/core';
 import type { Pool } from 'pg';
 import type { OrganizationAccess } from '../../http/authorization';
-import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
+import { ConflictError, requireFound } from '../../http/httpErrors';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
 import { requireStudentAccess } from '../school/schoolAuthorization';
 import { findCharge, updateWaiver } from './chargeQueries';
@@ -46,10 +46,7 @@ export function recordPayment(
     if (charge.balance === 0) {
       throw new ConflictError('CHARGE_ALREADY_SETTLED');
     }
-    const issue = findPaymentIssue(payment, charge.balance, access.today);
-    if (issue) {
-      throw new InvalidFieldError(issue.path, issue.messageKey);
-    }
+    limitFeePayment(charge.balance, access.today).parse(payment);
     await insertPayment(client, access, paymentId, payment);
   });
 }

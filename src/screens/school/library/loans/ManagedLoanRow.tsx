@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Avatar } from '../../../../components/common/Avatar';
+import { ListRow } from '../../../../components/common/ListRow';
+import { Row } from '../../../../components/layout/Flex';
+import { BookCover } from '../BookCover';
+import { LoanActions, type LoanActionsProps } from './LoanActions';
+import { LoanStatusLabel } from './LoanStatusLabel';
+
+export interface ManagedLoanRowProps extends LoanActionsProps {
+  /** What the row names, which is whatever the list's own title does not. */
+  subject: 'student' | 'item' | 'both';
+}
+
+/** A loan with the admin's controls. */
+export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps): ReactNode {
+  const { organizationId, loan } = actionsProps;
+  return (
+    <ListRow
+      leading={subject === 'student' ? <Avatar name={loan.studentName} /> : <BookCover title={loan.title} />}
+      title={subject === 'student' ? loan.studentName : loan.title}
+      subtitle={subject === 'both' ? loan.studentName : undefined}
+      actions={<LoanActions key={loan.id} {...actionsProps} />}
+    >
+      <Row><LoanStatusLabel organizationId={organizationId} loan={loan} /></Row>
+    </ListRow>
+  );
+}
