@@ -5,12 +5,13 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { pickByHash } from '../../../utils/pickByHash';
 
-const COVER_GRADIENTS = Object.values(SKY_COLORS).map(sky => sky.gradient);
+const { dawn, morning, afternoon, sunset, night } = SKY_COLORS;
+const COVER_COLORS = [dawn, morning, afternoon, sunset, night] as const;
 
 /** A drawn binding with the app's arch, whose colour follows from the title. */
 export function BookCover({ title, width = 36 }: { title: string; width?: number }): ReactNode {
   const { colors } = useAppTheme();
-  const [spineColor, coverColor] = pickByHash(COVER_GRADIENTS, title);
+  const [spineColor, coverColor] = pickByHash(COVER_COLORS, title).gradient;
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * 4) / 3} viewBox="0 0 120 160">

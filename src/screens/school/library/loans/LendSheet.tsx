@@ -1,20 +1,31 @@
-import { addCalendarDays, DEFAULT_LOAN_DAY_COUNT, loanSchema, type LibraryItem } from '@riwaq/core';
+import { addCalendarDays, DEFAULT_LOAN_DAY_COUNT, formatSectionName, loanSchema, type LibraryItem, type TeachingSchool } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../../components/forms/FormSheet';
+import { SelectField } from '../../../../components/forms/SelectField';
+import { QueryView } from '../../../../components/states/QueryView';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { useWrite } from '../../../../hooks/useWrite';
 import { lendItem } from '../../../../services/libraryApi';
+import type { Option } from '../../../../types/option';
 import { generateId } from '../../../../utils/generateId';
 import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
-import { StudentField } from '../../shared/StudentField';
+import { useTeachingSchool } from '../../attendance/useTeachingSchool';
 import { useSchoolToday } from '../../shared/useSchoolToday';
+
+function listBorrowerOptions({ sections }: TeachingSchool): Option<string>[] {
+  return sections.flatMap(section =>
+    section.students.filter(student => student.leftOn === null).map(({ id, name }) => ({ value: id, label: name, description: formatSectionName(section) })),
+  );
+}
 
 export function LendSheet({ organizationId, item, onClose }: SchoolSheetProps & { item: LibraryItem }): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const today = useSchoolToday(organizationId);
+  // These rosters are stored on the device, so a borrower can be chosen offline.
+  const schoolQuery = useTeachingSchool(organizationId);
   const [id] = useState(generateId);
   const { title } = item;
   const form = useAppForm({
@@ -29,7 +40,9 @@ export function LendSheet({ organizationId, item, onClose }: SchoolSheetProps & 
 
   return (
     <FormSheet form={form} title={t('library.loan.lendCopy')} subtitle={title} submitLabel={t('library.loan.lend')} onClose={onClose}>
-      <StudentField organizationId={organizationId} form={form} name="studentId" label={t('students.student')} />
+      <QueryView isCompact query={schoolQuery}>
+{school => <SelectField form={form} name="studentId" label={t('students.student')} options={listBorrowerOptions(school)} />}
+</QueryView>
       <DateTimeField form={form} name="dueDate" mode="date" label={t('library.loan.dueDate')} />
     </FormSheet>
   );
