@@ -5,7 +5,11 @@ import { expect, getVisibleText, signIn, test } from '../support/fixtures';
 const PORTAL_PATH = `/portal/${SEED_SCHOOL_ID}`;
 const MIDNIGHT_AFTER_DUE_DATE = '2027-01-09T00:00:00Z';
 
-test('an unpaid charge becomes overdue, and the parent gets one push and one email', async ({ page, secondPage, server }) => {
+test('an unpaid charge becomes overdue, and the parent gets one push and one email', async ({
+  page,
+  secondPage,
+  server,
+}) => {
   await signIn(page, 'schoolAdmin', `${PORTAL_PATH}/fees/new`);
   await page.getByRole('button', { name: 'Class: Choose' }).click();
   await page.getByRole('radio', { name: 'Hifz 2' }).click();
@@ -25,8 +29,12 @@ test('an unpaid charge becomes overdue, and the parent gets one push and one ema
   await signIn(secondPage, 'parent', `${PORTAL_PATH}/family-fees`);
   await expect(secondPage.getByRole('link', { name: /Museum trip/ })).toContainText('Overdue');
   const { email } = TEST_LOGINS.parent;
-  await expect.poll(() => server.listEmails(email)).toMatchObject([
-    { subject: 'A fee for Aisha Mansour is overdue', text: expect.stringContaining('£12.50') },
-  ]);
-  await expect.poll(() => server.listPushes(email)).toMatchObject([{ title: 'Noor Academy', body: 'You have a new message about fees.' }]);
+  await expect
+    .poll(() => server.listEmails(email))
+    .toMatchObject([
+      { subject: 'A fee for Aisha Mansour is overdue', text: expect.stringContaining('£12.50') },
+    ]);
+  await expect
+    .poll(() => server.listPushes(email))
+    .toMatchObject([{ title: 'Noor Academy', body: 'You have a new message about fees.' }]);
 });

@@ -18,7 +18,9 @@ test('fee lists', async ({ page, server }) => {
   await captureLoadingAndError(page, 'fees/class-fees', '**/api/organizations/*/fees');
 
   await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
-  await getVisibleText(page, 'to pay now').evaluate(notice => notice.scrollIntoView({ block: 'center' }));
+  await getVisibleText(page, 'to pay now').evaluate(notice =>
+    notice.scrollIntoView({ block: 'center' }),
+  );
   await captureScreen(page, 'fees/student-profile');
 
   await server.runSql('TRUNCATE fees CASCADE');

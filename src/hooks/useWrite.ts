@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../store/storeHooks';
 import type { WriteOutcome } from '../store/writeQueue/createWriteQueue';
 import type { WriteThunk } from '../store/writeQueue/submitWrite';
+import type { QueuedWrite } from '../store/writeQueue/writeQueueSlice';
 import { useSnackbar } from './useOverlays';
 
 type SendWrite = <Response>(
@@ -35,5 +36,14 @@ export function useWrite(): SendWrite {
 export function useIsWritePending(pathPrefix: string): boolean {
   return useAppSelector(state =>
     state.writeQueue.writes.some(write => !write.error && write.path.startsWith(pathPrefix)),
+  );
+}
+
+/** The waiting PUT writes to a path that starts with `pathPrefix`, whose bodies are of type `Body`. */
+export function useQueuedPuts<Body>(pathPrefix: string): (QueuedWrite & { body: Body })[] {
+  const writes = useAppSelector(state => state.writeQueue.writes);
+  return writes.filter(
+    (write): write is QueuedWrite & { body: Body } =>
+      !write.error && write.method === 'PUT' && write.path.startsWith(pathPrefix),
   );
 }

@@ -1,4 +1,21 @@
-import { buildPath, FEE_PATHS, type ChargeFilter, type Fee, type FeeAdjustmentInput, type FeeCharge, type FeeChargeDetail, type FeeInput, type FeePayment, type FeePaymentInput, type FeePreviewInput, type FeePreviewPeriod, type FeeRevisionInput, type FeeSummary, type Page, type SchoolRecordKey } from '@riwaq/core';
+import {
+  buildPath,
+  FEE_PATHS,
+  type ChargeFilter,
+  type Fee,
+  type FeeAdjustmentInput,
+  type FeeCharge,
+  type FeeChargeDetail,
+  type FeeInput,
+  type FeePayment,
+  type FeePaymentInput,
+  type FeePreviewInput,
+  type FeePreviewPeriod,
+  type FeeRevisionInput,
+  type FeeSummary,
+  type Page,
+  type SchoolRecordKey,
+} from '@riwaq/core';
 import { t } from 'i18next';
 import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
@@ -19,7 +36,11 @@ export const feesApi = baseApi.enhanceEndpoints({ addTagTypes: PROVIDED_TAGS }).
       providesTags: PROVIDED_TAGS,
     }),
     previewFee: build.query<FeePreviewPeriod[], SchoolFilter<FeePreviewInput>>({
-      query: ({ organizationId, ...data }) => ({ method: 'POST', url: buildPath(FEE_PATHS.preview, { organizationId }), data }),
+      query: ({ organizationId, ...data }) => ({
+        method: 'POST',
+        url: buildPath(FEE_PATHS.preview, { organizationId }),
+        data,
+      }),
       providesTags: PROVIDED_TAGS,
     }),
     listCharges: build.infiniteQuery<Page<FeeCharge>, SchoolFilter<ChargeFilter>, string>({
@@ -53,38 +74,104 @@ export const feesApi = baseApi.enhanceEndpoints({ addTagTypes: PROVIDED_TAGS }).
   }),
 });
 
-export const { useGetFeesQuery, useGetFeeSummaryQuery, usePreviewFeeQuery, useListChargesInfiniteQuery, useListPaymentsInfiniteQuery, useGetChargeQuery, useGetStudentChargesQuery, useGetFamilyChargesQuery } = feesApi;
+export const {
+  useGetFeesQuery,
+  useGetFeeSummaryQuery,
+  usePreviewFeeQuery,
+  useListChargesInfiniteQuery,
+  useListPaymentsInfiniteQuery,
+  useGetChargeQuery,
+  useGetStudentChargesQuery,
+  useGetFamilyChargesQuery,
+} = feesApi;
 
 const invalidatedTags = ['Fee'];
 
 export function createFee(key: SchoolRecordKey, fee: FeeInput): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(FEE_PATHS.fee, key), body: fee, label: t('school.writes.save', { name: fee.name }), invalidatedTags });
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(FEE_PATHS.fee, key),
+    body: fee,
+    label: t('school.writes.save', { name: fee.name }),
+    invalidatedTags,
+  });
 }
 
 export function reviseFee(key: SchoolRecordKey, revision: FeeRevisionInput): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(FEE_PATHS.revision, key), body: revision, label: t('school.writes.save', { name: revision.name }), invalidatedTags });
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(FEE_PATHS.revision, key),
+    body: revision,
+    label: t('school.writes.save', { name: revision.name }),
+    invalidatedTags,
+  });
 }
 
 export function setFeeStopped(key: SchoolRecordKey, name: string, isStopped: boolean): WriteThunk {
-  return submitWrite({ method: isStopped ? 'PUT' : 'DELETE', path: buildPath(FEE_PATHS.stop, key), label: t(isStopped ? 'fees.stop.write' : 'fees.resume.write', { name }), invalidatedTags });
+  return submitWrite({
+    method: isStopped ? 'PUT' : 'DELETE',
+    path: buildPath(FEE_PATHS.stop, key),
+    label: t(isStopped ? 'fees.stop.write' : 'fees.resume.write', { name }),
+    invalidatedTags,
+  });
 }
 
 export function deleteFee(key: SchoolRecordKey, name: string): WriteThunk {
-  return submitWrite({ method: 'DELETE', path: buildPath(FEE_PATHS.fee, key), label: t('school.writes.remove', { name }), invalidatedTags });
+  return submitWrite({
+    method: 'DELETE',
+    path: buildPath(FEE_PATHS.fee, key),
+    label: t('school.writes.remove', { name }),
+    invalidatedTags,
+  });
 }
 
-export function recordPayment(key: SchoolRecordKey, payment: FeePaymentInput, studentName: string): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(FEE_PATHS.payment, key), body: payment, label: t('fees.payment.write', { name: studentName }), invalidatedTags });
+export function recordPayment(
+  key: SchoolRecordKey,
+  payment: FeePaymentInput,
+  studentName: string,
+): WriteThunk {
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(FEE_PATHS.payment, key),
+    body: payment,
+    label: t('fees.payment.write', { name: studentName }),
+    invalidatedTags,
+  });
 }
 
-export function reversePayment(organizationId: string, { id, studentName }: FeePayment, reversal: FeeAdjustmentInput): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(FEE_PATHS.reversal, { organizationId, id }), body: reversal, label: t('fees.reversal.write', { name: studentName }), invalidatedTags });
+export function reversePayment(
+  organizationId: string,
+  { id, studentName }: FeePayment,
+  reversal: FeeAdjustmentInput,
+): WriteThunk {
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(FEE_PATHS.reversal, { organizationId, id }),
+    body: reversal,
+    label: t('fees.reversal.write', { name: studentName }),
+    invalidatedTags,
+  });
 }
 
-export function waiveCharge(organizationId: string, { id, studentName }: FeeCharge, waiver: FeeAdjustmentInput): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(FEE_PATHS.waiver, { organizationId, id }), body: waiver, label: t('fees.waiver.write', { name: studentName }), invalidatedTags });
+export function waiveCharge(
+  organizationId: string,
+  { id, studentName }: FeeCharge,
+  waiver: FeeAdjustmentInput,
+): WriteThunk {
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(FEE_PATHS.waiver, { organizationId, id }),
+    body: waiver,
+    label: t('fees.waiver.write', { name: studentName }),
+    invalidatedTags,
+  });
 }
 
 export function removeWaiver(organizationId: string, { id, studentName }: FeeCharge): WriteThunk {
-  return submitWrite({ method: 'DELETE', path: buildPath(FEE_PATHS.waiver, { organizationId, id }), label: t('fees.waiver.removeWrite', { name: studentName }), invalidatedTags });
+  return submitWrite({
+    method: 'DELETE',
+    path: buildPath(FEE_PATHS.waiver, { organizationId, id }),
+    label: t('fees.waiver.removeWrite', { name: studentName }),
+    invalidatedTags,
+  });
 }

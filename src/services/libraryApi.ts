@@ -1,4 +1,22 @@
-import { buildPath, LIBRARY_PATHS, type AcquisitionInput, type CalendarDate, type CatalogueFilter, type LibraryAcquisition, type LibraryItem, type LibraryItemDetail, type LibraryItemInput, type LibraryLabelKind, type LibraryLoan, type LibraryOverview, type LoanFilter, type LoanInput, type LoanOutcome, type Page, type SchoolRecordKey } from '@riwaq/core';
+import {
+  buildPath,
+  LIBRARY_PATHS,
+  type AcquisitionInput,
+  type CalendarDate,
+  type CatalogueFilter,
+  type LibraryAcquisition,
+  type LibraryItem,
+  type LibraryItemDetail,
+  type LibraryItemInput,
+  type LibraryLabelKind,
+  type LibraryLoan,
+  type LibraryOverview,
+  type LoanFilter,
+  type LoanInput,
+  type LoanOutcome,
+  type Page,
+  type SchoolRecordKey,
+} from '@riwaq/core';
 import { t } from 'i18next';
 import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
@@ -13,7 +31,11 @@ export const libraryApi = baseApi.enhanceEndpoints({ addTagTypes: ['Library'] })
       query: organizationId => buildPath(LIBRARY_PATHS.overview, { organizationId }),
       providesTags: ['Library'],
     }),
-    listLibraryItems: build.infiniteQuery<Page<LibraryItem>, CatalogueFilter & SchoolArgument, string>({
+    listLibraryItems: build.infiniteQuery<
+      Page<LibraryItem>,
+      CatalogueFilter & SchoolArgument,
+      string
+    >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg: { organizationId, ...filter }, pageParam }) => ({
         url: buildPath(LIBRARY_PATHS.items, { organizationId }),
@@ -48,7 +70,14 @@ export const libraryApi = baseApi.enhanceEndpoints({ addTagTypes: ['Library'] })
   }),
 });
 
-export const { useGetLibraryQuery, useListLibraryItemsInfiniteQuery, useGetLibraryItemQuery, useListAcquisitionsInfiniteQuery, useListLoansInfiniteQuery, useGetStudentLoansQuery } = libraryApi;
+export const {
+  useGetLibraryQuery,
+  useListLibraryItemsInfiniteQuery,
+  useGetLibraryItemQuery,
+  useListAcquisitionsInfiniteQuery,
+  useListLoansInfiniteQuery,
+  useGetStudentLoansQuery,
+} = libraryApi;
 
 const invalidatedTags = ['Library'];
 
@@ -62,11 +91,19 @@ function removeLibraryRecord(path: string, name: string): WriteThunk {
   return submitWrite({ method: 'DELETE', path, label, invalidatedTags });
 }
 
-export function saveLibraryLabel(kind: LibraryLabelKind, key: SchoolRecordKey, name: string): WriteThunk {
+export function saveLibraryLabel(
+  kind: LibraryLabelKind,
+  key: SchoolRecordKey,
+  name: string,
+): WriteThunk {
   return saveLibraryRecord(buildPath(LIBRARY_PATHS.label, { ...key, kind }), { name }, name);
 }
 
-export function removeLibraryLabel(kind: LibraryLabelKind, key: SchoolRecordKey, name: string): WriteThunk {
+export function removeLibraryLabel(
+  kind: LibraryLabelKind,
+  key: SchoolRecordKey,
+  name: string,
+): WriteThunk {
   return removeLibraryRecord(buildPath(LIBRARY_PATHS.label, { ...key, kind }), name);
 }
 
@@ -78,7 +115,11 @@ export function removeLibraryItem(key: SchoolRecordKey, title: string): WriteThu
   return removeLibraryRecord(buildPath(LIBRARY_PATHS.item, key), title);
 }
 
-export function saveAcquisition(key: SchoolRecordKey, acquisition: AcquisitionInput, title: string): WriteThunk {
+export function saveAcquisition(
+  key: SchoolRecordKey,
+  acquisition: AcquisitionInput,
+  title: string,
+): WriteThunk {
   const name = t('library.acquisition.writeName', { title });
   return saveLibraryRecord(buildPath(LIBRARY_PATHS.acquisition, key), acquisition, name);
 }
@@ -89,16 +130,42 @@ export function removeAcquisition(key: SchoolRecordKey, title: string): WriteThu
 }
 
 export function lendItem(key: SchoolRecordKey, loan: LoanInput, title: string): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(LIBRARY_PATHS.loan, key), body: loan, label: t('library.loan.lendWrite', { title }), invalidatedTags });
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(LIBRARY_PATHS.loan, key),
+    body: loan,
+    label: t('library.loan.lendWrite', { title }),
+    invalidatedTags,
+  });
 }
 
-export function renewLoan(organizationId: string, { id, title, studentName }: LibraryLoan, dueDate: CalendarDate): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(LIBRARY_PATHS.renewal, { organizationId, id }), body: { dueDate }, label: t('library.loan.renewFor', { title, name: studentName }), invalidatedTags });
+export function renewLoan(
+  organizationId: string,
+  { id, title, studentName }: LibraryLoan,
+  dueDate: CalendarDate,
+): WriteThunk {
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(LIBRARY_PATHS.renewal, { organizationId, id }),
+    body: { dueDate },
+    label: t('library.loan.renewFor', { title, name: studentName }),
+    invalidatedTags,
+  });
 }
 
 /** A null `outcome` reopens the loan. */
-export function setLoanOutcome(organizationId: string, { id, title, studentName }: LibraryLoan, outcome: LoanOutcome | null): WriteThunk {
-  return submitWrite({ method: 'PUT', path: buildPath(LIBRARY_PATHS.outcome, { organizationId, id }), body: { outcome }, label: t(`library.outcomes.${outcome ?? 'open'}.write`, { title, name: studentName }), invalidatedTags });
+export function setLoanOutcome(
+  organizationId: string,
+  { id, title, studentName }: LibraryLoan,
+  outcome: LoanOutcome | null,
+): WriteThunk {
+  return submitWrite({
+    method: 'PUT',
+    path: buildPath(LIBRARY_PATHS.outcome, { organizationId, id }),
+    body: { outcome },
+    label: t(`library.outcomes.${outcome ?? 'open'}.write`, { title, name: studentName }),
+    invalidatedTags,
+  });
 }
 
 export function removeLoan(organizationId: string, { id, title }: LibraryLoan): WriteThunk {

@@ -119,6 +119,11 @@ export function listIssuedPeriods(
 }
 
 /** The periods with which a fee can start. A yearly fee can start with any term. */
-export function listFirstPeriodChoices(frequency: FeeFrequency, terms: readonly Term[]): Omit<BillingPeriod, 'dueDate'>[] {
-  return frequency === 'monthly' || frequency === 'once' ? listMonthlyPeriods(terms, 1) : terms.map(term => createTermPeriod(term, 1));
+export function listFirstPeriodChoices(
+  frequency: FeeFrequency,
+  terms: readonly Term[],
+): Omit<BillingPeriod, 'dueDate'>[] {
+  return frequency === 'monthly' || frequency === 'once'
+    ? listMonthlyPeriods(terms, 1)
+    : terms.map(term => createTermPeriod(term, 1));
 }

@@ -13,7 +13,9 @@ export function sumOwedBalance(charges: readonly FeeCharge[]): MinorUnits {
 }
 
 /** `charges` is in due date order. `settled` is returned newest first. */
-export function groupCharges(charges: readonly FeeCharge[]): Record<'owed' | 'upcoming' | 'settled', FeeCharge[]> {
+export function groupCharges(
+  charges: readonly FeeCharge[],
+): Record<'owed' | 'upcoming' | 'settled', FeeCharge[]> {
   return {
     owed: charges.filter(isOwed),
     upcoming: charges.filter(charge => charge.status === 'upcoming'),
@@ -35,4 +37,3 @@ export function formatBillingPeriod(
 export function formatReceiptNumber(receiptNumber: number): string {
   return String(receiptNumber).padStart(5, '0');
 }
-

@@ -4,9 +4,14 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Holds minor units of `currency`: null while it is blank, and NaN while its text is no amount. */
-export function MoneyField<Values extends FieldValues>({ currency, ...props }: TextFieldProps<Values> & { currency: string }): ReactNode {
+export function MoneyField<Values extends FieldValues>({
+  currency,
+  ...props
+}: TextFieldProps<Values> & { currency: string }): ReactNode {
   const { field } = useController({ control: props.form.control, name: props.name });
-  const [text, setText] = useState(() => typeof field.value === 'number' ? toMoneyText(field.value, currency) : '');
+  const [text, setText] = useState(() =>
+    typeof field.value === 'number' ? toMoneyText(field.value, currency) : '',
+  );
 
   function changeText(nextText: string): void {
     setText(nextText);

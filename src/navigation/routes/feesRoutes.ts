@@ -2,7 +2,11 @@ import type { ChargeStatus } from '@riwaq/core';
 import type { OrganizationParams, RouteTable } from '../routeTypes';
 
 export type FeesRouteParams = {
-  Fees: OrganizationParams & { tab?: 'charges' | 'payments' | 'fees'; status?: ChargeStatus; classId?: string };
+  Fees: OrganizationParams & {
+    tab?: 'charges' | 'payments' | 'fees';
+    status?: ChargeStatus;
+    classId?: string;
+  };
   NewFee: OrganizationParams;
   Charge: OrganizationParams & { chargeId: string };
   FamilyFees: OrganizationParams;
@@ -15,21 +19,24 @@ export const FEES_ROUTES: RouteTable<FeesRouteParams> = {
     access: ['school_admin'],
     tab: 'Portal',
     portalMenu: { icon: 'cash-multiple', tone: 'success', group: 'office', order: 400 },
-    loadScreen: async () => (await import('../../screens/school/fees/admin/SchoolFeesScreen')).SchoolFeesScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/fees/admin/SchoolFeesScreen')).SchoolFeesScreen,
   },
   NewFee: {
     path: 'portal/:organizationId/fees/new',
     titleKey: 'fees.fee.add',
     access: ['school_admin'],
     tab: 'Portal',
-    loadScreen: async () => (await import('../../screens/school/fees/admin/NewFeeScreen')).NewFeeScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/fees/admin/NewFeeScreen')).NewFeeScreen,
   },
   Charge: {
     path: 'portal/:organizationId/charges/:chargeId',
     titleKey: 'fees.charge.title',
     access: ['school_admin', 'parent'],
     tab: 'Portal',
-    loadScreen: async () => (await import('../../screens/school/fees/charge/ChargeScreen')).ChargeScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/fees/charge/ChargeScreen')).ChargeScreen,
   },
   FamilyFees: {
     path: 'portal/:organizationId/family-fees',
@@ -37,6 +44,7 @@ export const FEES_ROUTES: RouteTable<FeesRouteParams> = {
     access: ['parent'],
     tab: 'Portal',
     portalMenu: { icon: 'cash-multiple', tone: 'success', group: 'office', order: 400 },
-    loadScreen: async () => (await import('../../screens/school/fees/family/FamilyFeesScreen')).FamilyFeesScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/fees/family/FamilyFeesScreen')).FamilyFeesScreen,
   },
 };

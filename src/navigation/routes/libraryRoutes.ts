@@ -1,4 +1,4 @@
-import { FAMILY_ROLES, type LibraryItem } from '@riwaq/core';
+import { FAMILY_ROLES } from '@riwaq/core';
 import type { OrganizationParams, RouteTable } from '../routeTypes';
 
 export type LibraryRouteParams = {
@@ -21,21 +21,24 @@ export const LIBRARY_ROUTES: RouteTable<LibraryRouteParams> = {
     access: ['school_admin'],
     tab: 'Portal',
     portalMenu: { icon: 'bookshelf', tone: 'info', group: 'office', order: 500 },
-    loadScreen: async () => (await import('../../screens/school/library/SchoolLibraryScreen')).SchoolLibraryScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/library/SchoolLibraryScreen')).SchoolLibraryScreen,
   },
   LibraryItem: {
     path: 'portal/:organizationId/library/books/:itemId',
     titleKey: 'library.item.title',
     access: ['school_admin'],
     tab: 'Portal',
-    loadScreen: async () => (await import('../../screens/school/library/catalogue/LibraryItemScreen')).LibraryItemScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/library/catalogue/LibraryItemScreen')).LibraryItemScreen,
   },
   LibraryLabels: {
     path: 'portal/:organizationId/library/shelves',
     titleKey: 'library.labels.title',
     access: ['school_admin'],
     tab: 'Portal',
-    loadScreen: async () => (await import('../../screens/school/library/labels/LibraryLabelsScreen')).LibraryLabelsScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/library/labels/LibraryLabelsScreen')).LibraryLabelsScreen,
   },
   FamilyLoans: {
     path: 'portal/:organizationId/loans',
@@ -43,6 +46,7 @@ export const LIBRARY_ROUTES: RouteTable<LibraryRouteParams> = {
     access: FAMILY_ROLES,
     tab: 'Portal',
     portalMenu: { icon: 'bookshelf', tone: 'info', group: 'office', order: 500 },
-    loadScreen: async () => (await import('../../screens/school/library/family/FamilyLoansScreen')).FamilyLoansScreen,
+    loadScreen: async () =>
+      (await import('../../screens/school/library/family/FamilyLoansScreen')).FamilyLoansScreen,
   },
 };

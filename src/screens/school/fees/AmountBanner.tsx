@@ -26,8 +26,12 @@ function FigureTile({ label, amountText, onPress }: BannerFigure): ReactNode {
   const styles = useStyles(createStyles);
   const texts = (
     <Column gap={0} style={styles.figureTexts}>
-      <AppText variant="caption" color="onSky">{label}</AppText>
-      <AppText isNumeric variant="heading" color="onSky">{amountText}</AppText>
+      <AppText variant="caption" color="onSky">
+        {label}
+      </AppText>
+      <AppText isNumeric variant="heading" color="onSky">
+        {amountText}
+      </AppText>
     </Column>
   );
   if (!onPress) {
@@ -46,18 +50,28 @@ export function AmountBanner({ label, amountText, badge, figures }: AmountBanner
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
   return (
-    <Card accessibilityLabel={label} padding={isWide ? 20 : 16} style={[styles.card, isWide && styles.wideCard]}>
+    <Card
+      accessibilityLabel={label}
+      padding={isWide ? 20 : 16}
+      style={[styles.card, isWide && styles.wideCard]}
+    >
       <BrandGradient />
       <Column gap={0} isExpanded={isWide}>
-        <AppText weight="semibold" color="onSky">{label}</AppText>
+        <AppText weight="semibold" color="onSky">
+          {label}
+        </AppText>
         <Row isWrapping gap={12}>
-          <AppText isNumeric variant="display" color="onSky" style={styles.amount}>{amountText}</AppText>
+          <AppText isNumeric variant="display" color="onSky" style={styles.amount}>
+            {amountText}
+          </AppText>
           {badge}
         </Row>
       </Column>
       {figures.length > 0 && (
         <Row isWrapping align="stretch" isExpanded={isWide}>
-          {figures.map((figure, index) => <FigureTile key={index} {...figure} />)}
+          {figures.map((figure, index) => (
+            <FigureTile key={index} {...figure} />
+          ))}
         </Row>
       )}
     </Card>
@@ -69,7 +83,18 @@ function createStyles({ colors }: AppTheme) {
     card: { borderWidth: 0 },
     wideCard: { flexDirection: 'row', alignItems: 'center' },
     amount: { fontSize: 38, lineHeight: 48 },
-    figure: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.tile, borderWidth: 1, borderColor: colors.onSkyTint },
+    figure: {
+      flexGrow: 1,
+      minWidth: '30%',
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: 12,
+      paddingVertical: 8,
+      borderRadius: RADII.tile,
+      borderWidth: 1,
+      borderColor: colors.onSkyTint,
+    },
     figureTexts: { flexGrow: 1, flexShrink: 1 },
   });
 }

@@ -15,15 +15,30 @@ interface ChargeRowProps extends ChargeProps {
   isStudentNamed?: boolean;
 }
 
-export function ChargeRow({ organizationId, charge, isStudentNamed = false }: ChargeRowProps): ReactNode {
+export function ChargeRow({
+  organizationId,
+  charge,
+  isStudentNamed = false,
+}: ChargeRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useSchoolMoney(organizationId);
   const { getTitle, describeDueDate } = useChargeTexts();
   const { amount, paidAmount, balance } = charge;
-  const partPaymentText = balance > 0 && paidAmount > 0 && t('fees.charge.partPaid', { amount: formatAmount(paidAmount) });
+  const partPaymentText =
+    balance > 0 &&
+    paidAmount > 0 &&
+    t('fees.charge.partPaid', { amount: formatAmount(paidAmount) });
   const content = isStudentNamed
-    ? { leading: <Avatar name={charge.studentName} />, title: charge.studentName, subtitle: getTitle(charge) }
-    : { ...CHARGE_APPEARANCES[charge.status], title: getTitle(charge), subtitle: joinDetails(describeDueDate(charge), partPaymentText) };
+    ? {
+        leading: <Avatar name={charge.studentName} />,
+        title: charge.studentName,
+        subtitle: getTitle(charge),
+      }
+    : {
+        ...CHARGE_APPEARANCES[charge.status],
+        title: getTitle(charge),
+        subtitle: joinDetails(describeDueDate(charge), partPaymentText),
+      };
 
   return (
     <ListRow
@@ -31,7 +46,9 @@ export function ChargeRow({ organizationId, charge, isStudentNamed = false }: Ch
       to={{ screen: 'Charge', params: { organizationId, chargeId: charge.id } }}
       trailing={
         <Column align="flex-end" gap={2}>
-          <AppText isNumeric weight="bold">{formatAmount(balance > 0 ? balance : amount)}</AppText>
+          <AppText isNumeric weight="bold">
+            {formatAmount(balance > 0 ? balance : amount)}
+          </AppText>
           <ChargeStatusLabel organizationId={organizationId} charge={charge} />
         </Column>
       }

@@ -11,15 +11,23 @@ const INITIAL_ROW_COUNT = 4;
 const ADDED_ROW_COUNT = 12;
 
 /** One student's charges, of which a long list starts with the first few. */
-export function ChargeRowGroup({ organizationId, charges }: OrganizationParams & { charges: FeeCharge[] }): ReactNode {
+export function ChargeRowGroup({
+  organizationId,
+  charges,
+}: OrganizationParams & { charges: FeeCharge[] }): ReactNode {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <RowGroup>
-      {charges.slice(0, rowCount).map(charge => <ChargeRow key={charge.id} organizationId={organizationId} charge={charge} />)}
+      {charges.slice(0, rowCount).map(charge => (
+        <ChargeRow key={charge.id} organizationId={organizationId} charge={charge} />
+      ))}
       {charges.length > rowCount && (
         <Row justify="center">
-          <TextButton label={t('common.loadMore')} onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)} />
+          <TextButton
+            label={t('common.loadMore')}
+            onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+          />
         </Row>
       )}
     </RowGroup>

@@ -14,9 +14,16 @@ export interface ChargeProps {
 export function ChargeStatusLabel({ organizationId, charge }: ChargeProps): ReactNode {
   const { t } = useTranslation();
   const hasWaitingPayment = useWaitingPayments(organizationId, charge.id).length > 0;
-  const hasWaitingWaiver = useIsWritePending(buildPath(FEE_PATHS.waiver, { organizationId, id: charge.id }));
+  const hasWaitingWaiver = useIsWritePending(
+    buildPath(FEE_PATHS.waiver, { organizationId, id: charge.id }),
+  );
   if (hasWaitingPayment || hasWaitingWaiver) {
     return <StatusLabel tone="warning" icon="timer-sand" label={t('fees.waiting')} />;
   }
-  return <StatusLabel tone={CHARGE_APPEARANCES[charge.status].tone} label={t(`fees.statuses.${charge.status}`)} />;
+  return (
+    <StatusLabel
+      tone={CHARGE_APPEARANCES[charge.status].tone}
+      label={t(`fees.statuses.${charge.status}`)}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import type { FeeCharge } from '@riwaq/core';
+import { groupCharges, sumOwedBalance, type FeeCharge } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
@@ -21,7 +21,13 @@ export function StudentFeesSection({ organizationId, student }: ProfileSectionPr
     if (charges.length === 0) {
       return (
         <RowGroup>
-          <ListRow icon="cash-multiple" tone="neutral" title={t('fees.profile.empty')} subtitle={t('fees.profile.emptyHint')} to={{ screen: 'Fees', params: { organizationId, tab: 'fees' } }} />
+          <ListRow
+            icon="cash-multiple"
+            tone="neutral"
+            title={t('fees.profile.empty')}
+            subtitle={t('fees.profile.emptyHint')}
+            to={{ screen: 'Fees', params: { organizationId, tab: 'fees' } }}
+          />
         </RowGroup>
       );
     }
@@ -29,18 +35,31 @@ export function StudentFeesSection({ organizationId, student }: ProfileSectionPr
     return (
       <>
         {owed.length > 0 ? (
-          <Notice tone="warning" icon="cash-clock" message={t('fees.profile.owed', { amount: formatAmount(sumOwedBalance(charges)) })} />
+          <Notice
+            tone="warning"
+            icon="cash-clock"
+            message={t('fees.profile.owed', { amount: formatAmount(sumOwedBalance(charges)) })}
+          />
         ) : (
-          <Notice tone="success" icon="check-circle-outline" message={t('fees.family.nothingOwed')} />
+          <Notice
+            tone="success"
+            icon="check-circle-outline"
+            message={t('fees.family.nothingOwed')}
+          />
         )}
-        <ChargeRowGroup organizationId={organizationId} charges={[...owed, ...upcoming, ...settled]} />
+        <ChargeRowGroup
+          organizationId={organizationId}
+          charges={[...owed, ...upcoming, ...settled]}
+        />
       </>
     );
   }
 
   return (
     <Section title={t('fees.title')}>
-      <QueryView isCompact query={query}>{renderCharges}</QueryView>
+      <QueryView isCompact query={query}>
+        {renderCharges}
+      </QueryView>
     </Section>
   );
 }

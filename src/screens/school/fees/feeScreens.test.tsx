@@ -3,13 +3,23 @@ import { act, screen, within } from '@testing-library/react-native';
 import { addFeeRoutes, buildCharge, CHARGE_FIXTURE_ID } from '../../../../dev/standIn/feeFixtures';
 import { buildSchool, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
 import { buildStudentProfile } from '../../../../dev/standIn/studentFixtures';
-import { createSchoolTestApp, SCHOOL_PORTAL_PATH } from '../../../../dev/testing/app/createSchoolTestApp';
-import { fillField, pressControl, waitForRequestBody } from '../../../../dev/testing/app/formActions';
+import {
+  createSchoolTestApp,
+  SCHOOL_PORTAL_PATH,
+} from '../../../../dev/testing/app/createSchoolTestApp';
+import {
+  fillField,
+  pressControl,
+  waitForRequestBody,
+} from '../../../../dev/testing/app/formActions';
 
 const { aisha, yusuf } = STUDENT_FIXTURES;
 const CHARGE_PAGE = `charges/${CHARGE_FIXTURE_ID}`;
 
-async function openPage(page, { role = 'school_admin', school = {}, charges = [buildCharge()] } = {}) {
+async function openPage(
+  page,
+  { role = 'school_admin', school = {}, charges = [buildCharge()] } = {},
+) {
   const app = createSchoolTestApp(role, { school: buildSchool(school) });
   addFeeRoutes(app.server, charges);
   app.server.addRoute('GET', STUDENT_PATHS.student, () => buildStudentProfile());
@@ -56,7 +66,10 @@ describe('the fees page', () => {
     await fillField('Amount', '32.50');
     await pressControl('Save');
 
-    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.revision)).toMatchObject({ amount: 3250, repricing: 'none' });
+    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.revision)).toMatchObject({
+      amount: 3250,
+      repricing: 'none',
+    });
   });
 });
 
@@ -79,7 +92,9 @@ describe('a new fee', () => {
     await pressControl('March 2027', 'radio');
     await pressControl('Start billing');
 
-    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.fee)).toMatchObject({ billsFrom: '2027-03-01' });
+    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.fee)).toMatchObject({
+      billsFrom: '2027-03-01',
+    });
   });
 
   it('asks for a term when the school has none', async () => {
@@ -135,7 +150,9 @@ describe('a charge', () => {
     await fillField('Reason', 'Agreed with the head');
     await pressControl(submitLabel);
 
-    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS[pathName])).toEqual({ reason: 'Agreed with the head' });
+    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS[pathName])).toEqual({
+      reason: 'Agreed with the head',
+    });
   });
 
   it('offers a parent the receipt but no way to record a payment', async () => {
@@ -157,7 +174,9 @@ describe('the family’s fees', () => {
   it('adds up what every child owes now', async () => {
     await openPage('family-fees', { role: 'parent', charges });
 
-    expect(within(await screen.findByLabelText('Family balance')).getByText('£35.50')).toBeOnTheScreen();
+    expect(
+      within(await screen.findByLabelText('Family balance')).getByText('£35.50'),
+    ).toBeOnTheScreen();
   });
 
   it('lists only the chosen child’s charges', async () => {

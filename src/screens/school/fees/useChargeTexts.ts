@@ -15,6 +15,9 @@ export function useChargeTexts(): ChargeTexts {
   const { language, formatDate } = useFormatters();
   return {
     getTitle: charge => joinDetails(charge.feeName, formatBillingPeriod(charge, language)),
-    describeDueDate: ({ status, dueDate }) => t(status === 'overdue' ? 'fees.charge.wasDueOn' : 'fees.charge.dueOn', { date: formatDate(dueDate) }),
+    describeDueDate: ({ status, dueDate }) =>
+      t(status === 'overdue' ? 'fees.charge.wasDueOn' : 'fees.charge.dueOn', {
+        date: formatDate(dueDate),
+      }),
   };
 }

@@ -8,7 +8,9 @@ export function BookCell({ title }: { title: string }): ReactNode {
   return (
     <Row isExpanded gap={12}>
       <BookCover title={title} width={27} />
-      <AppText weight="bold" numberOfLines={2} style={{ flexShrink: 1 }}>{title}</AppText>
+      <AppText weight="bold" numberOfLines={2} style={{ flexShrink: 1 }}>
+        {title}
+      </AppText>
     </Row>
   );
 }

@@ -34,24 +34,65 @@ export function SchoolLibraryScreen({ route }: RouteScreenProps<'Library'>): Rea
   return (
     <Screen
       title={t('library.title')}
-      subtitle={library && joinDetails(t('library.loanedCount', { total: library.loanedCount }), t('library.overdueCount', { total: library.overdueCount }))}
+      subtitle={
+        library &&
+        joinDetails(
+          t('library.loanedCount', { total: library.loanedCount }),
+          t('library.overdueCount', { total: library.overdueCount }),
+        )
+      }
       actions={[
-        { icon: 'tag-multiple-outline', label: t('library.labels.title'), to: { screen: 'LibraryLabels', params: { organizationId } } },
-        { icon: 'plus', label: t('library.item.add'), isPrimary: true, onPress: () => setIsAdding(true) },
+        {
+          icon: 'tag-multiple-outline',
+          label: t('library.labels.title'),
+          to: { screen: 'LibraryLabels', params: { organizationId } },
+        },
+        {
+          icon: 'plus',
+          label: t('library.item.add'),
+          isPrimary: true,
+          onPress: () => setIsAdding(true),
+        },
       ]}
       isScrollable={false}
       toolbar={
         <Grid wideColumnCount={2} gap={8}>
-          <SegmentedControl accessibilityLabel={t('library.title')} options={TABS.map(value => ({ value, label: t(`library.tabs.${value}`) }))} value={tab} onChange={changeTab} />
-          {tab !== 'acquisitions' && <SearchField value={searchText} onChange={setSearchText} placeholder={t(tab === 'catalogue' ? 'library.searchCatalogue' : 'library.searchLoans')} />}
+          <SegmentedControl
+            accessibilityLabel={t('library.title')}
+            options={TABS.map(value => ({ value, label: t(`library.tabs.${value}`) }))}
+            value={tab}
+            onChange={changeTab}
+          />
+          {tab !== 'acquisitions' && (
+            <SearchField
+              value={searchText}
+              onChange={setSearchText}
+              placeholder={t(
+                tab === 'catalogue' ? 'library.searchCatalogue' : 'library.searchLoans',
+              )}
+            />
+          )}
         </Grid>
       }
     >
-      {tab === 'catalogue' && <Catalogue organizationId={organizationId} filter={{ query, categoryId, locationId }} selectedItemId={itemId} onAdd={() => setIsAdding(true)} />}
-      {tab === 'loans' && <LoanTable organizationId={organizationId} filter={{ query, status: 'open' }} />}
-      {tab === 'overdue' && <LoanTable organizationId={organizationId} filter={{ query, status: 'overdue' }} />}
+      {tab === 'catalogue' && (
+        <Catalogue
+          organizationId={organizationId}
+          filter={{ query, categoryId, locationId }}
+          selectedItemId={itemId}
+          onAdd={() => setIsAdding(true)}
+        />
+      )}
+      {tab === 'loans' && (
+        <LoanTable organizationId={organizationId} filter={{ query, status: 'open' }} />
+      )}
+      {tab === 'overdue' && (
+        <LoanTable organizationId={organizationId} filter={{ query, status: 'overdue' }} />
+      )}
       {tab === 'acquisitions' && <AcquisitionTable organizationId={organizationId} />}
-      {isAdding && <LibraryItemSheet organizationId={organizationId} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <LibraryItemSheet organizationId={organizationId} onClose={() => setIsAdding(false)} />
+      )}
     </Screen>
   );
 }

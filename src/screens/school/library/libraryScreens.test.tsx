@@ -3,8 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import { addLibraryRoutes, LIBRARY_ITEM_FIXTURE } from '../../../../dev/standIn/libraryFixtures';
 import { STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
-import { createSchoolTestApp, SCHOOL_PORTAL_PATH } from '../../../../dev/testing/app/createSchoolTestApp';
-import { fillField, pressControl, waitForRequestBody } from '../../../../dev/testing/app/formActions';
+import {
+  createSchoolTestApp,
+  SCHOOL_PORTAL_PATH,
+} from '../../../../dev/testing/app/createSchoolTestApp';
+import {
+  fillField,
+  pressControl,
+  waitForRequestBody,
+} from '../../../../dev/testing/app/formActions';
 
 const ITEM_PAGE = `library/books/${LIBRARY_ITEM_FIXTURE.id}`;
 
@@ -38,7 +45,10 @@ describe('the catalogue', () => {
     await fillField('Total cost (optional)', '14.97');
     await pressControl('Save');
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.item)).toMatchObject({ title: 'Forty Hadith', acquisition: { copyCount: 3, cost: 1497 } });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.item)).toMatchObject({
+      title: 'Forty Hadith',
+      acquisition: { copyCount: 3, cost: 1497 },
+    });
   });
 
   it('corrects an acquisition', async () => {
@@ -48,7 +58,10 @@ describe('the catalogue', () => {
     await fillField('Copies', '4');
     await pressControl('Save');
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.acquisition)).toMatchObject({ copyCount: 4, cost: 2598 });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.acquisition)).toMatchObject({
+      copyCount: 4,
+      cost: 2598,
+    });
   });
 
   it('adds a location', async () => {
@@ -58,7 +71,9 @@ describe('the catalogue', () => {
     await fillField('Name', 'Reading corner');
     await pressControl('Save');
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.label)).toEqual({ name: 'Reading corner' });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.label)).toEqual({
+      name: 'Reading corner',
+    });
   });
 });
 
@@ -68,7 +83,10 @@ describe('lending', () => {
 
     await lendToBilal();
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.loan)).toMatchObject({ studentId: STUDENT_FIXTURES.bilal.id, dueDate: '2027-01-21' });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.loan)).toMatchObject({
+      studentId: STUDENT_FIXTURES.bilal.id,
+      dueDate: '2027-01-21',
+    });
   });
 
   it('is unavailable when every copy is out', async () => {
@@ -106,7 +124,9 @@ describe('an overdue loan', () => {
 
     await pressControl('Return The Sealed Nectar from Aisha Mansour');
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.outcome)).toEqual({ outcome: 'returned' });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.outcome)).toEqual({
+      outcome: 'returned',
+    });
   });
 
   it('is renewed for two weeks from today', async () => {
@@ -115,7 +135,9 @@ describe('an overdue loan', () => {
     await pressControl('Renew The Sealed Nectar for Aisha Mansour');
     await pressControl('Renew');
 
-    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.renewal)).toEqual({ dueDate: '2027-01-21' });
+    expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.renewal)).toEqual({
+      dueDate: '2027-01-21',
+    });
   });
 
   it.each(['parent', 'student'])('is shown to the %s', async role => {

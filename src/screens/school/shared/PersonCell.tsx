@@ -8,7 +8,9 @@ export function PersonCell({ name }: { name: string }): ReactNode {
   return (
     <Row isExpanded gap={12}>
       <Avatar name={name} size={36} />
-      <AppText weight="bold" style={{ flexShrink: 1 }}>{name}</AppText>
+      <AppText weight="bold" style={{ flexShrink: 1 }}>
+        {name}
+      </AppText>
     </Row>
   );
 }

@@ -11,6 +11,10 @@ interface SchoolMoney {
 
 export function useSchoolMoney(organizationId: string): SchoolMoney {
   const language = useLanguage();
-  const currency = useGetSchoolQuery(organizationId, { refetchOnMountOrArgChange: false }).currentData?.currency;
-  return { currency, formatAmount: amount => (currency ? formatMoney(amount, currency, language) : '–') };
+  const currency = useGetSchoolQuery(organizationId, { refetchOnMountOrArgChange: false })
+    .currentData?.currency;
+  return {
+    currency,
+    formatAmount: amount => (currency ? formatMoney(amount, currency, language) : '–'),
+  };
 }

@@ -3,8 +3,10 @@ import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
 import { StudentAttendanceSection } from '../../attendance/student/StudentAttendanceSection';
 import { StudentMarksSection } from '../../exams/student/StudentMarksSection';
+import { StudentFeesSection } from '../../fees/StudentFeesSection';
 import { StudentRecognitionsSection } from '../../lessons/recognitions/StudentRecognitionsSection';
 import { StudentLessonsSection } from '../../lessons/student/StudentLessonsSection';
+import { StudentLoansSection } from '../../library/loans/StudentLoansSection';
 import { EnrolmentActionsSection } from './EnrolmentActionsSection';
 import { EnrolmentHistorySection } from './EnrolmentHistorySection';
 import { GuardiansSection } from './GuardiansSection';
@@ -22,6 +24,8 @@ export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
         <Column>
           <StudentDetailsSection {...props} />
           <GuardiansSection {...props} />
+          {props.isAdmin && <StudentFeesSection {...props} />}
+          {props.isAdmin && <StudentLoansSection {...props} />}
           {props.isAdmin && <StudentAccountsSection {...props} />}
         </Column>
         <Column>

@@ -7,10 +7,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PressAction } from '../../../../components/animations/AnimatedPressable';
-import { AppText } from '../../../../components/common/AppText';
 import { Avatar } from '../../../../components/common/Avatar';
 import { ListRow } from '../../../../components/common/ListRow';
-import { Row } from '../../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import type { VirtualListProps } from '../../../../components/lists/VirtualList';
@@ -19,6 +17,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { useListStudentsInfiniteQuery } from '../../../../services/studentsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { describeAge } from '../../shared/describeAge';
+import { PersonCell } from '../../shared/PersonCell';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 
 interface StudentTableProps extends Pick<
@@ -48,14 +47,7 @@ export function StudentTable({
     {
       title: t('students.student'),
       flex: 3,
-      renderCell: ({ name }) => (
-        <Row isExpanded gap={12}>
-          <Avatar name={name} size={36} />
-          <AppText weight="bold" style={{ flexShrink: 1 }}>
-            {name}
-          </AppText>
-        </Row>
-      ),
+      renderCell: ({ name }) => <PersonCell name={name} />,
     },
     { title: t('school.class'), flex: 2, renderCell: student => student.className },
     { title: t('school.section'), flex: 2, renderCell: student => student.sectionName },

@@ -21,7 +21,10 @@ export function ChargeFilterChips({ organizationId, filter }: ChargeFilterProps)
     <HorizontalScroll>
       <FilterChip
         label={t('fees.anyStatus')}
-        options={[{ value: null, label: t('fees.anyStatus') }, ...CHARGE_STATUSES.map(value => ({ value, label: t(`fees.statuses.${value}`) }))]}
+        options={[
+          { value: null, label: t('fees.anyStatus') },
+          ...CHARGE_STATUSES.map(value => ({ value, label: t(`fees.statuses.${value}`) })),
+        ]}
         value={filter.status ?? null}
         onChange={status => setParams({ status: status ?? undefined })}
       />

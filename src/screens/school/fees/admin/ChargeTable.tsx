@@ -26,7 +26,13 @@ function NoChargesState({ filter }: { filter: ChargeFilter }): ReactNode {
     return <NoMatchesState />;
   }
   if (!filter.status && !filter.classId) {
-    return <EmptyState icon="cash-multiple" title={t('fees.empty.charges.title')} message={t('fees.empty.charges.message')} />;
+    return (
+      <EmptyState
+        icon="cash-multiple"
+        title={t('fees.empty.charges.title')}
+        message={t('fees.empty.charges.message')}
+      />
+    );
   }
   const textKey = filter.status === 'overdue' ? 'overdue' : 'filtered';
   return (
@@ -34,7 +40,10 @@ function NoChargesState({ filter }: { filter: ChargeFilter }): ReactNode {
       icon="cash-check"
       title={t(`fees.empty.${textKey}.title`)}
       message={t(`fees.empty.${textKey}.message`)}
-      secondaryAction={{ label: t('fees.showAll'), onPress: () => setParams({ status: undefined, classId: undefined }) }}
+      secondaryAction={{
+        label: t('fees.showAll'),
+        onPress: () => setParams({ status: undefined, classId: undefined }),
+      }}
     />
   );
 }
@@ -51,13 +60,40 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   const isWholeSchool = !filter.query && !filter.classId;
 
   const columns: TableColumn<FeeCharge>[] = [
-    { title: t('students.student'), flex: 5, renderCell: charge => <PersonCell name={charge.studentName} /> },
+    {
+      title: t('students.student'),
+      flex: 5,
+      renderCell: charge => <PersonCell name={charge.studentName} />,
+    },
     { title: t('school.class'), flex: 3, renderCell: charge => charge.className },
     { title: t('fees.columns.fee'), flex: 5, renderCell: getTitle },
-    { title: t('fees.columns.dueDate'), flex: 2, renderCell: charge => formatDate(charge.dueDate, 'dayMonthShort') },
-    { title: t('fees.columns.amount'), flex: 2, isEndAligned: true, renderCell: charge => <AppText isNumeric>{formatAmount(charge.amount)}</AppText> },
-    { title: t('fees.columns.balance'), flex: 2, isEndAligned: true, renderCell: charge => <AppText isNumeric weight="bold">{formatAmount(charge.balance)}</AppText> },
-    { title: t('students.status'), flex: 2.5, isEndAligned: true, renderCell: charge => <ChargeStatusLabel organizationId={organizationId} charge={charge} /> },
+    {
+      title: t('fees.columns.dueDate'),
+      flex: 2,
+      renderCell: charge => formatDate(charge.dueDate, 'dayMonthShort'),
+    },
+    {
+      title: t('fees.columns.amount'),
+      flex: 2,
+      isEndAligned: true,
+      renderCell: charge => <AppText isNumeric>{formatAmount(charge.amount)}</AppText>,
+    },
+    {
+      title: t('fees.columns.balance'),
+      flex: 2,
+      isEndAligned: true,
+      renderCell: charge => (
+        <AppText isNumeric weight="bold">
+          {formatAmount(charge.balance)}
+        </AppText>
+      ),
+    },
+    {
+      title: t('students.status'),
+      flex: 2.5,
+      isEndAligned: true,
+      renderCell: charge => <ChargeStatusLabel organizationId={organizationId} charge={charge} />,
+    },
   ];
 
   return (
@@ -68,12 +104,20 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
         ) : (
           <DataTable
             {...pagingProps}
-            header={isWholeSchool ? <FeeSummaryBanner organizationId={organizationId} summary={summary} /> : undefined}
+            header={
+              isWholeSchool ? (
+                <FeeSummaryBanner organizationId={organizationId} summary={summary} />
+              ) : undefined
+            }
             emptyState={<NoChargesState filter={filter} />}
             columns={columns}
             getKey={charge => charge.id}
-            getRowAction={({ id }) => ({ to: { screen: 'Charge', params: { organizationId, chargeId: id } } })}
-            renderPhoneRow={charge => <ChargeRow isStudentNamed organizationId={organizationId} charge={charge} />}
+            getRowAction={({ id }) => ({
+              to: { screen: 'Charge', params: { organizationId, chargeId: id } },
+            })}
+            renderPhoneRow={charge => (
+              <ChargeRow isStudentNamed organizationId={organizationId} charge={charge} />
+            )}
           />
         )
       }

@@ -40,11 +40,16 @@ export function FeeList({ organizationId }: OrganizationParams): ReactNode {
         icon={FREQUENCY_ICONS[fee.frequency]}
         tone={fee.stoppedOn ? 'neutral' : 'primary'}
         title={fee.name}
-        subtitle={joinDetails(t(`fees.frequencies.${fee.frequency}`), t('fees.fee.dueOnDay', { day: fee.dueDay }))}
+        subtitle={joinDetails(
+          t(`fees.frequencies.${fee.frequency}`),
+          t('fees.fee.dueOnDay', { day: fee.dueDay }),
+        )}
         trailing={
           <Row gap={4}>
             {fee.stoppedOn !== null && <StatusLabel label={t('fees.stop.label')} />}
-            <AppText isNumeric variant="heading">{formatAmount(fee.amount)}</AppText>
+            <AppText isNumeric variant="heading">
+              {formatAmount(fee.amount)}
+            </AppText>
             <Icon name="chevron-right" color="secondary" />
           </Row>
         }
@@ -71,7 +76,14 @@ export function FeeList({ organizationId }: OrganizationParams): ReactNode {
       {([fees, { currency }]) => (
         <ScrollArea onRefresh={query.refetch}>
           {fees.length > 0 ? renderClasses(fees) : <NoFeesState organizationId={organizationId} />}
-          {editedFee && <FeeSheet organizationId={organizationId} fee={editedFee} currency={currency} onClose={() => setEditedFee(null)} />}
+          {editedFee && (
+            <FeeSheet
+              organizationId={organizationId}
+              fee={editedFee}
+              currency={currency}
+              onClose={() => setEditedFee(null)}
+            />
+          )}
         </ScrollArea>
       )}
     </QueryView>

@@ -1,5 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { formatBillingPeriod, type FeePreviewInput, type FeePreviewPeriod, type MinorUnits } from '@riwaq/core';
+import {
+  formatBillingPeriod,
+  type FeePreviewInput,
+  type FeePreviewPeriod,
+  type MinorUnits,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
@@ -20,14 +25,22 @@ interface FeePreviewCardProps {
   amount: MinorUnits | undefined;
 }
 
-export function FeePreviewCard({ organizationId, schedule, amount }: FeePreviewCardProps): ReactNode {
+export function FeePreviewCard({
+  organizationId,
+  schedule,
+  amount,
+}: FeePreviewCardProps): ReactNode {
   const { t } = useTranslation();
   const { language, formatDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
   const query = usePreviewFeeQuery(schedule ? { ...schedule, organizationId } : skipToken);
 
   function renderTotal(chargeCount: number): ReactNode {
-    return amount === undefined ? undefined : <AppText isNumeric weight="bold">{formatAmount(amount * chargeCount)}</AppText>;
+    return amount === undefined ? undefined : (
+      <AppText isNumeric weight="bold">
+        {formatAmount(amount * chargeCount)}
+      </AppText>
+    );
   }
 
   function renderPeriods(periods: FeePreviewPeriod[]): ReactNode {
@@ -38,26 +51,47 @@ export function FeePreviewCard({ organizationId, schedule, amount }: FeePreviewC
     const overdueCount = periods.reduce((total, period) => total + period.overdueCount, 0);
     return (
       <>
-        {overdueCount > 0 && <Notice tone="warning" icon="alert-outline" message={t('fees.preview.overdue', { total: overdueCount })} />}
+        {overdueCount > 0 && (
+          <Notice
+            tone="warning"
+            icon="alert-outline"
+            message={t('fees.preview.overdue', { total: overdueCount })}
+          />
+        )}
         <RowGroup>
           {periods.map(period => (
             <ListRow
               key={period.periodStart}
               title={formatBillingPeriod(period, language)}
-              subtitle={joinDetails(t('fees.charge.dueOn', { date: formatDate(period.dueDate) }), t('students.studentCount', { count: period.chargeCount }))}
+              subtitle={joinDetails(
+                t('fees.charge.dueOn', { date: formatDate(period.dueDate) }),
+                t('students.studentCount', { count: period.chargeCount }),
+              )}
               trailing={renderTotal(period.chargeCount)}
             />
           ))}
-          <ListRow isHighlighted title={t('fees.preview.chargeCount', { count: chargeCount })} trailing={renderTotal(chargeCount)} />
+          <ListRow
+            isHighlighted
+            title={t('fees.preview.chargeCount', { count: chargeCount })}
+            trailing={renderTotal(chargeCount)}
+          />
         </RowGroup>
-        <AppText variant="caption" color="secondary">{t('fees.preview.footnote')}</AppText>
+        <AppText variant="caption" color="secondary">
+          {t('fees.preview.footnote')}
+        </AppText>
       </>
     );
   }
 
   return (
     <Section title={t('fees.preview.title')}>
-      {schedule ? <QueryView isCompact query={query}>{renderPeriods}</QueryView> : <Notice message={t('fees.preview.incomplete')} />}
+      {schedule ? (
+        <QueryView isCompact query={query}>
+          {renderPeriods}
+        </QueryView>
+      ) : (
+        <Notice message={t('fees.preview.incomplete')} />
+      )}
     </Section>
   );
 }

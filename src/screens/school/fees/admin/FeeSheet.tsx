@@ -62,7 +62,12 @@ export function FeeSheet({ organizationId, fee, currency, onClose }: FeeSheetPro
   }
 
   return (
-    <FormSheet form={form} title={t('fees.fee.edit')} subtitle={joinDetails(fee.className, t(`fees.frequencies.${fee.frequency}`))} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('fees.fee.edit')}
+      subtitle={joinDetails(fee.className, t(`fees.frequencies.${fee.frequency}`))}
+      onClose={onClose}
+    >
       <TextField form={form} name="name" label={t('school.name')} nextFieldName="amount" />
       <MoneyField form={form} name="amount" label={t('fees.columns.amount')} currency={currency} />
       {isAmountChanged && (
@@ -71,13 +76,26 @@ export function FeeSheet({ organizationId, fee, currency, onClose }: FeeSheetPro
           name="repricing"
           label={t('fees.repricing.label')}
           hint={t('fees.repricing.hint')}
-          options={feeRevisionSchema.shape.repricing.options.map(value => ({ value, label: t(`fees.repricing.${value}`) }))}
+          options={feeRevisionSchema.shape.repricing.options.map(value => ({
+            value,
+            label: t(`fees.repricing.${value}`),
+          }))}
         />
       )}
       <NumberField form={form} name="dueDay" inputMode="numeric" label={t('fees.fee.dueDay')} />
       <RowGroup>
-        <ListRow icon={billingAction === 'stop' ? 'pause-circle-outline' : 'play-circle-outline'} tone="warning" title={t(`fees.${billingAction}.action`)} onPress={toggleBilling} />
-        <ListRow icon="trash-can-outline" tone="danger" title={t('fees.fee.delete')} onPress={confirmDeletion} />
+        <ListRow
+          icon={billingAction === 'stop' ? 'pause-circle-outline' : 'play-circle-outline'}
+          tone="warning"
+          title={t(`fees.${billingAction}.action`)}
+          onPress={toggleBilling}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          tone="danger"
+          title={t('fees.fee.delete')}
+          onPress={confirmDeletion}
+        />
       </RowGroup>
     </FormSheet>
   );

@@ -8,7 +8,10 @@ import { useSchoolMoney } from '../../shared/useSchoolMoney';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AmountBanner } from '../AmountBanner';
 
-export function FeeSummaryBanner({ organizationId, summary }: OrganizationParams & { summary: FeeSummary }): ReactNode {
+export function FeeSummaryBanner({
+  organizationId,
+  summary,
+}: OrganizationParams & { summary: FeeSummary }): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   const { formatDate } = useFormatters();
@@ -19,8 +22,16 @@ export function FeeSummaryBanner({ organizationId, summary }: OrganizationParams
       label={t('fees.collectedIn', { month: formatDate(today, 'month') })}
       amountText={formatAmount(summary.collectedAmount)}
       figures={[
-        { label: t('fees.statuses.overdue'), amountText: formatAmount(summary.overdueAmount), onPress: () => setParams({ status: 'overdue' }) },
-        { label: t('fees.statuses.due'), amountText: formatAmount(summary.dueAmount), onPress: () => setParams({ status: 'due' }) },
+        {
+          label: t('fees.statuses.overdue'),
+          amountText: formatAmount(summary.overdueAmount),
+          onPress: () => setParams({ status: 'overdue' }),
+        },
+        {
+          label: t('fees.statuses.due'),
+          amountText: formatAmount(summary.dueAmount),
+          onPress: () => setParams({ status: 'due' }),
+        },
       ]}
     />
   );

@@ -1,4 +1,10 @@
-import { formatBillingPeriod, listFirstPeriodChoices, type FeeFrequency, type FeeInput, type Term } from '@riwaq/core';
+import {
+  formatBillingPeriod,
+  listFirstPeriodChoices,
+  type FeeFrequency,
+  type FeeInput,
+  type Term,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +33,10 @@ export function FirstPeriodField({ form, frequency, terms }: FirstPeriodFieldPro
         accessibilityLabel={label}
         options={periods.map(({ startDate, term }) => ({
           value: startDate,
-          label: formatBillingPeriod({ frequency, periodStart: startDate, termName: term.name }, language),
+          label: formatBillingPeriod(
+            { frequency, periodStart: startDate, termName: term.name },
+            language,
+          ),
         }))}
         value={periods.find(period => period.endDate >= field.value)?.startDate}
         onChange={startDate => void field.onChange(startDate)}

@@ -1,4 +1,11 @@
-import { FEE_FREQUENCIES, feePreviewSchema, feeSchema, moneySchema, type CalendarDate, type SchoolStructure } from '@riwaq/core';
+import {
+  FEE_FREQUENCIES,
+  feePreviewSchema,
+  feeSchema,
+  moneySchema,
+  type CalendarDate,
+  type SchoolStructure,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +40,10 @@ export function NewFeeForm({ organizationId, school, today }: NewFeeFormProps): 
     schema: feeSchema,
     defaultValues: { classId: '', name: '', frequency: 'monthly', dueDay: 1, billsFrom: today },
     async onSubmit(fee) {
-      await sendWrite(createFee({ organizationId, id }, fee), t('school.saved', { name: fee.name }));
+      await sendWrite(
+        createFee({ organizationId, id }, fee),
+        t('school.saved', { name: fee.name }),
+      );
       goBack();
     },
   });
@@ -41,14 +51,40 @@ export function NewFeeForm({ organizationId, school, today }: NewFeeFormProps): 
   const { frequency = 'monthly' } = values;
 
   return (
-    <FormScreen form={form} isNarrow={false} title={t('fees.fee.add')} submitLabel={t('fees.fee.create')}>
+    <FormScreen
+      form={form}
+      isNarrow={false}
+      title={t('fees.fee.add')}
+      submitLabel={t('fees.fee.create')}
+    >
       <Grid wideColumnCount={2} gap={24}>
         <Column gap={16}>
-          <SelectField form={form} name="classId" label={t('school.class')} options={toNamedOptions(school.classes)} />
-          <TextField form={form} name="name" label={t('school.name')} placeholder={t('fees.fee.example')} nextFieldName="amount" />
+          <SelectField
+            form={form}
+            name="classId"
+            label={t('school.class')}
+            options={toNamedOptions(school.classes)}
+          />
+          <TextField
+            form={form}
+            name="name"
+            label={t('school.name')}
+            placeholder={t('fees.fee.example')}
+            nextFieldName="amount"
+          />
           <Grid columnCount={2}>
-            <MoneyField form={form} name="amount" label={t('fees.columns.amount')} currency={school.currency} />
-            <NumberField form={form} name="dueDay" inputMode="numeric" label={t('fees.fee.dueDay')} />
+            <MoneyField
+              form={form}
+              name="amount"
+              label={t('fees.columns.amount')}
+              currency={school.currency}
+            />
+            <NumberField
+              form={form}
+              name="dueDay"
+              inputMode="numeric"
+              label={t('fees.fee.dueDay')}
+            />
           </Grid>
           <SelectField
             form={form}
@@ -56,11 +92,22 @@ export function NewFeeForm({ organizationId, school, today }: NewFeeFormProps): 
             appearance="chips"
             label={t('fees.fee.frequency')}
             hint={t(`fees.frequencyHints.${frequency}`)}
-            options={FEE_FREQUENCIES.map(value => ({ value, label: t(`fees.frequencies.${value}`) }))}
+            options={FEE_FREQUENCIES.map(value => ({
+              value,
+              label: t(`fees.frequencies.${value}`),
+            }))}
           />
-          <FirstPeriodField form={form} frequency={frequency} terms={school.terms.filter(term => term.endDate >= today)} />
+          <FirstPeriodField
+            form={form}
+            frequency={frequency}
+            terms={school.terms.filter(term => term.endDate >= today)}
+          />
         </Column>
-        <FeePreviewCard organizationId={organizationId} schedule={feePreviewSchema.safeParse(values).data} amount={moneySchema.safeParse(values.amount).data} />
+        <FeePreviewCard
+          organizationId={organizationId}
+          schedule={feePreviewSchema.safeParse(values).data}
+          amount={moneySchema.safeParse(values.amount).data}
+        />
       </Grid>
     </FormScreen>
   );

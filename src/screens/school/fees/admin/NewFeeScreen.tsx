@@ -10,7 +10,10 @@ import { useSchoolToday } from '../../shared/useSchoolToday';
 import { NewFeeForm } from './NewFeeForm';
 
 /** A fee needs a class, and a term that has not ended. */
-function findMissingRecord({ classes, terms }: SchoolStructure, today: CalendarDate): 'class' | 'term' | undefined {
+function findMissingRecord(
+  { classes, terms }: SchoolStructure,
+  today: CalendarDate,
+): 'class' | 'term' | undefined {
   if (classes.length === 0) {
     return 'class';
   }
@@ -37,7 +40,13 @@ export function NewFeeScreen({ route }: RouteScreenProps<'NewFee'>): ReactNode {
               icon="cash-multiple"
               title={t(`fees.missing.${missingRecord}.title`)}
               message={t(`fees.missing.${missingRecord}.message`)}
-              action={{ label: t(`fees.missing.${missingRecord}.action`), to: { screen: missingRecord === 'class' ? 'Classes' : 'SchoolSetup', params: { organizationId } } }}
+              action={{
+                label: t(`fees.missing.${missingRecord}.action`),
+                to: {
+                  screen: missingRecord === 'class' ? 'Classes' : 'SchoolSetup',
+                  params: { organizationId },
+                },
+              }}
             />
           )
         }

@@ -19,7 +19,10 @@ import { PersonCell } from '../../shared/PersonCell';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
 import { PAYMENT_METHOD_ICONS } from '../chargeAppearance';
 
-export function PaymentTable({ organizationId, searchQuery }: OrganizationParams & { searchQuery: string }): ReactNode {
+export function PaymentTable({
+  organizationId,
+  searchQuery,
+}: OrganizationParams & { searchQuery: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
@@ -33,22 +36,43 @@ export function PaymentTable({ organizationId, searchQuery }: OrganizationParams
   function renderAmount({ amount, reversedOn }: FeePayment): ReactNode {
     return (
       <Column align="flex-end" gap={2}>
-        <AppText isNumeric weight="bold" color={reversedOn ? 'secondary' : 'success'}>{formatAmount(amount)}</AppText>
+        <AppText isNumeric weight="bold" color={reversedOn ? 'secondary' : 'success'}>
+          {formatAmount(amount)}
+        </AppText>
         {reversedOn !== null && <StatusLabel label={t('fees.reversal.label')} />}
       </Column>
     );
   }
 
   const columns: TableColumn<FeePayment>[] = [
-    { title: t('students.student'), flex: 2, renderCell: payment => <PersonCell name={payment.studentName} /> },
+    {
+      title: t('students.student'),
+      flex: 2,
+      renderCell: payment => <PersonCell name={payment.studentName} />,
+    },
     { title: t('fees.columns.fee'), flex: 1.5, renderCell: payment => payment.feeName },
-    { title: t('fees.payment.date'), flex: 1.5, renderCell: payment => formatDate(payment.paidOn, 'dayMonthYear') },
+    {
+      title: t('fees.payment.date'),
+      flex: 1.5,
+      renderCell: payment => formatDate(payment.paidOn, 'dayMonthYear'),
+    },
     { title: t('fees.payment.method'), renderCell: payment => t(`fees.methods.${payment.method}`) },
-    { title: t('fees.payment.receipt'), renderCell: payment => formatReceiptNumber(payment.receiptNumber) },
+    {
+      title: t('fees.payment.receipt'),
+      renderCell: payment => formatReceiptNumber(payment.receiptNumber),
+    },
     { title: t('fees.columns.amount'), isEndAligned: true, renderCell: renderAmount },
   ];
 
-  const emptyState = searchQuery ? <NoMatchesState /> : <EmptyState icon="receipt-text-outline" title={t('fees.empty.payments.title')} message={t('fees.empty.payments.message')} />;
+  const emptyState = searchQuery ? (
+    <NoMatchesState />
+  ) : (
+    <EmptyState
+      icon="receipt-text-outline"
+      title={t('fees.empty.payments.title')}
+      message={t('fees.empty.payments.message')}
+    />
+  );
 
   return (
     <QueryView query={query}>
@@ -65,7 +89,11 @@ export function PaymentTable({ organizationId, searchQuery }: OrganizationParams
               icon={PAYMENT_METHOD_ICONS[payment.method]}
               tone={payment.reversedOn ? 'neutral' : 'success'}
               title={payment.studentName}
-              subtitle={joinDetails(formatDate(payment.paidOn, 'dayMonthShort'), payment.feeName, t(`fees.methods.${payment.method}`))}
+              subtitle={joinDetails(
+                formatDate(payment.paidOn, 'dayMonthShort'),
+                payment.feeName,
+                t(`fees.methods.${payment.method}`),
+              )}
               trailing={renderAmount(payment)}
             />
           )}

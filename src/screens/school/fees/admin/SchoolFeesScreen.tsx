@@ -29,7 +29,14 @@ export function SchoolFeesScreen({ route }: RouteScreenProps<'Fees'>): ReactNode
     <Screen
       title={t('fees.title')}
       subtitle={useMembership(organizationId).organizationName}
-      actions={[{ icon: 'plus', label: t('fees.fee.add'), isPrimary: true, to: { screen: 'NewFee', params: { organizationId } } }]}
+      actions={[
+        {
+          icon: 'plus',
+          label: t('fees.fee.add'),
+          isPrimary: true,
+          to: { screen: 'NewFee', params: { organizationId } },
+        },
+      ]}
       isScrollable={false}
       toolbar={
         <Grid wideColumnCount={3} gap={8}>
@@ -39,12 +46,22 @@ export function SchoolFeesScreen({ route }: RouteScreenProps<'Fees'>): ReactNode
             value={tab}
             onChange={value => setParams({ tab: value })}
           />
-          {tab !== 'fees' && <SearchField value={searchText} onChange={setSearchText} placeholder={t(`fees.search.${tab}`)} />}
-          {tab === 'charges' && <ChargeFilterChips organizationId={organizationId} filter={{ status, classId }} />}
+          {tab !== 'fees' && (
+            <SearchField
+              value={searchText}
+              onChange={setSearchText}
+              placeholder={t(`fees.search.${tab}`)}
+            />
+          )}
+          {tab === 'charges' && (
+            <ChargeFilterChips organizationId={organizationId} filter={{ status, classId }} />
+          )}
         </Grid>
       }
     >
-      {tab === 'charges' && <ChargeTable organizationId={organizationId} filter={{ status, classId, query }} />}
+      {tab === 'charges' && (
+        <ChargeTable organizationId={organizationId} filter={{ status, classId, query }} />
+      )}
       {tab === 'payments' && <PaymentTable organizationId={organizationId} searchQuery={query} />}
       {tab === 'fees' && <FeeList organizationId={organizationId} />}
     </Screen>

@@ -17,7 +17,13 @@ interface AdjustmentSheetProps extends SchoolSheetProps {
 }
 
 /** Asks why a balance is waived or a payment reversed. */
-export function AdjustmentSheet({ organizationId, kind, amount, createWrite, onClose }: AdjustmentSheetProps): ReactNode {
+export function AdjustmentSheet({
+  organizationId,
+  kind,
+  amount,
+  createWrite,
+  onClose,
+}: AdjustmentSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useSchoolMoney(organizationId);
   const sendWrite = useWrite();
@@ -31,9 +37,20 @@ export function AdjustmentSheet({ organizationId, kind, amount, createWrite, onC
   });
 
   return (
-    <FormSheet form={form} title={t(`fees.${kind}.title`)} submitLabel={t(`fees.${kind}.submit`, { amount: formatAmount(amount) })} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t(`fees.${kind}.title`)}
+      submitLabel={t(`fees.${kind}.submit`, { amount: formatAmount(amount) })}
+      onClose={onClose}
+    >
       <AppText color="secondary">{t(`fees.${kind}.message`)}</AppText>
-      <TextField form={form} name="reason" label={t('fees.reason')} hint={t('fees.reasonHint')} placeholder={t(`fees.${kind}.example`)} />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('fees.reason')}
+        hint={t('fees.reasonHint')}
+        placeholder={t(`fees.${kind}.example`)}
+      />
     </FormSheet>
   );
 }

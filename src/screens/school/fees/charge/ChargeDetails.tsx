@@ -25,8 +25,20 @@ function ChargeNotice({ organizationId, charge, isAdmin }: ChargeDetailProps): R
     return <Notice message={t('fees.charge.cancelled')} />;
   }
   if (charge.waivedOn !== null) {
-    const undoAction = { label: t('common.undo'), onPress: () => sendWrite(removeWaiver(organizationId, charge), t('fees.waiver.removed')) };
-    return <Notice icon="hand-heart-outline" message={t('fees.waiver.notice', { date: formatDate(charge.waivedOn), reason: charge.waiverReason })} action={isAdmin ? undoAction : undefined} />;
+    const undoAction = {
+      label: t('common.undo'),
+      onPress: () => sendWrite(removeWaiver(organizationId, charge), t('fees.waiver.removed')),
+    };
+    return (
+      <Notice
+        icon="hand-heart-outline"
+        message={t('fees.waiver.notice', {
+          date: formatDate(charge.waivedOn),
+          reason: charge.waiverReason,
+        })}
+        action={isAdmin ? undoAction : undefined}
+      />
+    );
   }
   return !isAdmin && charge.balance > 0 && <Notice message={t('fees.family.howToPay')} />;
 }
@@ -53,8 +65,20 @@ export function ChargeDetails(props: ChargeDetailProps): ReactNode {
       <Grid wideColumnCount={2}>
         <Section title={t('fees.charge.details')}>
           <RowGroup>
-            <ListRow leading={<Avatar name={studentName} />} title={studentName} subtitle={charge.className} to={isAdmin ? { screen: 'Student', params: { organizationId, studentId } } : undefined} />
-            <ListRow icon="calendar-clock-outline" tone={charge.status === 'overdue' ? 'danger' : 'primary'} title={describeDueDate(charge)} subtitle={joinDetails(charge.feeName, t(`fees.frequencies.${charge.frequency}`))} />
+            <ListRow
+              leading={<Avatar name={studentName} />}
+              title={studentName}
+              subtitle={charge.className}
+              to={
+                isAdmin ? { screen: 'Student', params: { organizationId, studentId } } : undefined
+              }
+            />
+            <ListRow
+              icon="calendar-clock-outline"
+              tone={charge.status === 'overdue' ? 'danger' : 'primary'}
+              title={describeDueDate(charge)}
+              subtitle={joinDetails(charge.feeName, t(`fees.frequencies.${charge.frequency}`))}
+            />
           </RowGroup>
         </Section>
         <PaymentsSection {...props} />

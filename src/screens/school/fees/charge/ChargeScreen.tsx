@@ -16,7 +16,10 @@ export function ChargeScreen({ route }: RouteScreenProps<'Charge'>): ReactNode {
   const { getTitle } = useChargeTexts();
   const { organizationId, chargeId } = route.params;
   const isAdmin = useHasRole(organizationId, ['school_admin']);
-  const query = combineQueries(useGetChargeQuery({ organizationId, id: chargeId }), useGetSchoolQuery(organizationId));
+  const query = combineQueries(
+    useGetChargeQuery({ organizationId, id: chargeId }),
+    useGetSchoolQuery(organizationId),
+  );
   const [charge, school] = query.currentData ?? [];
   const isPayable = isAdmin && charge !== undefined && charge.balance > 0;
 
@@ -25,10 +28,20 @@ export function ChargeScreen({ route }: RouteScreenProps<'Charge'>): ReactNode {
       title={charge ? getTitle(charge) : t('fees.charge.title')}
       subtitle={charge?.studentName}
       onRefresh={query.refetch}
-      footer={isPayable && school ? <ChargeActions organizationId={organizationId} charge={charge} currency={school.currency} /> : undefined}
+      footer={
+        isPayable && school ? (
+          <ChargeActions
+            organizationId={organizationId}
+            charge={charge}
+            currency={school.currency}
+          />
+        ) : undefined
+      }
     >
       <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
-        {([loadedCharge]) => <ChargeDetails organizationId={organizationId} charge={loadedCharge} isAdmin={isAdmin} />}
+        {([loadedCharge]) => (
+          <ChargeDetails organizationId={organizationId} charge={loadedCharge} isAdmin={isAdmin} />
+        )}
       </QueryView>
     </Screen>
   );

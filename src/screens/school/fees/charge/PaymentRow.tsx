@@ -33,7 +33,12 @@ export function PaymentRow({ organizationId, payment, onReverse }: PaymentRowPro
   const receiptName = t('fees.payment.receiptName', { number });
 
   function exportReceipt(): Promise<void> {
-    return exportFile({ path: buildPath(FEE_PATHS.receipt, key), params: { language }, name: receiptName, format: 'pdf' });
+    return exportFile({
+      path: buildPath(FEE_PATHS.receipt, key),
+      params: { language },
+      name: receiptName,
+      format: 'pdf',
+    });
   }
 
   return (
@@ -44,12 +49,27 @@ export function PaymentRow({ organizationId, payment, onReverse }: PaymentRowPro
       subtitle={joinDetails(formatDate(payment.paidOn), payment.note, payment.reversalReason)}
       actions={
         <>
-          <TextButton label={t('fees.payment.receipt')} accessibilityLabel={receiptName} onPress={exportReceipt} />
-          {onReverse && !isReversed && !isReversalWaiting && <IconButton variant="plain" icon="undo" label={t('fees.reversal.action', { number })} onPress={onReverse} />}
+          <TextButton
+            label={t('fees.payment.receipt')}
+            accessibilityLabel={receiptName}
+            onPress={exportReceipt}
+          />
+          {onReverse && !isReversed && !isReversalWaiting && (
+            <IconButton
+              variant="plain"
+              icon="undo"
+              label={t('fees.reversal.action', { number })}
+              onPress={onReverse}
+            />
+          )}
         </>
       }
     >
-      {(isReversed || isReversalWaiting) && <Row>{isReversed ? <StatusLabel label={t('fees.reversal.label')} /> : <WaitingLabel />}</Row>}
+      {(isReversed || isReversalWaiting) && (
+        <Row>
+          {isReversed ? <StatusLabel label={t('fees.reversal.label')} /> : <WaitingLabel />}
+        </Row>
+      )}
     </ListRow>
   );
 }

@@ -22,7 +22,13 @@ interface PaymentSheetProps extends SchoolSheetProps {
   payableAmount: MinorUnits;
 }
 
-export function PaymentSheet({ organizationId, charge, currency, payableAmount, onClose }: PaymentSheetProps): ReactNode {
+export function PaymentSheet({
+  organizationId,
+  charge,
+  currency,
+  payableAmount,
+  onClose,
+}: PaymentSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useSchoolMoney(organizationId);
   const sendWrite = useWrite();
@@ -32,19 +38,56 @@ export function PaymentSheet({ organizationId, charge, currency, payableAmount, 
   const [maxAmount] = useState(payableAmount);
   const form = useAppForm({
     schema: limitFeePayment(maxAmount, today),
-    defaultValues: { chargeId: charge.id, amount: maxAmount, method: 'cash', paidOn: today, note: '' },
+    defaultValues: {
+      chargeId: charge.id,
+      amount: maxAmount,
+      method: 'cash',
+      paidOn: today,
+      note: '',
+    },
     async onSubmit(payment) {
-      await sendWrite(recordPayment({ organizationId, id }, payment, charge.studentName), t('fees.payment.saved', { amount: formatAmount(payment.amount) }));
+      await sendWrite(
+        recordPayment({ organizationId, id }, payment, charge.studentName),
+        t('fees.payment.saved', { amount: formatAmount(payment.amount) }),
+      );
       onClose();
     },
   });
 
   return (
-    <FormSheet form={form} title={t('fees.payment.record')} subtitle={charge.studentName} submitLabel={t('fees.payment.save')} onClose={onClose}>
-      <MoneyField form={form} name="amount" currency={currency} selectTextOnFocus label={t('fees.columns.amount')} hint={t('fees.payment.amountHint', { amount: formatAmount(maxAmount) })} />
-      <SelectField form={form} name="method" appearance="chips" label={t('fees.payment.method')} options={PAYMENT_METHODS.map(value => ({ value, label: t(`fees.methods.${value}`), icon: PAYMENT_METHOD_ICONS[value] }))} />
+    <FormSheet
+      form={form}
+      title={t('fees.payment.record')}
+      subtitle={charge.studentName}
+      submitLabel={t('fees.payment.save')}
+      onClose={onClose}
+    >
+      <MoneyField
+        form={form}
+        name="amount"
+        currency={currency}
+        selectTextOnFocus
+        label={t('fees.columns.amount')}
+        hint={t('fees.payment.amountHint', { amount: formatAmount(maxAmount) })}
+      />
+      <SelectField
+        form={form}
+        name="method"
+        appearance="chips"
+        label={t('fees.payment.method')}
+        options={PAYMENT_METHODS.map(value => ({
+          value,
+          label: t(`fees.methods.${value}`),
+          icon: PAYMENT_METHOD_ICONS[value],
+        }))}
+      />
       <DateTimeField form={form} name="paidOn" mode="date" label={t('fees.payment.date')} />
-      <TextField form={form} name="note" label={t('fees.payment.note')} hint={t('fees.payment.noteHint')} />
+      <TextField
+        form={form}
+        name="note"
+        label={t('fees.payment.note')}
+        hint={t('fees.payment.noteHint')}
+      />
     </FormSheet>
   );
 }

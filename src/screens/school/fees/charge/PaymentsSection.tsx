@@ -26,17 +26,42 @@ export function PaymentsSection({ organizationId, charge, isAdmin }: ChargeDetai
     <Section title={t('fees.tabs.payments')}>
       <RowGroup>
         {waitingPayments.map(({ writeId, amount, method }) => (
-          <ListRow key={writeId} icon={PAYMENT_METHOD_ICONS[method]} tone="warning" title={joinDetails(formatAmount(amount), t(`fees.methods.${method}`))}>
-            <Row><WaitingLabel /></Row>
+          <ListRow
+            key={writeId}
+            icon={PAYMENT_METHOD_ICONS[method]}
+            tone="warning"
+            title={joinDetails(formatAmount(amount), t(`fees.methods.${method}`))}
+          >
+            <Row>
+              <WaitingLabel />
+            </Row>
           </ListRow>
         ))}
         {charge.payments.map(payment => (
-          <PaymentRow key={payment.id} organizationId={organizationId} payment={payment} onReverse={isAdmin ? () => setPaymentToReverse(payment) : undefined} />
+          <PaymentRow
+            key={payment.id}
+            organizationId={organizationId}
+            payment={payment}
+            onReverse={isAdmin ? () => setPaymentToReverse(payment) : undefined}
+          />
         ))}
-        {isEmpty && <ListRow icon="receipt-text-outline" tone="neutral" title={t('fees.empty.payments.title')} subtitle={t('fees.payment.emptyHint')} />}
+        {isEmpty && (
+          <ListRow
+            icon="receipt-text-outline"
+            tone="neutral"
+            title={t('fees.empty.payments.title')}
+            subtitle={t('fees.payment.emptyHint')}
+          />
+        )}
       </RowGroup>
       {paymentToReverse && (
-        <AdjustmentSheet organizationId={organizationId} kind="reversal" amount={paymentToReverse.amount} createWrite={reversal => reversePayment(organizationId, paymentToReverse, reversal)} onClose={() => setPaymentToReverse(null)} />
+        <AdjustmentSheet
+          organizationId={organizationId}
+          kind="reversal"
+          amount={paymentToReverse.amount}
+          createWrite={reversal => reversePayment(organizationId, paymentToReverse, reversal)}
+          onClose={() => setPaymentToReverse(null)}
+        />
       )}
     </Section>
   );

@@ -1,4 +1,4 @@
-import type { FeeCharge } from '@riwaq/core';
+import { groupCharges, sumOwedBalance, type FeeCharge } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
@@ -31,15 +31,32 @@ function FamilyBalance({ organizationId, charges }: ChargesProps): ReactNode {
   const { students } = useSelectedChild(organizationId);
   const overdueAmount = sumOwedBalance(charges.filter(charge => charge.status === 'overdue'));
   const childBalances = students
-    .map(({ id, name }) => ({ name, amount: sumOwedBalance(charges.filter(charge => charge.studentId === id)) }))
+    .map(({ id, name }) => ({
+      name,
+      amount: sumOwedBalance(charges.filter(charge => charge.studentId === id)),
+    }))
     .filter(({ amount }) => amount > 0);
 
   return (
     <AmountBanner
       label={t('fees.family.balance')}
       amountText={formatAmount(sumOwedBalance(charges))}
-      badge={overdueAmount > 0 && <StatusLabel tone="danger" label={t('fees.family.overdueAmount', { amount: formatAmount(overdueAmount) })} />}
-      figures={students.length > 1 ? childBalances.map(({ name, amount }) => ({ label: name, amountText: formatAmount(amount) })) : []}
+      badge={
+        overdueAmount > 0 && (
+          <StatusLabel
+            tone="danger"
+            label={t('fees.family.overdueAmount', { amount: formatAmount(overdueAmount) })}
+          />
+        )
+      }
+      figures={
+        students.length > 1
+          ? childBalances.map(({ name, amount }) => ({
+              label: name,
+              amountText: formatAmount(amount),
+            }))
+          : []
+      }
     />
   );
 }
@@ -59,11 +76,20 @@ function ChildCharges({ organizationId, charges }: ChargesProps): ReactNode {
   }
 
   if (charges.length === 0) {
-    return <EmptyState isCompact icon="cash-check" title={t('fees.empty.charges.title')} message={t('fees.family.emptyMessage')} />;
+    return (
+      <EmptyState
+        isCompact
+        icon="cash-check"
+        title={t('fees.empty.charges.title')}
+        message={t('fees.family.emptyMessage')}
+      />
+    );
   }
   return (
     <>
-      {groups.owed.length === 0 && <Notice tone="success" icon="check-circle-outline" message={t('fees.family.nothingOwed')} />}
+      {groups.owed.length === 0 && (
+        <Notice tone="success" icon="check-circle-outline" message={t('fees.family.nothingOwed')} />
+      )}
       <Grid wideColumnCount={2}>
         {groups.settled.length < charges.length && (
           <Column>
@@ -80,17 +106,29 @@ function ChildCharges({ organizationId, charges }: ChargesProps): ReactNode {
 export function FamilyFeesScreen({ route }: RouteScreenProps<'FamilyFees'>): ReactNode {
   const { t } = useTranslation();
   const { organizationId } = route.params;
-  const query = combineQueries(useGetFamilyChargesQuery(organizationId), useGetSchoolQuery(organizationId));
+  const query = combineQueries(
+    useGetFamilyChargesQuery(organizationId),
+    useGetSchoolQuery(organizationId),
+  );
 
   return (
-    <Screen title={t('fees.title')} subtitle={useMembership(organizationId).organizationName} onRefresh={query.refetch}>
+    <Screen
+      title={t('fees.title')}
+      subtitle={useMembership(organizationId).organizationName}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {([charges]) => (
           <>
             <FamilyBalance organizationId={organizationId} charges={charges} />
             <ChildSwitcher organizationId={organizationId} />
             <SelectedChildView organizationId={organizationId}>
-              {child => <ChildCharges organizationId={organizationId} charges={charges.filter(charge => charge.studentId === child.id)} />}
+              {child => (
+                <ChildCharges
+                  organizationId={organizationId}
+                  charges={charges.filter(charge => charge.studentId === child.id)}
+                />
+              )}
             </SelectedChildView>
           </>
         )}

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { LinkedStudent } from '@riwaq/core';
+import { groupCharges, type LinkedStudent } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/common/ListRow';
@@ -17,10 +17,21 @@ export function useOwedFeeRows(organizationId: string, student: LinkedStudent): 
   const { t } = useTranslation();
   const { formatAmount } = useSchoolMoney(organizationId);
   const { describeDueDate } = useChargeTexts();
-  const { currentData: charges, isError } = useGetFamilyChargesQuery(student.role === 'parent' ? organizationId : skipToken);
+  const { currentData: charges, isError } = useGetFamilyChargesQuery(
+    student.role === 'parent' ? organizationId : skipToken,
+  );
 
   if (!charges && isError) {
-    return [<ListRow key="fees" icon="cash-multiple" tone="neutral" title={t('fees.title')} subtitle={t('fees.family.unavailable')} to={{ screen: 'FamilyFees', params: { organizationId } }} />];
+    return [
+      <ListRow
+        key="fees"
+        icon="cash-multiple"
+        tone="neutral"
+        title={t('fees.title')}
+        subtitle={t('fees.family.unavailable')}
+        to={{ screen: 'FamilyFees', params: { organizationId } }}
+      />,
+    ];
   }
   return groupCharges(charges ?? [])
     .owed.filter(charge => charge.studentId === student.id)

@@ -17,12 +17,19 @@ export function createDefaultAcquisition(today: CalendarDate): AcquisitionDetail
 }
 
 /** The fields of a form's `acquisition` value. */
-export function AcquisitionFields<Values extends { acquisition?: AcquisitionDetails }>({ organizationId, form }: OrganizationParams & { form: AppForm<Values> }): ReactNode {
+export function AcquisitionFields<Values extends { acquisition?: AcquisitionDetails }>({
+  organizationId,
+  form,
+}: OrganizationParams & { form: AppForm<Values> }): ReactNode {
   const { t } = useTranslation();
   const { currency } = useSchoolMoney(organizationId);
 
   function getFieldProps(name: keyof AcquisitionDetails): FieldProps<Values> {
-    return { form, name: `acquisition.${name}` as FieldProps<Values>['name'], label: t(`library.acquisition.fields.${name}`) };
+    return {
+      form,
+      name: `acquisition.${name}` as FieldProps<Values>['name'],
+      label: t(`library.acquisition.fields.${name}`),
+    };
   }
 
   return (
@@ -31,7 +38,14 @@ export function AcquisitionFields<Values extends { acquisition?: AcquisitionDeta
         <NumberField {...getFieldProps('copyCount')} inputMode="numeric" />
         {currency !== undefined && <MoneyField {...getFieldProps('cost')} currency={currency} />}
       </Grid>
-      <SelectField {...getFieldProps('source')} appearance="chips" options={ACQUISITION_SOURCES.map(value => ({ value, label: t(`library.acquisition.sources.${value}`) }))} />
+      <SelectField
+        {...getFieldProps('source')}
+        appearance="chips"
+        options={ACQUISITION_SOURCES.map(value => ({
+          value,
+          label: t(`library.acquisition.sources.${value}`),
+        }))}
+      />
       <TextField {...getFieldProps('supplier')} autoCapitalize="words" />
       <DateTimeField {...getFieldProps('acquiredOn')} mode="date" />
     </>

@@ -23,7 +23,12 @@ interface AcquisitionRowProps {
   onPress: () => void;
 }
 
-export function AcquisitionRow({ organizationId, acquisition, isItemNamed = false, onPress }: AcquisitionRowProps): ReactNode {
+export function AcquisitionRow({
+  organizationId,
+  acquisition,
+  isItemNamed = false,
+  onPress,
+}: AcquisitionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
@@ -33,8 +38,19 @@ export function AcquisitionRow({ organizationId, acquisition, isItemNamed = fals
     <ListRow
       {...SOURCE_APPEARANCES[source]}
       title={isItemNamed ? title : copiesText}
-      subtitle={joinDetails(formatDate(acquiredOn, 'dayMonthYear'), isItemNamed ? copiesText : supplier)}
-      trailing={cost === null ? <StatusLabel label={t(`library.acquisition.sources.${source}`)} /> : <AppText isNumeric weight="bold">{formatAmount(cost)}</AppText>}
+      subtitle={joinDetails(
+        formatDate(acquiredOn, 'dayMonthYear'),
+        isItemNamed ? copiesText : supplier,
+      )}
+      trailing={
+        cost === null ? (
+          <StatusLabel label={t(`library.acquisition.sources.${source}`)} />
+        ) : (
+          <AppText isNumeric weight="bold">
+            {formatAmount(cost)}
+          </AppText>
+        )
+      }
       onPress={onPress}
     />
   );

@@ -20,7 +20,13 @@ interface AcquisitionSheetProps extends SchoolSheetProps {
   acquisition?: LibraryAcquisition;
 }
 
-export function AcquisitionSheet({ organizationId, itemId, title, acquisition, onClose }: AcquisitionSheetProps): ReactNode {
+export function AcquisitionSheet({
+  organizationId,
+  itemId,
+  title,
+  acquisition,
+  onClose,
+}: AcquisitionSheetProps): ReactNode {
   const { t } = useTranslation();
   const today = useSchoolToday(organizationId);
   const [key] = useState(() => ({ organizationId, id: acquisition?.id ?? generateId() }));
@@ -30,7 +36,10 @@ export function AcquisitionSheet({ organizationId, itemId, title, acquisition, o
     schema: formSchema,
     defaultValues: { acquisition: acquisition ?? createDefaultAcquisition(today) },
     async onSubmit(values) {
-      await sendWrite(saveAcquisition(key, { ...values.acquisition, itemId }, title), t('library.acquisition.saved'));
+      await sendWrite(
+        saveAcquisition(key, { ...values.acquisition, itemId }, title),
+        t('library.acquisition.saved'),
+      );
       onClose();
     },
   });
@@ -47,7 +56,13 @@ export function AcquisitionSheet({ organizationId, itemId, title, acquisition, o
   }
 
   return (
-    <FormSheet form={form} title={t(acquisition ? 'library.acquisition.edit' : 'library.acquisition.add')} subtitle={title} secondaryAction={acquisition && { label: t('common.remove'), onPress: confirmRemoval }} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t(acquisition ? 'library.acquisition.edit' : 'library.acquisition.add')}
+      subtitle={title}
+      secondaryAction={acquisition && { label: t('common.remove'), onPress: confirmRemoval }}
+      onClose={onClose}
+    >
       <AcquisitionFields organizationId={organizationId} form={form} />
     </FormSheet>
   );

@@ -24,11 +24,32 @@ export function AcquisitionTable({ organizationId }: OrganizationParams): ReactN
   const pagingProps = usePagingProps(query);
 
   const columns: TableColumn<LibraryAcquisition>[] = [
-    { title: t('library.item.title'), flex: 4, renderCell: ({ title }) => <BookCell title={title} /> },
-    { title: t('library.acquisition.fields.acquiredOn'), flex: 2, renderCell: ({ acquiredOn }) => formatDate(acquiredOn, 'dayMonthYear') },
-    { title: t('library.acquisition.fields.source'), flex: 3, renderCell: ({ source, supplier }) => joinDetails(t(`library.acquisition.sources.${source}`), supplier) },
-    { title: t('library.acquisition.fields.copyCount'), isEndAligned: true, renderCell: ({ copyCount }) => formatNumber(copyCount) },
-    { title: t('library.acquisition.cost'), isEndAligned: true, renderCell: ({ cost }) => cost !== null && <AppText isNumeric>{formatAmount(cost)}</AppText> },
+    {
+      title: t('library.item.title'),
+      flex: 4,
+      renderCell: ({ title }) => <BookCell title={title} />,
+    },
+    {
+      title: t('library.acquisition.fields.acquiredOn'),
+      flex: 2,
+      renderCell: ({ acquiredOn }) => formatDate(acquiredOn, 'dayMonthYear'),
+    },
+    {
+      title: t('library.acquisition.fields.source'),
+      flex: 3,
+      renderCell: ({ source, supplier }) =>
+        joinDetails(t(`library.acquisition.sources.${source}`), supplier),
+    },
+    {
+      title: t('library.acquisition.fields.copyCount'),
+      isEndAligned: true,
+      renderCell: ({ copyCount }) => formatNumber(copyCount),
+    },
+    {
+      title: t('library.acquisition.cost'),
+      isEndAligned: true,
+      renderCell: ({ cost }) => cost !== null && <AppText isNumeric>{formatAmount(cost)}</AppText>,
+    },
   ];
 
   return (
@@ -37,15 +58,36 @@ export function AcquisitionTable({ organizationId }: OrganizationParams): ReactN
         {() => (
           <DataTable
             {...pagingProps}
-            emptyState={<EmptyState icon="package-variant" title={t('library.empty.acquisitions.title')} message={t('library.empty.acquisitions.message')} />}
+            emptyState={
+              <EmptyState
+                icon="package-variant"
+                title={t('library.empty.acquisitions.title')}
+                message={t('library.empty.acquisitions.message')}
+              />
+            }
             columns={columns}
             getKey={acquisition => acquisition.id}
             getRowAction={acquisition => ({ onPress: () => setEditedAcquisition(acquisition) })}
-            renderPhoneRow={acquisition => <AcquisitionRow isItemNamed organizationId={organizationId} acquisition={acquisition} onPress={() => setEditedAcquisition(acquisition)} />}
+            renderPhoneRow={acquisition => (
+              <AcquisitionRow
+                isItemNamed
+                organizationId={organizationId}
+                acquisition={acquisition}
+                onPress={() => setEditedAcquisition(acquisition)}
+              />
+            )}
           />
         )}
       </QueryView>
-      {editedAcquisition && <AcquisitionSheet organizationId={organizationId} itemId={editedAcquisition.itemId} title={editedAcquisition.title} acquisition={editedAcquisition} onClose={() => setEditedAcquisition(null)} />}
+      {editedAcquisition && (
+        <AcquisitionSheet
+          organizationId={organizationId}
+          itemId={editedAcquisition.itemId}
+          title={editedAcquisition.title}
+          acquisition={editedAcquisition}
+          onClose={() => setEditedAcquisition(null)}
+        />
+      )}
     </>
   );
 }

@@ -8,16 +8,34 @@ import type { OrganizationParams } from '../../../../navigation/routeTypes';
 import { AcquisitionRow } from './AcquisitionRow';
 import { AcquisitionSheet } from './AcquisitionSheet';
 
-export function AcquisitionsSection({ organizationId, item }: OrganizationParams & { item: LibraryItemDetail }): ReactNode {
+export function AcquisitionsSection({
+  organizationId,
+  item,
+}: OrganizationParams & { item: LibraryItemDetail }): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ acquisition?: LibraryAcquisition } | null>(null);
   return (
     <Section title={t('library.acquisition.title')}>
       <RowGroup>
-        {item.acquisitions.map(acquisition => <AcquisitionRow key={acquisition.id} organizationId={organizationId} acquisition={acquisition} onPress={() => setSheet({ acquisition })} />)}
+        {item.acquisitions.map(acquisition => (
+          <AcquisitionRow
+            key={acquisition.id}
+            organizationId={organizationId}
+            acquisition={acquisition}
+            onPress={() => setSheet({ acquisition })}
+          />
+        ))}
         <ListRow icon="plus" title={t('library.acquisition.add')} onPress={() => setSheet({})} />
       </RowGroup>
-      {sheet && <AcquisitionSheet {...sheet} organizationId={organizationId} itemId={item.id} title={item.title} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <AcquisitionSheet
+          {...sheet}
+          organizationId={organizationId}
+          itemId={item.id}
+          title={item.title}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Section>
   );
 }

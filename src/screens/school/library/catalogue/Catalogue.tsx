@@ -22,15 +22,34 @@ interface CatalogueProps {
   onAdd: () => void;
 }
 
-function AvailabilityLabel({ item: { availableCount, copyCount } }: { item: LibraryItem }): ReactNode {
+function AvailabilityLabel({
+  item: { availableCount, copyCount },
+}: {
+  item: LibraryItem;
+}): ReactNode {
   const { t } = useTranslation();
   if (availableCount > 0) {
-    return <StatusLabel tone="success" label={t('library.item.availableShort', { availableCount, copyCount })} />;
+    return (
+      <StatusLabel
+        tone="success"
+        label={t('library.item.availableShort', { availableCount, copyCount })}
+      />
+    );
   }
-  return <StatusLabel tone="warning" label={t(copyCount > 0 ? 'library.item.allOut' : 'library.item.noCopies')} />;
+  return (
+    <StatusLabel
+      tone="warning"
+      label={t(copyCount > 0 ? 'library.item.allOut' : 'library.item.noCopies')}
+    />
+  );
 }
 
-export function Catalogue({ organizationId, filter, selectedItemId, onAdd }: CatalogueProps): ReactNode {
+export function Catalogue({
+  organizationId,
+  filter,
+  selectedItemId,
+  onAdd,
+}: CatalogueProps): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   const isWide = useIsWide();
@@ -40,11 +59,20 @@ export function Catalogue({ organizationId, filter, selectedItemId, onAdd }: Cat
   const isFiltered = Object.values(filter).some(Boolean);
 
   function getRowAction(itemId: string): PressAction {
-    return isWide ? { onPress: () => setParams({ itemId }) } : { to: { screen: 'LibraryItem', params: { organizationId, itemId } } };
+    return isWide
+      ? { onPress: () => setParams({ itemId }) }
+      : { to: { screen: 'LibraryItem', params: { organizationId, itemId } } };
   }
 
   if (firstItems?.length === 0 && !isFiltered) {
-    return <EmptyState icon="bookshelf" title={t('library.empty.catalogue.title')} message={t('library.empty.catalogue.message')} action={{ label: t('library.empty.catalogue.action'), onPress: onAdd }} />;
+    return (
+      <EmptyState
+        icon="bookshelf"
+        title={t('library.empty.catalogue.title')}
+        message={t('library.empty.catalogue.message')}
+        action={{ label: t('library.empty.catalogue.action'), onPress: onAdd }}
+      />
+    );
   }
   return (
     <SplitView
@@ -54,14 +82,36 @@ export function Catalogue({ organizationId, filter, selectedItemId, onAdd }: Cat
           <PagedList
             query={query}
             getKey={item => item.id}
-            emptyState={<EmptyState icon="book-search-outline" title={t('common.noMatches.title')} message={t('library.empty.filteredMessage')} />}
+            emptyState={
+              <EmptyState
+                icon="book-search-outline"
+                title={t('common.noMatches.title')}
+                message={t('library.empty.filteredMessage')}
+              />
+            }
             renderItem={item => (
-              <ListRow {...getRowAction(item.id)} isHighlighted={isWide && item.id === shownItemId} leading={<BookCover title={item.title} />} title={item.title} subtitle={item.author} trailing={<AvailabilityLabel item={item} />} />
+              <ListRow
+                {...getRowAction(item.id)}
+                isHighlighted={isWide && item.id === shownItemId}
+                leading={<BookCover title={item.title} />}
+                title={item.title}
+                subtitle={item.author}
+                trailing={<AvailabilityLabel item={item} />}
+              />
             )}
           />
         </Column>
       }
-      detail={shownItemId !== undefined && <LibraryItemDetails key={shownItemId} organizationId={organizationId} itemId={shownItemId} onRemoved={() => setParams({ itemId: undefined })} />}
+      detail={
+        shownItemId !== undefined && (
+          <LibraryItemDetails
+            key={shownItemId}
+            organizationId={organizationId}
+            itemId={shownItemId}
+            onRemoved={() => setParams({ itemId: undefined })}
+          />
+        )
+      }
     />
   );
 }

@@ -11,7 +11,10 @@ import { toNamedOptions } from '../../shared/schoolOptions';
 const FILTER_NAMES = { categories: 'categoryId', locations: 'locationId' } as const;
 
 /** Keeps each filter in the route's parameters. */
-export function CatalogueFilterChips({ organizationId, filter }: OrganizationParams & { filter: CatalogueFilter }): ReactNode {
+export function CatalogueFilterChips({
+  organizationId,
+  filter,
+}: OrganizationParams & { filter: CatalogueFilter }): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   const { currentData: library } = useGetLibraryQuery(organizationId);
@@ -24,7 +27,10 @@ export function CatalogueFilterChips({ organizationId, filter }: OrganizationPar
         <FilterChip
           key={kind}
           label={t(`library.labels.${kind}.all`)}
-          options={[{ value: null, label: t(`library.labels.${kind}.all`) }, ...toNamedOptions(library?.[kind] ?? [])]}
+          options={[
+            { value: null, label: t(`library.labels.${kind}.all`) },
+            ...toNamedOptions(library?.[kind] ?? []),
+          ]}
           value={filter[FILTER_NAMES[kind]] ?? null}
           onChange={labelId => setParams({ [FILTER_NAMES[kind]]: labelId ?? undefined })}
         />

@@ -20,7 +20,12 @@ interface LibraryItemCardProps {
   onRemoved: () => void;
 }
 
-export function LibraryItemCard({ organizationId, item, waitingLoanCount, onRemoved }: LibraryItemCardProps): ReactNode {
+export function LibraryItemCard({
+  organizationId,
+  item,
+  waitingLoanCount,
+  onRemoved,
+}: LibraryItemCardProps): ReactNode {
   const { t } = useTranslation();
   const { currentData: library } = useGetLibraryQuery(organizationId);
   const [openSheet, setOpenSheet] = useState<'lend' | 'edit' | null>(null);
@@ -36,7 +41,9 @@ export function LibraryItemCard({ organizationId, item, waitingLoanCount, onRemo
       <Row gap={16}>
         <BookCover title={title} width={84} />
         <Column isExpanded gap={4} align="flex-start">
-          <AppText role="heading" aria-level={2} variant="subtitle">{title}</AppText>
+          <AppText role="heading" aria-level={2} variant="subtitle">
+            {title}
+          </AppText>
           {author !== '' && <AppText color="secondary">{author}</AppText>}
           <Row isWrapping gap={4}>
             {category && <StatusLabel tone="primary" icon="tag-outline" label={category.name} />}
@@ -46,11 +53,21 @@ export function LibraryItemCard({ organizationId, item, waitingLoanCount, onRemo
       </Row>
       <Column gap={8}>
         <AppText weight="bold">{availabilityText}</AppText>
-        <ProgressBar tone="success" fraction={availableCount / copyCount} accessibilityLabel={availabilityText} />
+        <ProgressBar
+          tone="success"
+          fraction={availableCount / copyCount}
+          accessibilityLabel={availabilityText}
+        />
       </Column>
       <Row gap={12}>
         <Button variant="secondary" label={t('common.edit')} onPress={() => setOpenSheet('edit')} />
-        <Button isExpanded icon="book-arrow-right-outline" label={t(canLend ? 'library.loan.lendCopy' : 'library.loan.noneToLend')} isDisabled={!canLend} onPress={() => setOpenSheet('lend')} />
+        <Button
+          isExpanded
+          icon="book-arrow-right-outline"
+          label={t(canLend ? 'library.loan.lendCopy' : 'library.loan.noneToLend')}
+          isDisabled={!canLend}
+          onPress={() => setOpenSheet('lend')}
+        />
       </Row>
       {openSheet === 'lend' && <LendSheet {...sheetProps} />}
       {openSheet === 'edit' && <LibraryItemSheet {...sheetProps} onRemoved={onRemoved} />}

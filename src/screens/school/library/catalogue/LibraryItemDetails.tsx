@@ -19,20 +19,41 @@ interface LibraryItemDetailsProps {
 }
 
 /** Scrolls by itself: it fills a screen on a phone and a pane when wide. */
-export function LibraryItemDetails({ organizationId, itemId, onRemoved }: LibraryItemDetailsProps): ReactNode {
+export function LibraryItemDetails({
+  organizationId,
+  itemId,
+  onRemoved,
+}: LibraryItemDetailsProps): ReactNode {
   const { t } = useTranslation();
   const query = useGetLibraryItemQuery({ organizationId, id: itemId });
-  const waitingLoanCount = useQueuedPuts<Partial<LoanInput>>(buildPath(LIBRARY_PATHS.loans, { organizationId })).filter(write => write.body.itemId === itemId).length;
+  const waitingLoanCount = useQueuedPuts<Partial<LoanInput>>(
+    buildPath(LIBRARY_PATHS.loans, { organizationId }),
+  ).filter(write => write.body.itemId === itemId).length;
 
   return (
     <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
       {item => (
         <ScrollArea onRefresh={query.refetch}>
-          <LibraryItemCard organizationId={organizationId} item={item} waitingLoanCount={waitingLoanCount} onRemoved={onRemoved} />
-          {waitingLoanCount > 0 && <Notice tone="warning" icon="timer-sand" message={t('library.loan.waiting', { count: waitingLoanCount })} />}
+          <LibraryItemCard
+            organizationId={organizationId}
+            item={item}
+            waitingLoanCount={waitingLoanCount}
+            onRemoved={onRemoved}
+          />
+          {waitingLoanCount > 0 && (
+            <Notice
+              tone="warning"
+              icon="timer-sand"
+              message={t('library.loan.waiting', { count: waitingLoanCount })}
+            />
+          )}
           {item.loans.length > 0 && (
             <Section title={t('library.item.borrowers')}>
-              <ManagedLoanGroup organizationId={organizationId} loans={item.loans} subject="student" />
+              <ManagedLoanGroup
+                organizationId={organizationId}
+                loans={item.loans}
+                subject="student"
+              />
             </Section>
           )}
           <AcquisitionsSection organizationId={organizationId} item={item} />

@@ -20,7 +20,12 @@ interface LibraryItemSheetProps extends SchoolSheetProps {
   onRemoved?: () => void;
 }
 
-export function LibraryItemSheet({ organizationId, item, onClose, onRemoved }: LibraryItemSheetProps): ReactNode {
+export function LibraryItemSheet({
+  organizationId,
+  item,
+  onClose,
+  onRemoved,
+}: LibraryItemSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const sendConfirmedWrite = useConfirmedWrite();
@@ -29,7 +34,13 @@ export function LibraryItemSheet({ organizationId, item, onClose, onRemoved }: L
   const key = { organizationId, id: item?.id ?? newId };
   const form = useAppForm({
     schema: libraryItemSchema,
-    defaultValues: item ?? { title: '', author: '', categoryId: null, locationId: null, acquisition: createDefaultAcquisition(today) },
+    defaultValues: item ?? {
+      title: '',
+      author: '',
+      categoryId: null,
+      locationId: null,
+      acquisition: createDefaultAcquisition(today),
+    },
     async onSubmit(input) {
       await sendWrite(saveLibraryItem(key, input), t('school.saved', { name: input.title }));
       onClose();
@@ -51,12 +62,40 @@ export function LibraryItemSheet({ organizationId, item, onClose, onRemoved }: L
   }
 
   return (
-    <FormSheet form={form} title={t(item ? 'library.item.edit' : 'library.item.add')} secondaryAction={item && { label: t('common.remove'), onPress: () => confirmRemoval(item.title) }} onClose={onClose}>
-      <TextField form={form} name="title" label={t('library.item.titleField')} autoCapitalize="words" nextFieldName="author" />
-      <TextField form={form} name="author" label={t('library.item.author')} autoCapitalize="words" />
+    <FormSheet
+      form={form}
+      title={t(item ? 'library.item.edit' : 'library.item.add')}
+      secondaryAction={
+        item && { label: t('common.remove'), onPress: () => confirmRemoval(item.title) }
+      }
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="title"
+        label={t('library.item.titleField')}
+        autoCapitalize="words"
+        nextFieldName="author"
+      />
+      <TextField
+        form={form}
+        name="author"
+        label={t('library.item.author')}
+        autoCapitalize="words"
+      />
       <Grid columnCount={2}>
-        <LibraryLabelField organizationId={organizationId} form={form} kind="categories" name="categoryId" />
-        <LibraryLabelField organizationId={organizationId} form={form} kind="locations" name="locationId" />
+        <LibraryLabelField
+          organizationId={organizationId}
+          form={form}
+          kind="categories"
+          name="categoryId"
+        />
+        <LibraryLabelField
+          organizationId={organizationId}
+          form={form}
+          kind="locations"
+          name="locationId"
+        />
       </Grid>
       {!item && <AcquisitionFields organizationId={organizationId} form={form} />}
     </FormSheet>

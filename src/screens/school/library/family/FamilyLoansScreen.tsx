@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { LibraryLoan } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
-import { Screen } from '../../../../components/layout/Screen';
+import { ScrollArea } from '../../../../components/layout/ScrollArea';
 import { Section } from '../../../../components/layout/Section';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
@@ -16,9 +15,8 @@ import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import type { OrganizationParams, RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetStudentLoansQuery } from '../../../../services/libraryApi';
-import { ChildSwitcher } from '../../shared/ChildSwitcher';
-import { SelectedChildView } from '../../shared/SelectedChildView';
-import { useSelectedChild } from '../../shared/useSelectedChild';
+import type { StudentKey } from '../../../../services/studentRecordsApi';
+import { ChildScreen } from '../../shared/ChildScreen';
 import { BookCover } from '../BookCover';
 import { LoanStatusLabel, type LoanProps } from '../loans/LoanStatusLabel';
 
@@ -32,7 +30,9 @@ function OpenLoanCard({ organizationId, loan }: LoanProps): ReactNode {
         <Column isExpanded gap={2} align="flex-start">
           <AppText variant="heading">{loan.title}</AppText>
           {loan.author !== '' && <AppText color="secondary">{loan.author}</AppText>}
-          <AppText variant="caption" color="secondary">{t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) })}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) })}
+          </AppText>
           <LoanStatusLabel organizationId={organizationId} loan={loan} />
         </Column>
       </Row>
@@ -40,7 +40,10 @@ function OpenLoanCard({ organizationId, loan }: LoanProps): ReactNode {
   );
 }
 
-function StudentLoans({ organizationId, loans }: OrganizationParams & { loans: LibraryLoan[] }): ReactNode {
+function LoanSections({
+  organizationId,
+  loans,
+}: OrganizationParams & { loans: LibraryLoan[] }): ReactNode {
   const { t } = useTranslation();
   const openLoans = loans.filter(loan => loan.closedOn === null);
   const closedLoans = loans.filter(loan => loan.closedOn !== null);
@@ -48,15 +51,30 @@ function StudentLoans({ organizationId, loans }: OrganizationParams & { loans: L
   return (
     <>
       {openLoans.length > 0 ? (
-        <Grid wideColumnCount={2}>{openLoans.map(loan => <OpenLoanCard key={loan.id} organizationId={organizationId} loan={loan} />)}</Grid>
+        <Grid wideColumnCount={2}>
+          {openLoans.map(loan => (
+            <OpenLoanCard key={loan.id} organizationId={organizationId} loan={loan} />
+          ))}
+        </Grid>
       ) : (
-        <EmptyState isCompact={closedLoans.length > 0} icon="bookshelf" title={t('library.empty.open.title')} message={t('library.family.emptyMessage')} />
+        <EmptyState
+          isCompact={closedLoans.length > 0}
+          icon="bookshelf"
+          title={t('library.empty.open.title')}
+          message={t('library.family.emptyMessage')}
+        />
       )}
       {closedLoans.length > 0 && (
         <Section title={t('library.family.history')}>
           <RowGroup>
             {closedLoans.map(loan => (
-              <ListRow key={loan.id} leading={<BookCover title={loan.title} />} title={loan.title} subtitle={loan.author} trailing={<LoanStatusLabel organizationId={organizationId} loan={loan} />} />
+              <ListRow
+                key={loan.id}
+                leading={<BookCover title={loan.title} />}
+                title={loan.title}
+                subtitle={loan.author}
+                trailing={<LoanStatusLabel organizationId={organizationId} loan={loan} />}
+              />
             ))}
           </RowGroup>
         </Section>
@@ -65,21 +83,24 @@ function StudentLoans({ organizationId, loans }: OrganizationParams & { loans: L
   );
 }
 
+function StudentLoans(studentKey: StudentKey): ReactNode {
+  const query = useGetStudentLoansQuery(studentKey);
+  return (
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
+      {loans => (
+        <ScrollArea onRefresh={query.refetch}>
+          <LoanSections organizationId={studentKey.organizationId} loans={loans} />
+        </ScrollArea>
+      )}
+    </QueryView>
+  );
+}
+
 export function FamilyLoansScreen({ route }: RouteScreenProps<'FamilyLoans'>): ReactNode {
   const { t } = useTranslation();
-  const { organizationId } = route.params;
-  const { student } = useSelectedChild(organizationId);
-  const query = useGetStudentLoansQuery(student ? { organizationId, studentId: student.id } : skipToken);
-
   return (
-    <Screen title={t('library.title')} subtitle={student?.name} toolbar={<ChildSwitcher organizationId={organizationId} />} onRefresh={student && query.refetch}>
-      <SelectedChildView organizationId={organizationId}>
-        {() => (
-          <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
-            {loans => <StudentLoans organizationId={organizationId} loans={loans} />}
-          </QueryView>
-        )}
-      </SelectedChildView>
-    </Screen>
+    <ChildScreen organizationId={route.params.organizationId} title={t('library.title')}>
+      {studentKey => <StudentLoans {...studentKey} />}
+    </ChildScreen>
   );
 }

@@ -19,7 +19,12 @@ interface LibraryLabelFieldProps {
 }
 
 /** Chooses a category or a location, and can add one without leaving the form. */
-export function LibraryLabelField({ organizationId, form, kind, name }: LibraryLabelFieldProps): ReactNode {
+export function LibraryLabelField({
+  organizationId,
+  form,
+  kind,
+  name,
+}: LibraryLabelFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
   const labels = useGetLibraryQuery(organizationId).currentData?.[kind] ?? [];
@@ -30,11 +35,24 @@ export function LibraryLabelField({ organizationId, form, kind, name }: LibraryL
     <FieldLayout label={fieldLabel}>
       <SelectInput
         accessibilityLabel={fieldLabel}
-        options={[{ value: null, label: t('library.labels.none') }, ...toNamedOptions(labels), { value: NEW_LABEL_VALUE, label: t(`library.labels.${kind}.add`), icon: 'plus' }]}
+        options={[
+          { value: null, label: t('library.labels.none') },
+          ...toNamedOptions(labels),
+          { value: NEW_LABEL_VALUE, label: t(`library.labels.${kind}.add`), icon: 'plus' },
+        ]}
         value={field.value}
-        onChange={value => (value === NEW_LABEL_VALUE ? setIsAdding(true) : void field.onChange(value))}
+        onChange={value =>
+          value === NEW_LABEL_VALUE ? setIsAdding(true) : void field.onChange(value)
+        }
       />
-      {isAdding && <LibraryLabelSheet organizationId={organizationId} kind={kind} onSaved={field.onChange} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <LibraryLabelSheet
+          organizationId={organizationId}
+          kind={kind}
+          onSaved={field.onChange}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </FieldLayout>
   );
 }

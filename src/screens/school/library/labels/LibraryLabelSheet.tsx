@@ -17,7 +17,13 @@ interface LibraryLabelSheetProps extends SchoolSheetProps {
   onSaved?: (labelId: string) => void;
 }
 
-export function LibraryLabelSheet({ organizationId, kind, label, onSaved, onClose }: LibraryLabelSheetProps): ReactNode {
+export function LibraryLabelSheet({
+  organizationId,
+  kind,
+  label,
+  onSaved,
+  onClose,
+}: LibraryLabelSheetProps): ReactNode {
   const { t } = useTranslation();
   const [id] = useState(() => label?.id ?? generateId());
   const sendWrite = useWrite();
@@ -27,7 +33,10 @@ export function LibraryLabelSheet({ organizationId, kind, label, onSaved, onClos
     defaultValues: { name: label?.name ?? '' },
     errorFields: { ALREADY_EXISTS: 'name' },
     async onSubmit({ name }) {
-      await sendWrite(saveLibraryLabel(kind, { organizationId, id }, name), t('school.saved', { name }));
+      await sendWrite(
+        saveLibraryLabel(kind, { organizationId, id }, name),
+        t('school.saved', { name }),
+      );
       onSaved?.(id);
       onClose();
     },
@@ -45,8 +54,20 @@ export function LibraryLabelSheet({ organizationId, kind, label, onSaved, onClos
   }
 
   return (
-    <FormSheet form={form} title={t(`library.labels.${kind}.${label ? 'field' : 'add'}`)} secondaryAction={label && { label: t('common.remove'), onPress: () => confirmRemoval(label.name) }} onClose={onClose}>
-      <TextField form={form} name="name" label={t('school.name')} placeholder={t(`library.labels.${kind}.example`)} />
+    <FormSheet
+      form={form}
+      title={t(`library.labels.${kind}.${label ? 'field' : 'add'}`)}
+      secondaryAction={
+        label && { label: t('common.remove'), onPress: () => confirmRemoval(label.name) }
+      }
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('school.name')}
+        placeholder={t(`library.labels.${kind}.example`)}
+      />
     </FormSheet>
   );
 }

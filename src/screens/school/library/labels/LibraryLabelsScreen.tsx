@@ -12,7 +12,10 @@ import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetLibraryQuery } from '../../../../services/libraryApi';
 import { LibraryLabelSheet } from './LibraryLabelSheet';
 
-const LABEL_ICONS: Record<LibraryLabelKind, IconName> = { categories: 'tag-outline', locations: 'map-marker-outline' };
+const LABEL_ICONS: Record<LibraryLabelKind, IconName> = {
+  categories: 'tag-outline',
+  locations: 'map-marker-outline',
+};
 
 export function LibraryLabelsScreen({ route }: RouteScreenProps<'LibraryLabels'>): ReactNode {
   const { t } = useTranslation();
@@ -25,20 +28,45 @@ export function LibraryLabelsScreen({ route }: RouteScreenProps<'LibraryLabels'>
       <Section key={kind} title={t(`library.labels.${kind}.title`)}>
         <RowGroup>
           {labels.map(label => (
-            <ListRow key={label.id} icon={LABEL_ICONS[kind]} tone="info" title={label.name} subtitle={t('library.titleCount', { count: label.itemCount })} onPress={() => setSheet({ kind, label })} />
+            <ListRow
+              key={label.id}
+              icon={LABEL_ICONS[kind]}
+              tone="info"
+              title={label.name}
+              subtitle={t('library.titleCount', { count: label.itemCount })}
+              onPress={() => setSheet({ kind, label })}
+            />
           ))}
-          <ListRow icon="plus" title={t(`library.labels.${kind}.add`)} onPress={() => setSheet({ kind })} />
+          <ListRow
+            icon="plus"
+            title={t(`library.labels.${kind}.add`)}
+            onPress={() => setSheet({ kind })}
+          />
         </RowGroup>
       </Section>
     );
   }
 
   return (
-    <Screen title={t('library.labels.title')} subtitle={t('library.title')} onRefresh={query.refetch}>
+    <Screen
+      title={t('library.labels.title')}
+      subtitle={t('library.title')}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
-        {library => <Grid wideColumnCount={2}>{LIBRARY_LABEL_KINDS.map(kind => renderLabels(kind, library[kind]))}</Grid>}
+        {library => (
+          <Grid wideColumnCount={2}>
+            {LIBRARY_LABEL_KINDS.map(kind => renderLabels(kind, library[kind]))}
+          </Grid>
+        )}
       </QueryView>
-      {sheet && <LibraryLabelSheet {...sheet} organizationId={organizationId} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <LibraryLabelSheet
+          {...sheet}
+          organizationId={organizationId}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { addCalendarDays, DEFAULT_LOAN_DAY_COUNT, formatSectionName, loanSchema, type LibraryItem, type TeachingSchool } from '@riwaq/core';
+import {
+  addCalendarDays,
+  DEFAULT_LOAN_DAY_COUNT,
+  formatSectionName,
+  loanSchema,
+  type LibraryItem,
+  type TeachingSchool,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
@@ -16,11 +23,17 @@ import { useSchoolToday } from '../../shared/useSchoolToday';
 
 function listBorrowerOptions({ sections }: TeachingSchool): Option<string>[] {
   return sections.flatMap(section =>
-    section.students.filter(student => student.leftOn === null).map(({ id, name }) => ({ value: id, label: name, description: formatSectionName(section) })),
+    section.students
+      .filter(student => student.leftOn === null)
+      .map(({ id, name }) => ({ value: id, label: name, description: formatSectionName(section) })),
   );
 }
 
-export function LendSheet({ organizationId, item, onClose }: SchoolSheetProps & { item: LibraryItem }): ReactNode {
+export function LendSheet({
+  organizationId,
+  item,
+  onClose,
+}: SchoolSheetProps & { item: LibraryItem }): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const today = useSchoolToday(organizationId);
@@ -30,19 +43,39 @@ export function LendSheet({ organizationId, item, onClose }: SchoolSheetProps & 
   const { title } = item;
   const form = useAppForm({
     schema: loanSchema,
-    defaultValues: { itemId: item.id, studentId: '', dueDate: addCalendarDays(today, DEFAULT_LOAN_DAY_COUNT) },
+    defaultValues: {
+      itemId: item.id,
+      studentId: '',
+      dueDate: addCalendarDays(today, DEFAULT_LOAN_DAY_COUNT),
+    },
     errorFields: { ITEM_ALREADY_BORROWED: 'studentId' },
     async onSubmit(loan) {
-      await sendWrite(lendItem({ organizationId, id }, loan, title), t('library.loan.lent', { title }));
+      await sendWrite(
+        lendItem({ organizationId, id }, loan, title),
+        t('library.loan.lent', { title }),
+      );
       onClose();
     },
   });
 
   return (
-    <FormSheet form={form} title={t('library.loan.lendCopy')} subtitle={title} submitLabel={t('library.loan.lend')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('library.loan.lendCopy')}
+      subtitle={title}
+      submitLabel={t('library.loan.lend')}
+      onClose={onClose}
+    >
       <QueryView isCompact query={schoolQuery}>
-{school => <SelectField form={form} name="studentId" label={t('students.student')} options={listBorrowerOptions(school)} />}
-</QueryView>
+        {school => (
+          <SelectField
+            form={form}
+            name="studentId"
+            label={t('students.student')}
+            options={listBorrowerOptions(school)}
+          />
+        )}
+      </QueryView>
       <DateTimeField form={form} name="dueDate" mode="date" label={t('library.loan.dueDate')} />
     </FormSheet>
   );

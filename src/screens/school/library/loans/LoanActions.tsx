@@ -20,12 +20,33 @@ export function LoanActions({ onManage, ...loanProps }: LoanActionsProps): React
   const names = { title: loan.title, name: loan.studentName };
 
   if (loan.outcome !== null) {
-    return <IconButton variant="plain" icon="undo" label={t('library.outcomes.open.write', names)} isDisabled={isWaiting} onPress={() => setOutcome(null)} />;
+    return (
+      <IconButton
+        variant="plain"
+        icon="undo"
+        label={t('library.outcomes.open.write', names)}
+        isDisabled={isWaiting}
+        onPress={() => setOutcome(null)}
+      />
+    );
   }
   return (
     <Row gap={0}>
-      <Button isCompact variant="tinted" label={t('library.loan.return')} accessibilityLabel={t('library.outcomes.returned.write', names)} isDisabled={isWaiting} onPress={() => setOutcome('returned')} />
-      <IconButton variant="plain" icon="autorenew" label={t('library.loan.renewFor', names)} isDisabled={isWaiting} onPress={() => onManage(loan)} />
+      <Button
+        isCompact
+        variant="tinted"
+        label={t('library.loan.return')}
+        accessibilityLabel={t('library.outcomes.returned.write', names)}
+        isDisabled={isWaiting}
+        onPress={() => setOutcome('returned')}
+      />
+      <IconButton
+        variant="plain"
+        icon="autorenew"
+        label={t('library.loan.renewFor', names)}
+        isDisabled={isWaiting}
+        onPress={() => onManage(loan)}
+      />
     </Row>
   );
 }

@@ -17,7 +17,11 @@ import type { LoanProps } from './LoanStatusLabel';
 import { useSetLoanOutcome } from './useSetLoanOutcome';
 
 /** Renews an open loan, records its copy as lost, or deletes it. */
-export function LoanSheet({ organizationId, loan, onClose }: LoanProps & SchoolSheetProps): ReactNode {
+export function LoanSheet({
+  organizationId,
+  loan,
+  onClose,
+}: LoanProps & SchoolSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useSchoolToday(organizationId);
@@ -28,7 +32,10 @@ export function LoanSheet({ organizationId, loan, onClose }: LoanProps & SchoolS
     schema: loanRenewalSchema,
     defaultValues: { dueDate: proposeRenewalDate(loan.dueDate, today) },
     async onSubmit({ dueDate }) {
-      await sendWrite(renewLoan(organizationId, loan, dueDate), t('library.loan.renewed', { date: formatDate(dueDate) }));
+      await sendWrite(
+        renewLoan(organizationId, loan, dueDate),
+        t('library.loan.renewed', { date: formatDate(dueDate) }),
+      );
       onClose();
     },
   });
@@ -50,17 +57,41 @@ export function LoanSheet({ organizationId, loan, onClose }: LoanProps & SchoolS
   }
 
   return (
-    <FormSheet form={form} title={loan.title} subtitle={joinDetails(loan.studentName, t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) }))} submitLabel={t('library.loan.renew')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={loan.title}
+      subtitle={joinDetails(
+        loan.studentName,
+        t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) }),
+      )}
+      submitLabel={t('library.loan.renew')}
+      onClose={onClose}
+    >
       <DateTimeField
         form={form}
         name="dueDate"
         mode="date"
         label={t('library.loan.renewUntil')}
-        hint={joinDetails(t('library.loan.currentDueDate', { date: formatDate(loan.dueDate) }), loan.renewalCount > 0 && t('library.loan.renewalCount', { count: loan.renewalCount }))}
+        hint={joinDetails(
+          t('library.loan.currentDueDate', { date: formatDate(loan.dueDate) }),
+          loan.renewalCount > 0 && t('library.loan.renewalCount', { count: loan.renewalCount }),
+        )}
       />
       <RowGroup>
-        <ListRow icon="book-alert-outline" tone="warning" title={t('library.loan.markLost')} subtitle={t('library.loan.markLostHint')} onPress={markLost} />
-        <ListRow icon="trash-can-outline" tone="danger" title={t('library.loan.delete')} subtitle={t('library.loan.deleteHint')} onPress={confirmDeletion} />
+        <ListRow
+          icon="book-alert-outline"
+          tone="warning"
+          title={t('library.loan.markLost')}
+          subtitle={t('library.loan.markLostHint')}
+          onPress={markLost}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          tone="danger"
+          title={t('library.loan.delete')}
+          subtitle={t('library.loan.deleteHint')}
+          onPress={confirmDeletion}
+        />
       </RowGroup>
     </FormSheet>
   );

@@ -1,4 +1,10 @@
-import { buildPath, countDaysBetween, countLoanOverdueDays, LIBRARY_PATHS, type LibraryLoan } from '@riwaq/core';
+import {
+  buildPath,
+  countDaysBetween,
+  countLoanOverdueDays,
+  LIBRARY_PATHS,
+  type LibraryLoan,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
@@ -30,15 +36,31 @@ export function LoanStatusLabel({ organizationId, loan }: LoanProps): ReactNode 
     return <WaitingLabel />;
   }
   if (closedOn !== null && outcome !== null) {
-    return <StatusLabel tone={outcome === 'lost' ? 'warning' : 'neutral'} label={t(`library.outcomes.${outcome}.label`, { date: formatDate(closedOn, 'dayMonthShort') })} />;
+    return (
+      <StatusLabel
+        tone={outcome === 'lost' ? 'warning' : 'neutral'}
+        label={t(`library.outcomes.${outcome}.label`, {
+          date: formatDate(closedOn, 'dayMonthShort'),
+        })}
+      />
+    );
   }
   if (overdueDayCount > 0) {
-    return <StatusLabel tone="danger" label={t('library.loan.overdueDays', { count: overdueDayCount })} />;
+    return (
+      <StatusLabel
+        tone="danger"
+        label={t('library.loan.overdueDays', { count: overdueDayCount })}
+      />
+    );
   }
   return (
     <StatusLabel
       tone={countDaysBetween(today, dueDate) <= DUE_SOON_DAY_COUNT ? 'warning' : 'info'}
-      label={dueDate === today ? t('library.loan.dueToday') : t('library.loan.dueOn', { date: formatDate(dueDate, 'dayMonthShort') })}
+      label={
+        dueDate === today
+          ? t('library.loan.dueToday')
+          : t('library.loan.dueOn', { date: formatDate(dueDate, 'dayMonthShort') })
+      }
     />
   );
 }

@@ -15,7 +15,10 @@ import { LoanSheet } from './LoanSheet';
 import { LoanStatusLabel } from './LoanStatusLabel';
 import { ManagedLoanRow } from './ManagedLoanRow';
 
-export function LoanTable({ organizationId, filter }: OrganizationParams & { filter: LoanFilter }): ReactNode {
+export function LoanTable({
+  organizationId,
+  filter,
+}: OrganizationParams & { filter: LoanFilter }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [managedLoan, setManagedLoan] = useState<LibraryLoan | null>(null);
@@ -24,21 +27,56 @@ export function LoanTable({ organizationId, filter }: OrganizationParams & { fil
   const actionsProps = { organizationId, onManage: setManagedLoan };
 
   const columns: TableColumn<LibraryLoan>[] = [
-    { title: t('library.item.title'), flex: 4, renderCell: loan => <BookCell title={loan.title} /> },
+    {
+      title: t('library.item.title'),
+      flex: 4,
+      renderCell: loan => <BookCell title={loan.title} />,
+    },
     { title: t('students.student'), flex: 2.5, renderCell: loan => loan.studentName },
     { title: t('library.loan.lentOn'), flex: 2, renderCell: loan => formatDate(loan.lentOn) },
-    { title: t('library.loan.dueDate'), flex: 2, renderCell: loan => <LoanStatusLabel organizationId={organizationId} loan={loan} /> },
-    { title: '', flex: 2, isEndAligned: true, renderCell: loan => <LoanActions key={loan.id} {...actionsProps} loan={loan} /> },
+    {
+      title: t('library.loan.dueDate'),
+      flex: 2,
+      renderCell: loan => <LoanStatusLabel organizationId={organizationId} loan={loan} />,
+    },
+    {
+      title: '',
+      flex: 2,
+      isEndAligned: true,
+      renderCell: loan => <LoanActions key={loan.id} {...actionsProps} loan={loan} />,
+    },
   ];
 
-  const emptyState = filter.query ? <NoMatchesState /> : <EmptyState icon="book-check-outline" title={t(`library.empty.${filter.status}.title`)} message={t(`library.empty.${filter.status}.message`)} />;
+  const emptyState = filter.query ? (
+    <NoMatchesState />
+  ) : (
+    <EmptyState
+      icon="book-check-outline"
+      title={t(`library.empty.${filter.status}.title`)}
+      message={t(`library.empty.${filter.status}.message`)}
+    />
+  );
 
   return (
     <>
       <QueryView query={query}>
-        {() => <DataTable {...pagingProps} emptyState={emptyState} columns={columns} getKey={loan => loan.id} renderPhoneRow={loan => <ManagedLoanRow {...actionsProps} loan={loan} subject="both" />} />}
+        {() => (
+          <DataTable
+            {...pagingProps}
+            emptyState={emptyState}
+            columns={columns}
+            getKey={loan => loan.id}
+            renderPhoneRow={loan => <ManagedLoanRow {...actionsProps} loan={loan} subject="both" />}
+          />
+        )}
       </QueryView>
-      {managedLoan && <LoanSheet organizationId={organizationId} loan={managedLoan} onClose={() => setManagedLoan(null)} />}
+      {managedLoan && (
+        <LoanSheet
+          organizationId={organizationId}
+          loan={managedLoan}
+          onClose={() => setManagedLoan(null)}
+        />
+      )}
     </>
   );
 }

@@ -12,8 +12,18 @@ export function ManagedLoanGroup({ loans, ...rowProps }: ManagedLoanGroupProps):
   const [managedLoan, setManagedLoan] = useState<LibraryLoan | null>(null);
   return (
     <>
-      <RowGroup>{loans.map(loan => <ManagedLoanRow key={loan.id} {...rowProps} loan={loan} onManage={setManagedLoan} />)}</RowGroup>
-      {managedLoan && <LoanSheet organizationId={rowProps.organizationId} loan={managedLoan} onClose={() => setManagedLoan(null)} />}
+      <RowGroup>
+        {loans.map(loan => (
+          <ManagedLoanRow key={loan.id} {...rowProps} loan={loan} onManage={setManagedLoan} />
+        ))}
+      </RowGroup>
+      {managedLoan && (
+        <LoanSheet
+          organizationId={rowProps.organizationId}
+          loan={managedLoan}
+          onClose={() => setManagedLoan(null)}
+        />
+      )}
     </>
   );
 }

@@ -16,12 +16,20 @@ export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps
   const { organizationId, loan } = actionsProps;
   return (
     <ListRow
-      leading={subject === 'student' ? <Avatar name={loan.studentName} /> : <BookCover title={loan.title} />}
+      leading={
+        subject === 'student' ? (
+          <Avatar name={loan.studentName} />
+        ) : (
+          <BookCover title={loan.title} />
+        )
+      }
       title={subject === 'student' ? loan.studentName : loan.title}
       subtitle={subject === 'both' ? loan.studentName : undefined}
       actions={<LoanActions key={loan.id} {...actionsProps} />}
     >
-      <Row><LoanStatusLabel organizationId={organizationId} loan={loan} /></Row>
+      <Row>
+        <LoanStatusLabel organizationId={organizationId} loan={loan} />
+      </Row>
     </ListRow>
   );
 }

@@ -17,7 +17,9 @@ export function StudentLoansSection({ organizationId, student }: ProfileSectionP
   return (
     <Section title={t('library.title')}>
       <QueryView isCompact query={query}>
-        {() => <ManagedLoanGroup organizationId={organizationId} loans={openLoans} subject="item" />}
+        {() => (
+          <ManagedLoanGroup organizationId={organizationId} loans={openLoans} subject="item" />
+        )}
       </QueryView>
     </Section>
   );
