@@ -1,4 +1,4 @@
-import { getZonedDate, isValidTimeZone, toInstant } from './zonedTime';
+import { getZonedDate, getZonedTime, isValidTimeZone, toInstant } from './zonedTime';
 
 it('gives the date in the time zone, not in UTC', () => {
   expect(getZonedDate(new Date('2027-01-12T02:30Z'), 'America/Los_Angeles')).toBe('2027-01-11');
@@ -14,4 +14,13 @@ it('moves a skipped time forward by the gap', () => {
 
 it.each(['Europe/Atlantis', '+01:00', ''])('rejects the time zone "%s"', timeZone => {
   expect(isValidTimeZone(timeZone)).toBe(false);
+});
+
+it.each([
+  ['Europe/London', '00:05'],
+  ['Asia/Kathmandu', '05:50'],
+  ['America/St_Johns', '20:35'],
+  ['Pacific/Kiritimati', '14:05'],
+])('gives the time in %s just after midnight UTC', (timeZone, expectedTime) => {
+  expect(getZonedTime(new Date('2027-01-07T00:05:59Z'), timeZone)).toBe(expectedTime);
 });

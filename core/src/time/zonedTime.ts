@@ -1,10 +1,34 @@
-import { tzOffset } from '@date-fns/tz';
 import type { CalendarDate } from './calendarDate';
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from './clock';
 import type { WallClockTime } from './wallClockTime';
 
+const numericFormatsByZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats an instant as "07/01/2027, 13:09". */
+function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
+  let numericFormat = numericFormatsByZone.get(timeZone);
+  if (!numericFormat) {
+    numericFormat = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      day: '2-digit',
+      month: '2-digit',
+      year: 'numeric',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+    numericFormatsByZone.set(timeZone, numericFormat);
+  }
+  return numericFormat;
+}
+
+// Only numeric fields are read, because Hermes formats `timeZoneName: 'longOffset'` differently
+// from other engines. @date-fns/tz depends on that option.
 function getOffsetMilliseconds(timestamp: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(timestamp)) * MILLISECONDS_PER_MINUTE;
+  const fields = getNumericFormat(timeZone).format(timestamp).match(/\d+/g) ?? [];
+  const [day = NaN, month = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+  const minuteStart = Math.floor(timestamp / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE;
+  return Date.UTC(year, month - 1, day, hour, minute) - minuteStart;
 }
 
 function toZonedIsoString(instant: Date, timeZone: string): string {
