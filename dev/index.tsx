@@ -6,9 +6,9 @@ import { createNativeServices } from '../src/platform/native/createNativeService
 import { createDevServices } from './app/createDevServices';
 import { DevApp } from './app/DevApp';
 
-// Android reaches this address after `adb reverse tcp:3000 tcp:3000`.
+// `npm run android` forwards port 3000 from the device to this computer.
 const services = createDevServices(
-  createNativeServices(Config.DEV_SERVER_URL ?? 'http://localhost:3000'),
+  createNativeServices(Config.DEV_SERVER_URL || 'http://localhost:3000'),
 );
 
 AppRegistry.registerComponent(appName, () => () => <DevApp services={services} />);

@@ -1,4 +1,5 @@
 import { systemClock } from '@riwaq/core';
+import { Router } from 'express';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Pool } from 'pg';
@@ -10,6 +11,7 @@ import { createPool } from './database/pool';
 import { queryOptionalRow } from './database/queries';
 import { createSmtpMailer } from './email/mailer';
 import { exitWithError } from './exitWithError';
+import { appLinkSettingsSchema, createAppLinkHandler } from './http/appLinkHandler';
 import { createWebAppHandler } from './http/webAppHandler';
 import { startWorker } from './jobs/worker';
 import type { ServerContext } from './serverContext';
@@ -29,6 +31,10 @@ async function assertProductionDatabase(pool: Pool): Promise<void> {
 
 async function main(): Promise<void> {
   const settings = readSettings(serverSettingsSchema);
+  const webAppHandler = Router().use(
+    createAppLinkHandler(readSettings(appLinkSettingsSchema)),
+    createWebAppHandler(WEB_BUILD_DIRECTORY),
+  );
   const logger = createLogger();
   const context: ServerContext = {
     pool: createPool(settings.DATABASE_URL, logger),
@@ -45,10 +51,7 @@ async function main(): Promise<void> {
   await assertProductionDatabase(context.pool);
 
   const worker = await startWorker(context);
-  const server = createApp(context, createWebAppHandler(WEB_BUILD_DIRECTORY)).listen(
-    settings.PORT,
-    settings.HOST,
-  );
+  const server = createApp(context, webAppHandler).listen(settings.PORT, settings.HOST);
   await once(server, 'listening');
   logger.info({ address: server.address() }, 'Listening');
 
