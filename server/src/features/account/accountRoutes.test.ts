@@ -226,6 +226,15 @@ describe('the export', () => {
     expect(text.match(/07700 \d+/g)).toEqual(['07700 900222']);
   });
 
+  it('omits the medical note, which only staff may read', async () => {
+    const { parent, studentId } = await createSchool(server);
+    await server.pool.query("UPDATE students SET medical_note = 'Asthma' WHERE id = $1", [studentId]);
+
+    const { text } = await parent.get('/me/export').expect(200);
+
+    expect(text).not.toContain('Asthma');
+  });
+
   it('holds the school records of linked students only', async () => {
     const school = await createSchool(server);
     await createStudent(server, school);

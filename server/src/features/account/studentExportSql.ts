@@ -10,7 +10,10 @@ const CHILDREN = `(
   WHERE user_id = $1 AND role = 'parent'
 ) children`;
 
-/** The records of the students linked to user $1, keyed by table name. */
+/**
+ * The records of the students linked to user $1, keyed by table name. Fields that only staff may
+ * read, such as the medical note, are omitted.
+ */
 export const STUDENT_EXPORT_SQL = {
   student_links: `
     SELECT organizations.name AS school, students.name AS student, date_of_birth, status, role
@@ -29,8 +32,6 @@ export const STUDENT_EXPORT_SQL = {
     FROM attendance JOIN ${LINKED_STUDENTS} USING (student_id)
     LEFT JOIN subjects ON subjects.id = subject_id
     ORDER BY student, date`,
-  students: `
-    SELECT student, emergency_phone, medical_note FROM students JOIN ${CHILDREN} ON student_id = id`,
   // A guardian row has no user id, so the user's own is found by its verified email.
   guardians: `
     SELECT student, relation, name, phone, email
