@@ -51,6 +51,10 @@ function SoleAdminSection({
   organizations: AccountDeletionPreview['soleAdminOrganizations'];
 }): ReactNode {
   const { t } = useTranslation();
+  const hasPendingRegistration = useCurrentUser()?.memberships.some(
+    ({ organizationId, listingStatus }) =>
+      listingStatus === 'pending' && organizations.some(({ id }) => id === organizationId),
+  );
   return (
     <Section title={t('account.deletion.soleAdmin.title')}>
       <Notice tone="warning" message={t('account.deletion.soleAdmin.message')} />
@@ -65,6 +69,13 @@ function SoleAdminSection({
           />
         ))}
       </RowGroup>
+      {hasPendingRegistration && (
+        <Button
+          variant="secondary"
+          label={t('account.deletion.soleAdmin.withdraw')}
+          to={{ screen: 'Roles' }}
+        />
+      )}
     </Section>
   );
 }

@@ -228,7 +228,9 @@ describe('the export', () => {
 
   it('omits the medical note, which only staff may read', async () => {
     const { parent, studentId } = await createSchool(server);
-    await server.pool.query("UPDATE students SET medical_note = 'Asthma' WHERE id = $1", [studentId]);
+    await server.pool.query("UPDATE students SET medical_note = 'Asthma' WHERE id = $1", [
+      studentId,
+    ]);
 
     const { text } = await parent.get('/me/export').expect(200);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
+import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SupporterMark } from '../../../components/common/SupporterMark';
 import { Column } from '../../../components/layout/Flex';
@@ -12,6 +13,7 @@ import { useIsSignedIn } from '../../../hooks/useCurrentUser';
 import { useIsPremium } from '../../../hooks/useIsPremium';
 import { useGetCurrentUserQuery } from '../../../services/currentUserApi';
 import { useGetPremiumStatusQuery } from '../../../services/premiumApi';
+import { AppearanceSection } from '../AppearanceSection';
 import { ExplanationRow } from '../ExplanationRow';
 import { GradientCard } from '../GradientCard';
 import { PurchasePanel } from './PurchasePanel';
@@ -56,6 +58,23 @@ function PremiumIntroduction(): ReactNode {
   );
 }
 
+function SupporterExtras(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="chart-bar"
+          tone="success"
+          title={t('premium.openHistory')}
+          to={{ screen: 'TasbihHistory' }}
+        />
+      </RowGroup>
+      <AppearanceSection />
+    </>
+  );
+}
+
 function SubscriptionPanel(): ReactNode {
   const isPremium = useIsPremium();
   const query = combineQueries(
@@ -67,7 +86,11 @@ function SubscriptionPanel(): ReactNode {
       {([user, { subscription, availableStores }]) => (
         <Column style={{ flexGrow: 1 }}>
           {subscription && <SubscriptionCard subscription={subscription} />}
-          {!isPremium && <PurchasePanel availableStores={availableStores} userId={user.id} />}
+          {isPremium ? (
+            <SupporterExtras />
+          ) : (
+            <PurchasePanel availableStores={availableStores} userId={user.id} />
+          )}
         </Column>
       )}
     </QueryView>
