@@ -19,6 +19,9 @@ const SHEET_STUDENT_IDS_SQL = `
   SELECT student_id FROM attendance
   WHERE section_id = $2 AND date = $3 AND subject_id IS NOT DISTINCT FROM $4::uuid`;
 
+const HOLIDAY_NAME_SQL = `
+  SELECT min(name) FROM holidays WHERE organization_id = $1 AND $3 BETWEEN start_date AND end_date`;
+
 export function getStoredSheet(database: Database, key: RegisterKey): Promise<StoredSheet> {
   return queryRow(
     database,
@@ -26,8 +29,7 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
             $3::date AS date, $4::uuid AS "subjectId",
             (SELECT name FROM classes WHERE id = class_id) AS "className", name AS "sectionName",
             (SELECT name FROM subjects WHERE id = $4) AS "subjectName",
-            (SELECT min(name) FROM holidays
-             WHERE organization_id = $1 AND $3 BETWEEN start_date AND end_date) AS "holidayName",
+            (${HOLIDAY_NAME_SQL}) AS "holidayName",
             to_json(ARRAY(
               SELECT json_build_object('id', id, 'name', name, 'record', (
                 SELECT json_build_object('status', status, 'version', versions[1])
@@ -45,8 +47,9 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
 }
 
 /**
- * Skips an entry whose student is not on the sheet, and one whose record has changed to another
- * status since `baseVersion`. Sorting makes concurrent saves lock their rows in the same order.
+ * Stores nothing on a holiday. Skips an entry whose student is not on the sheet, and one whose
+ * record has changed to another status since `baseVersion`. Sorting makes concurrent saves lock
+ * their rows in the same order.
  */
 export async function upsertAttendance(
   database: Database,
@@ -57,7 +60,7 @@ export async function upsertAttendance(
     database,
     `WITH entries AS (
        SELECT * FROM json_to_recordset($6) AS entry ("studentId" uuid, status text, "baseVersion" uuid)
-       WHERE "studentId" IN (${SHEET_STUDENT_IDS_SQL})
+       WHERE "studentId" IN (${SHEET_STUDENT_IDS_SQL}) AND (${HOLIDAY_NAME_SQL}) IS NULL
      )
      INSERT INTO attendance AS stored
        (organization_id, section_id, date, subject_id, student_id, status, versions)

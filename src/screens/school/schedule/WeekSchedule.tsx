@@ -31,7 +31,7 @@ interface WeekScheduleProps extends OrganizationParams {
   schedule: TermSchedule;
   owner: ScheduleOwner;
   actions?: SlotActions;
-  /** Shown beside the week stepper. */
+  /** Shown before the week stepper. */
   termPicker?: ReactNode;
 }
 
@@ -67,8 +67,9 @@ export function WeekSchedule({
 
   return (
     <>
-      <Row gap={12}>
-        <Column isExpanded style={isWide && { maxWidth: WIDE_STEPPER_WIDTH }}>
+      <Row isWrapping gap={12}>
+        {termPicker}
+        <Column style={{ width: isWide ? WIDE_STEPPER_WIDTH : '100%' }}>
           <PeriodStepper
             label={t('schedule.range', {
               start: formatDate(week.startDate, 'dayMonthShort'),
@@ -79,7 +80,6 @@ export function WeekSchedule({
             onStep={direction => setDate(addCalendarDays(date, direction * 7))}
           />
         </Column>
-        {termPicker}
       </Row>
       {!selectedDay && <Notice message={t('schedule.noTeachingDays')} />}
       {isWide && <Row align="stretch">{days.map(renderDay)}</Row>}
