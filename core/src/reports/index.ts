@@ -1,1 +1,2 @@
-export {};
+export * from './reportApi';
+export * from './reportSchemas';

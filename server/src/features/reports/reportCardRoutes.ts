@@ -1,0 +1,88 @@
+import {
+  MAX_PDF_REPORT_CARD_COUNT,
+  reportCardsQuerySchema,
+  reportOutputSchema,
+  reportTermQuerySchema,
+  SCHOOL_REPORT_PATHS,
+  SCHOOL_STAFF_ROLES,
+  studentParamsSchema,
+  type Language,
+} from '@riwaq/core';
+import type { Response, Router } from 'express';
+import { requireRole, type OrganizationAccess } from '../../http/authorization';
+import { ConflictError, requireFound } from '../../http/httpErrors';
+import { sendPdf } from '../../pdf/sendPdf';
+import type { ServerContext } from '../../serverContext';
+import {
+  requireSchoolStaff,
+  requireSectionRight,
+  requireStudentAccess,
+} from '../school/schoolAuthorization';
+import { createReportCardsTable } from './createReportCardsTable';
+import { renderInWorker } from './pdf/renderInWorker';
+import { findTermReportCards, type TermReportCards } from './reportCardQueries';
+import { REPORT_TEXTS } from './reportTexts';
+import { assertWithinPdfLimit, sendReportTable } from './sendReportTable';
+import { getRegisterNames } from './tableReportQueries';
+
+// A report card shows every subject, so among teachers only the class teacher may read it.
+const CLASS_TEACHER_RIGHT = 'canTakeDailyAttendance';
+
+async function sendReportCardsPdf(
+  response: Response,
+  { organizationName }: OrganizationAccess,
+  reportCards: TermReportCards,
+  language: Language,
+): Promise<void> {
+  if (reportCards.cards.length === 0) {
+    throw new ConflictError('NOT_ENROLLED_IN_TERM', { termName: reportCards.term.name });
+  }
+  assertWithinPdfLimit(reportCards.cards.length, MAX_PDF_REPORT_CARD_COUNT);
+  const pdf = await renderInWorker({ organizationName, language, reportCards });
+  sendPdf(response, REPORT_TEXTS[language].reportCard, pdf);
+}
+
+export function registerReportCardRoutes(router: Router, context: ServerContext): void {
+  const { pool } = context;
+
+  router.get(SCHOOL_REPORT_PATHS.reportCards, async (request, response) => {
+    const access = await requireSchoolStaff(context, request);
+    const output = reportOutputSchema.parse(request.query);
+    const { termId, ...filter } = reportCardsQuerySchema.parse(request.query);
+    await requireSectionRight(pool, access, CLASS_TEACHER_RIGHT, filter);
+    const reportCards = requireFound(
+      await findTermReportCards(pool, access.organizationId, termId, filter),
+      'term',
+    );
+    if (output.format === 'pdf') {
+      await sendReportCardsPdf(response, access, reportCards, output.language);
+      return;
+    }
+    const section = await getRegisterNames(pool, filter.sectionId, null);
+    await sendReportTable(
+      response,
+      access,
+      createReportCardsTable(reportCards, section, output.language),
+      output,
+    );
+  });
+
+  router.get(SCHOOL_REPORT_PATHS.studentReportCard, async (request, response) => {
+    const allowedRoles = [...SCHOOL_STAFF_ROLES, 'parent'] as const;
+    const access = await requireRole(context, request, allowedRoles);
+    const { studentId } = studentParamsSchema.parse(request.params);
+    const student = await requireStudentAccess(pool, access, allowedRoles, studentId);
+    const isTeacherOnly = student.grantingRoles.every(role => role === 'teacher');
+    if (isTeacherOnly) {
+      await requireSectionRight(pool, access, CLASS_TEACHER_RIGHT, student);
+    }
+    const { language } = reportOutputSchema.parse(request.query);
+    const { termId } = reportTermQuerySchema.parse(request.query);
+    const filter = { studentId, sectionId: isTeacherOnly ? student.sectionId : undefined };
+    const reportCards = requireFound(
+      await findTermReportCards(pool, access.organizationId, termId, filter),
+      'term',
+    );
+    await sendReportCardsPdf(response, access, reportCards, language);
+  });
+}
