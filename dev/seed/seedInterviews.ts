@@ -20,6 +20,7 @@ const PARENTS_MORNING_PLANS = [
   { teacher: SEED_TEACHERS.harun, className: 'Senior studies', bookedIndexes: [2, 3, 5, 8] },
   { teacher: SEED_TEACHERS.salman, className: 'Hifz 1', bookedIndexes: [0, 3] },
   { teacher: SEED_TEACHERS.hafsa, className: 'Qaida 1', bookedIndexes: [1, 2, 6] },
+  { teacher: SEED_TEACHERS.asma, className: 'Qaida 1', bookedIndexes: [4, 5] },
 ];
 
 type SlotRow = {

@@ -19,8 +19,7 @@ CREATE TABLE interview_slots (
 CREATE TABLE interviews (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
-  teacher_id uuid NOT NULL,
-  teacher_role text NOT NULL DEFAULT 'teacher' CHECK (teacher_role = 'teacher'),
+  teacher_id uuid REFERENCES users ON DELETE SET NULL,
   student_id uuid NOT NULL,
   -- The parent who booked or confirmed.
   parent_id uuid REFERENCES users ON DELETE SET NULL,
@@ -36,11 +35,9 @@ CREATE TABLE interviews (
   CONSTRAINT parent_interviews_do_not_overlap
     EXCLUDE USING gist (parent_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
     WHERE (status <> 'cancelled'),
-  FOREIGN KEY (organization_id, teacher_id, teacher_role)
-    REFERENCES memberships (organization_id, user_id, role) ON DELETE CASCADE,
   FOREIGN KEY (organization_id, student_id) REFERENCES students (organization_id, id)
 );
-CREATE INDEX ON interviews (organization_id, teacher_id, starts_at, id);
+CREATE INDEX ON interviews (teacher_id, starts_at, id);
 CREATE INDEX ON interviews (student_id, starts_at);
 CREATE INDEX ON interviews (parent_id);
 CREATE INDEX ON interviews (next_reminder_at) WHERE next_reminder_at IS NOT NULL;

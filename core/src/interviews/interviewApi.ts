@@ -39,8 +39,9 @@ export interface Interview extends InterviewTime, SectionName {
   id: string;
   organizationId: string;
   status: InterviewStatus;
-  teacherId: string;
-  teacherName: string;
+  /** Both are null once the teacher has deleted their account. */
+  teacherId: string | null;
+  teacherName: string | null;
   studentId: string;
   studentName: string;
   /** Null until a parent books or confirms. */

@@ -10,6 +10,7 @@ import { hashPassword } from '../auth/passwords';
 import { deleteUserSessions } from '../auth/tokenQueries';
 import { updatePasswordHash } from '../auth/userQueries';
 import { cancelCarpoolsOfUser } from '../carpool/listingService';
+import { cancelInterviewsOfUser } from '../interviews/statusService';
 import { lockOrganization } from '../organizations/lockOrganization';
 import { listSubscriptionsByUser } from '../premium/subscriptionQueries';
 import { revokeAdminInvitationsByInviter } from '../team/invitationQueries';
@@ -80,6 +81,7 @@ export function deleteAccount(pool: Pool, userId: string, now: Date): Promise<vo
   return runInTransaction(pool, async client => {
     await prepareAdminRemoval(client, userId);
     await cancelCarpoolsOfUser({ client, userId, now });
+    await cancelInterviewsOfUser(client, userId, now);
     await deletePersonalMessages(client, userId);
     await deleteUser(client, userId);
   });

@@ -14,7 +14,7 @@ import { INTERVIEW_TIME_COLUMNS, type InterviewPeriod } from './interviewPeriod'
 export interface InterviewRecord extends InterviewPeriod {
   id: string;
   organizationId: string;
-  teacherId: string;
+  teacherId: string | null;
   studentId: string;
   parentId: string | null;
   status: InterviewStatus;
@@ -36,7 +36,7 @@ const INTERVIEWS_SQL = `
   FROM ${STUDENT_SUMMARY_TABLES}
   JOIN interviews ON interviews.student_id = students.id
   JOIN organizations ON organizations.id = interviews.organization_id
-  JOIN users AS teachers ON teachers.id = teacher_id
+  LEFT JOIN users AS teachers ON teachers.id = teacher_id
   LEFT JOIN users AS parents ON parents.id = parent_id`;
 
 const TEACHER_INTERVIEWS_SQL = `${INTERVIEWS_SQL} WHERE interviews.organization_id = $1 AND teacher_id = $2`;
@@ -98,6 +98,21 @@ export async function listStudentInterviews(
     [studentId],
   );
   return latestInterviews.reverse();
+}
+
+/** In every school, as the teacher or as the parent who booked or confirmed. */
+export function listUpcomingInterviewsByUser(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<Interview[]> {
+  return queryRows(
+    database,
+    `${INTERVIEWS_SQL}
+     WHERE $1 IN (teacher_id, parent_id) AND ends_at > $2
+       AND interviews.status IN ('proposed', 'confirmed')`,
+    [userId, now],
+  );
 }
 
 /** Undefined when `id` belongs to an interview of another teacher or student. */

@@ -9,6 +9,7 @@ import {
 } from '../../../../dev/testing/server/schoolBuilders';
 import { testSchoolPermissions } from '../../../../dev/testing/server/schoolPermissions';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
+import { deleteAccount } from '../account/accountService';
 import { sendInterviewRemindersJob } from './sendInterviewRemindersJob';
 
 const APPOINTMENT = {
@@ -296,6 +297,20 @@ describe('with 10:00 to 10:10 proposed', () => {
     await school.parent.put(getInterviewPath('cancellation')).expect(204);
 
     expect(await listPushTitles(school.classTeacher)).toEqual(['Interview cancelled']);
+  });
+
+  it('is cancelled when the teacher leaves the school', async () => {
+    await school.admin.delete(`${school.path}/team/members/${school.classTeacher.id}/teacher`);
+
+    expect(await listPushTitles(school.parent)).toContain('Interview cancelled');
+  });
+
+  it('is kept as cancelled when the teacher deletes their account', async () => {
+    await deleteAccount(server.pool, school.classTeacher.id, server.clock.getNow());
+
+    expect((await getFamilyAgenda()).interviews).toMatchObject([
+      { status: 'cancelled', teacherName: null },
+    ]);
   });
 
   it('cannot be marked done before its date', async () => {

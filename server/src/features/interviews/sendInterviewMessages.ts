@@ -85,6 +85,7 @@ export async function sendInterviewMessages(
       .filter(link => link.studentId === interview.studentId)
       .map(link => link.userId);
     return [...new Set([interview.teacherId, ...parentIds])]
+      .filter(userId => userId !== null)
       .filter(userId => userId !== actorId)
       .map(userId => createMessage(interview, event, userId));
   });

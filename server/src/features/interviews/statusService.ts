@@ -2,7 +2,11 @@ import { isInterviewOpen, isInterviewUpcoming, type Interview } from '@riwaq/cor
 import type { PoolClient } from 'pg';
 import { ConflictError, requireFound } from '../../http/httpErrors';
 import type { InterviewAccess } from './interviewAuthorization';
-import { findInterview, updateInterviewStatus } from './interviewQueries';
+import {
+  findInterview,
+  listUpcomingInterviewsByUser,
+  updateInterviewStatus,
+} from './interviewQueries';
 import { saveInterview } from './saveInterview';
 import { sendInterviewMessages } from './sendInterviewMessages';
 
@@ -39,6 +43,23 @@ export async function confirmInterview(
   );
 }
 
+async function recordCancellation(
+  client: PoolClient,
+  interview: Interview,
+  actorId: string,
+  now: Date,
+): Promise<void> {
+  await updateInterviewStatus(client, interview.id, 'cancelled');
+  if (isInterviewUpcoming(interview, now)) {
+    await sendInterviewMessages(
+      client,
+      [{ ...interview, status: 'cancelled' }],
+      { event: 'cancelled', actorId },
+      now,
+    );
+  }
+}
+
 export async function cancelInterview(
   client: PoolClient,
   access: InterviewAccess,
@@ -48,14 +69,31 @@ export async function cancelInterview(
   if (interview.status === 'done') {
     throw new ConflictError('INTERVIEW_CLOSED');
   }
-  await updateInterviewStatus(client, interview.id, 'cancelled');
-  if (isInterviewUpcoming(interview, now)) {
-    await sendInterviewMessages(
-      client,
-      [{ ...interview, status: 'cancelled' }],
-      { event: 'cancelled', actorId: access.userId },
-      now,
-    );
+  await recordCancellation(client, interview, access.userId, now);
+}
+
+/** Call it before deleting the account of `userId`. It needs no school lock. */
+export async function cancelInterviewsOfUser(
+  client: PoolClient,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  for (const interview of await listUpcomingInterviewsByUser(client, userId, now)) {
+    await recordCancellation(client, interview, userId, now);
+  }
+}
+
+/** Call it when `teacherId` loses the teacher role in the school. */
+export async function cancelInterviewsOfTeacher(
+  client: PoolClient,
+  organizationId: string,
+  teacherId: string,
+  now: Date,
+): Promise<void> {
+  for (const interview of await listUpcomingInterviewsByUser(client, teacherId, now)) {
+    if (interview.organizationId === organizationId && interview.teacherId === teacherId) {
+      await recordCancellation(client, interview, teacherId, now);
+    }
   }
 }
 

@@ -19,7 +19,7 @@ import { removeMemberRole } from './memberService';
 const sortKeySchema = z.tuple([createTextSchema(200), idSchema, z.enum(ROLES)]);
 
 export function registerMemberRoutes(router: Router, context: ServerContext): void {
-  const { pool } = context;
+  const { pool, clock } = context;
 
   router.get(TEAM_PATHS.members, async (request, response) => {
     const { organizationId } = await requireRole(context, request, ADMIN_ROLES);
@@ -33,7 +33,9 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
     const isOwnRole = (await requireUser(context, request)).userId === request.params.userId;
     const { organizationId } = await requireRole(context, request, isOwnRole ? ROLES : ADMIN_ROLES);
     const { userId, role } = memberRoleParamsSchema.parse(request.params);
-    await runInTransaction(pool, client => removeMemberRole(client, organizationId, userId, role));
+    await runInTransaction(pool, client =>
+      removeMemberRole(client, organizationId, userId, role, clock.getNow()),
+    );
     response.sendStatus(204);
   });
 }

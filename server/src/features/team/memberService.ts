@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, type Role } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import { ConflictError } from '../../http/httpErrors';
+import { cancelInterviewsOfTeacher } from '../interviews/statusService';
 import { lockOrganization } from '../organizations/lockOrganization';
 import { revokeAdminInvitationsByInviter } from './invitationQueries';
 import { deleteMembership, listAdminIds } from './memberQueries';
@@ -10,10 +11,14 @@ export async function removeMemberRole(
   organizationId: string,
   userId: string,
   role: Role,
+  now: Date,
 ): Promise<void> {
   // Without the lock, two admins could remove each other at the same time.
   await lockOrganization(client, organizationId);
   const hadRole = await deleteMembership(client, organizationId, userId, role);
+  if (role === 'teacher') {
+    await cancelInterviewsOfTeacher(client, organizationId, userId, now);
+  }
   if (!hadRole || !ADMIN_ROLES.includes(role)) {
     return;
   }

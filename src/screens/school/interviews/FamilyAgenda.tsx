@@ -89,7 +89,7 @@ export function FamilyAgenda({
               <PastInterviewRow
                 key={interview.id}
                 interview={interview}
-                title={interview.teacherName}
+                title={interview.teacherName ?? t('interviews.formerTeacher')}
               />
             ))}
           </RowGroup>

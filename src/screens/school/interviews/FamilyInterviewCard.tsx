@@ -26,11 +26,13 @@ export function FamilyInterviewCard({ interview, student }: FamilyInterviewCardP
   return (
     <Card accessibilityLabel={t('interviews.withTeacher', { name: teacherName })}>
       <AppointmentSummary organizationId={organizationId} appointment={interview} />
-      <TeacherSummary
-        organizationId={organizationId}
-        student={student}
-        teacher={{ id: teacherId, name: teacherName }}
-      />
+      {teacherId && teacherName ? (
+        <TeacherSummary
+          organizationId={organizationId}
+          student={student}
+          teacher={{ id: teacherId, name: teacherName }}
+        />
+      ) : null}
       {note ? <Notice tone="neutral" icon="comment-text-outline" message={note} /> : null}
       <Row>
         <Button

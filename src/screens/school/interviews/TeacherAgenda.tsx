@@ -79,7 +79,7 @@ export function TeacherAgenda({ agendaKey, onSelect }: TeacherAgendaProps): Reac
   function renderDay({ date, interviews, freeSlots }: AgendaDay): ReactNode {
     return (
       <Section title={formatDay(date)}>
-        <Grid wideColumnCount={2}>
+        <Grid wideColumnCount={interviews.length > 0 && freeSlots.length > 0 ? 2 : 1}>
           {interviews.length > 0 && (
             <RowGroup>
               {interviews.map(interview => (
