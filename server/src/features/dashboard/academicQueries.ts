@@ -98,17 +98,15 @@ export function getAssignmentStatistics(
   return queryRow(
     database,
     `SELECT
-       CASE WHEN count(*) > 0
-         THEN json_build_object('score', sum(score), 'maxMarks', sum(full_marks))
+       CASE WHEN sum(result_count) > 0
+         THEN json_build_object('score', sum(score), 'maxMarks', sum(result_count * full_marks))
        END AS total,
        json_build_object(
-         'excellent', count(*) FILTER (WHERE behaviour = 'excellent'),
-         'good', count(*) FILTER (WHERE behaviour = 'good'),
-         'fair', count(*) FILTER (WHERE behaviour = 'fair'),
-         'poor', count(*) FILTER (WHERE behaviour = 'poor')
+         'excellent', coalesce(sum(excellent), 0), 'good', coalesce(sum(good), 0),
+         'fair', coalesce(sum(fair), 0), 'poor', coalesce(sum(poor), 0)
        ) AS "behaviourCounts"
-     FROM assignments JOIN assignment_results ON assignment_id = assignments.id
-     WHERE assignments.organization_id = $1 AND ($2::uuid[] IS NULL OR section_id = ANY($2))
+     FROM assignments JOIN assignment_totals ON assignment_id = id
+     WHERE organization_id = $1 AND ($2::uuid[] IS NULL OR section_id = ANY($2))
        AND due_date BETWEEN $3 AND $4`,
     [organizationId, scope?.taughtSectionIds, startDate, endDate],
   );

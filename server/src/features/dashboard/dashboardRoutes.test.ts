@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertRows } from '../../../../dev/seed/insertRows';
 import { createMember, type TestUser } from '../../../../dev/testing/server/builders';
-import { createExam } from '../../../../dev/testing/server/lessonBuilders';
+import { createAssignment, createExam, RESULT_INPUT } from '../../../../dev/testing/server/lessonBuilders';
 import {
   createAttendanceRecords,
   createMark,
@@ -162,6 +162,10 @@ describe('attendance', () => {
 });
 
 describe('results', () => {
+  async function createAssignmentPath(school: TestSchool): Promise<string> {
+    return `${school.path}/assignments/${await createAssignment(server, school)}`;
+  }
+
   it('totals the scores and behaviour of the assignments due in the period', async () => {
     const school = await createSchool(server);
     await createResult(server, school, '2027-01-05', { score: 7.7, behaviour: 'fair' });
@@ -174,8 +178,25 @@ describe('results', () => {
     });
   });
 
-  it('has no total while nothing is marked', async () => {
+  it('follows a corrected result', async () => {
     const school = await createSchool(server);
+    const resultPath = `${await createAssignmentPath(school)}/results/${school.studentId}`;
+    await school.admin.put(resultPath, RESULT_INPUT);
+    await school.admin.put(resultPath, { ...RESULT_INPUT, mistakeCount: 1, behaviour: 'fair' });
+
+    expect((await getDashboard(school)).assignments).toEqual({
+      total: { score: 9.5, maxMarks: 10 },
+      behaviourCounts: { excellent: 0, good: 0, fair: 1, poor: 0 },
+    });
+  });
+
+  it.each(['assignment', 'result'])('has no total once the only %s is deleted', async kind => {
+    const school = await createSchool(server);
+    const assignmentPath = await createAssignmentPath(school);
+    const resultPath = `${assignmentPath}/results/${school.studentId}`;
+    await school.admin.put(resultPath, RESULT_INPUT);
+
+    await school.admin.delete(kind === 'result' ? resultPath : assignmentPath);
 
     expect((await getDashboard(school)).assignments.total).toBeNull();
   });
