@@ -4,14 +4,11 @@ import Svg, { Rect } from 'react-native-svg';
 import { TONE_COLORS, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
-import { Divider } from '../common/Divider';
 import { Column, Row } from '../layout/Flex';
 import { calculateAxisMaximum } from './calculateAxisMaximum';
+import { AxisLabels, GridLines, PLOT_INSET } from './ChartAxis';
 
 const MIN_BAR_HEIGHT = 3;
-const GRID_FRACTIONS = [1, 0.5, 0];
-/** Half a line of axis text, which is centred on its grid line. */
-const PLOT_INSET = 8;
 
 export interface ChartBar {
   /** Unique in the chart, and read by screen readers: "Thursday 7 January". */
@@ -81,27 +78,9 @@ export function BarChart({
 
   return (
     <Row role="group" aria-label={accessibilityLabel} align="flex-start">
-      <Column aria-hidden justify="space-between" style={{ height: plotHeight + 2 * PLOT_INSET }}>
-        {GRID_FRACTIONS.map(fraction => (
-          <AppText
-            key={fraction}
-            isNumeric
-            variant="label"
-            weight="medium"
-            color="secondary"
-            align="end"
-            maxFontSizeMultiplier={1.3}
-          >
-            {formatValue(axisMaximum * fraction)}
-          </AppText>
-        ))}
-      </Column>
+      <AxisLabels min={0} max={axisMaximum} plotHeight={plotHeight} formatValue={formatValue} />
       <Row isExpanded align="flex-start" gap={0} style={styles.plot}>
-        <Column justify="space-between" style={[styles.grid, { height: plotHeight }]}>
-          {GRID_FRACTIONS.map(fraction => (
-            <Divider key={fraction} />
-          ))}
-        </Column>
+        <GridLines plotHeight={plotHeight} />
         {bars.map(renderBar)}
       </Row>
     </Row>
@@ -110,7 +89,6 @@ export function BarChart({
 
 const styles = StyleSheet.create({
   plot: { marginTop: PLOT_INSET },
-  grid: { position: 'absolute', top: 0, start: 0, end: 0 },
   barSlot: { width: '64%', maxWidth: 44, justifyContent: 'flex-end' },
   // Wider than a narrow bar's column, over which it stays centred.
   barLabel: { width: 56 },

@@ -6,15 +6,16 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useActiveMembership } from '../../hooks/useCurrentUser';
 import { MosqueOverview } from '../mosqueAdmin/overview/MosqueOverview';
 import { SchoolAdminHome } from '../school/admin/SchoolAdminHome';
+import { FamilyHome } from '../school/family/FamilyHome';
 import { TeacherHome } from '../school/teacher/TeacherHome';
-import { PortalHomeLayout, type PortalHomeProps } from './PortalHomeLayout';
+import type { PortalHomeProps } from './PortalHomeLayout';
 
 const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
   mosque_admin: MosqueOverview,
   school_admin: SchoolAdminHome,
   teacher: TeacherHome,
-  parent: PortalHomeLayout,
-  student: PortalHomeLayout,
+  parent: FamilyHome,
+  student: FamilyHome,
 };
 
 export function PortalScreen(): ReactNode {

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { insertRows } from '../../../../dev/seed/insertRows';
 import { createMember, type TestUser } from '../../../../dev/testing/server/builders';
-import { createAssignment, createExam, RESULT_INPUT } from '../../../../dev/testing/server/lessonBuilders';
+import {
+  createAssignment,
+  createExam,
+  RESULT_INPUT,
+} from '../../../../dev/testing/server/lessonBuilders';
 import {
   createAttendanceRecords,
   createMark,

@@ -1,48 +1,73 @@
-import { countEnrolledStudents } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { isDateInRange } from '@riwaq/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatisticTile } from '../../../components/common/StatisticTile';
-import { Grid } from '../../../components/layout/Grid';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useListApplicationsInfiniteQuery } from '../../../services/applicationsApi';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useGetSchoolDashboardQuery } from '../../../services/dashboardApi';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
+import { DashboardDetails, DashboardSummary } from '../dashboard/DashboardLayouts';
+import { DashboardPlaceholder } from '../dashboard/DashboardPlaceholder';
+import { ManageSection } from '../dashboard/ManageSection';
+import { DEFAULT_DASHBOARD_PERIOD, PeriodSwitcher } from '../dashboard/PeriodSwitcher';
+import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
+import { StudentPickerSheet } from '../shared/StudentPickerSheet';
+import { useSchoolToday } from '../shared/useSchoolToday';
 import { SetupChecklist } from './setup/SetupChecklist';
 
 export function SchoolAdminHome({ membership }: PortalHomeProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { navigateTo } = useAppNavigation();
+  const isWide = useIsWide();
+  const refreshRecords = useRefreshSchoolRecords();
+  const [period, setPeriod] = useState(DEFAULT_DASHBOARD_PERIOD);
+  const [isSearching, setIsSearching] = useState(false);
   const params = { organizationId: membership.organizationId };
-  const query = combineQueries(
-    useGetSchoolQuery(params.organizationId),
-    useListApplicationsInfiniteQuery({ ...params, status: 'submitted' }),
-  );
+  const today = useSchoolToday(params.organizationId);
+  const schoolQuery = useGetSchoolQuery(params.organizationId);
+  const dashboardQuery = useGetSchoolDashboardQuery({ ...params, period });
+  const school = schoolQuery.currentData;
 
   return (
-    <PortalHomeLayout membership={membership} onRefresh={query.refetch}>
-      <QueryView query={query} isCompact>
-        {([school, applications]) => (
-          <>
-            <SetupChecklist {...params} school={school} />
-            <Grid columnCount={2}>
-              <StatisticTile
-                icon="account-group-outline"
-                label={t('students.title')}
-                value={formatNumber(countEnrolledStudents(school.sections))}
-                to={{ screen: 'Students', params }}
-              />
-              <StatisticTile
-                icon="file-document-edit-outline"
-                tone="warning"
-                label={t('students.applications.title')}
-                value={formatNumber(applications.pages[0]?.submittedCount ?? 0)}
-                to={{ screen: 'Applications', params }}
-              />
-            </Grid>
-          </>
+    <PortalHomeLayout
+      membership={membership}
+      roleDetail={school?.terms.find(term => isDateInRange(today, term))?.name}
+      actions={[
+        { icon: 'magnify', label: t('dashboard.findStudent'), onPress: () => setIsSearching(true) },
+      ]}
+      toolbar={<PeriodSwitcher value={period} onChange={setPeriod} />}
+      hasShortcuts={false}
+      onRefresh={refreshRecords}
+    >
+      {school && <SetupChecklist {...params} school={school} />}
+      <QueryView
+        query={combineQueries(schoolQuery, dashboardQuery)}
+        placeholder={<DashboardPlaceholder />}
+        isCompact
+      >
+        {([{ currency }, dashboard]) => (
+          <DashboardSummary params={params} dashboard={dashboard} currency={currency} />
         )}
       </QueryView>
+      {!isWide && <ManageSection membership={membership} />}
+      {school && dashboardQuery.currentData && (
+        <DashboardDetails
+          params={params}
+          dashboard={dashboardQuery.currentData}
+          currency={school.currency}
+        />
+      )}
+      {isSearching && (
+        <StudentPickerSheet
+          {...params}
+          filter={{}}
+          onSelect={({ id }) =>
+            navigateTo({ screen: 'Student', params: { ...params, studentId: id } })
+          }
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </PortalHomeLayout>
   );
 }

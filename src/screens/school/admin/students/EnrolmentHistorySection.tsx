@@ -1,26 +1,23 @@
-import { formatSectionName, type CalendarDate, type Enrolment } from '@riwaq/core';
+import {
+  formatSectionName,
+  type CalendarDate,
+  type Enrolment,
+  type EnrolmentChange,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/common/ListRow';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
-import type { IconName } from '../../../../constants/icons';
-import type { Tone } from '../../../../constants/theme';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { ENROLMENT_CHANGE_APPEARANCES } from '../../shared/enrolmentAppearance';
 import type { ProfileSectionProps } from './profileSectionProps';
 
 interface HistoryEntry {
-  kind: 'joined' | 'moved' | 'graduated' | 'withdrawn';
+  kind: EnrolmentChange;
   date: CalendarDate;
   section: string;
 }
-
-const ENTRY_APPEARANCES: Record<HistoryEntry['kind'], { icon: IconName; tone: Tone }> = {
-  joined: { icon: 'account-plus-outline', tone: 'success' },
-  moved: { icon: 'swap-horizontal', tone: 'primary' },
-  graduated: { icon: 'school-outline', tone: 'info' },
-  withdrawn: { icon: 'account-arrow-right-outline', tone: 'warning' },
-};
 
 /** Newest first. A move ends one enrolment and starts the next, and is listed once. */
 function listHistoryEntries(enrolments: Enrolment[]): HistoryEntry[] {
@@ -45,7 +42,7 @@ export function EnrolmentHistorySection({ student }: ProfileSectionProps): React
       <RowGroup>
         {listHistoryEntries(student.enrolments).map(({ kind, date, section }, index) => (
           <ListRow
-            {...ENTRY_APPEARANCES[kind]}
+            {...ENROLMENT_CHANGE_APPEARANCES[kind]}
             key={index}
             title={t(`students.history.${kind}`, { section })}
             subtitle={formatDate(date, 'dayMonthYear')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
+import { StudentActivitySection } from '../../activity/StudentActivitySection';
 import { StudentAttendanceSection } from '../../attendance/student/StudentAttendanceSection';
 import { StudentMarksSection } from '../../exams/student/StudentMarksSection';
 import { StudentFeesSection } from '../../fees/StudentFeesSection';
@@ -27,6 +28,7 @@ export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
           {props.isAdmin && <StudentFeesSection {...props} />}
           {props.isAdmin && <StudentLoansSection {...props} />}
           {props.isAdmin && <StudentAccountsSection {...props} />}
+          <StudentActivitySection {...props} />
         </Column>
         <Column>
           <StudentAttendanceSection {...props} />

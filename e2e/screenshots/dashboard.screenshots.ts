@@ -1,0 +1,81 @@
+import { SEED_SCHOOL_ID } from '../../dev/seed/seedIds';
+import { SEED_STUDENT_IDS } from '../../dev/seed/studentList';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
+import { captureSheet } from '../support/captureSheet';
+import { expect, getVisibleText, signIn, test } from '../support/fixtures';
+
+const PORTAL_PATH = `/portal/${SEED_SCHOOL_ID}`;
+
+async function captureWithText(page, expectedText, name) {
+  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, `dashboard/${name}`);
+}
+
+async function captureSection(page, title, name) {
+  const heading = page.getByRole('heading', { name: title, exact: true });
+  await heading.evaluate(element => element.scrollIntoView());
+  await captureScreen(page, `dashboard/${name}`);
+}
+
+test('the admin’s dashboard', async ({ page }) => {
+  await signIn(page, 'schoolAdmin', '/portal');
+  for (const period of ['General', 'Today', 'Week', 'Year', 'Month']) {
+    await page.getByRole('tab', { name: period }).click();
+    await captureWithText(page, 'Needs you', period.toLowerCase());
+  }
+  await captureSheet(page, 'Find a student', 'dashboard/student-search');
+  await captureSection(page, 'Manage', 'results');
+  await captureSection(page, 'Lowest attendance', 'figures');
+  await page.getByRole('link', { name: 'All pages' }).click();
+  await captureWithText(page, 'Public page', 'menu');
+});
+
+test('the dashboard’s states', async ({ page }) => {
+  await signIn(page, 'schoolAdmin', '/portal');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureWithText(page, 'Needs you', 'month-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Year' }).click();
+  await captureWithText(page, 'Try again', 'offline');
+  await page.context().setOffline(false);
+  await captureLoadingAndError(page, 'dashboard/month', '**/api/organizations/*/dashboard?*');
+});
+
+test('the teacher’s dashboard', async ({ page }) => {
+  await signIn(page, 'teacher', '/portal');
+  await expect(getVisibleText(page, 'Assignment average')).toBeVisible();
+  await captureSection(page, 'Go to', 'teacher');
+});
+
+test('the parent’s home and timeline', async ({ page }) => {
+  await signIn(page, 'parent', '/portal');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureWithText(page, 'Coming up', 'parent-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.getByRole('radio', { name: 'Yusuf' }).click();
+  await captureWithText(page, 'Coming up', 'parent');
+  await captureSection(page, 'Go to', 'parent-shortcuts');
+  await page.getByRole('link', { name: 'Activity', exact: true }).click();
+  await captureWithText(page, 'Everything', 'activity');
+  await page.getByRole('radio', { name: 'Recognitions' }).click();
+  await captureScreen(page, 'dashboard/activity-filtered');
+  await captureLoadingAndError(page, 'dashboard/activity', '**/api/**/activity?*');
+});
+
+test('the student’s home', async ({ page }) => {
+  await signIn(page, 'student', '/portal');
+  await captureWithText(page, 'Coming up', 'student');
+});
+
+test('the graduate’s home', async ({ page }) => {
+  await signIn(page, 'alumnus', '/portal');
+  await captureWithText(page, 'verdict', 'graduate');
+});
+
+test('the activity on a student’s profile', async ({ page }) => {
+  await signIn(page, 'teacher', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
+  await captureSection(page, 'Recent activity', 'profile-activity');
+  await page.getByRole('link', { name: 'All activity' }).click();
+  await captureWithText(page, 'Everything', 'student-activity');
+});

@@ -1,0 +1,60 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/layout/Flex';
+import { usePagingProps } from '../../../components/lists/PagedList';
+import { VirtualList } from '../../../components/lists/VirtualList';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { QueryView } from '../../../components/states/QueryView';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useListStudentActivityInfiniteQuery } from '../../../services/dashboardApi';
+import type { StudentKey } from '../../../services/studentRecordsApi';
+import { useSchoolToday } from '../shared/useSchoolToday';
+import { ActivityDay, groupActivityByDate } from './ActivityDay';
+import { ActivityFilter, type ActivityFilterValue } from './ActivityFilter';
+
+/** A student's whole timeline, filtered by kind. Scrolls by itself. */
+export function ActivityTimeline({ organizationId, studentId }: StudentKey): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const today = useSchoolToday(organizationId);
+  const [filterValue, setFilterValue] = useState<ActivityFilterValue>('all');
+  const kind = filterValue === 'all' ? undefined : filterValue;
+  const query = useListStudentActivityInfiniteQuery({ organizationId, studentId, kind });
+  const { items, ...pagingProps } = usePagingProps(query);
+  const days = useMemo(() => groupActivityByDate(items), [items]);
+
+  const emptyState = (
+    <EmptyState
+      icon="timeline-clock-outline"
+      title={t('dashboard.activity.emptyTitle')}
+      message={t(kind ? 'dashboard.activity.noneOfKind' : 'dashboard.activity.emptyMessage')}
+      action={
+        kind && { label: t('dashboard.activity.showAll'), onPress: () => setFilterValue('all') }
+      }
+    />
+  );
+
+  return (
+    <Column isExpanded gap={isWide ? 32 : 12} style={isWide && { flexDirection: 'row' }}>
+      <ActivityFilter
+        organizationId={organizationId}
+        value={filterValue}
+        onChange={setFilterValue}
+      />
+      <Column key={filterValue} isExpanded>
+        <QueryView query={query}>
+          {() => (
+            <VirtualList
+              {...pagingProps}
+              appearance="plain"
+              items={days}
+              getKey={day => day.date}
+              renderItem={day => <ActivityDay {...day} today={today} />}
+              emptyState={emptyState}
+            />
+          )}
+        </QueryView>
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { Column } from '../../../components/layout/Flex';
+import { Grid } from '../../../components/layout/Grid';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { RecentActivitySection } from '../activity/RecentActivitySection';
+import { LatestExamTile } from '../exams/student/LatestExamTile';
+import { LatestRecognitionBanner } from '../lessons/recognitions/LatestRecognitionBanner';
+import { QuranProgressCard } from '../lessons/student/QuranProgressCard';
+import { OwnVerdictRow } from '../verdicts/OwnVerdictRow';
+import type { LinkedStudentProps } from './linkedStudentProps';
+import { AssignmentAverageTile, AttendanceRateTile } from './StudentTiles';
+import { UpcomingSection } from './UpcomingSection';
+
+export function ChildOverview({ organizationId, student }: LinkedStudentProps): ReactNode {
+  const isWide = useIsWide();
+  const studentKey = { organizationId, studentId: student.id };
+  const isParent = student.role === 'parent';
+
+  return (
+    <Grid wideColumnCount={2} gap={16}>
+      <Column>
+        {!isParent && student.status === 'alumni' && (
+          <RowGroup>
+            <OwnVerdictRow {...studentKey} />
+          </RowGroup>
+        )}
+        <Grid columnCount={2}>
+          {isParent ? (
+            <AttendanceRateTile {...studentKey} />
+          ) : (
+            <AssignmentAverageTile {...studentKey} />
+          )}
+          <LatestExamTile {...studentKey} />
+        </Grid>
+        <QuranProgressCard {...studentKey} />
+        <LatestRecognitionBanner {...studentKey} />
+        <UpcomingSection organizationId={organizationId} student={student} />
+      </Column>
+      {isWide && (
+        <RecentActivitySection
+          {...studentKey}
+          entryCount={8}
+          to={{ screen: 'FamilyActivity', params: { organizationId } }}
+        />
+      )}
+    </Grid>
+  );
+}

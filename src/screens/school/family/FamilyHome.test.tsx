@@ -1,0 +1,118 @@
+import {
+  ATTENDANCE_PATHS,
+  SCHEDULE_PATHS,
+  type AttendanceStatus,
+  type LinkedStudent,
+  type StudentAttendance,
+} from '@riwaq/core';
+import { act, screen } from '@testing-library/react-native';
+import { buildScheduleSlot } from '../../../../dev/standIn/attendanceFixtures';
+import { addFeeRoutes } from '../../../../dev/standIn/feeFixtures';
+import { addExamRoutes, addLessonRoutes } from '../../../../dev/standIn/lessonFixtures';
+import { STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
+import { createSchoolTestApp } from '../../../../dev/testing/app/createSchoolTestApp';
+import { pressControl } from '../../../../dev/testing/app/formActions';
+
+const { aisha, yusuf } = STUDENT_FIXTURES;
+
+function createFamilyApp(...parameters: Parameters<typeof createSchoolTestApp>) {
+  const app = createSchoolTestApp(...parameters);
+  addLessonRoutes(app.server);
+  addExamRoutes(app.server);
+  addFeeRoutes(app.server);
+  return app;
+}
+
+function buildAttendance(statuses: AttendanceStatus[]): StudentAttendance {
+  return {
+    studentName: '',
+    records: statuses.map(status => ({
+      date: '2027-01-04',
+      subjectId: null,
+      subjectName: null,
+      status,
+    })),
+  };
+}
+
+it('shows a parent the first child’s grade', async () => {
+  await createFamilyApp('parent').openPath('/portal');
+
+  expect(await screen.findByRole('link', { name: 'Quiz' })).toHaveTextContent(/A/);
+});
+
+it('lists only the selected child’s unpaid fees', async () => {
+  await createFamilyApp('parent').openPath('/portal');
+  await screen.findByText(/£/);
+
+  await pressControl('Yusuf', 'radio');
+
+  await screen.findByText('Student of the month');
+  expect(screen.queryByText(/£/)).toBeNull();
+});
+
+describe('with a slow response for one child', () => {
+  /** Aisha's attendance is 50% and Yusuf's is 100%. Returns the function that ends the delay. */
+  async function openWithDelay(delayedStudentId: string) {
+    const app = createFamilyApp('parent');
+    let resolveDelay = () => {};
+    const delay = new Promise<void>(resolve => (resolveDelay = resolve));
+    app.server.addRoute('GET', ATTENDANCE_PATHS.studentAttendance, async ({ params }) => {
+      if (params.studentId === delayedStudentId) {
+        await delay;
+      }
+      return buildAttendance(params.studentId === aisha.id ? ['present', 'absent'] : ['present']);
+    });
+    await app.openPath('/portal');
+    await screen.findByText('Quiz');
+    return resolveDelay;
+  }
+
+  it('does not show the previous child’s figures while waiting', async () => {
+    await openWithDelay(yusuf.id);
+    await screen.findByText('50%');
+
+    await pressControl('Yusuf', 'radio');
+
+    await screen.findByText('Student of the month');
+    expect(screen.queryByText('50%')).toBeNull();
+  });
+
+  it('shows the late response only under its own child', async () => {
+    const resolveDelay = await openWithDelay(aisha.id);
+    await pressControl('Yusuf', 'radio');
+    await screen.findByText('100%');
+
+    await act(async () => resolveDelay());
+
+    expect(screen.queryByText('50%')).toBeNull();
+    await pressControl('Aisha', 'radio');
+    expect(screen.getByText('50%')).toBeOnTheScreen();
+  });
+});
+
+it('shows a student their next lessons', async () => {
+  const app = createFamilyApp('student');
+  app.server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => ({
+    slots: [buildScheduleSlot({ weekday: 5, startTime: '17:00' })],
+    substitutions: [],
+  }));
+  await app.openPath('/portal');
+
+  expect(await screen.findByText('Tomorrow, 17:00')).toBeOnTheScreen();
+});
+
+it('shows a student no attendance, fees, interviews or verdict', async () => {
+  await createFamilyApp('student').openPath('/portal');
+
+  await screen.findByText('Ar-Rahman 1–25');
+
+  expect(screen.queryByText(/attendance|fees|£|interview|verdict/i)).toBeNull();
+});
+
+it('invites a graduate to write a verdict', async () => {
+  const linkedStudents: LinkedStudent[] = [{ ...aisha, role: 'student', status: 'alumni' }];
+  await createFamilyApp('student', { linkedStudents }).openPath('/portal');
+
+  expect(await screen.findByRole('link', { name: /verdict/i })).toBeOnTheScreen();
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
+import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
+import { ChildSwitcher } from '../shared/ChildSwitcher';
+import { SelectedChildView } from '../shared/SelectedChildView';
+import { useSelectedChild } from '../shared/useSelectedChild';
+import { ChildOverview } from './ChildOverview';
+
+/** The portal home of a parent, and of a student. */
+export function FamilyHome({ membership }: PortalHomeProps): ReactNode {
+  const { t } = useTranslation();
+  const { organizationId, organizationName, role } = membership;
+  const { students, student } = useSelectedChild(organizationId);
+  const refreshRecords = useRefreshSchoolRecords();
+  const roleTitle = t(role === 'parent' ? 'dashboard.family.children' : 'dashboard.family.studies');
+
+  return (
+    <PortalHomeLayout
+      membership={membership}
+      title={students.length === 1 ? student?.name : roleTitle}
+      roleDetail={organizationName}
+      toolbar={<ChildSwitcher organizationId={organizationId} />}
+      onRefresh={refreshRecords}
+    >
+      <SelectedChildView organizationId={organizationId}>
+        {child => <ChildOverview organizationId={organizationId} student={child} />}
+      </SelectedChildView>
+    </PortalHomeLayout>
+  );
+}
