@@ -34,7 +34,8 @@ export const ASSIGNED_STUDENTS_SQL = `
 
 /** Selects the PreviousResult of `studentIdSql` before the current row of `assignments`. */
 export function buildPreviousResultSql(studentIdSql: string): string {
-  // The inner LIMIT keeps the planner on a backward scan of `earlier` that stops at the first result.
+  // A backward index scan of `earlier` stops at the first result. Without the inner LIMIT, or with
+  // IS NOT DISTINCT FROM on subject_id, the planner sorts all of the student's results instead.
   return `
     SELECT json_build_object(
       'studentId', results.student_id, 'score', results.score, 'maxMarks', earlier.full_marks,
@@ -45,8 +46,8 @@ export function buildPreviousResultSql(studentIdSql: string): string {
       WHERE assignment_id = earlier.id AND student_id = ${studentIdSql} LIMIT 1
     ) AS results
     WHERE earlier.section_id = assignments.section_id AND earlier.due_date < assignments.due_date
-      AND earlier.cycle = assignments.cycle
-      AND earlier.subject_id IS NOT DISTINCT FROM assignments.subject_id
+      AND earlier.cycle = assignments.cycle AND earlier.kind = assignments.kind
+      AND (earlier.kind = 'quran' OR earlier.subject_id = assignments.subject_id)
     ORDER BY earlier.due_date DESC, earlier.id DESC
     LIMIT 1`;
 }
