@@ -9,7 +9,7 @@ import { listSeedAssignments, splitSurahs, type SeedAssignment } from './assignm
 import { getSeedSectionId, getSeedTerms, SEED_SECTIONS } from './schoolList';
 import type { SeedContext } from './seedContext';
 import { insertSchoolRows } from './seedSchool';
-import { listSeedStudents, type SeedStudent } from './studentList';
+import { listSeedStudents, SEED_STUDENT_IDS, type SeedStudent } from './studentList';
 import { getSeedPerformance, hashToFraction, listSeedRoster } from './studentPerformance';
 
 type Row = Record<string, unknown>;
@@ -22,6 +22,22 @@ const NOTES: Record<Behaviour, string> = {
   fair: 'Please practise together for ten minutes each evening.',
   poor: 'Was not ready today. We will try again next lesson.',
 };
+
+const MONTHLY_AWARD_NOTES = [
+  'Learned every letter in three weeks.',
+  'Never missed a lesson, and never came late.',
+  'Reads slowly and carefully, and it shows.',
+  'Finished a whole surah ahead of the class.',
+  'Made two new classmates feel at home.',
+  'Prepared for every lesson, and always ready to help others revise.',
+  'Asks the questions that everyone else is thinking.',
+];
+
+const TERM_AWARDS = [
+  { title: 'Most improved', note: 'A term of steady, patient effort.' },
+  { title: 'Excellent manners', note: 'Kind to everyone, every single week.' },
+  { title: 'Beautiful recitation', note: 'Opened the end-of-term assembly without a slip.' },
+];
 
 function toPassageColumns(passage: Passage | null | undefined): Row {
   return {
@@ -97,28 +113,29 @@ function listResultRows(
   );
 }
 
-/** Three in each section. Aisha Mansour is last month's student of the month in Hifz 2. */
+/** Two in each section. Aisha Mansour has both of those in Hifz 2. */
 function listRecognitionRows({ today }: SeedContext, students: SeedStudent[]): Row[] {
   const { past } = getSeedTerms(today);
-  const createMonthlyAward = (monthOffset: number, note: string): Row => {
-    const { endDate } = getMonthRange(today, monthOffset);
-    const period = formatCalendarDate(endDate, 'month', 'en');
-    return { title: 'Student of the month', period, note, awarded_at: `${endDate}T18:00Z` };
-  };
-  const awards = [
-    createMonthlyAward(-1, 'Prepared for every lesson, and always ready to help others revise.'),
-    createMonthlyAward(-2, ''),
-    {
-      title: 'Most improved',
-      period: past.name,
-      note: 'A term of steady, patient effort.',
-      awarded_at: `${past.endDate}T18:00Z`,
-    },
-  ];
-  return SEED_SECTIONS.flatMap((section, sectionIndex) => {
+  const lastMonth = getMonthRange(today, -1);
+  return SEED_SECTIONS.flatMap((section, index) => {
     const roster = students.filter(student => student.sectionId === section.id);
-    const firstIndex = section.className === 'Hifz 2' ? 0 : sectionIndex + 1;
-    return awards.map((award, index) => ({ ...award, student_id: roster[firstIndex + index]?.id }));
+    const getStudentId = (seatIndex: number): string | undefined =>
+      section.className === 'Hifz 2' ? SEED_STUDENT_IDS.aisha : roster[seatIndex]?.id;
+    return [
+      {
+        student_id: getStudentId(index + 2),
+        title: 'Student of the month',
+        note: MONTHLY_AWARD_NOTES[index] ?? '',
+        period: formatCalendarDate(lastMonth.endDate, 'month', 'en'),
+        awarded_at: `${lastMonth.endDate}T18:00Z`,
+      },
+      {
+        student_id: getStudentId(index + 5),
+        ...TERM_AWARDS[index % TERM_AWARDS.length],
+        period: past.name,
+        awarded_at: `${past.endDate}T18:00Z`,
+      },
+    ];
   });
 }
 

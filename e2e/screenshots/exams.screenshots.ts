@@ -27,7 +27,7 @@ test('exam results and entry', async ({ page, context }) => {
   await page.getByRole('tab', { name: 'By student' }).click();
   await captureScreen(page, 'exams/by-student');
   await page.getByRole('tab', { name: 'By subject' }).click();
-  await page.getByRole('link', { name: 'Arabic' }).click();
+  await page.getByRole('link', { name: 'Arabic' }).last().click();
   await expect(getVisibleText(page, 'Highest')).toBeVisible();
   await captureScreen(page, 'exams/entry-read-only', PHONE_ONLY);
   await page.getByRole('button', { name: 'Back' }).click();

@@ -1,3 +1,5 @@
+import { getSeedLessonId } from '../../dev/seed/assignmentList';
+import { getSeedSectionId } from '../../dev/seed/schoolList';
 import { SEED_SCHOOL_ID } from '../../dev/seed/seedIds';
 import { SEED_STUDENT_IDS } from '../../dev/seed/studentList';
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
@@ -81,4 +83,13 @@ test('recognitions and profile', async ({ page }) => {
   await page.getByRole('link', { name: 'All results' }).click();
   await expect(getVisibleText(page, 'Coming up')).toBeVisible();
   await captureScreen(page, 'lessons/student', PHONE_ONLY);
+});
+
+test('marking in Arabic', async ({ page }) => {
+  const assignmentId = getSeedLessonId(getSeedSectionId('Hifz 2'), '2027-01-07');
+  await signIn(page, 'teacher', `${PORTAL_PATH}/assignments/${assignmentId}/marking`);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
+  await page.reload();
+  await page.getByRole('button', { name: 'إضافة خطأ' }).click({ clickCount: 3 });
+  await captureScreen(page, 'lessons/marking-arabic', PHONE_ONLY);
 });

@@ -85,11 +85,30 @@ function updateCachedSheets(
   ];
 }
 
+function addStoredAssignment(assignment: Assignment): OptimisticUpdate {
+  return updateQueryData('listCurrentAssignments', undefined, sheets => {
+    sheets.push({
+      assignment,
+      results: [],
+      previousResults: derivePreviousResults(assignment, sheets),
+    });
+  });
+}
+
+function replaceCachedAssignment(assignment: Assignment): OptimisticUpdate[] {
+  return updateCachedSheets(assignment, sheet => {
+    sheet.assignment = assignment;
+    for (const result of sheet.results) {
+      result.score = calculateAssignmentScore({ ...assignment, mistakeCount: result.mistakeCount });
+    }
+  });
+}
+
 /** `assignment` is what `input` will be stored as, so that it can be marked before it has synced. */
 export function saveAssignment(
   assignment: Assignment,
   input: AssignmentInput,
-  name: string,
+  { name, isNew }: { name: string; isNew: boolean },
 ): WriteThunk {
   return submitWrite({
     method: 'PUT',
@@ -97,26 +116,9 @@ export function saveAssignment(
     body: input,
     label: t('school.writes.save', { name }),
     invalidatedTags: ['Assignment'],
-    optimisticUpdates: [
-      ...updateCachedSheets(assignment, sheet => {
-        sheet.assignment = assignment;
-        for (const result of sheet.results) {
-          result.score = calculateAssignmentScore({
-            ...assignment,
-            mistakeCount: result.mistakeCount,
-          });
-        }
-      }),
-      updateQueryData('listCurrentAssignments', undefined, sheets => {
-        if (!sheets.some(sheet => sheet.assignment.id === assignment.id)) {
-          sheets.push({
-            assignment,
-            results: [],
-            previousResults: derivePreviousResults(assignment, sheets),
-          });
-        }
-      }),
-    ],
+    optimisticUpdates: isNew
+      ? [addStoredAssignment(assignment)]
+      : replaceCachedAssignment(assignment),
   });
 }
 

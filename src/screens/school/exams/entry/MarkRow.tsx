@@ -83,6 +83,8 @@ export function MarkRow({
           // react-native-web ignores submitBehavior.
           blurOnSubmit={!onNext}
           onSubmitEditing={onNext ?? form.submit}
+          // A digit typed during a save would be taken for saved without being sent.
+          readOnly={form.formState.isSubmitting}
           autoFocus={hasInitialFocus}
           selectTextOnFocus
           onFocus={() => setIsFocused(true)}

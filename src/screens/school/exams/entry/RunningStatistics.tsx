@@ -5,6 +5,7 @@ import { BrandGradient } from '../../../../components/artwork/BrandGradient';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Column, Row } from '../../../../components/layout/Flex';
+import { useIsWide } from '../../../../hooks/useIsWide';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { formatScore } from '../../shared/formatScore';
 import { useEnteredScores, type MarksFormProps } from './useEnteredScores';
@@ -16,6 +17,7 @@ export function RunningStatistics({
   ...formProps
 }: MarksFormProps & { studentCount: number }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { maxMarks } = formProps;
   const scores = useEnteredScores(formProps);
   const total = calculateScoreTotal(scores, maxMarks);
@@ -25,7 +27,7 @@ export function RunningStatistics({
       value: total && formatScore({ score: calculateAverageScore(total, maxMarks), maxMarks }),
     },
     { label: t('exams.entry.highest'), value: total && Math.max(...scores) },
-    { label: t('exams.entry.lowest'), value: total && Math.min(...scores) },
+    ...(isWide ? [{ label: t('exams.entry.lowest'), value: total && Math.min(...scores) }] : []),
     {
       label: t('exams.entry.entered'),
       value: t('exams.entry.countOf', { markCount: scores.length, studentCount }),

@@ -32,7 +32,7 @@ export function groupMarksBySubject(exams: StudentExam[], { formatDate }: Format
       .filter(mark => mark.subjectName === subjectName)
       .map(({ exam, subjectId, score }) => ({
         id: `${exam.id}:${subjectId}`,
-        label: joinDetails(exam.name, formatDate(exam.date, 'monthYear')),
+        label: joinDetails(exam.name, formatDate(exam.date, 'dayMonthShort')),
         ratio: { score, maxMarks: exam.maxMarks },
       })),
   }));

@@ -44,7 +44,8 @@ export function AssignmentSheet({
       const section = sections.find(({ id }) => id === input.sectionId);
       const assignment = buildAssignmentFromInput({ organizationId, assignmentId }, input, section);
       const name = formatAssignmentTitle(assignment, language);
-      await sendWrite(saveAssignment(assignment, input, name), t('school.saved', { name }));
+      const write = saveAssignment(assignment, input, { name, isNew: !initialValues.id });
+      await sendWrite(write, t('school.saved', { name }));
       sheetProps.onClose();
       onSaved?.(assignment);
     },

@@ -28,7 +28,7 @@ export function AssignmentCard({
 }: AssignmentCardProps): ReactNode {
   const { t } = useTranslation();
   const { language, formatRelativeDate } = useFormatters();
-  const { dueDate, markedCount, studentCount } = assignment;
+  const { description, dueDate, markedCount, studentCount } = assignment;
   const title = formatAssignmentTitle(assignment, language);
   const needsMarking = dueDate <= today && markedCount < studentCount;
   const progressText = describeProgress(assignment);
@@ -60,12 +60,19 @@ export function AssignmentCard({
                 isCompact
                 variant={dueDate === today ? 'primary' : 'secondary'}
                 label={t('lessons.mark')}
-                accessibilityLabel={t('lessons.markNamed', { name: title })}
+                accessibilityLabel={t('lessons.markNamed', {
+                  name: joinDetails(title, formatSectionName(assignment)),
+                })}
                 to={{ screen: 'Marking', params: toAssignmentKey(assignment) }}
               />
             )
           }
         >
+          {description ? (
+            <AppText variant="caption" numberOfLines={1}>
+              {description}
+            </AppText>
+          ) : null}
           {(needsMarking || markedCount > 0) && (
             <AppText
               variant="caption"

@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { ProgressBar } from '../../../../components/common/ProgressBar';
+import { Column, Row } from '../../../../components/layout/Flex';
 import { Screen } from '../../../../components/layout/Screen';
 import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
 import { ScrollArea } from '../../../../components/layout/ScrollArea';
-import { SplitView } from '../../../../components/layout/SplitView';
+import { LIST_PANE_WIDTH } from '../../../../components/layout/SplitView';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { useIsWide } from '../../../../hooks/useIsWide';
@@ -70,18 +71,17 @@ export function MarkingLayout({ sheet, initialStudentId }: MarkingLayoutProps): 
       )}
     />
   );
-  const content = (
-    <ScrollArea>
-      {marking ? (
-        <MarkingPanel
-          assignment={assignment}
-          marking={marking}
-          onOpenRoster={isWide ? undefined : () => setIsRosterOpen(true)}
-        />
-      ) : (
-        <MarkingSummary assignment={assignment} session={session} />
-      )}
-    </ScrollArea>
+  const buttons = marking && (
+    <>
+      <Button variant="secondary" label={t('lessons.marking.skip')} onPress={marking.skipStudent} />
+      <Button
+        isExpanded
+        label={t('lessons.marking.saveAndNext')}
+        trailingIcon="arrow-right"
+        isDisabled={!marking.isHeard}
+        onPress={marking.saveAndAdvance}
+      />
+    </>
   );
 
   return (
@@ -96,26 +96,29 @@ export function MarkingLayout({ sheet, initialStudentId }: MarkingLayoutProps): 
         />
       }
       isScrollable={false}
-      footer={
-        marking && (
-          <>
-            <Button
-              variant="secondary"
-              label={t('lessons.marking.skip')}
-              onPress={marking.skipStudent}
-            />
-            <Button
-              isExpanded
-              label={t('lessons.marking.saveAndNext')}
-              trailingIcon="arrow-right"
-              isDisabled={!marking.isHeard}
-              onPress={marking.saveAndAdvance}
-            />
-          </>
-        )
-      }
+      footer={!isWide && buttons}
     >
-      {isWide ? <SplitView list={roster} detail={content} /> : content}
+      <Row isExpanded align="stretch" gap={24}>
+        {isWide && (
+          <Column isExpanded style={{ maxWidth: LIST_PANE_WIDTH }}>
+            {roster}
+          </Column>
+        )}
+        <Column style={{ flex: 1.5 }}>
+          <ScrollArea>
+            {marking ? (
+              <MarkingPanel
+                assignment={assignment}
+                marking={marking}
+                onOpenRoster={isWide ? undefined : () => setIsRosterOpen(true)}
+              />
+            ) : (
+              <MarkingSummary assignment={assignment} session={session} />
+            )}
+            {isWide && <Row gap={12}>{buttons}</Row>}
+          </ScrollArea>
+        </Column>
+      </Row>
       {isRosterOpen && (
         <Sheet
           title={t('students.chooseStudent')}

@@ -158,6 +158,18 @@ describe('offline from a cold start', () => {
     expect(await screen.findByText('8 / 10')).toBeOnTheScreen();
   });
 
+  it('carries a result into a next assignment that has not synced', async () => {
+    await markOffline();
+    fireEvent.press(screen.getByText('Skip'));
+    fireEvent.press(screen.getByText('Set the next one'));
+    fireEvent.press(await screen.findByText('Set assignment'));
+
+    fireEvent.press(await screen.findByText('Al-Mulk 13–24'));
+    fireEvent.press(await screen.findByText('Bilal Osman'));
+
+    expect(await screen.findByText('Last lesson 8 / 10')).toBeOnTheScreen();
+  });
+
   it('sends a result on reconnection', async () => {
     const app = await markOffline();
 

@@ -16,15 +16,21 @@ function JuzCell({ juz }: { juz: JuzProgress }): ReactNode {
   const styles = useStyles(createStyles);
   const { number, ayahCount, markedAyahCount } = juz;
   const isComplete = isJuzComplete(juz);
-  const isStarted = markedAyahCount > 0;
-  const incompleteColor = isStarted ? 'primary' : 'secondary';
+  const incompleteColor = markedAyahCount > 0 ? 'text' : 'secondary';
   return (
     <View
       accessible
       role="img"
       aria-label={t('lessons.progress.juz', { number, ayahCount, markedAyahCount })}
-      style={[styles.cell, isStarted && styles.started, isComplete && styles.complete]}
+      style={styles.cell}
     >
+      <View
+        style={[
+          styles.fill,
+          !isComplete && styles.partialFill,
+          { height: `${(markedAyahCount / ayahCount) * 100}%` },
+        ]}
+      />
       <AppText
         isNumeric
         variant="label"
@@ -33,9 +39,6 @@ function JuzCell({ juz }: { juz: JuzProgress }): ReactNode {
       >
         {number}
       </AppText>
-      {isStarted && (
-        <View style={[styles.bar, { width: `${(markedAyahCount / ayahCount) * 100}%` }]} />
-      )}
     </View>
   );
 }
@@ -73,15 +76,7 @@ function createStyles({ colors }: AppTheme) {
       borderRadius: 8,
       backgroundColor: colors.muted,
     },
-    started: { backgroundColor: colors.primaryTint },
-    complete: { backgroundColor: colors.primary },
-    bar: {
-      position: 'absolute',
-      start: 0,
-      bottom: 0,
-      height: 4,
-      minWidth: 6,
-      backgroundColor: colors.primary,
-    },
+    fill: { position: 'absolute', start: 0, end: 0, bottom: 0, backgroundColor: colors.primary },
+    partialFill: { opacity: 0.35 },
   });
 }
