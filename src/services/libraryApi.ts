@@ -129,12 +129,16 @@ export function removeAcquisition(key: SchoolRecordKey, title: string): WriteThu
   return removeLibraryRecord(buildPath(LIBRARY_PATHS.acquisition, key), name);
 }
 
-export function lendItem(key: SchoolRecordKey, loan: LoanInput, title: string): WriteThunk {
+export function lendItem(
+  key: SchoolRecordKey,
+  loan: LoanInput,
+  names: { title: string; name: string },
+): WriteThunk {
   return submitWrite({
     method: 'PUT',
     path: buildPath(LIBRARY_PATHS.loan, key),
     body: loan,
-    label: t('library.loan.lendWrite', { title }),
+    label: t('library.loan.lendWrite', names),
     invalidatedTags,
   });
 }

@@ -6,7 +6,7 @@ describe('formatMoney', () => {
     [3000, 'GBP', '£30'],
     [3050, 'GBP', '£30.50'],
     [742000, 'GBP', '£7,420'],
-    [3050, 'JPY', 'JP¥3,050'],
+    [3050, 'JPY', '¥3,050'],
     [3050, 'KWD', 'KWD\u00A03.050'],
   ])('formats %i minor units of %s as %s', (amount, currency, expected) => {
     expect(formatMoney(amount, currency, 'en')).toBe(expected);

@@ -41,6 +41,7 @@ export function formatMoney(amount: MinorUnits, currency: string, language: Lang
     numberFormat = new Intl.NumberFormat(INTL_LOCALES[language], {
       style: 'currency',
       currency,
+      currencyDisplay: 'narrowSymbol',
       minimumFractionDigits: decimalCount,
       maximumFractionDigits: decimalCount,
     });

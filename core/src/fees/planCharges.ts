@@ -86,7 +86,10 @@ export function planCharges(
     ];
   }
 
-  return students.flatMap(student => {
+  const classStudents = students.filter(student =>
+    student.enrolments.some(enrolment => enrolment.classId === fee.classId),
+  );
+  return classStudents.flatMap(student => {
     const charges = periods.flatMap(period => planPeriod(student, period));
     return isBilledOnce ? charges.slice(0, 1) : charges;
   });

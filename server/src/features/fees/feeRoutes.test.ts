@@ -1,3 +1,4 @@
+import type { FeeCharge } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -26,6 +27,11 @@ beforeEach(async () => {
 
 async function listDueDates(studentId?: string): Promise<string[]> {
   return (await listStudentCharges(school, studentId)).map(charge => charge.dueDate);
+}
+
+async function listDueDatesByName(query: string): Promise<string[]> {
+  const response = await school.admin.get(`${school.path}/charges`, { query });
+  return response.body.items.map((charge: FeeCharge) => charge.dueDate);
 }
 
 async function payChargeAtIndex(chargeIndex: number): Promise<void> {
@@ -177,6 +183,48 @@ describe('without a job run', () => {
     expect(await listDueDates(studentId)).toEqual(['2027-03-20', '2027-04-15']);
   });
 
+  it('bills an imported student', async () => {
+    await createFee(school);
+    const entry = {
+      rowNumber: 2,
+      name: 'Bilal Osman',
+      className: 'Hifz 1',
+      sectionName: 'Section A',
+      dateOfBirth: null,
+      emergencyPhone: '',
+      medicalNote: '',
+      guardians: [],
+    };
+
+    await school.admin
+      .post(`${school.path}/roster-import`, { entries: [entry], joinedOn: '2027-04-01' })
+      .expect(200);
+
+    expect(await listDueDatesByName('Bilal')).toEqual(['2027-04-15']);
+  });
+
+  it('bills an accepted applicant', async () => {
+    await createFee(school);
+    const applicationId = await createSchoolRow(server, school, 'applications', {
+      program_id: school.programId,
+      applicant_id: school.parent.id,
+      student_name: 'Yusuf Mansour',
+      date_of_birth: '2018-05-01',
+      submitted_at: server.clock.getNow(),
+    });
+
+    await school.admin
+      .put(`${school.path}/applications/${applicationId}/decision`, {
+        status: 'accepted',
+        sectionId: school.sectionId,
+        joinedOn: '2027-04-01',
+        note: '',
+      })
+      .expect(204);
+
+    expect(await listDueDatesByName('Yusuf')).toEqual(['2027-04-15']);
+  });
+
   it('bills the new class from the period after a move', async () => {
     const classId = await createSchoolRow(server, school, 'classes', {
       name: 'Hifz 2',
@@ -216,6 +264,20 @@ describe('without a job run', () => {
       paidAmount: 1000,
       balance: 0,
     });
+  });
+
+  it('restores a cancelled charge when the student is enrolled again', async () => {
+    await createFee(school);
+    await payChargeAtIndex(1);
+    await withdrawStudent();
+
+    await school.admin.put(`${school.path}/students/${school.studentId}/reenrolment`, {
+      sectionId: school.sectionId,
+    });
+
+    expect((await listStudentCharges(school)).map(charge => charge.balance)).toEqual([
+      3000, 2000, 3000, 3000,
+    ]);
   });
 
   it('bills the month added to a term', async () => {

@@ -55,6 +55,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   const { getTitle } = useChargeTexts();
   const summaryQuery = useGetFeeSummaryQuery(organizationId);
   const chargesQuery = useListChargesInfiniteQuery({ ...filter, organizationId });
+  const query = combineQueries(summaryQuery, chargesQuery);
   const pagingProps = usePagingProps(chargesQuery);
   // The summary covers the whole school, so it would mislead above one class or student.
   const isWholeSchool = !filter.query && !filter.classId;
@@ -83,7 +84,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
       flex: 2,
       isEndAligned: true,
       renderCell: charge => (
-        <AppText isNumeric weight="bold">
+        <AppText isNumeric weight="bold" color={charge.balance > 0 ? 'text' : 'secondary'}>
           {formatAmount(charge.balance)}
         </AppText>
       ),
@@ -97,13 +98,14 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   ];
 
   return (
-    <QueryView query={combineQueries(summaryQuery, chargesQuery)}>
+    <QueryView query={query}>
       {([summary]) =>
         summary.feeCount === 0 ? (
           <NoFeesState organizationId={organizationId} />
         ) : (
           <DataTable
             {...pagingProps}
+            onRefresh={query.refetch}
             header={
               isWholeSchool ? (
                 <FeeSummaryBanner organizationId={organizationId} summary={summary} />

@@ -33,10 +33,9 @@ export function LibraryLabelSheet({
     defaultValues: { name: label?.name ?? '' },
     errorFields: { ALREADY_EXISTS: 'name' },
     async onSubmit({ name }) {
-      await sendWrite(
-        saveLibraryLabel(kind, { organizationId, id }, name),
-        t('school.saved', { name }),
-      );
+      // Inside a book's form, the field that selects the label is confirmation enough.
+      const savedMessage = onSaved ? undefined : t('school.saved', { name });
+      await sendWrite(saveLibraryLabel(kind, { organizationId, id }, name), savedMessage);
       onSaved?.(id);
       onClose();
     },

@@ -4,7 +4,7 @@ import {
   formatSectionName,
   loanSchema,
   type LibraryItem,
-  type TeachingSchool,
+  type TeachingSection,
 } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
 import { useTeachingSchool } from '../../attendance/useTeachingSchool';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 
-function listBorrowerOptions({ sections }: TeachingSchool): Option<string>[] {
+function listBorrowerOptions(sections: TeachingSection[]): Option<string>[] {
   return sections.flatMap(section =>
     section.students
       .filter(student => student.leftOn === null)
@@ -39,6 +39,7 @@ export function LendSheet({
   const today = useSchoolToday(organizationId);
   // These rosters are stored on the device, so a borrower can be chosen offline.
   const schoolQuery = useTeachingSchool(organizationId);
+  const borrowerOptions = listBorrowerOptions(schoolQuery.currentData?.sections ?? []);
   const [id] = useState(generateId);
   const { title } = item;
   const form = useAppForm({
@@ -50,8 +51,9 @@ export function LendSheet({
     },
     errorFields: { ITEM_ALREADY_BORROWED: 'studentId' },
     async onSubmit(loan) {
+      const name = borrowerOptions.find(option => option.value === loan.studentId)?.label ?? '';
       await sendWrite(
-        lendItem({ organizationId, id }, loan, title),
+        lendItem({ organizationId, id }, loan, { title, name }),
         t('library.loan.lent', { title }),
       );
       onClose();
@@ -67,12 +69,12 @@ export function LendSheet({
       onClose={onClose}
     >
       <QueryView isCompact query={schoolQuery}>
-        {school => (
+        {() => (
           <SelectField
             form={form}
             name="studentId"
             label={t('students.student')}
-            options={listBorrowerOptions(school)}
+            options={borrowerOptions}
           />
         )}
       </QueryView>

@@ -31,7 +31,15 @@ export function LoanActions({ onManage, ...loanProps }: LoanActionsProps): React
     );
   }
   return (
-    <Row gap={0}>
+    <Row gap={4}>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('library.loan.renew')}
+        accessibilityLabel={t('library.loan.renewFor', names)}
+        isDisabled={isWaiting}
+        onPress={() => onManage(loan)}
+      />
       <Button
         isCompact
         variant="tinted"
@@ -39,13 +47,6 @@ export function LoanActions({ onManage, ...loanProps }: LoanActionsProps): React
         accessibilityLabel={t('library.outcomes.returned.write', names)}
         isDisabled={isWaiting}
         onPress={() => setOutcome('returned')}
-      />
-      <IconButton
-        variant="plain"
-        icon="autorenew"
-        label={t('library.loan.renewFor', names)}
-        isDisabled={isWaiting}
-        onPress={() => onManage(loan)}
       />
     </Row>
   );

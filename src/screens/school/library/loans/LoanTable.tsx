@@ -41,7 +41,7 @@ export function LoanTable({
     },
     {
       title: '',
-      flex: 2,
+      flex: 3,
       isEndAligned: true,
       renderCell: loan => <LoanActions key={loan.id} {...actionsProps} loan={loan} />,
     },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../../../components/common/Avatar';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Row } from '../../../../components/layout/Flex';
+import { useIsWide } from '../../../../hooks/useIsWide';
 import { BookCover } from '../BookCover';
 import { LoanActions, type LoanActionsProps } from './LoanActions';
 import { LoanStatusLabel } from './LoanStatusLabel';
@@ -14,6 +15,9 @@ export interface ManagedLoanRowProps extends LoanActionsProps {
 /** A loan with the admin's controls. */
 export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps): ReactNode {
   const { organizationId, loan } = actionsProps;
+  const actions = <LoanActions key={loan.id} {...actionsProps} />;
+  // On a phone, two buttons beside the title would leave it too little width.
+  const areActionsBelow = !useIsWide() && loan.outcome === null;
   return (
     <ListRow
       leading={
@@ -25,10 +29,11 @@ export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps
       }
       title={subject === 'student' ? loan.studentName : loan.title}
       subtitle={subject === 'both' ? loan.studentName : undefined}
-      actions={<LoanActions key={loan.id} {...actionsProps} />}
+      actions={!areActionsBelow && actions}
     >
-      <Row>
+      <Row isWrapping justify="space-between" gap={4}>
         <LoanStatusLabel organizationId={organizationId} loan={loan} />
+        {areActionsBelow && actions}
       </Row>
     </ListRow>
   );
