@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { createCalendarDate, toWallClockTime } from '@riwaq/core';
+import { createCalendarDate, INTL_LOCALES, toWallClockTime } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -8,6 +8,7 @@ import { PickerButton } from '../../components/forms/PickerButton';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useAppServices } from '../appServices';
 import type { DateTimeInputProps } from '../dateTimeInput';
 
@@ -37,7 +38,8 @@ export function NativeDateTimeInput({
 }: DateTimeInputProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useAppServices();
-  const { isDark } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
+  const language = useLanguage();
   const { formatDate, formatTime, timeFormat } = useFormatters();
   const [draftDate, setDraftDate] = useState<Date | null>(null);
   const { toDate, toValue } = CONVERTERS[mode];
@@ -83,6 +85,9 @@ export function NativeDateTimeInput({
             mode={mode}
             value={draftDate}
             display={mode === 'date' ? 'inline' : 'spinner'}
+            // The time picker keeps the device's locale, which carries its 12 or 24-hour clock.
+            locale={mode === 'date' ? INTL_LOCALES[language] : undefined}
+            accentColor={colors.primary}
             themeVariant={isDark ? 'dark' : 'light'}
             onValueChange={(_event, date) => setDraftDate(date)}
           />

@@ -9,6 +9,17 @@ import type { TokenStorage } from '../storage';
 
 const KEYCHAIN_SERVICE = 'app.riwaq.session';
 
+/** An entry that cannot be decrypted, as after Android resets its keystore, leads to sign-in. */
+async function readStoredTokens(): Promise<SessionTokens | null> {
+  try {
+    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
+    return credentials ? (JSON.parse(credentials.password) as SessionTokens) : null;
+  } catch (error) {
+    console.error(error);
+    return null;
+  }
+}
+
 export function createKeychainTokenStorage(): TokenStorage {
   // Every request needs the access token, and a keychain read is slow on Android.
   let cachedTokens: SessionTokens | null | undefined;
@@ -17,8 +28,7 @@ export function createKeychainTokenStorage(): TokenStorage {
     transport: 'body',
     async readTokens() {
       if (cachedTokens === undefined) {
-        const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-        cachedTokens = credentials ? (JSON.parse(credentials.password) as SessionTokens) : null;
+        cachedTokens = await readStoredTokens();
       }
       return cachedTokens;
     },

@@ -1,6 +1,7 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { FilePicker, PickedFile } from '../filePicker';
+import { waitForModalDismissal } from './systemModals';
 
 const MAX_IMAGE_DIMENSION = 2560;
 
@@ -19,6 +20,7 @@ export const nativeFilePicker: FilePicker = {
   DropTarget: null,
 
   async pickImages(maxCount) {
+    await waitForModalDismissal();
     const {
       assets = [],
       errorCode,
@@ -40,6 +42,7 @@ export const nativeFilePicker: FilePicker = {
   },
 
   async pickSpreadsheet() {
+    await waitForModalDismissal();
     try {
       const [{ uri, name, type, size }] = await pick({
         type: [types.csv, types.xlsx, types.xls, types.plainText].flat(),

@@ -9,7 +9,7 @@ import {
 } from 'react-native-permissions';
 import { readCurrentPosition, type LocationProvider } from '../locationProvider';
 
-Geolocation.setRNConfiguration({ skipPermissionRequests: true });
+Geolocation.setRNConfiguration({ skipPermissionRequests: true, authorizationLevel: 'whenInUse' });
 
 // Android 12 and later require both in one request, and the user may grant the coarse one alone.
 const LOCATION_PERMISSIONS: Permission[] =

@@ -1,3 +1,4 @@
+import { LIGHT_PALETTE, systemClock } from '@riwaq/core';
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
@@ -9,6 +10,9 @@ import notifee, {
 import type { ReminderPermission, ReminderScheduler } from '../reminderScheduler';
 
 const CHANNEL_ID = 'prayer-reminders';
+
+// The library warns unless a handler is set. A press opens the app without one.
+notifee.onBackgroundEvent(async () => undefined);
 
 function toPermission({ authorizationStatus, android }: NotificationSettings): ReminderPermission {
   if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
@@ -51,10 +55,19 @@ export const nativeReminderScheduler: ReminderScheduler = {
     });
     // The library's default is an exact alarm, or an inexact one without that permission.
     for (const { instant, ...content } of reminders) {
+      // A reminder can fall due during this loop, and the library rejects a past timestamp.
+      if (instant <= systemClock.getNow()) {
+        continue;
+      }
       await notifee.createTriggerNotification(
         {
           ...content,
-          android: { channelId, pressAction: { id: 'default' } },
+          android: {
+            channelId,
+            smallIcon: 'ic_notification',
+            color: LIGHT_PALETTE.primary,
+            pressAction: { id: 'default' },
+          },
           ios: { sound: 'default' },
         },
         {
