@@ -8,6 +8,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { isTabName } from '../../navigation/routeTypes';
 import { Column, Row } from './Flex';
 import { ScrollEndPaddingContext } from './ScrollArea';
+import { StatusBarScrim } from './StatusBarScrim';
 
 export interface ScreenFrameProps {
   /** Also the browser tab's title. */
@@ -33,11 +34,16 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const hasTabBar = isTabName(useRoute().name) && !isWide;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // In landscape, the camera cutout or the navigation bar is at one side.
+  const cutoutInset = Math.max(insets.left, insets.right);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingHorizontal: cutoutInset }]}
+    >
       {isFocused && (
         <StatusBar
           barStyle={isDark || (hasDarkHeader && !isWide) ? 'light-content' : 'dark-content'}
@@ -45,7 +51,7 @@ export function ScreenFrame({
       )}
       <ScrollEndPaddingContext value={24 + (footer ? 0 : bottomInset)}>
         <Column isExpanded gap={0}>
-          {children}
+          <StatusBarScrim isEnabled={hasDarkHeader && !isWide}>{children}</StatusBarScrim>
         </Column>
       </ScrollEndPaddingContext>
       {footer ? (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import { useIsWide } from '../../hooks/useIsWide';
 import { isTabName } from '../../navigation/routeTypes';
+import { useAndroidBack } from '../../navigation/useAndroidBack';
 import { useGoBack } from '../../navigation/useAppNavigation';
 import { useRouteDefinition } from '../../navigation/useRouteDefinition';
 import type { PressAction } from '../animations/AnimatedPressable';
@@ -42,6 +43,7 @@ export function ScreenHeader({
   const goBack = useGoBack();
   const isTab = isTabName(useRoute().name);
   const isInSidebar = Boolean(useRouteDefinition()?.portalMenu) && isWide;
+  useAndroidBack(isTab ? undefined : (onBack ?? goBack));
 
   return (
     <Row gap={12} style={{ minHeight: 48 }}>

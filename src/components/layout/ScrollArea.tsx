@@ -2,15 +2,20 @@ import { createContext, useContext, useState, type ReactElement, type ReactNode 
 import {
   Platform,
   RefreshControl,
-  ScrollView,
   type RefreshControlProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { InputScrollView } from './InputScrollView';
 
 /** The padding that keeps the end of scrolling content clear of the home indicator. */
 export const ScrollEndPaddingContext = createContext(24);
+
+/** Receives the vertical offset of the screen's ScrollArea. */
+export const ScrollListenerContext = createContext<((offset: number) => void) | undefined>(
+  undefined,
+);
 
 export function useRefreshControl(
   onRefresh?: () => unknown,
@@ -47,12 +52,12 @@ interface ScrollAreaProps {
 export function ScrollArea({ onRefresh, contentStyle, children }: ScrollAreaProps): ReactNode {
   const paddingBottom = useContext(ScrollEndPaddingContext);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <InputScrollView
+      onOffsetChange={useContext(ScrollListenerContext)}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[{ flexGrow: 1, gap: 12, paddingBottom }, contentStyle]}
     >
       {children}
-    </ScrollView>
+    </InputScrollView>
   );
 }

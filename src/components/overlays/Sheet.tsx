@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
@@ -9,6 +9,8 @@ import { useAppServices } from '../../platform/appServices';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../layout/Flex';
+import { InputScrollView } from '../layout/InputScrollView';
+import { ScrollListenerContext } from '../layout/ScrollArea';
 import { OverlayHost } from './OverlayHost';
 
 export interface SheetProps {
@@ -64,12 +66,10 @@ export function Sheet({
           <IconButton icon="close" label={t('common.close')} onPress={() => void onClose()} />
         </Row>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <InputScrollView contentContainerStyle={styles.content}>{children}</InputScrollView>
         ) : (
           <Column isExpanded style={styles.fixedContent}>
-            {children}
+            <ScrollListenerContext value={undefined}>{children}</ScrollListenerContext>
           </Column>
         )}
         {footer ? (

@@ -72,7 +72,10 @@ export function NativeModalContainer(props: ModalContainerProps): ReactNode {
     waitForModalDismissal().then(() => setPresentation(choosePresentation()));
   }, []);
 
-  useLayoutEffect(() => (presentation === 'system' ? registerSystemModal() : undefined), [presentation]);
+  useLayoutEffect(
+    () => (presentation === 'system' ? registerSystemModal() : undefined),
+    [presentation],
+  );
 
   if (presentation === 'overlay') {
     return (

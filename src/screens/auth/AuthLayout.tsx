@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,8 @@ import { ScrollArea } from '../../components/layout/ScrollArea';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useAndroidBack } from '../../navigation/useAndroidBack';
+import { useGoBack } from '../../navigation/useAppNavigation';
 
 interface AuthLayoutProps {
   title: string;
@@ -23,6 +26,9 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const goBack = useGoBack();
+  // SignIn is a guest's first screen, from which Back leaves the app.
+  useAndroidBack(useRoute().name === 'SignIn' ? undefined : goBack);
 
   return (
     <ScreenFrame title={title} hasDarkHeader>

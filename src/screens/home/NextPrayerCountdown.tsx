@@ -1,4 +1,5 @@
-import { formatCountdown, type PrayerCall } from '@riwaq/core';
+import { useIsFocused } from '@react-navigation/native';
+import { formatCountdown, MILLISECONDS_PER_MINUTE, type PrayerCall } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -8,9 +9,9 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../utils/joinDetails';
 
-/** The only component that renders every second. */
+/** The only component that renders every second, and only while Home is focused. */
 function Countdown({ target }: { target: Date }): ReactNode {
-  const now = useNow(1000);
+  const now = useNow(useIsFocused() ? 1000 : MILLISECONDS_PER_MINUTE);
   return (
     <AppText
       role="timer"

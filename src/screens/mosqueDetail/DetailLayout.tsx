@@ -25,6 +25,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { usePosition } from '../../hooks/usePosition';
 import { useSharing } from '../../hooks/useSharing';
+import { useAndroidBack } from '../../navigation/useAndroidBack';
 import { useGoBack } from '../../navigation/useAppNavigation';
 import { useAppServices } from '../../platform/appServices';
 import { joinDetails } from '../../utils/joinDetails';
@@ -124,6 +125,7 @@ export function DetailLayout({
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
   const { summary } = organizationProps;
+  useAndroidBack(useGoBack());
   return (
     <ScreenFrame title={summary.name} hasDarkHeader>
       <ScrollArea onRefresh={onRefresh} contentStyle={isWide ? styles.widePage : styles.page}>

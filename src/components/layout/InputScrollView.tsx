@@ -1,0 +1,57 @@
+import { useRef, type ReactNode, type RefObject } from 'react';
+import {
+  Platform,
+  ScrollView,
+  TextInput,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type View,
+} from 'react-native';
+
+/** Leaves room for the label above an input and for the error below it. */
+const INPUT_MARGIN = 36;
+
+interface InputScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+  onOffsetChange?: (offset: number) => void;
+}
+
+/** A ScrollView that keeps its focused input in view when the keyboard makes it shorter. */
+export function InputScrollView({ onOffsetChange, ...props }: InputScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const offsetRef = useRef(0);
+
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current) {
+      return;
+    }
+    // The callback runs only for an input inside this view.
+    input.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = Math.min(top + height + INPUT_MARGIN - layout.height, top - INPUT_MARGIN);
+      if (offsetRef.current < minOffset) {
+        scrollViewRef.current?.scrollTo({ y: minOffset });
+      }
+    });
+  }
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        offsetRef.current = contentOffset.y;
+        onOffsetChange?.(contentOffset.y);
+      }}
+      // A browser reveals the focused input by itself.
+      {...(Platform.OS !== 'web' && {
+        innerViewRef: contentRef as RefObject<View>,
+        onLayout: revealFocusedInput,
+      })}
+      // The number pads of iOS have no key that closes them.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+    />
+  );
+}
