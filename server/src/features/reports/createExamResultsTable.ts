@@ -37,7 +37,7 @@ export function createExamResultsTable(
     columns: [
       createTextColumn(texts.student),
       ...subjects.map(subject => createFigureColumn(subject.subjectName)),
-      createFigureColumn(texts.percentage),
+      createFigureColumn(texts.overall),
       createFigureColumn(texts.grade),
     ],
     rows: students.map(student => {

@@ -26,14 +26,18 @@ function getCellText(row: ReportRow, index: number): string {
   return row.cells.at(index)?.text ?? '';
 }
 
-/** The cells between the name and the result, for a phone's second line. */
+/** The cells between the name and the result: one line of texts and one of figures. */
 function describeRow(row: ReportRow, { columns, sectionTitle }: ReportTable): string {
-  const details = columns.map(({ title, kind }, index) => {
-    const text = getCellText(row, index);
-    const isRedundant = row.cells[index]?.value === null || text === sectionTitle;
-    return !isRedundant && (kind === 'figure' ? `${title}\u00A0${text}` : text);
-  });
-  return joinDetails(...details.slice(1, -1));
+  const details = columns
+    .map((column, index) => ({ ...column, ...row.cells[index] }))
+    .slice(1, -1)
+    .filter(({ text, value }) => value !== null && text !== sectionTitle);
+  // Non-breaking spaces keep a date, a phone number or a titled figure on one line.
+  const texts = details.map(({ kind, text }) => kind === 'text' && text?.replaceAll(' ', '\u00A0'));
+  const figures = details.map(
+    ({ kind, title, text }) => kind === 'figure' && `${title}\u00A0${text}`,
+  );
+  return `${joinDetails(...texts)}\n${joinDetails(...figures)}`.trim();
 }
 
 export function ReportPreview({

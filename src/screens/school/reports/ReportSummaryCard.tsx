@@ -83,7 +83,7 @@ export function ReportSummaryCard({ table, request, hint }: ReportSummaryCardPro
             >
               {text}
             </AppText>
-            <AppText variant="caption" color="secondary">
+            <AppText variant="caption" color="secondary" align="center">
               {label}
             </AppText>
           </Column>
@@ -98,8 +98,8 @@ function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     figure: {
       flexGrow: 1,
-      minWidth: 84,
-      padding: 8,
+      flexBasis: 80,
+      paddingVertical: 8,
       borderRadius: RADII.tile,
       backgroundColor: colors.background,
     },

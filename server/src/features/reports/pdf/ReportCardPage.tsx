@@ -74,7 +74,7 @@ export function ReportCardPage({
       <ExamTables marks={card.marks} grades={grades} />
       <PdfRow style={{ gap: 8, alignItems: 'stretch' }}>
         <CountBars
-          title={texts.attendance}
+          title={texts.allRegisters}
           bars={ATTENDANCE_STATUSES.map(status => ({
             label: texts.attendanceStatuses[status],
             count: card.attendanceCounts[status],

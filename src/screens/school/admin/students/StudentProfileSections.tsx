@@ -8,6 +8,7 @@ import { StudentFeesSection } from '../../fees/StudentFeesSection';
 import { StudentRecognitionsSection } from '../../lessons/recognitions/StudentRecognitionsSection';
 import { StudentLessonsSection } from '../../lessons/student/StudentLessonsSection';
 import { StudentLoansSection } from '../../library/loans/StudentLoansSection';
+import { ReportCardSection } from '../../reports/ReportCardSection';
 import { EnrolmentActionsSection } from './EnrolmentActionsSection';
 import { EnrolmentHistorySection } from './EnrolmentHistorySection';
 import { GuardiansSection } from './GuardiansSection';
@@ -34,6 +35,7 @@ export function StudentProfileSections(props: ProfileSectionProps): ReactNode {
           <StudentAttendanceSection {...props} />
           <StudentLessonsSection {...props} />
           <StudentMarksSection {...props} />
+          <ReportCardSection {...props} />
           <StudentRecognitionsSection {...props} />
           <EnrolmentHistorySection {...props} />
           {props.isAdmin && <EnrolmentActionsSection {...props} />}
