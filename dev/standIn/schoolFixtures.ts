@@ -97,9 +97,6 @@ export function addSchoolRoutes(
 ): void {
   server.addRoute('GET', SCHOOL_PATHS.structure, () => school);
   server.addRoute('GET', STUDENT_PATHS.linkedStudents, () => linkedStudents);
-  server.addRoute('GET', STUDENT_PATHS.roster, ({ params }) =>
-    students.filter(student => student.sectionId === params.sectionId),
-  );
   server.addRoute('GET', STUDENT_PATHS.students, (request): Page<StudentSummary> => {
     const { query = '' } = studentListQuerySchema.parse(request.query);
     return {

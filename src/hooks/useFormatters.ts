@@ -58,11 +58,7 @@ function formatElapsedMinutes(minuteCount: number): string {
     : t('common.daysAgo', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
 }
 
-export function createFormatters(
-  language: Language,
-  timeFormat: TimeFormat,
-  clock: Clock,
-): Formatters {
+function createFormatters(language: Language, timeFormat: TimeFormat, clock: Clock): Formatters {
   const formatters: Formatters = {
     language,
     timeFormat,

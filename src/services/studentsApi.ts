@@ -1,21 +1,12 @@
 import {
   buildPath,
   STUDENT_PATHS,
-  type CalendarDate,
   type LinkedStudent,
   type Page,
-  type RosterStudent,
   type StudentFilter,
   type StudentSummary,
 } from '@riwaq/core';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
-
-interface RosterArguments {
-  organizationId: string;
-  sectionId: string;
-  /** Defaults to the school's today. */
-  date?: CalendarDate;
-}
 
 export const studentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Student'] }).injectEndpoints({
   endpoints: build => ({
@@ -31,13 +22,6 @@ export const studentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Student'] }
       }),
       providesTags: ['Student'],
     }),
-    getRoster: build.query<RosterStudent[], RosterArguments>({
-      query: ({ date, ...ids }) => ({
-        url: buildPath(STUDENT_PATHS.roster, ids),
-        params: { date },
-      }),
-      providesTags: ['Student'],
-    }),
     getLinkedStudents: build.query<LinkedStudent[], string>({
       query: organizationId => buildPath(STUDENT_PATHS.linkedStudents, { organizationId }),
       providesTags: ['Student'],
@@ -45,5 +29,4 @@ export const studentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Student'] }
   }),
 });
 
-export const { useListStudentsInfiniteQuery, useGetRosterQuery, useGetLinkedStudentsQuery } =
-  studentsApi;
+export const { useListStudentsInfiniteQuery, useGetLinkedStudentsQuery } = studentsApi;

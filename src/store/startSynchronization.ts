@@ -48,7 +48,7 @@ function watchConnection(
   services: AppServices,
   refetchQueries: () => void,
 ): () => void {
-  function synchronize(): void {
+  function synchronizeWithServer(): void {
     Promise.all([dispatch(replayWrites()), dispatch(revokePendingSession())]).then(
       refetchQueries,
       console.error,
@@ -59,20 +59,20 @@ function watchConnection(
     if (isConnected !== getState().connection.isConnected) {
       dispatch(connectivityChanged(isConnected));
       if (isConnected) {
-        synchronize();
+        synchronizeWithServer();
       }
     }
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
-      synchronize();
+      synchronizeWithServer();
       dispatch(refreshDevicePosition()).catch(console.error);
     }
   });
   const retryTimer = setInterval(() => {
     const { isConnected, isServerReachable } = getState().connection;
     if (isConnected && !isServerReachable && AppState.currentState === 'active') {
-      synchronize();
+      synchronizeWithServer();
     }
   }, UNREACHABLE_RETRY_INTERVAL_MS);
 

@@ -13,7 +13,7 @@ import { ACQUISITION_SOURCES, LIBRARY_LABEL_KINDS, LOAN_OUTCOMES } from './libra
 export const libraryLabelParamsSchema = z.object({ kind: z.enum(LIBRARY_LABEL_KINDS) });
 export const libraryLabelSchema = z.object({ name: schoolRecordNameSchema });
 
-export const acquisitionDetailsSchema = z.object({
+const acquisitionDetailsSchema = z.object({
   acquiredOn: calendarDateSchema,
   copyCount: z.int().min(1).max(5000),
   source: z.enum(ACQUISITION_SOURCES),

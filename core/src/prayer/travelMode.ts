@@ -1,7 +1,7 @@
 import { calculateDistanceKm, type Coordinates } from '../geography/coordinates';
 import type { CalculationSettings, PrayerTimetable } from './prayerTypes';
 
-export const TRAVEL_DISTANCE_KM = 50;
+const TRAVEL_DISTANCE_KM = 50;
 
 export function isTravelling(position: Coordinates, homeMosque: Coordinates): boolean {
   return calculateDistanceKm(position, homeMosque) > TRAVEL_DISTANCE_KM;

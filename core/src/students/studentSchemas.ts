@@ -34,7 +34,7 @@ export const contactPhoneSchema = createTextSchema(40)
   .transform(toLatinDigits)
   .refine(phone => phone === '' || PHONE_PATTERN.test(phone), 'invalidContactPhone');
 
-export const contactEmailSchema = createTextSchema(254)
+const contactEmailSchema = createTextSchema(254)
   .toLowerCase()
   .refine(email => email === '' || emailSchema.safeParse(email).success, 'invalidEmail');
 

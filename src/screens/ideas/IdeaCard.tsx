@@ -7,10 +7,9 @@ import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
 import { StatusLabel } from '../../components/common/StatusLabel';
 import { Column, Row } from '../../components/layout/Flex';
+import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useConfirm } from '../../hooks/useOverlays';
-import { useWrite } from '../../hooks/useWrite';
 import { deleteIdea } from '../../services/ideasApi';
 import { joinDetails } from '../../utils/joinDetails';
 import { PostSafetyButton } from '../moderation/PostSafetyButton';
@@ -25,19 +24,16 @@ interface IdeaCardProps {
 
 function AuthorButtons({ idea, onEdit }: Omit<IdeaCardProps, 'onChangeStatus'>): ReactNode {
   const { t } = useTranslation();
-  const sendWrite = useWrite();
-  const requestConfirmation = useConfirm();
+  const sendConfirmedWrite = useConfirmedWrite();
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestDeletion(): Promise<void> {
+    return sendConfirmedWrite({
       title: t('ideas.delete.title'),
       message: t('ideas.delete.message'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      write: deleteIdea(idea),
+      savedMessage: t('ideas.delete.done'),
     });
-    if (isConfirmed) {
-      await sendWrite(deleteIdea(idea), t('ideas.delete.done'));
-    }
   }
 
   return (

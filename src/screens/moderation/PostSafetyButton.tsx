@@ -5,8 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Sheet } from '../../components/overlays/Sheet';
-import { useConfirm } from '../../hooks/useOverlays';
-import { useWrite } from '../../hooks/useWrite';
+import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import { setUserBlock } from '../../services/moderationApi';
 import { ReportSheet } from './ReportSheet';
 
@@ -45,23 +44,22 @@ function PostSafetySheet({
   onClose,
 }: PostSafetyButtonProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const sendWrite = useWrite();
-  const requestConfirmation = useConfirm();
+  const sendConfirmedWrite = useConfirmedWrite();
   const [isReporting, setIsReporting] = useState(false);
   const { authorId: id, authorName: name } = post;
 
-  async function requestBlock(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestBlock(): Promise<void> {
+    return sendConfirmedWrite({
       title: t('moderation.block.title', { name }),
       message: t('moderation.block.message'),
       confirmLabel: t('moderation.block.label'),
-      isDestructive: true,
+      write: setUserBlock({ id, name }, true),
+      savedMessage: t('moderation.block.done', { name }),
+      onSent() {
+        onClose();
+        onBlocked?.();
+      },
     });
-    if (isConfirmed) {
-      await sendWrite(setUserBlock({ id, name }, true), t('moderation.block.done', { name }));
-      onClose();
-      onBlocked?.();
-    }
   }
 
   return (

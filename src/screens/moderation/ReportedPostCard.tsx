@@ -12,8 +12,8 @@ import { Column, Row } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useConfirm } from '../../hooks/useOverlays';
 import { useIsWritePending, useWrite } from '../../hooks/useWrite';
 import { dismissReports, removePost } from '../../services/moderationApi';
 import { joinDetails } from '../../utils/joinDetails';
@@ -53,19 +53,17 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
   const { formatElapsedTime } = useFormatters();
   const styles = useStyles(createStyles);
   const sendWrite = useWrite();
-  const requestConfirmation = useConfirm();
+  const sendConfirmedWrite = useConfirmedWrite();
   const isWaiting = useIsWritePending(buildPath(MODERATION_PATHS.post, post));
 
-  async function requestRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestRemoval(): Promise<void> {
+    return sendConfirmedWrite({
       title: t('moderation.queue.removeTitle'),
       message: t('moderation.queue.removeMessage'),
       confirmLabel: t('common.remove'),
-      isDestructive: true,
+      write: removePost(post),
+      savedMessage: t('moderation.queue.removed'),
     });
-    if (isConfirmed) {
-      await sendWrite(removePost(post), t('moderation.queue.removed'));
-    }
   }
 
   return (

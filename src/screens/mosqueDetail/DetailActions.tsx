@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/layout/Flex';
+import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import {
   useCurrentUser,
   useFollowedOrganizations,
   useIsSignedIn,
 } from '../../hooks/useCurrentUser';
-import { useConfirm } from '../../hooks/useOverlays';
 import { useWrite } from '../../hooks/useWrite';
 import { useOpenSignIn } from '../../navigation/useAppNavigation';
 import {
@@ -23,7 +23,7 @@ const BUTTON_LAYOUT = { isCompact: true, isExpanded: true };
 export function DetailActions({ organization }: { organization: OrganizationSummary }): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
-  const requestConfirmation = useConfirm();
+  const sendConfirmedWrite = useConfirmedWrite();
   const openSignIn = useOpenSignIn();
   const isSignedIn = useIsSignedIn();
   const { id, name, type } = organization;
@@ -42,18 +42,16 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
       : openSignIn();
   }
 
-  async function stopFollowing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function stopFollowing(): Promise<void> {
+    return sendConfirmedWrite({
       title: t('finder.detail.unfollow.title', { name }),
       message: isHome
         ? t('finder.detail.unfollow.homeMessage')
         : t('finder.detail.unfollow.message'),
       confirmLabel: t('finder.detail.unfollow.confirm'),
-      isDestructive: true,
+      write: unfollowOrganization(organization),
+      savedMessage: t('finder.detail.unfollowed', { name }),
     });
-    if (isConfirmed) {
-      await sendWrite(unfollowOrganization(organization), t('finder.detail.unfollowed', { name }));
-    }
   }
 
   return (

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
-import { useConfirm } from '../../../hooks/useOverlays';
-import { useWrite } from '../../../hooks/useWrite';
 import type { Destination } from '../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { cancelEvent, deleteEvent } from '../../../services/eventAdminApi';
@@ -26,8 +25,7 @@ export function EventMenuSheet({ event, onClose }: EventMenuSheetProps): ReactNo
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { navigateTo } = useAppNavigation();
-  const requestConfirmation = useConfirm();
-  const sendWrite = useWrite();
+  const sendConfirmedWrite = useConfirmedWrite();
   const isActive = isEventActive(event, useNow());
   const removal = isActive ? 'cancel' : 'delete';
   const scopes: readonly EventScope[] = event.isWeekly ? EVENT_SCOPES : ['occurrence'];
@@ -41,18 +39,16 @@ export function EventMenuSheet({ event, onClose }: EventMenuSheetProps): ReactNo
     navigateTo(destination);
   }
 
-  async function requestRemoval(scope: EventScope): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestRemoval(scope: EventScope): Promise<void> {
+    return sendConfirmedWrite({
       title: t(`events.${removal}.title`, { title: event.title }),
       message: t(`events.${removal}.message`),
       confirmLabel: getRemovalLabel(scope),
       cancelLabel: t('events.manage.keep'),
-      isDestructive: true,
+      write: REMOVALS[removal].createWrite(event, scope),
+      savedMessage: t(`events.${removal}.done`),
+      onSent: onClose,
     });
-    if (isConfirmed) {
-      await sendWrite(REMOVALS[removal].createWrite(event, scope), t(`events.${removal}.done`));
-      onClose();
-    }
   }
 
   return (

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useConfirm } from '../../../hooks/useOverlays';
-import { useWrite } from '../../../hooks/useWrite';
 import { withdrawNotice } from '../../../services/noticesApi';
 import { joinDetails } from '../../../utils/joinDetails';
 import { MessageCard } from '../MessageCard';
@@ -21,24 +20,18 @@ interface SentNoticeSheetProps {
 export function SentNoticeSheet({ notice, membership, onClose }: SentNoticeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const requestConfirmation = useConfirm();
-  const sendWrite = useWrite();
+  const sendConfirmedWrite = useConfirmedWrite();
   const authorLabel = notice.authorName && t('messages.sent.author', { name: notice.authorName });
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmWithdrawal(): Promise<void> {
+    return sendConfirmedWrite({
       title: t('messages.withdraw.title'),
       message: t('messages.withdraw.message'),
       confirmLabel: t('messages.withdraw.confirm'),
-      isDestructive: true,
+      write: withdrawNotice(membership.organizationId, notice),
+      savedMessage: t('messages.withdraw.done'),
+      onSent: onClose,
     });
-    if (isConfirmed) {
-      await sendWrite(
-        withdrawNotice(membership.organizationId, notice),
-        t('messages.withdraw.done'),
-      );
-      onClose();
-    }
   }
 
   return (

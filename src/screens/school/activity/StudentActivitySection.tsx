@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ProfileSectionProps } from '../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../shared/profileSectionProps';
 import { RecentActivitySection } from './RecentActivitySection';
 
 export function StudentActivitySection({

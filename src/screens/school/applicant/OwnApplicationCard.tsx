@@ -7,6 +7,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { Column, Row } from '../../../components/layout/Flex';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { withdrawApplication } from '../../../services/applicationsApi';
 import { useGetCurrentUserQuery } from '../../../services/currentUserApi';
@@ -14,7 +15,6 @@ import { membershipSelected } from '../../../store/sessionSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
 import { joinDetails } from '../../../utils/joinDetails';
 import { ApplicationStatusLabel } from '../shared/ApplicationStatusLabel';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 
 export function OwnApplicationCard({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();

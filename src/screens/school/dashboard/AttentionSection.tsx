@@ -9,7 +9,7 @@ import type { Tone } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Destination } from '../../../navigation/routeTypes';
 import { joinDetails } from '../../../utils/joinDetails';
-import { useTeachingSchool } from '../attendance/useTeachingSchool';
+import { useTeachingSchool } from '../shared/useTeachingSchool';
 import type { SchoolDashboardProps } from './dashboardProps';
 
 const MAX_NAMED_CLASS_COUNT = 3;

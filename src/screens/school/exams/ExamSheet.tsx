@@ -7,11 +7,11 @@ import { NumberField } from '../../../components/forms/NumberField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { useAppForm } from '../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../hooks/useWrite';
 import { removeExam, saveExam } from '../../../services/examsApi';
 import { generateId } from '../../../utils/generateId';
 import { toNamedOptions } from '../shared/schoolOptions';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 import { useDateRangeFormatter } from '../shared/useDateRangeFormatter';
 import { useSchoolToday } from '../shared/useSchoolToday';
 

@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
 import { QueryView } from '../../../components/states/QueryView';
 import { useGetStudentChargesQuery } from '../../../services/feesApi';
-import type { ProfileSectionProps } from '../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../shared/profileSectionProps';
 import { useSchoolMoney } from '../shared/useSchoolMoney';
 import { ChargeRowGroup } from './ChargeRowGroup';
 

@@ -5,9 +5,9 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { TextButton } from '../../../components/common/TextButton';
 import { Column, Row } from '../../../components/layout/Flex';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { removeSlot, removeSlotsOnDate, type AgendaKey } from '../../../services/interviewsApi';
 import type { WriteThunk } from '../../../store/writeQueue/submitWrite';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 import { SlotGrid } from './SlotGrid';
 import { useInterviewFormatters } from './useInterviewFormatters';
 

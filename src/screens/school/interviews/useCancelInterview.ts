@@ -1,7 +1,7 @@
 import type { Interview } from '@riwaq/core';
 import { useTranslation } from 'react-i18next';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { cancelInterview } from '../../../services/interviewsApi';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 import { useInterviewFormatters } from './useInterviewFormatters';
 
 /** Asks first. `onCancelled` runs once the cancellation is saved or queued. */

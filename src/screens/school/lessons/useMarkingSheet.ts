@@ -11,7 +11,7 @@ import { useIsWritePending } from '../../../hooks/useWrite';
 import { isTransientError, toApiError } from '../../../services/apiError';
 import { useGetMarkingSheetQuery } from '../../../services/assignmentsApi';
 import { useListCurrentAssignmentsQuery } from '../../../services/currentAssignmentsApi';
-import { useTeachingSchool } from '../attendance/useTeachingSchool';
+import { useTeachingSchool } from '../shared/useTeachingSchool';
 
 /** The marking sheets that the device's stored assignments and rosters make up. */
 export function useStoredMarkingSheets(organizationId: string): MarkingSheet[] {

@@ -1,6 +1,6 @@
 import { getTeachingRights, type TeachingSection } from '@riwaq/core';
-import { useTeachingSchool } from '../attendance/useTeachingSchool';
 import { useSchoolToday } from '../shared/useSchoolToday';
+import { useTeachingSchool } from '../shared/useTeachingSchool';
 
 /** The sections in which the user may set assignments. Available offline. */
 export function useTaughtSections(organizationId: string): TeachingSection[] {

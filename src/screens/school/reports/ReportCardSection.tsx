@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
-import type { ProfileSectionProps } from '../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../shared/profileSectionProps';
 import { ReportCardRow } from './ReportCardRow';
 
 /** Renders nothing for a subject teacher, who may not read the other subjects' marks. */

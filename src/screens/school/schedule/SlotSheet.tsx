@@ -9,8 +9,8 @@ import { Grid } from '../../../components/layout/Grid';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
-import { TeacherField } from '../admin/classes/TeacherField';
 import { toNamedOptions, toSectionOptions } from '../shared/schoolOptions';
+import { TeacherField } from '../shared/TeacherField';
 import type { SlotDraft } from './slotDraft';
 import { useScheduleRecordEditor } from './useScheduleRecordEditor';
 

@@ -2,6 +2,7 @@ import type { DelegationInput, ScheduleSlotInput } from '@riwaq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../../components/common/Button';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../hooks/useWrite';
 import {
   removeScheduleRecord,
@@ -9,7 +10,6 @@ import {
   type ScheduleRecordKind,
 } from '../../../services/scheduleApi';
 import { generateId } from '../../../utils/generateId';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 
 interface ScheduleRecordEditor {
   saveRecord: (input: ScheduleSlotInput | DelegationInput) => Promise<void>;

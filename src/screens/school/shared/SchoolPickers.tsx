@@ -1,8 +1,8 @@
-import type { SchoolSection, Subject, Term } from '@riwaq/core';
+import type { SchoolSection, Term } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../components/common/FilterChip';
-import { toNamedOptions, toSectionOptions } from './schoolOptions';
+import { toSectionOptions } from './schoolOptions';
 import { useDateRangeFormatter } from './useDateRangeFormatter';
 
 // Chips for a toolbar. In a form, pass the options of schoolOptions.ts to a SelectField.
@@ -22,22 +22,6 @@ export function SectionPicker({
     <FilterChip
       label={t('school.section')}
       options={toSectionOptions(sections)}
-      value={value ?? ''}
-      onChange={onChange}
-    />
-  );
-}
-
-export function SubjectPicker({
-  subjects,
-  value,
-  onChange,
-}: PickerProps & { subjects: readonly Subject[] }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FilterChip
-      label={t('school.subject')}
-      options={toNamedOptions(subjects)}
       value={value ?? ''}
       onChange={onChange}
     />

@@ -4,9 +4,9 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
 import { PortalShortcuts } from '../../portal/PortalShortcuts';
 import { ConflictNotice } from '../attendance/ConflictNotice';
-import { useTeachingSchool } from '../attendance/useTeachingSchool';
 import { TeacherDashboard } from '../dashboard/TeacherDashboard';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
+import { useTeachingSchool } from '../shared/useTeachingSchool';
 import { TeachingDay } from './TeachingDay';
 
 export function TeacherHome({ membership }: PortalHomeProps): ReactNode {

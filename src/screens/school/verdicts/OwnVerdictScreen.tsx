@@ -8,6 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useGetLinkedStudentsQuery } from '../../../services/studentsApi';
 import {
@@ -15,7 +16,6 @@ import {
   useGetOwnVerdictQuery,
   type VerdictKey,
 } from '../../../services/verdictsApi';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 import { VerdictCard } from './VerdictCard';
 import { VerdictSheet } from './VerdictSheet';
 import { VERDICT_TONES } from './verdictTones';

@@ -7,7 +7,7 @@ import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { toNamedOptions } from '../../shared/schoolOptions';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../useSchoolRecordEditor';
+import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 const DEFAULT_CAPACITY = 20;
 

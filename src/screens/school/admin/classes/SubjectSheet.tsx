@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../useSchoolRecordEditor';
-import { TeacherField } from './TeacherField';
+import { TeacherField } from '../../shared/TeacherField';
+import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 interface SubjectSheetProps extends SchoolSheetProps {
   classId: string;

@@ -5,7 +5,7 @@ import { DateTimeField } from '../../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../useSchoolRecordEditor';
+import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 interface DateRangeSheetProps extends SchoolSheetProps {
   kind: 'term' | 'holiday';

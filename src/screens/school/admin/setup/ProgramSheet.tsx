@@ -5,7 +5,7 @@ import { FormSheet } from '../../../../components/forms/FormSheet';
 import { SwitchField } from '../../../../components/forms/SwitchField';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../useSchoolRecordEditor';
+import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 export function ProgramSheet({
   program,

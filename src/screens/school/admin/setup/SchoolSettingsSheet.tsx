@@ -14,7 +14,7 @@ import { useAppForm } from '../../../../hooks/useAppForm';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useWrite } from '../../../../hooks/useWrite';
 import { saveSchoolSettings } from '../../../../services/schoolApi';
-import type { SchoolSheetProps } from '../useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 export function SchoolSettingsSheet({
   organizationId,

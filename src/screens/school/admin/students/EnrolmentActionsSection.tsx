@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/common/ListRow';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useGoBack } from '../../../../navigation/useAppNavigation';
 import { deleteStudent, recordDepartures } from '../../../../services/studentRecordsApi';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
-import type { ProfileSectionProps } from './profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { ReenrolmentSheet } from './ReenrolmentSheet';
 
 export function EnrolmentActionsSection({

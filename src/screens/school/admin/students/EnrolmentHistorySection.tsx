@@ -11,7 +11,7 @@ import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { ENROLMENT_CHANGE_APPEARANCES } from '../../shared/enrolmentAppearance';
-import type { ProfileSectionProps } from './profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 
 interface HistoryEntry {
   kind: EnrolmentChange;

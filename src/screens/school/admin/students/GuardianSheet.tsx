@@ -7,14 +7,14 @@ import { EmailField } from '../../../../components/forms/EmailField';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeGuardian, saveGuardian } from '../../../../services/studentRecordsApi';
 import { generateId } from '../../../../utils/generateId';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { ContactPhoneField } from '../../shared/ContactPhoneField';
 import { RelationField } from '../../shared/RelationField';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
-import type { SchoolSheetProps } from '../useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 import { GuardianSuggestions } from './GuardianSuggestions';
 
 interface GuardianSheetProps extends SchoolSheetProps {

@@ -7,9 +7,9 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
 import { joinDetails } from '../../../../utils/joinDetails';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { CallButton } from '../CallButton';
 import { GuardianSheet } from './GuardianSheet';
-import type { ProfileSectionProps } from './profileSectionProps';
 
 export function GuardiansSection({
   organizationId,

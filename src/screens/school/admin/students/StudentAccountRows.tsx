@@ -9,7 +9,7 @@ import { useConfirm, useSnackbar } from '../../../../hooks/useOverlays';
 import { useUnlinkStudentAccountMutation } from '../../../../services/studentAccountsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { InvitationActions } from '../../../mosqueAdmin/team/InvitationActions';
-import type { ProfileSectionProps } from './profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 
 export function LinkedAccountRow({
   organizationId,

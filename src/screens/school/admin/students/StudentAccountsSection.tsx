@@ -9,7 +9,7 @@ import { useMembership } from '../../../../hooks/useCurrentUser';
 import { useSnackbar } from '../../../../hooks/useOverlays';
 import { useGetStudentAccountsQuery } from '../../../../services/studentAccountsApi';
 import { InvitationCodeSheet } from '../../../mosqueAdmin/team/InvitationCodeSheet';
-import type { ProfileSectionProps } from './profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { LinkedAccountRow, StudentInvitationRow } from './StudentAccountRows';
 import { StudentInvitationSheet } from './StudentInvitationSheet';
 

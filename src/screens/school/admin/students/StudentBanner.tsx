@@ -10,8 +10,8 @@ import { Column, Row } from '../../../../components/layout/Flex';
 import type { Tone } from '../../../../constants/theme';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { describeAge } from '../../shared/describeAge';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
-import type { ProfileSectionProps } from './profileSectionProps';
 
 const STATUS_TONES: Record<StudentStatus, Tone> = {
   active: 'success',

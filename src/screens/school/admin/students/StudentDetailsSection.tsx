@@ -5,8 +5,8 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { CallButton } from '../CallButton';
-import type { ProfileSectionProps } from './profileSectionProps';
 
 export function StudentDetailsSection({ student }: ProfileSectionProps): ReactNode {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ import { StudentRecognitionsSection } from '../../lessons/recognitions/StudentRe
 import { StudentLessonsSection } from '../../lessons/student/StudentLessonsSection';
 import { StudentLoansSection } from '../../library/loans/StudentLoansSection';
 import { ReportCardSection } from '../../reports/ReportCardSection';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { EnrolmentActionsSection } from './EnrolmentActionsSection';
 import { EnrolmentHistorySection } from './EnrolmentHistorySection';
 import { GuardiansSection } from './GuardiansSection';
-import type { ProfileSectionProps } from './profileSectionProps';
 import { StudentAccountsSection } from './StudentAccountsSection';
 import { StudentBanner } from './StudentBanner';
 import { StudentDetailsSection } from './StudentDetailsSection';

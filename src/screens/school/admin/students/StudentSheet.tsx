@@ -11,8 +11,8 @@ import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { saveStudent } from '../../../../services/studentRecordsApi';
 import { generateId } from '../../../../utils/generateId';
 import { ContactPhoneField } from '../../shared/ContactPhoneField';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 import { useSchoolToday } from '../../shared/useSchoolToday';
-import type { SchoolSheetProps } from '../useSchoolRecordEditor';
 import { EnrolmentSectionField } from './EnrolmentSectionField';
 
 interface StudentSheetProps extends SchoolSheetProps {

@@ -17,8 +17,8 @@ import { useIsWide } from '../../../../hooks/useIsWide';
 import { useListTakenRegistersQuery } from '../../../../services/attendanceApi';
 import { selectIsOffline } from '../../../../store/connectionSlice';
 import { useAppSelector } from '../../../../store/storeHooks';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 import { ConflictNotice } from '../ConflictNotice';
-import { useTeachingSchool } from '../useTeachingSchool';
 import { NoSectionsState } from './NoSectionsState';
 import { SectionRegistersCard } from './SectionRegistersCard';
 

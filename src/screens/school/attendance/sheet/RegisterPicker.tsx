@@ -15,10 +15,10 @@ import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../../../constants/them
 import { useStyles } from '../../../../hooks/useAppTheme';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 import { MonthCalendar } from '../MonthCalendar';
 import { MonthStepper } from '../MonthStepper';
 import { listRegisterOptions } from '../registerOptions';
-import { useTeachingSchool } from '../useTeachingSchool';
 
 interface RegisterPickerProps {
   registerKey: RegisterKey;

@@ -9,7 +9,7 @@ import { useGetAttendanceSheetQuery } from '../../../../services/attendanceApi';
 import { selectSavedSheet } from '../../../../store/attendanceSlice';
 import { useAppSelector } from '../../../../store/storeHooks';
 import { useSchoolToday } from '../../shared/useSchoolToday';
-import { useTeachingSchool } from '../useTeachingSchool';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 
 interface SheetState extends QueryState<AttendanceSheet> {
   /** True when the sheet comes from the stored roster although the server may hold records. */

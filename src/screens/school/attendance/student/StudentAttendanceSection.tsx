@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
-import type { ProfileSectionProps } from '../../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { TermRateCard } from './TermRateCard';
 

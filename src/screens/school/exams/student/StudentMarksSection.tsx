@@ -7,7 +7,7 @@ import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useGetStudentMarksQuery } from '../../../../services/examsApi';
-import type { ProfileSectionProps } from '../../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { MarkGroupCard } from './MarkGroupCard';
 import { groupMarksByExam } from './markGroups';
 

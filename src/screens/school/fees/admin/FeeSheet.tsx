@@ -10,11 +10,11 @@ import { NumberField } from '../../../../components/forms/NumberField';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { deleteFee, reviseFee, setFeeStopped } from '../../../../services/feesApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 interface FeeSheetProps extends SchoolSheetProps {
   fee: Fee;

@@ -2,9 +2,9 @@ import type { AssignmentSummary } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../../components/common/IconButton';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useLanguage } from '../../../../hooks/useLanguage';
 import { removeAssignment } from '../../../../services/assignmentsApi';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
 import { formatAssignmentTitle } from '../assignmentTexts';
 import { AssignmentSheet } from './AssignmentSheet';
 

@@ -2,8 +2,8 @@ import { formatSectionName, getNextDueDate, getNextPassage, type Assignment } fr
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../../components/common/Button';
-import { useTeachingSchool } from '../../attendance/useTeachingSchool';
 import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 import { AssignmentSheet } from './AssignmentSheet';
 
 interface NextAssignmentButtonProps extends Pick<ButtonProps, 'variant' | 'isExpanded'> {

@@ -10,14 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeRecognition, saveRecognition } from '../../../../services/recognitionsApi';
 import { generateId } from '../../../../utils/generateId';
-import { useTeachingSchool } from '../../attendance/useTeachingSchool';
 import { StudentField } from '../../shared/StudentField';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
 import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 import { SuggestedTextField } from './SuggestedTextField';
 
 const SUGGESTED_TITLES = ['month', 'improved', 'recitation', 'manners'] as const;

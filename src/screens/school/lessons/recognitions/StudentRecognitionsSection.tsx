@@ -7,7 +7,7 @@ import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useListStudentRecognitionsQuery } from '../../../../services/recognitionsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import type { ProfileSectionProps } from '../../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { useTaughtSections } from '../useTaughtSections';
 import { RecognitionSheet } from './RecognitionSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components/layout/Section';
-import type { ProfileSectionProps } from '../../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { LessonStatistics } from './LessonStatistics';
 import { QuranProgressCard } from './QuranProgressCard';
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeAcquisition, saveAcquisition } from '../../../../services/libraryApi';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AcquisitionFields, createDefaultAcquisition } from './AcquisitionFields';
 

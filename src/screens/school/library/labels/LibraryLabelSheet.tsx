@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
+import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeLibraryLabel, saveLibraryLabel } from '../../../../services/libraryApi';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
-import { useConfirmedWrite } from '../../shared/useConfirmedWrite';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 interface LibraryLabelSheetProps extends SchoolSheetProps {
   kind: LibraryLabelKind;

@@ -17,9 +17,9 @@ import { useWrite } from '../../../../hooks/useWrite';
 import { lendItem } from '../../../../services/libraryApi';
 import type { Option } from '../../../../types/option';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../admin/useSchoolRecordEditor';
-import { useTeachingSchool } from '../../attendance/useTeachingSchool';
+import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 
 function listBorrowerOptions(sections: TeachingSection[]): Option<string>[] {
   return sections.flatMap(section =>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useGetStudentLoansQuery } from '../../../../services/libraryApi';
-import type { ProfileSectionProps } from '../../admin/students/profileSectionProps';
+import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { ManagedLoanGroup } from './ManagedLoanGroup';
 
 /** For an admin only. Renders nothing for a student who has no book out. */

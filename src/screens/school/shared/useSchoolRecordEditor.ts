@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../../components/common/Button';
+import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../hooks/useWrite';
 import {
   removeSchoolRecord,
@@ -8,7 +9,6 @@ import {
   type SchoolRecordKind,
 } from '../../../services/schoolApi';
 import { generateId } from '../../../utils/generateId';
-import { useConfirmedWrite } from '../shared/useConfirmedWrite';
 
 export interface SchoolSheetProps {
   organizationId: string;

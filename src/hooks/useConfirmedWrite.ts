@@ -1,6 +1,6 @@
-import { useConfirm, type ConfirmOptions } from '../../../hooks/useOverlays';
-import { useWrite } from '../../../hooks/useWrite';
-import type { WriteThunk } from '../../../store/writeQueue/submitWrite';
+import type { WriteThunk } from '../store/writeQueue/submitWrite';
+import { useConfirm, type ConfirmOptions } from './useOverlays';
+import { useWrite } from './useWrite';
 
 interface ConfirmedWrite extends ConfirmOptions {
   write: WriteThunk;

@@ -2,9 +2,9 @@ import type { Teacher } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from '../../../../components/forms/fieldProps';
-import { SelectField } from '../../../../components/forms/SelectField';
-import { toNamedOptions } from '../../shared/schoolOptions';
+import type { FieldProps } from '../../../components/forms/fieldProps';
+import { SelectField } from '../../../components/forms/SelectField';
+import { toNamedOptions } from './schoolOptions';
 
 export function TeacherField<Values extends FieldValues>({
   teachers,
