@@ -20,7 +20,7 @@ export const LIBRARY_ROUTES: RouteTable<LibraryRouteParams> = {
     titleKey: 'library.title',
     access: ['school_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'bookshelf', tone: 'info', group: 'office', order: 500 },
+    portalMenu: { icon: 'bookshelf', tone: 'success', group: 'office', order: 500 },
     loadScreen: async () =>
       (await import('../../screens/school/library/SchoolLibraryScreen')).SchoolLibraryScreen,
   },

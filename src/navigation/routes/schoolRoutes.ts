@@ -21,7 +21,7 @@ export const SCHOOL_ROUTES: RouteTable<SchoolRouteParams> = {
     titleKey: 'school.classes.title',
     access: ['school_admin'],
     tab: 'Portal',
-    portalMenu: { icon: 'google-classroom', tone: 'info', group: 'teaching', order: 120 },
+    portalMenu: { icon: 'google-classroom', tone: 'primary', group: 'teaching', order: 120 },
     loadScreen: async () =>
       (await import('../../screens/school/admin/classes/ClassesScreen')).ClassesScreen,
   },

@@ -7,6 +7,7 @@ import { RecentActivitySection } from '../activity/RecentActivitySection';
 import { LatestExamTile } from '../exams/student/LatestExamTile';
 import { LatestRecognitionBanner } from '../lessons/recognitions/LatestRecognitionBanner';
 import { QuranProgressCard } from '../lessons/student/QuranProgressCard';
+import { ReportCardRow } from '../reports/ReportCardRow';
 import { OwnVerdictRow } from '../verdicts/OwnVerdictRow';
 import type { LinkedStudentProps } from './linkedStudentProps';
 import { AssignmentAverageTile, AttendanceRateTile } from './StudentTiles';
@@ -36,6 +37,11 @@ export function ChildOverview({ organizationId, student }: LinkedStudentProps): 
         <QuranProgressCard {...studentKey} />
         <LatestRecognitionBanner {...studentKey} />
         <UpcomingSection organizationId={organizationId} student={student} />
+        {isParent && (
+          <RowGroup>
+            <ReportCardRow organizationId={organizationId} student={student} />
+          </RowGroup>
+        )}
       </Column>
       {isWide && (
         <RecentActivitySection

@@ -41,6 +41,12 @@ it('shows a parent the first child’s grade', async () => {
   expect(await screen.findByRole('link', { name: 'Quiz' })).toHaveTextContent(/A/);
 });
 
+it('offers a parent the child’s report card', async () => {
+  await createFamilyApp('parent').openPath('/portal');
+
+  expect(await screen.findByRole('button', { name: 'Report card' })).toBeOnTheScreen();
+});
+
 it('lists only the selected child’s unpaid fees', async () => {
   await createFamilyApp('parent').openPath('/portal');
   await screen.findByText(/£/);
