@@ -48,6 +48,7 @@ export const noticeSchema = z.object({
   body: createRequiredTextSchema(5000),
   channels: z
     .array(z.enum(MESSAGE_CHANNELS))
+    .max(MESSAGE_CHANNELS.length)
     .refine(channels => new Set(channels).size === channels.length, 'invalid'),
 });
 export type NoticeInput = z.output<typeof noticeSchema>;

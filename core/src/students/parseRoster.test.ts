@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { detectRosterDateOrder, parseRoster } from './parseRoster';
 import { detectRosterLayout } from './rosterColumns';
 
@@ -102,4 +103,26 @@ it('leaves out a row that repeats a name and a date of birth', () => {
 
 it('keeps two rows that hold only the same name', () => {
   expect(parseLines('name', 'Muhammad Ali', 'Muhammad Ali').entries).toHaveLength(2);
+});
+
+it('gives an entry or a named problem for every row, whatever its cells hold', () => {
+  const headers = ['Name', 'Date of birth', 'Class', 'Parent name', 'Parent email', 'Parent phone'];
+  const validCells = ['Aisha', '03/04/2016', 'Hifz 1', 'Huda', 'huda@example.org', '07700 900111'];
+  const anyCell = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('', '\0', '30/02/2016', '9'.repeat(400), 'constructor', '__proto__'),
+  );
+  const anyRow = fc.tuple(
+    ...validCells.map(cell => fc.oneof({ weight: 3, arbitrary: fc.constant(cell) }, anyCell)),
+  );
+
+  const property = fc.property(fc.array(anyRow, { maxLength: 5 }), cellRows => {
+    const rows = [headers, ...cellRows].map((cells, index) => ({ rowNumber: index + 1, cells }));
+    const layout = detectRosterLayout(rows);
+    const { entries, problems } = parseRoster(rows, layout, 'dayFirst', '2027-01-07');
+
+    expect(new Set([...entries, ...problems].map(row => row.rowNumber)).size).toBe(cellRows.length);
+  });
+
+  fc.assert(property, { seed: 1448, numRuns: 300 });
 });

@@ -6,7 +6,7 @@ import type { CalendarDate } from '../time/calendarDate';
 import { guardianSchema, rejectFutureBirthDate, studentDetailsSchema } from './studentSchemas';
 
 export const rosterEntrySchema = studentDetailsSchema.extend({
-  rowNumber: z.int().min(1),
+  rowNumber: z.int32().min(1),
   guardians: z.array(guardianSchema).max(4),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;

@@ -11,6 +11,8 @@ export interface CaughtEmail {
 export interface SmtpCatcher {
   smtpUrl: string;
   emails: CaughtEmail[];
+  /** Runs after each email is caught, before its sender gets the reply. */
+  onEmail?: () => Promise<void>;
   /** Listens on the same port each time. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -21,7 +23,7 @@ export async function createSmtpCatcher(): Promise<SmtpCatcher> {
   const emails: CaughtEmail[] = [];
   let server: SMTPServer;
 
-  return {
+  const catcher: SmtpCatcher = {
     smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${port}`,
     emails,
     start() {
@@ -30,14 +32,18 @@ export async function createSmtpCatcher(): Promise<SmtpCatcher> {
         disableReverseLookup: true,
         closeTimeout: 1,
         onData(stream, { envelope }, onDone) {
-          simpleParser(stream).then(({ subject = '', text = '' }) => {
+          simpleParser(stream).then(async ({ subject = '', text = '' }) => {
             emails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+            await catcher.onEmail?.();
             onDone();
           }, onDone);
         },
       });
+      // A sender that is killed resets its connections.
+      server.on('error', () => undefined);
       return new Promise(resolve => server.listen(port, LOOPBACK_ADDRESS, resolve));
     },
     stop: () => new Promise(resolve => server.close(resolve)),
   };
+  return catcher;
 }

@@ -4,6 +4,19 @@ import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+// query_timeout runs in the client, and covers a database host that stops responding.
+/** The app abandons a request after 15 s, so a longer statement serves nobody. */
+export const REQUEST_POOL_TIMEOUTS: pg.PoolConfig = {
+  statement_timeout: 15_000,
+  query_timeout: 20_000,
+  idle_in_transaction_session_timeout: 60_000,
+};
+export const JOB_POOL_TIMEOUTS: pg.PoolConfig = {
+  statement_timeout: 300_000,
+  query_timeout: 305_000,
+  idle_in_transaction_session_timeout: 600_000,
+};
+
 // pg takes its default user from $USER, which may be unset.
 pg.defaults.user ??= userInfo().username;
 
@@ -15,10 +28,16 @@ pg.types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 pg.types.setTypeParser(INT8, Number);
 pg.types.setTypeParser(NUMERIC, Number);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
+    ...timeouts,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
     // JIT compilation takes longer than any query here.
     options: '-c TimeZone=UTC -c jit=off',
   });

@@ -6,6 +6,7 @@ import {
   isDatabaseUnavailable,
   isForeignKeyViolation,
   isUniqueViolation,
+  isUnstorableValue,
 } from '../database/databaseErrors';
 import { BadRequestError, ConflictError, HttpError, NotFoundError } from './httpErrors';
 
@@ -44,6 +45,11 @@ export function toHttpError(error: unknown): HttpError {
   }
   if (isUniqueViolation(error)) {
     return new ConflictError('ALREADY_EXISTS');
+  }
+  // A value that passes its schema can still exceed a column type. A 500 would make the app retry
+  // the write forever, and hold back the rest of its queue.
+  if (isUnstorableValue(error)) {
+    return new HttpError(400, 'MALFORMED_REQUEST', 'A value is outside the range of its type');
   }
   if (isDatabaseUnavailable(error)) {
     return new HttpError(503, 'SERVICE_UNAVAILABLE', 'The database is unavailable');

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createStandInServer, StandInError } from '../../../dev/standIn/standInServer';
 import { createTestServices } from '../../../dev/testing/app/createTestServices';
 import { connectivityChanged } from '../connectionSlice';
@@ -25,7 +26,7 @@ function createSignedInStore({ isConnected = true, refusalStatuses = {} } = {}) 
   });
   store.dispatch(sessionStarted('user'));
   store.dispatch(connectivityChanged(isConnected));
-  return { store, services, savedNames };
+  return { store, server, services, savedNames };
 }
 
 const saveNote = name =>
@@ -115,4 +116,49 @@ it('sends a write once when two instances replay together', async () => {
   await Promise.all([reconnectStore(store), reconnectStore(secondStore)]);
 
   expect(savedNames).toEqual(['first']);
+});
+
+/** Queues three writes, then replays them against one entry of `attempts` per request. */
+async function replayThroughFailures(attempts) {
+  const app = createSignedInStore({ isConnected: false });
+  const remainingAttempts = [...attempts];
+  const committedNames = [];
+  let { store } = app;
+  app.server.addRoute('PUT', '/drafts/:name', ({ params }) => {
+    const { status, isCommitted } = remainingAttempts.shift() ?? { status: 200 };
+    if (status === 200 || isCommitted) {
+      committedNames.push(params.name);
+    }
+    return status === 200 ? {} : Promise.reject(new StandInError(status, 'FAILED'));
+  });
+  for (const name of ['a', 'b', 'c']) {
+    const path = `/drafts/${name}`;
+    await store.dispatch(submitWrite({ method: 'PUT', path, label: name, invalidatedTags: [] }));
+  }
+
+  for (const { isFollowedByRestart } of attempts) {
+    await reconnectStore(store);
+    if (isFollowedByRestart) {
+      store = createAppStore(app.services);
+      store.dispatch(sessionStarted('user'));
+    }
+  }
+  await reconnectStore(store);
+  return { commitOrder: committedNames.join(''), writes: store.getState().writeQueue.writes };
+}
+
+it('commits every write in order under any sequence of failures and restarts', async () => {
+  const anyAttempt = fc.record({
+    status: fc.constantFrom(200, 408, 429, 500, 502, 503),
+    isCommitted: fc.boolean(),
+    isFollowedByRestart: fc.boolean(),
+  });
+  const property = fc.asyncProperty(fc.array(anyAttempt, { maxLength: 8 }), async attempts => {
+    expect(await replayThroughFailures(attempts)).toEqual({
+      commitOrder: expect.stringMatching(/^a+b+c+$/),
+      writes: [],
+    });
+  });
+
+  await fc.assert(property, { seed: 1448, numRuns: 50 });
 });

@@ -23,11 +23,13 @@ import { getAccountExport } from './exportQueries';
 
 const PASSWORD_LIMIT = { name: 'password_check_by_account', maxCount: 10, windowMinutes: 15 };
 const EMAIL_CHANGE_LIMIT = { name: 'email_change_by_account', maxCount: 5, windowMinutes: 60 };
+const EXPORT_LIMIT = { name: 'export_by_account', maxCount: 30, windowMinutes: 60 };
 
 export function registerAccountRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
   const passwordLimiter = createRateLimiter(pool, PASSWORD_LIMIT);
   const emailChangeLimiter = createRateLimiter(pool, EMAIL_CHANGE_LIMIT);
+  const exportLimiter = createRateLimiter(pool, EXPORT_LIMIT);
 
   async function requireCurrentPassword(userId: string, currentPassword: string): Promise<void> {
     await passwordLimiter.consumeAttempt(userId);
@@ -72,6 +74,7 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
 
   router.get(ACCOUNT_PATHS.export, async (request, response) => {
     const { userId } = await requireUser(context, request);
+    await exportLimiter.consumeAttempt(userId);
     response.json(await getAccountExport(pool, userId));
   });
 

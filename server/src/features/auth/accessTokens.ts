@@ -3,6 +3,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { UnauthenticatedError } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
+import { hasSession } from './tokenQueries';
 
 export interface Principal {
   userId: string;
@@ -15,12 +16,19 @@ interface AccessTokenClaims {
   exp: number;
 }
 
+interface VerifiedToken {
+  principal: Principal;
+  recheckTimestamp: number;
+}
+
 type TokenContext = Pick<ServerContext, 'clock' | 'tokenSecret'>;
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MILLISECONDS_PER_MINUTE;
+/** How long an access token can outlive a sign-out, a password change or its user's deletion. */
+const SESSION_RECHECK_INTERVAL_MS = 30_000;
 
 // Verifying a signature takes longer than most queries, and a client repeats one token.
-const verifiedClaimsCache = new LRUCache<string, AccessTokenClaims>({ max: 10_000 });
+const verifiedTokenCache = new LRUCache<string, VerifiedToken>({ max: 10_000 });
 
 export function signAccessToken(
   { clock, tokenSecret }: TokenContext,
@@ -50,14 +58,22 @@ async function verifyClaims(
 }
 
 export async function verifyAccessToken(
-  context: TokenContext,
+  context: ServerContext,
   accessToken: string,
 ): Promise<Principal> {
+  const timestamp = context.clock.getNow().getTime();
   const cacheKey = `${context.tokenSecret}:${accessToken}`;
-  let claims = verifiedClaimsCache.get(cacheKey);
-  if (!claims || claims.exp * 1000 <= context.clock.getNow().getTime()) {
-    claims = await verifyClaims(context, accessToken);
-    verifiedClaimsCache.set(cacheKey, claims);
+  const cachedToken = verifiedTokenCache.get(cacheKey);
+  if (cachedToken && timestamp < cachedToken.recheckTimestamp) {
+    return cachedToken.principal;
   }
-  return { userId: claims.sub, sessionId: claims.sid };
+
+  const claims = await verifyClaims(context, accessToken);
+  if (!(await hasSession(context.pool, claims.sid))) {
+    throw new UnauthenticatedError();
+  }
+  const principal = { userId: claims.sub, sessionId: claims.sid };
+  const recheckTimestamp = Math.min(claims.exp * 1000, timestamp + SESSION_RECHECK_INTERVAL_MS);
+  verifiedTokenCache.set(cacheKey, { principal, recheckTimestamp });
+  return principal;
 }

@@ -28,6 +28,13 @@ export function insertSession(
   );
 }
 
+export async function hasSession(database: Database, sessionId: string): Promise<boolean> {
+  const session = await queryOptionalRow(database, 'SELECT FROM sessions WHERE id = $1', [
+    sessionId,
+  ]);
+  return session !== undefined;
+}
+
 /** Extends the unexpired session that `tokenHash` belongs to, and locks its row. */
 export function extendSession(
   database: Database,

@@ -12,6 +12,8 @@ import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
 import { createPage, decodeCursor } from '../../http/pagination';
+import { createRateLimiter } from '../../http/rateLimiter';
+import { PDF_RATE_LIMIT } from '../../http/sharedRateLimits';
 import { sendPdf } from '../../pdf/sendPdf';
 import type { ServerContext } from '../../serverContext';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
@@ -26,6 +28,7 @@ import { findPayment, listPayments } from './paymentQueries';
 
 export function registerPaymentRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
+  const pdfLimiter = createRateLimiter(pool, PDF_RATE_LIMIT);
 
   router.get(FEE_PATHS.payments, async (request, response) => {
     const { organizationId } = await requireSchoolAdmin(context, request);
@@ -57,6 +60,7 @@ export function registerPaymentRoutes(router: Router, context: ServerContext): v
     const access = await requireRole(context, request, FEE_READER_ROLES);
     const { organizationId, id } = schoolRecordParamsSchema.parse(request.params);
     const { language } = receiptQuerySchema.parse(request.query);
+    await pdfLimiter.consumeAttempt(access.userId);
     const payment = requireFound(await findPayment(pool, organizationId, id), 'payment');
     const charge = await requireChargeDetail(pool, access, payment.chargeId);
     const { currency } = await getSchoolSettings(pool, organizationId);

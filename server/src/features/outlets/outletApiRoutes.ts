@@ -12,6 +12,7 @@ import type { Router } from 'express';
 import { requireRole, requireVisibleOrganization } from '../../http/authorization';
 import { NotFoundError, requireFound } from '../../http/httpErrors';
 import { createRateLimiter } from '../../http/rateLimiter';
+import { PDF_RATE_LIMIT } from '../../http/sharedRateLimits';
 import { sendPdf } from '../../pdf/sendPdf';
 import type { ServerContext } from '../../serverContext';
 import { getOrganizationDetail } from '../organizations/organizationQueries';
@@ -20,12 +21,7 @@ import { findListedOrganizationBySlug } from './outletQueries';
 
 export function registerOutletApiRoutes(router: Router, context: ServerContext): void {
   const { pool, publicUrl } = context;
-  // A PDF takes far more CPU time than any other request that needs no sign-in.
-  const pdfLimiter = createRateLimiter(pool, {
-    name: 'pdf_per_address',
-    maxCount: 120,
-    windowMinutes: 10,
-  });
+  const pdfLimiter = createRateLimiter(pool, PDF_RATE_LIMIT);
 
   router.get(OUTLET_PATHS.monthPdf, async (request, response) => {
     const { id } = await requireVisibleOrganization(context, request);
@@ -43,8 +39,9 @@ export function registerOutletApiRoutes(router: Router, context: ServerContext):
   });
 
   router.get(OUTLET_PATHS.posterPdf, async (request, response) => {
-    const { organizationId } = await requireRole(context, request, ADMIN_ROLES);
+    const { organizationId, userId } = await requireRole(context, request, ADMIN_ROLES);
     const options = outletOptionsSchema.parse(request.query);
+    await pdfLimiter.consumeAttempt(userId);
     const { organization } = await loadOutletContent(context, organizationId);
     if (organization.listingStatus !== 'listed') {
       throw new NotFoundError('public page');

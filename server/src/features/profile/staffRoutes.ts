@@ -8,6 +8,8 @@ import {
 import type { Router } from 'express';
 import { runInTransaction } from '../../database/queries';
 import { requireRole } from '../../http/authorization';
+import { createRateLimiter } from '../../http/rateLimiter';
+import { UPLOAD_RATE_LIMIT } from '../../http/sharedRateLimits';
 import type { ServerContext } from '../../serverContext';
 import { receiveImage } from './receiveImage';
 import { deleteStaffMember, updateStaffOrder } from './staffQueries';
@@ -15,6 +17,7 @@ import { replaceStaffPhoto, saveStaffMember } from './staffService';
 
 export function registerStaffRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
+  const uploadLimiter = createRateLimiter(pool, UPLOAD_RATE_LIMIT);
 
   router.put(PROFILE_PATHS.staffMember, async (request, response) => {
     const { organizationId } = await requireRole(context, request, ADMIN_ROLES);
@@ -32,8 +35,9 @@ export function registerStaffRoutes(router: Router, context: ServerContext): voi
   });
 
   router.post(PROFILE_PATHS.staffPhoto, async (request, response) => {
-    const { organizationId } = await requireRole(context, request, ADMIN_ROLES);
+    const { organizationId, userId } = await requireRole(context, request, ADMIN_ROLES);
     const { itemId } = profileItemParamsSchema.parse(request.params);
+    await uploadLimiter.consumeAttempt(userId);
     const image = await receiveImage(request, response);
     await runInTransaction(pool, client =>
       replaceStaffPhoto(client, organizationId, itemId, image),

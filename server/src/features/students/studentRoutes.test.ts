@@ -119,13 +119,16 @@ describe('migration', () => {
     expect(await listRosterNames(school.sectionId)).toEqual(['Aisha Mansour', 'Bilal Osman']);
   });
 
-  it('gives the last seat to one of two concurrent requests', async () => {
+  it('gives the last seat to one of fifty concurrent requests', async () => {
     await createStudents(server, school, 19, { sectionId: targetSectionId });
-    const studentIds = await createStudents(server, school, 2);
+    const studentIds = await createStudents(server, school, 50);
 
     const responses = await Promise.all(studentIds.map(id => migrateStudents([id])));
 
-    expect(responses.map(response => response.status).sort()).toEqual([204, 409]);
+    expect(responses.map(response => response.status).sort()).toEqual([
+      204,
+      ...Array(49).fill(409),
+    ]);
   });
 
   it('keeps a student who moved in February on the old roster for January', async () => {

@@ -1,0 +1,112 @@
+import { format, resolveConfig } from 'prettier';
+import { buildSamplePath, listApiRoutes, ORGANIZATION_PATTERN, type ApiRoute } from './apiRoutes';
+import { createMember, createOrganization, createUser } from './builders';
+import { createSchool } from './schoolBuilders';
+import type { TestClient, TestServer } from './testServer';
+
+const ROLE_LABELS = {
+  operator: 'operator',
+  mosqueAdmin: 'mosque admin',
+  schoolAdmin: 'school admin',
+  teacher: 'teacher',
+  parent: 'parent',
+  student: 'student',
+};
+
+type Actor =
+  keyof typeof ROLE_LABELS | 'guest' | 'deletedUser' | 'otherMosqueAdmin' | 'otherSchoolAdmin';
+type ActorRequest = [client: TestClient, pathParameters: Record<string, string>];
+
+export interface RouteAccess extends ApiRoute {
+  statuses: Record<Actor, number>;
+}
+
+const ROUTES_HEADING = '## Routes';
+
+async function createActorRequests(server: TestServer): Promise<Record<Actor, ActorRequest>> {
+  const school = await createSchool(server);
+  const { organizationId, termId, sectionId, studentId } = school;
+  const schoolIds = {
+    organizationId,
+    termId,
+    sectionId,
+    studentId,
+    teacherId: school.classTeacher.id,
+  };
+  const mosqueIds = { organizationId: (await createOrganization(server)).id };
+  const otherMosque = await createOrganization(server);
+  const otherSchool = await createOrganization(server, { type: 'school' });
+  return {
+    guest: [server.guest, schoolIds],
+    deletedUser: [await createDeletedUser(server), schoolIds],
+    otherMosqueAdmin: [await createMember(server, otherMosque.id, 'mosque_admin'), mosqueIds],
+    otherSchoolAdmin: [await createMember(server, otherSchool.id, 'school_admin'), schoolIds],
+    operator: [await createUser(server, { is_operator: true }), schoolIds],
+    mosqueAdmin: [await createMember(server, mosqueIds.organizationId, 'mosque_admin'), mosqueIds],
+    // Unknown ids, because the admin's DELETE requests would remove the records of the others.
+    schoolAdmin: [school.admin, { organizationId }],
+    teacher: [school.classTeacher, schoolIds],
+    parent: [school.parent, schoolIds],
+    student: [school.student, schoolIds],
+  };
+}
+
+async function createDeletedUser(server: TestServer): Promise<TestClient> {
+  const user = await createUser(server);
+  await server.pool.query('DELETE FROM users WHERE id = $1', [user.id]);
+  return user;
+}
+
+/** Sends every route a request without a query or a body, as each actor. */
+export async function measureRouteAccess(server: TestServer): Promise<RouteAccess[]> {
+  const actorRequests = Object.entries(await createActorRequests(server));
+  const routes: RouteAccess[] = [];
+  for (const route of listApiRoutes(server)) {
+    const statusEntries = actorRequests.map(async ([actor, [client, pathParameters]]) => {
+      const response = await client[route.method](buildSamplePath(route, pathParameters));
+      return [actor, response.status];
+    });
+    routes.push({ ...route, statuses: Object.fromEntries(await Promise.all(statusEntries)) });
+  }
+  return routes;
+}
+
+function describeAccess({ statuses }: RouteAccess): string {
+  if (statuses.guest !== 401) {
+    return 'public';
+  }
+  if (statuses.otherSchoolAdmin !== 403) {
+    return 'signed in';
+  }
+  return Object.entries(ROLE_LABELS)
+    .filter(([actor]) => statuses[actor as Actor] !== 403)
+    .map(([, label]) => label)
+    .join(', ');
+}
+
+/** Methods with the same path and access share a row. */
+function renderTable(routes: RouteAccess[], omittedPrefix = ''): string {
+  const methodsByRow = new Map<string, string[]>();
+  for (const route of routes) {
+    const row = `\`${route.pattern.slice(omittedPrefix.length)}\` | ${describeAccess(route)}`;
+    methodsByRow.set(row, [...(methodsByRow.get(row) ?? []), route.method.toUpperCase()]);
+  }
+  const rows = [...methodsByRow].map(([row, methods]) => `| ${methods.join(', ')} | ${row} |`);
+  return ['| Methods | Path | Access |', '|-|-|-|', ...rows].join('\n');
+}
+
+/** Replaces the Routes section, which is the last one of `document`. */
+export async function renderApiDocument(document: string, routes: RouteAccess[]): Promise<string> {
+  const organizationRoutes = routes.filter(route =>
+    route.pattern.startsWith(`${ORGANIZATION_PATTERN}/`),
+  );
+  const markdown = [
+    document.slice(0, document.indexOf(ROUTES_HEADING)),
+    ROUTES_HEADING,
+    '### General',
+    renderTable(routes.filter(route => !organizationRoutes.includes(route))),
+    `### Under \`${ORGANIZATION_PATTERN}\``,
+    renderTable(organizationRoutes, ORGANIZATION_PATTERN),
+  ].join('\n\n');
+  return format(markdown, { ...(await resolveConfig('docs/api.md')), parser: 'markdown' });
+}
