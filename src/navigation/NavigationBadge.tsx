@@ -4,7 +4,7 @@ import { AppText } from '../components/common/AppText';
 import { RADII } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
 
-const MAX_SHOWN_COUNT = 99;
+const MAX_DISPLAYED_COUNT = 99;
 
 export function NavigationBadge({
   useCount,
@@ -32,7 +32,7 @@ export function NavigationBadge({
       ]}
     >
       <AppText isNumeric variant="label" color="onPrimary" align="center" allowFontScaling={false}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>
   );

@@ -62,11 +62,11 @@ export function InboxScreen({ route }: RouteScreenProps<'Messages'>): ReactNode 
   const [searchText, setSearchText] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const filters = toInboxFilters(selection, useDebouncedValue(searchText));
-  const isSearchShown = isWide || isSearchOpen || searchText !== '';
+  const isSearchVisible = isWide || isSearchOpen || searchText !== '';
 
   function toggleSearch(): void {
     setSearchText('');
-    setIsSearchOpen(!isSearchShown);
+    setIsSearchOpen(!isSearchVisible);
   }
 
   function clearFilters(): void {
@@ -80,13 +80,13 @@ export function InboxScreen({ route }: RouteScreenProps<'Messages'>): ReactNode 
     to: { screen: 'NotificationSettings' },
   };
   const searchAction: HeaderAction = {
-    icon: isSearchShown ? 'close' : 'magnify',
-    label: isSearchShown ? t('messages.closeSearch') : t('common.search'),
+    icon: isSearchVisible ? 'close' : 'magnify',
+    label: isSearchVisible ? t('messages.closeSearch') : t('common.search'),
     onPress: toggleSearch,
   };
   const filteredList = (
     <>
-      {isSearchShown && (
+      {isSearchVisible && (
         <SearchField
           value={searchText}
           onChange={setSearchText}

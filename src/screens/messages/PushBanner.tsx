@@ -24,10 +24,10 @@ export function PushBanner(): ReactNode {
   const openPath = useLinkTo();
   const insets = useSafeAreaInsets();
   const isSignedIn = useIsSignedIn();
-  const [shownPush, setShownPush] = useState<ReceivedPush | null>(null);
+  const [visiblePush, setVisiblePush] = useState<ReceivedPush | null>(null);
 
   function openPush(push: ReceivedPush): Promise<unknown> {
-    setShownPush(null);
+    setVisiblePush(null);
     openPath(push.data.linkPath ?? `/messages/${push.data.messageId}`);
     return dispatch(markPushedMessageRead(push));
   }
@@ -36,7 +36,7 @@ export function PushBanner(): ReactNode {
     if (push.wasOpened) {
       openPush(push).catch(console.error);
     } else {
-      setShownPush(push);
+      setVisiblePush(push);
       dispatch(refreshInboxIfChanged()).catch(console.error);
     }
   });
@@ -47,15 +47,15 @@ export function PushBanner(): ReactNode {
   );
 
   useEffect(() => {
-    if (!shownPush) {
+    if (!visiblePush) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(shownPush.title);
-    const timer = setTimeout(() => setShownPush(null), BANNER_DURATION_MS);
+    AccessibilityInfo.announceForAccessibility(visiblePush.title);
+    const timer = setTimeout(() => setVisiblePush(null), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [shownPush]);
+  }, [visiblePush]);
 
-  if (!shownPush || !isSignedIn) {
+  if (!visiblePush || !isSignedIn) {
     return null;
   }
   return (
@@ -63,15 +63,15 @@ export function PushBanner(): ReactNode {
       <Card padding={0} accessibilityLabel={t('messages.newMessage')} style={styles.banner}>
         <ListRow
           icon="bell-ring-outline"
-          title={shownPush.title}
-          subtitle={shownPush.body.replace(/\s+/g, ' ')}
-          onPress={() => openPush(shownPush)}
+          title={visiblePush.title}
+          subtitle={visiblePush.body.replace(/\s+/g, ' ')}
+          onPress={() => openPush(visiblePush)}
           actions={
             <IconButton
               variant="plain"
               icon="close"
               label={t('common.close')}
-              onPress={() => setShownPush(null)}
+              onPress={() => setVisiblePush(null)}
             />
           }
         />

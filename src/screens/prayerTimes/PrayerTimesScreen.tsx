@@ -56,7 +56,7 @@ export function PrayerTimesScreen(): ReactNode {
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const [isEditingSettings, setIsEditingSettings] = useState(false);
   const futureDate = chosenDate && chosenDate > today ? chosenDate : undefined;
-  const shownDate = futureDate ?? today;
+  const displayedDate = futureDate ?? today;
 
   const actions: HeaderAction[] = [
     {
@@ -77,15 +77,15 @@ export function PrayerTimesScreen(): ReactNode {
     <Screen
       title={t('prayer.title')}
       subtitle={joinDetails(
-        formatDate(shownDate, 'dayMonthShort'),
-        formatHijriDate(shownDate, timetable?.hijriOffsetDays ?? 0),
+        formatDate(displayedDate, 'dayMonthShort'),
+        formatHijriDate(displayedDate, timetable?.hijriOffsetDays ?? 0),
       )}
       actions={actions}
       onRefresh={followsQuery.refetch}
       toolbar={
         <DayStrip
           range={{ startDate: today, endDate: addCalendarDays(today, CACHED_DAY_COUNT) }}
-          selectedDate={shownDate}
+          selectedDate={displayedDate}
           onSelect={setChosenDate}
         />
       }

@@ -56,7 +56,7 @@ export function MarkdownField<Values extends FieldValues>({
   const [isPreviewSelected, setIsPreviewSelected] = useState(false);
   const [selection, setSelection] = useState<TextSelection | null>(null);
   const markdown: string = field.value;
-  const isEditorShown = isWide || !isPreviewSelected;
+  const isEditorVisible = isWide || !isPreviewSelected;
 
   function applyFormat(format: MarkdownFormat): void {
     const range = selection ?? { start: markdown.length, end: markdown.length };
@@ -67,7 +67,7 @@ export function MarkdownField<Values extends FieldValues>({
   return (
     <Grid wideColumnCount={2} gap={16}>
       <Column gap={4}>
-        {isEditorShown ? (
+        {isEditorVisible ? (
           <TextField
             {...fieldProps}
             multiline
@@ -86,7 +86,7 @@ export function MarkdownField<Values extends FieldValues>({
                 variant="plain"
                 icon={FORMAT_ICONS[format]}
                 label={t(`profile.about.formats.${format}`)}
-                isDisabled={!isEditorShown}
+                isDisabled={!isEditorVisible}
                 onPress={() => applyFormat(format)}
               />
             ))}

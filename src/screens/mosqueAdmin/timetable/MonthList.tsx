@@ -23,8 +23,8 @@ export function MonthList({ days, today, onOpenDay }: MonthListProps): ReactNode
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate } = useFormatters();
-  const [isPastShown, setIsPastShown] = useState(false);
-  const hiddenCount = isPastShown
+  const [isPastVisible, setIsPastVisible] = useState(false);
+  const hiddenCount = isPastVisible
     ? 0
     : Math.max(
         0,
@@ -35,7 +35,10 @@ export function MonthList({ days, today, onOpenDay }: MonthListProps): ReactNode
     <>
       <RowGroup>
         {hiddenCount > 0 && (
-          <TextButton label={t('timetable.showEarlierDays')} onPress={() => setIsPastShown(true)} />
+          <TextButton
+            label={t('timetable.showEarlierDays')}
+            onPress={() => setIsPastVisible(true)}
+          />
         )}
         <CompactDayHeader />
         {days.slice(hiddenCount).map(day => {

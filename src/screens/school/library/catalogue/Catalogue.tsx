@@ -55,7 +55,7 @@ export function Catalogue({
   const isWide = useIsWide();
   const query = useListLibraryItemsInfiniteQuery({ ...filter, organizationId });
   const firstItems = query.currentData?.pages[0]?.items;
-  const shownItemId = selectedItemId ?? firstItems?.[0]?.id;
+  const displayedItemId = selectedItemId ?? firstItems?.[0]?.id;
   const isFiltered = Object.values(filter).some(Boolean);
 
   function getRowAction(itemId: string): PressAction {
@@ -92,7 +92,7 @@ export function Catalogue({
             renderItem={item => (
               <ListRow
                 {...getRowAction(item.id)}
-                isHighlighted={isWide && item.id === shownItemId}
+                isHighlighted={isWide && item.id === displayedItemId}
                 leading={<BookCover title={item.title} />}
                 title={item.title}
                 subtitle={item.author}
@@ -103,11 +103,11 @@ export function Catalogue({
         </Column>
       }
       detail={
-        shownItemId !== undefined && (
+        displayedItemId !== undefined && (
           <LibraryItemDetails
-            key={shownItemId}
+            key={displayedItemId}
             organizationId={organizationId}
-            itemId={shownItemId}
+            itemId={displayedItemId}
             onRemoved={() => setParams({ itemId: undefined })}
           />
         )
