@@ -6,7 +6,7 @@ import { findGrade, sortGrades, type Grade } from '../exams/gradeRules';
 import {
   addCalendarDays,
   getMonthRange,
-  getWeekday,
+  getWeekRange,
   type CalendarDate,
   type DateRange,
 } from '../time/calendarDate';
@@ -18,11 +18,6 @@ import type {
 } from './dashboardApi';
 
 const ALL_DATES: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
-
-function getWeekRange(date: CalendarDate): DateRange {
-  const startDate = addCalendarDays(date, 1 - getWeekday(date));
-  return { startDate, endDate: addCalendarDays(startDate, 6) };
-}
 
 /** A week starts on Monday. A year is the last twelve months, because school years differ. */
 export function getDashboardRange(period: DashboardPeriod, today: CalendarDate): DateRange {

@@ -2,6 +2,8 @@ import type { Term } from '../school/schoolApi';
 import {
   addCalendarDays,
   countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
   getMonthRange,
   type CalendarDate,
   type DateRange,
@@ -17,14 +19,6 @@ export interface BillingPeriod extends DateRange {
   /** The first term that the period overlaps. */
   term: Term;
   dueDate: CalendarDate;
-}
-
-export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
-  return first > second ? first : second;
-}
-
-function getEarlierDate(first: CalendarDate, second: CalendarDate): CalendarDate {
-  return first < second ? first : second;
 }
 
 function getDueDateInMonth(month: DateRange, dueDay: number): CalendarDate {

@@ -1,6 +1,6 @@
 import type { Term } from '../school/schoolApi';
-import type { CalendarDate } from '../time/calendarDate';
-import { getLaterDate, listIssuedPeriods, type BillingPeriod } from './billingPeriods';
+import { getLaterDate, type CalendarDate } from '../time/calendarDate';
+import { listIssuedPeriods, type BillingPeriod } from './billingPeriods';
 import type { Fee, FeeSchedule } from './feeApi';
 
 const ONCE_PERIOD_KEY = 'once';

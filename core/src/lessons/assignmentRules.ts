@@ -3,6 +3,8 @@ import { findHoliday } from '../school/schoolRules';
 import {
   addCalendarDays,
   getDateParts,
+  getEarlierDate,
+  getLaterDate,
   getMonthRange,
   getWeekday,
   listDates,
@@ -47,7 +49,7 @@ function addCycle({ cycle, dueDate }: AssignmentSchedule): CalendarDate {
   }
   const nextMonth = getMonthRange(dueDate, 1);
   const date = addCalendarDays(nextMonth.startDate, getDateParts(dueDate).day - 1);
-  return date < nextMonth.endDate ? date : nextMonth.endDate;
+  return getEarlierDate(date, nextMonth.endDate);
 }
 
 /** The first teaching day that is at least one cycle after `dueDate`, and not before `today`. */
@@ -57,7 +59,7 @@ export function getNextDueDate(
   today: CalendarDate,
 ): CalendarDate {
   const cycleDate = addCycle(schedule);
-  const startDate = cycleDate > today ? cycleDate : today;
+  const startDate = getLaterDate(cycleDate, today);
   const endDate = addCalendarDays(startDate, TEACHING_DAY_SEARCH_LIMIT);
   const teachingDate = listDates({ startDate, endDate }).find(
     date => teachingWeekdays.includes(getWeekday(date)) && !findHoliday(holidays, date),

@@ -1,4 +1,9 @@
-import { addCalendarDays, countDaysBetween, type CalendarDate } from '../time/calendarDate';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getLaterDate,
+  type CalendarDate,
+} from '../time/calendarDate';
 import type { LibraryLoan } from './libraryApi';
 
 export const DEFAULT_LOAN_DAY_COUNT = 14;
@@ -13,5 +18,5 @@ export function countLoanOverdueDays(
 
 /** A renewal runs from the due date, or from `today` once that has passed. */
 export function proposeRenewalDate(dueDate: CalendarDate, today: CalendarDate): CalendarDate {
-  return addCalendarDays(dueDate > today ? dueDate : today, DEFAULT_LOAN_DAY_COUNT);
+  return addCalendarDays(getLaterDate(dueDate, today), DEFAULT_LOAN_DAY_COUNT);
 }

@@ -2,6 +2,7 @@ import {
   formatCalendarDate,
   formatCountdown,
   formatHijriDate,
+  formatShortDateRange,
   formatWallClockTime,
 } from './formatDates';
 
@@ -25,4 +26,11 @@ it('stops a countdown at zero', () => {
   expect(formatCountdown(new Date('2027-01-07T12:01Z'), new Date('2027-01-07T12:00Z'))).toBe(
     '0:00:00',
   );
+});
+
+it.each([
+  ['2027-01-29', '7 Jan – 29 Jan'],
+  ['2027-01-07', '7 Jan'],
+])('formats the range from 7 January to %s as "%s"', (endDate, expectedText) => {
+  expect(formatShortDateRange({ startDate: '2027-01-07', endDate }, 'en')).toBe(expectedText);
 });

@@ -1,9 +1,11 @@
-import type { CalendarDate } from '../time/calendarDate';
+import type { CalendarDate, DateRange } from '../time/calendarDate';
 import { toHijriDate } from '../time/hijriDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { INTL_LOCALES, type Language } from './language';
 
-export type TimeFormat = '12h' | '24h';
+export const TIME_FORMATS = ['24h', '12h'] as const;
+
+export type TimeFormat = (typeof TIME_FORMATS)[number];
 
 const DATE_STYLES = {
   /** Thu */
@@ -84,6 +86,15 @@ export function formatCalendarDate(
     dateFormatCache.set(cacheKey, dateFormat);
   }
   return dateFormat.format(new Date(date));
+}
+
+/** "7 Jan – 29 Jan", or one date for a range of one day. */
+export function formatShortDateRange(
+  { startDate, endDate }: DateRange,
+  language: Language,
+): string {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map(date => formatCalendarDate(date, 'dayMonthShort', language)).join(' – ');
 }
 
 /** 29 Rajab */

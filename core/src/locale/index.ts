@@ -1,4 +1,5 @@
 export * from './formatDates';
 export * from './language';
 export * from './normalizeSearchText';
+export * from './removeInvisibleCharacters';
 export * from './toLatinDigits';

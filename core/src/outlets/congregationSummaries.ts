@@ -1,4 +1,3 @@
-import { formatCalendarDate } from '../locale/formatDates';
 import type { Language } from '../locale/language';
 import type { PrayerDay } from '../prayer/prayerTypes';
 import type { CalendarDate } from '../time/calendarDate';
@@ -30,11 +29,4 @@ export function listCongregationSummaries(
     }
   }
   return [...summaries, ...new Set(days.flatMap(day => day.specialPrayers))];
-}
-
-/** "7 Jan" or "7 Jan – 29 Jan" */
-export function formatCongregationDates(summary: CongregationSummary, language: Language): string {
-  return [...new Set([summary.startDate, summary.endDate])]
-    .map(date => formatCalendarDate(date, 'dayMonthShort', language))
-    .join(' – ');
 }

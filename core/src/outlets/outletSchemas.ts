@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { calendarDateSchema, createRequiredTextSchema } from '../api/commonSchemas';
+import { TIME_FORMATS } from '../locale/formatDates';
 import { LANGUAGES } from '../locale/language';
 import { DEFAULT_OUTLET_OPTIONS } from './outletApi';
 
 export const outletOptionsSchema = z.object({
   language: z.enum(LANGUAGES).default(DEFAULT_OUTLET_OPTIONS.language),
-  timeFormat: z.enum(['12h', '24h']).default(DEFAULT_OUTLET_OPTIONS.timeFormat),
+  timeFormat: z.enum(TIME_FORMATS).default(DEFAULT_OUTLET_OPTIONS.timeFormat),
 });
 
 export const monthPdfQuerySchema = outletOptionsSchema.extend({

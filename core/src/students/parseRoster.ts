@@ -1,5 +1,6 @@
 import { toFieldIssue } from '../api/toFieldIssue';
 import { normalizeSearchText } from '../locale/normalizeSearchText';
+import { removeInvisibleCharacters } from '../locale/removeInvisibleCharacters';
 import { detectDateOrder, parseDateCell, type DateOrder } from '../spreadsheets/dateColumn';
 import type { SpreadsheetRow } from '../spreadsheets/spreadsheetApi';
 import type { CalendarDate } from '../time/calendarDate';
@@ -15,7 +16,6 @@ import { rejectFutureBirthDate, type GuardianInput } from './studentSchemas';
 
 const EMPTY_CELL_PATTERN = /^(?:[-–—?]+|#?n\/a|na|none|null|nil|unknown|لا يوجد)$/i;
 const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?|المجموع|الإجمالي)(?![\p{L}])/iu;
-const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 /** Spreadsheets mark a number as text with '0770… or ="0770…". */
 const TEXT_MARKER_PATTERN = /^'|^="|"$/g;
 
@@ -49,8 +49,7 @@ type CellReader = (field: RosterField) => string;
 
 function createCellReader({ cells }: SpreadsheetRow, { fields }: RosterLayout): CellReader {
   return field => {
-    const text = (cells[fields.indexOf(field)] ?? '')
-      .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    const text = removeInvisibleCharacters(cells[fields.indexOf(field)] ?? '')
       .replace(/\s+/g, ' ')
       .trim()
       .normalize();

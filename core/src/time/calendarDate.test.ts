@@ -1,4 +1,10 @@
-import { addCalendarDays, getMonthRange, getWeekday, listDates } from './calendarDate';
+import {
+  addCalendarDays,
+  getMonthRange,
+  getWeekday,
+  getWeekRange,
+  listDates,
+} from './calendarDate';
 
 it('adds days across a year end', () => {
   expect(addCalendarDays('2026-12-30', 3)).toBe('2027-01-02');
@@ -20,4 +26,8 @@ it('ends February on the 29th in a leap year', () => {
     startDate: '2028-02-01',
     endDate: '2028-02-29',
   });
+});
+
+it.each(['2027-01-04', '2027-01-10'])('puts %s in the week from Monday 4 January', date => {
+  expect(getWeekRange(date)).toEqual({ startDate: '2027-01-04', endDate: '2027-01-10' });
 });

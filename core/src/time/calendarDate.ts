@@ -41,6 +41,14 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first > second ? first : second;
+}
+
+export function getEarlierDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first < second ? first : second;
+}
+
 /** ISO weekday, as PostgreSQL's `isodow`: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay() || 7;
@@ -53,6 +61,12 @@ export function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
 
 export function isDateInRange(date: CalendarDate, range: DateRange): boolean {
   return range.startDate <= date && date <= range.endDate;
+}
+
+/** Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: CalendarDate): DateRange {
+  const startDate = addCalendarDays(date, 1 - getWeekday(date));
+  return { startDate, endDate: addCalendarDays(startDate, 6) };
 }
 
 /** The whole month that is `monthOffset` months after the month of `date`. */

@@ -1,6 +1,7 @@
 import {
   MAX_SPREADSHEET_COLUMN_COUNT,
   MAX_SPREADSHEET_ROW_COUNT,
+  removeInvisibleCharacters,
   type Spreadsheet,
   type SpreadsheetRow,
 } from '@riwaq/core';
@@ -10,11 +11,9 @@ import { SpreadsheetError } from './spreadsheetErrors';
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
-/** Zero-width spaces and text direction marks. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
 function toSpreadsheetRow(rawCells: string[], rowIndex: number): SpreadsheetRow {
-  const cells = rawCells.map(cell => cell.replace(INVISIBLE_CHARACTER_PATTERN, '').trim());
+  const cells = rawCells.map(cell => removeInvisibleCharacters(cell).trim());
   return { rowNumber: rowIndex + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) };
 }
 

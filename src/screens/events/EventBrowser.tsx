@@ -1,4 +1,4 @@
-import { getZonedDate, type CommunityEvent } from '@riwaq/core';
+import { getLaterDate, getZonedDate, type CommunityEvent } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -33,7 +33,7 @@ export function EventBrowser(listProps: EventBrowserProps): ReactNode {
     }
     const today = getZonedDate(now, timeZone);
     const startDate = getZonedDate(new Date(startsAt), timeZone);
-    return formatRelativeDate(startDate < today ? today : startDate, today, 'weekdayDayMonth');
+    return formatRelativeDate(getLaterDate(startDate, today), today, 'weekdayDayMonth');
   }
 
   function renderEvent(event: CommunityEvent, index: number): ReactNode {

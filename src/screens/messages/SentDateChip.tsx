@@ -1,4 +1,9 @@
-import { addCalendarDays, inboxDateRangeSchema, type DateRange } from '@riwaq/core';
+import {
+  addCalendarDays,
+  formatShortDateRange,
+  inboxDateRangeSchema,
+  type DateRange,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/Chip';
@@ -8,7 +13,7 @@ import { Row } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useNow';
 import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
 
@@ -89,19 +94,14 @@ function SentDateSheet({
 
 export function SentDateChip({ value, onChange }: SentDateProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
-
-  function formatRange({ startDate, endDate }: DateRange): string {
-    const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-    return dates.map(date => formatDate(date, 'dayMonthShort')).join(' – ');
-  }
 
   return (
     <>
       <Chip
         role="button"
-        label={value ? formatRange(value) : t('messages.filters.date')}
+        label={value ? formatShortDateRange(value, language) : t('messages.filters.date')}
         isSelected={value !== null}
         onPress={() => setIsOpen(true)}
       />

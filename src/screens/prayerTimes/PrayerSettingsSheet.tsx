@@ -1,4 +1,9 @@
-import { ASR_SCHOOLS, CALCULATION_METHODS, type CalculationSettings } from '@riwaq/core';
+import {
+  ASR_SCHOOLS,
+  CALCULATION_METHODS,
+  TIME_FORMATS,
+  type CalculationSettings,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
@@ -9,8 +14,6 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { settingsChanged } from '../../store/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
-
-const TIME_FORMATS = ['24h', '12h'] as const;
 
 export function PrayerSettingsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { LANGUAGES, type OutletOptions } from '@riwaq/core';
+import { LANGUAGES, TIME_FORMATS, type OutletOptions } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
@@ -8,8 +8,6 @@ interface OutletOptionControlsProps {
   options: OutletOptions;
   onChange: (options: OutletOptions) => void;
 }
-
-const TIME_FORMATS = ['24h', '12h'] as const;
 
 export function OutletOptionControls({ options, onChange }: OutletOptionControlsProps): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  getWeekRange,
   isDateInRange,
   type SchoolStructure,
   type Term,
@@ -16,12 +17,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
 import { useSchoolToday } from '../shared/useSchoolToday';
 import { DayColumn, type SlotActions } from './DayColumn';
-import {
-  getIsoWeekRange,
-  listScheduleDays,
-  type ScheduleDay,
-  type ScheduleOwner,
-} from './scheduleDays';
+import { listScheduleDays, type ScheduleDay, type ScheduleOwner } from './scheduleDays';
 
 const WIDE_STEPPER_WIDTH = 340;
 
@@ -50,7 +46,7 @@ export function WeekSchedule({
   const isWide = useIsWide();
   const today = useSchoolToday(organizationId);
   const [date, setDate] = useState(isDateInRange(today, term) ? today : term.startDate);
-  const week = getIsoWeekRange(date);
+  const week = getWeekRange(date);
   const days = listScheduleDays(school, schedule, { term, week, owner });
   const selectedDay = days.find(day => day.date >= date) ?? days.at(-1);
 

@@ -1,5 +1,4 @@
 import {
-  addCalendarDays,
   findHoliday,
   getWeekday,
   isDateInRange,
@@ -24,11 +23,6 @@ export interface ScheduleDay {
 export interface ScheduleOwner {
   kind: 'section' | 'teacher';
   id: string;
-}
-
-export function getIsoWeekRange(date: CalendarDate): DateRange {
-  const startDate = addCalendarDays(date, 1 - getWeekday(date));
-  return { startDate, endDate: addCalendarDays(startDate, 6) };
 }
 
 /** The dates of `week` that are in `term` and fall on a teaching weekday or a slot's weekday. */

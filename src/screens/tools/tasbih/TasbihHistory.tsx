@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   countTasbihStreakDays,
+  formatShortDateRange,
   getMonthRange,
   listDates,
   sumTasbihCounts,
@@ -46,7 +47,7 @@ function getPeriodRange({ unit, offset }: Period, today: CalendarDate): DateRang
 
 export function TasbihHistory({ counters, firstDate }: TasbihHistoryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
+  const { language, formatDate, formatNumber } = useFormatters();
   const isWide = useIsWide();
   const today = useToday(DEVICE_TIME_ZONE);
   const [period, setPeriod] = useState<Period>({ unit: 'week', offset: 0 });
@@ -58,7 +59,7 @@ export function TasbihHistory({ counters, firstDate }: TasbihHistoryProps): Reac
   const periodLabel =
     period.unit === 'month'
       ? formatDate(range.startDate, 'monthYear')
-      : `${formatDate(range.startDate, 'dayMonthShort')} – ${formatDate(range.endDate, 'dayMonthShort')}`;
+      : formatShortDateRange(range, language);
 
   function getBarLabel(date: CalendarDate, index: number): string | undefined {
     if (period.unit === 'week') {

@@ -4,8 +4,8 @@ import {
   buildPath,
   DAILY_TIMES,
   formatCalendarDate,
-  formatCongregationDates,
   formatOutletTime,
+  formatShortDateRange,
   formatWallClockTime,
   FRIDAY,
   getDateParts,
@@ -55,7 +55,7 @@ function renderCongregation(
   { language, timeFormat }: OutletOptions,
 ): SafeHtml {
   return html`<p class="sessions">
-    <b><bdi>${summary.name}</bdi> <small>${formatCongregationDates(summary, language)}</small></b>
+    <b><bdi>${summary.name}</bdi> <small>${formatShortDateRange(summary, language)}</small></b>
     ${summary.times.map(time => html`<span class="label">${formatWallClockTime(time, timeFormat, language)}</span>`)}
   </p>`;
 }

@@ -2,7 +2,7 @@ import { View } from '@react-pdf/renderer';
 import {
   FIXED_COLORS,
   formatCalendarDate,
-  formatCongregationDates,
+  formatShortDateRange,
   formatWallClockTime,
   LIGHT_PALETTE,
   listCongregationSummaries,
@@ -63,7 +63,7 @@ function CongregationTile({
           </PdfText>
         </View>
         <PdfText size={7.5} color={LIGHT_PALETTE.secondary}>
-          {formatCongregationDates(summary, language)}
+          {formatShortDateRange(summary, language)}
         </PdfText>
       </PdfRow>
       <PdfRow style={{ columnGap: 10, flexWrap: 'wrap' }}>

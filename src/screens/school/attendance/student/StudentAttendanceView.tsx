@@ -1,6 +1,7 @@
 import {
   findHoliday,
   findMostSevereStatus,
+  getEarlierDate,
   getMonthRange,
   type CalendarDate,
   type SchoolStructure,
@@ -78,7 +79,7 @@ export function StudentAttendanceView({
               organizationId={organizationId}
               studentId={studentId}
               terms={school.terms}
-              date={month.endDate < today ? month.endDate : today}
+              date={getEarlierDate(month.endDate, today)}
             />
             <Card padding={12}>
               <MonthStepper
