@@ -13,7 +13,7 @@ import {
 } from '../../server/src/features/fees/chargeQueries';
 import { getSeedClassId, getSeedTerms } from './schoolList';
 import type { SeedContext } from './seedContext';
-import { createSeedId, SEED_SCHOOL_ID } from './seedIds';
+import { createSeedId, SEED_CHARGE_ID, SEED_SCHOOL_ID } from './seedIds';
 import { insertSchoolRows } from './seedSchool';
 import { listSeedStudents, SEED_STUDENT_IDS } from './studentList';
 import { TEST_LOGINS } from './testLogins';
@@ -113,6 +113,12 @@ export async function seedFees(context: SeedContext): Promise<void> {
     })),
   );
   await generateCharges(client, scope);
+  await client.query(
+    `UPDATE fee_charges SET id = $1
+     WHERE id = (SELECT id FROM fee_charges WHERE student_id = $2 AND period_start <= $3
+                 ORDER BY period_start DESC, fee_id LIMIT 1)`,
+    [SEED_CHARGE_ID, SEED_STUDENT_IDS.aisha, today],
+  );
 
   const charges = await listChargesByStudents(client, scope, studentIds);
   await insertSchoolRows(context, 'fee_payments', listPaymentRows(charges, studentIds, today));

@@ -10,7 +10,7 @@ import { createSeedId } from './seedIds';
 import { insertSchoolRows } from './seedSchool';
 import { listSeedStudents, SEED_STUDENT_IDS } from './studentList';
 
-function getSeedBookId(title: string): string {
+export function getSeedBookId(title: string): string {
   return createSeedId(`book ${title}`);
 }
 

@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desktop: { width: 1360, height: 850 } };
+export const VIEWPORTS = {
+  narrow: { width: 320, height: 640 },
+  phone: { width: 390, height: 844 },
+  desktop: { width: 1360, height: 850 },
+};
 
 /** Saves build/screenshots/<name>.<phone|desktop>.png, and returns to the original viewport. */
 export async function captureScreen(

@@ -1,0 +1,116 @@
+// Every route in every variant. Select some with `-g "routes: arabic"` or `-g "dark, teacher"`.
+import { captureScreen, VIEWPORTS } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { LOGINS } from '../support/routeSamples';
+import {
+  createScreenWaiter,
+  listRouteVisits,
+  openPath,
+  startSession,
+  waitForHeading,
+} from '../support/routeSteps';
+
+const API_PATTERN = '**/api/**';
+const LARGE_TEXT_SCALE = 1.6;
+
+const LONG_NAMES_SQL = `
+  UPDATE organizations SET name = name || ' and Islamic Cultural Centre of East London';
+  UPDATE users SET name = name || ' Abdurrahman al-Muhammadi';
+  UPDATE students SET name = name || ' Abdurrahman al-Muhammadi'`;
+
+function listPrimaryVisits(login) {
+  return listRouteVisits(login).filter(visit => visit.isPrimary);
+}
+
+async function captureRoutes(page, login, variantName, viewportNames) {
+  const waitForScreen = createScreenWaiter(page);
+  for (const { name, path } of listPrimaryVisits(login)) {
+    await openPath(page, path);
+    await waitForScreen();
+    await captureScreen(page, `routes/${variantName}/${login}-${name}`, { viewportNames });
+  }
+}
+
+/** Imitates a phone's text size setting, which scales text and line heights but not the layout. */
+function enlargeText(page) {
+  const rules = ['font-size', 'line-height'].flatMap(property =>
+    Array.from(
+      { length: 34 },
+      (_, size) =>
+        `[style*="Figtree"][style*="${property}: ${size}px"] { ${property}: ${size * LARGE_TEXT_SCALE}px !important }`,
+    ),
+  );
+  return page.addStyleTag({ content: rules.join('\n') });
+}
+
+/** Unlike `context.setOffline`, this leaves the app's own files reachable, as a phone has them. */
+async function disconnectApi(page) {
+  await page.route(API_PATTERN, route => route.abort('internetdisconnected'));
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    dispatchEvent(new Event('offline'));
+  });
+}
+
+for (const login of LOGINS) {
+  test(`routes: light, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await captureRoutes(page, login, 'light', ['phone', 'desktop']);
+  });
+
+  test(`routes: dark, ${login}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await startSession(page, login);
+    await captureRoutes(page, login, 'dark', ['phone', 'desktop']);
+  });
+
+  test(`routes: arabic, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
+    await page.reload();
+    await waitForHeading(page);
+    await captureRoutes(page, login, 'arabic', ['phone', 'desktop']);
+  });
+
+  test.describe(() => {
+    // The locale selects 12-hour times.
+    test.use({ locale: 'en-US', viewport: VIEWPORTS.narrow });
+
+    test(`routes: long names, ${login}`, async ({ page, server }) => {
+      await server.runSql(LONG_NAMES_SQL);
+      await startSession(page, login);
+      await captureRoutes(page, login, 'long-names', ['narrow']);
+    });
+  });
+
+  test(`routes: large text, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await enlargeText(page);
+    await captureRoutes(page, login, 'large-text', ['phone']);
+  });
+
+  test(`routes: loading, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await page.route(API_PATTERN, () => undefined);
+    for (const { name, path } of listPrimaryVisits(login)) {
+      await openPath(page, path);
+      await waitForHeading(page);
+      await captureScreen(page, `routes/loading/${login}-${name}`, {
+        viewportNames: ['phone'],
+        isLoading: true,
+      });
+    }
+  });
+
+  test(`routes: error, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await page.route(API_PATTERN, route => route.fulfill({ status: 500 }));
+    await captureRoutes(page, login, 'error', ['phone']);
+  });
+
+  test(`routes: offline, ${login}`, async ({ page }) => {
+    await startSession(page, login);
+    await disconnectApi(page);
+    await captureRoutes(page, login, 'offline', ['phone']);
+  });
+}
