@@ -18,6 +18,8 @@ export interface ScreenProps extends ScreenHeaderProps, Pick<ScreenFrameProps, '
   isScrollable?: boolean;
   /** Limits a form or an article to a readable width. */
   isNarrow?: boolean;
+  /** See ScrollArea. */
+  isFocusable?: boolean;
   onRefresh?: () => unknown;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function Screen({
   toolbar,
   isScrollable = true,
   isNarrow = false,
+  isFocusable,
   onRefresh,
   children,
   ...headerProps
@@ -51,7 +54,7 @@ export function Screen({
         {toolbar}
       </Column>
       {isScrollable ? (
-        <ScrollArea onRefresh={onRefresh} contentStyle={gutterStyle}>
+        <ScrollArea isFocusable={isFocusable} onRefresh={onRefresh} contentStyle={gutterStyle}>
           {children}
         </ScrollArea>
       ) : (

@@ -44,15 +44,23 @@ export function useRefreshControl(
 }
 
 interface ScrollAreaProps {
+  /** For content without controls: a keyboard can scroll only what it can focus. */
+  isFocusable?: boolean;
   onRefresh?: () => unknown;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ScrollArea({ onRefresh, contentStyle, children }: ScrollAreaProps): ReactNode {
+export function ScrollArea({
+  isFocusable = false,
+  onRefresh,
+  contentStyle,
+  children,
+}: ScrollAreaProps): ReactNode {
   const paddingBottom = useContext(ScrollEndPaddingContext);
   return (
     <InputScrollView
+      tabIndex={isFocusable ? 0 : undefined}
       onOffsetChange={useContext(ScrollListenerContext)}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[{ flexGrow: 1, gap: 12, paddingBottom }, contentStyle]}

@@ -18,6 +18,8 @@ export interface VirtualListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState: ReactNode;
+  /** For rows without controls: a keyboard can scroll only what it can focus. */
+  isFocusable?: boolean;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
   /** The item that is at the top when the list mounts. */
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
   header,
   footer,
   emptyState,
+  isFocusable = false,
   onRefresh,
   onEndReached,
   initialIndex,
@@ -70,6 +73,7 @@ export function VirtualList<Item>({
     <FlashList
       ref={listRef}
       data={items}
+      tabIndex={isFocusable ? 0 : undefined}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View

@@ -54,6 +54,7 @@ function MonthTable({
       </Column>
       <MonthTableHeader />
       <VirtualList
+        isFocusable
         items={days}
         getKey={day => day.date}
         renderItem={day => (

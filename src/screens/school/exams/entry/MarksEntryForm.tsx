@@ -60,6 +60,7 @@ export function MarksEntryForm({ paperKey, marks, subject }: MarksEntryFormProps
 
   return (
     <Screen
+      isFocusable={!canRecord}
       title={subjectName}
       subtitle={joinDetails(exam.name, formatSectionName(marks))}
       toolbar={<RunningStatistics {...scoreProps} studentCount={students.length} />}
