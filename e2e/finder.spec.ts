@@ -1,7 +1,7 @@
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/seed/testLogins';
 import { expect, test } from './support/fixtures';
 
-test('a guest who presses Follow returns to the mosque after signing in', async ({ page }) => {
+test('a guest who presses Follow follows the mosque on signing in', async ({ page }) => {
   await page.goto('/mosques');
   await page.getByRole('searchbox').fill('darul');
   await page.getByRole('link', { name: 'Darul Ilm' }).click();
@@ -12,6 +12,7 @@ test('a guest who presses Follow returns to the mosque after signing in', async 
   await page.keyboard.press('Enter');
 
   await expect(page.getByRole('heading', { name: 'Darul Ilm' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Following' })).toBeVisible();
 });
 
 test('dragging the results sheet up expands it', async ({ page }) => {

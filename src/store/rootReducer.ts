@@ -6,6 +6,7 @@ import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
 import { quranSlice } from './quranSlice';
 import { noticeDraftsSlice } from './noticeDraftsSlice';
+import { pendingFollowSlice } from './pendingFollowSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -29,6 +30,7 @@ const combinedReducer = combineReducers({
   api: baseApi.reducer,
   connection: connectionSlice.reducer,
   family: familySlice.reducer,
+  pendingFollow: pendingFollowSlice.reducer,
   writeQueue: writeQueueSlice.reducer,
 });
 

@@ -4,43 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/layout/Flex';
 import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
-import {
-  useCurrentUser,
-  useFollowedOrganizations,
-  useIsSignedIn,
-} from '../../hooks/useCurrentUser';
-import { useWrite } from '../../hooks/useWrite';
-import { useOpenSignIn } from '../../navigation/useAppNavigation';
-import {
-  followOrganization,
-  setHomeMosque,
-  unfollowOrganization,
-} from '../../services/currentUserApi';
+import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
+import { unfollowOrganization } from '../../services/currentUserApi';
 import { openDirections } from '../../utils/openDirections';
+import { useFollowAction } from './useFollowAction';
 
 const BUTTON_LAYOUT = { isCompact: true, isExpanded: true };
 
 export function DetailActions({ organization }: { organization: OrganizationSummary }): ReactNode {
   const { t } = useTranslation();
-  const sendWrite = useWrite();
   const sendConfirmedWrite = useConfirmedWrite();
-  const openSignIn = useOpenSignIn();
-  const isSignedIn = useIsSignedIn();
+  const startFollowing = useFollowAction(organization);
   const { id, name, type } = organization;
   const isHome = useCurrentUser()?.homeMosqueId === id;
   const isFollowed = useFollowedOrganizations().some(followed => followed.id === id);
-
-  function startFollowing(): unknown {
-    return isSignedIn
-      ? sendWrite(followOrganization(organization), t('finder.detail.followed', { name }))
-      : openSignIn();
-  }
-
-  function chooseAsHome(): unknown {
-    return isSignedIn
-      ? sendWrite(setHomeMosque(organization), t('finder.detail.homeSet', { name }))
-      : openSignIn();
-  }
 
   function stopFollowing(): Promise<void> {
     return sendConfirmedWrite({
@@ -68,7 +45,7 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
           {...BUTTON_LAYOUT}
           icon="plus"
           label={t('finder.detail.follow')}
-          onPress={startFollowing}
+          onPress={() => startFollowing({ isHome: false })}
         />
       )}
       {isHome && (
@@ -86,7 +63,7 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
           variant="secondary"
           icon="home-outline"
           label={t('finder.detail.setHome')}
-          onPress={chooseAsHome}
+          onPress={() => startFollowing({ isHome: true })}
         />
       )}
       <Button
