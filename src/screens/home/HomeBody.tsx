@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { SyncBanner } from '../../components/states/SyncBanner';
 import { VerifyEmailNotice } from '../../components/states/VerifyEmailNotice';
 import { GUTTER, WIDE_GUTTER } from '../../constants/theme';
+import { useHomeMosque } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
 import { CommunitySections } from './CommunitySections';
 import { HomeShortcuts } from './HomeShortcuts';
@@ -11,6 +12,7 @@ import { HomeShortcuts } from './HomeShortcuts';
 /** What follows the hero: `children` first, and the community sections below or beside them. */
 export function HomeBody({ children }: { children: ReactNode }): ReactNode {
   const isWide = useIsWide();
+  const homeMosque = useHomeMosque();
   return (
     <EntranceTransition
       index={1}
@@ -26,6 +28,7 @@ export function HomeBody({ children }: { children: ReactNode }): ReactNode {
         <Row gap={20} align="flex-start">
           <Column isExpanded>{children}</Column>
           <Column isExpanded gap={8}>
+            {!homeMosque && <HomeShortcuts />}
             <CommunitySections />
           </Column>
         </Row>
