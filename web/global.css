@@ -26,9 +26,11 @@ html {
   margin: auto;
 }
 
+/* The inner ring keeps the focus visible on the sky, which is close to --focus-color. */
 :focus-visible {
   outline: 2px solid var(--focus-color);
-  outline-offset: 1px;
+  outline-offset: 2px;
+  box-shadow: 0 0 0 2px Canvas;
 }
 
 /* A text field's frame shows its focus, and main takes focus only to be the start of the tab order. */
@@ -36,6 +38,12 @@ main:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;
+  box-shadow: none;
+}
+
+/* An empty field with dir="auto" is left to right, which would misplace a placeholder's punctuation. */
+:placeholder-shown {
+  direction: inherit;
 }
 
 /* Navigators hide an inactive screen with display: none, where FlashList mounts every row. */

@@ -19,6 +19,7 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useAppServices } from '../platform/appServices';
 import { useAppSelector } from '../store/storeHooks';
+import { isolateText } from '../utils/isolateText';
 import { useLanguage } from './useLanguage';
 
 export interface Formatters {
@@ -62,7 +63,11 @@ function createFormatters(language: Language, timeFormat: TimeFormat, clock: Clo
   const formatters: Formatters = {
     language,
     timeFormat,
-    formatTime: time => formatWallClockTime(time, timeFormat, language),
+    formatTime(time) {
+      const text = formatWallClockTime(time, timeFormat, language);
+      // Numeric text is laid out left to right, which would put an Arabic "am" or "pm" first.
+      return language === 'ar' && timeFormat === '12h' ? isolateText(text) : text;
+    },
     formatDate: (date, style = 'dayMonth') => formatCalendarDate(date, style, language),
     formatHijriDate: (date, offsetDays) => formatHijriDate(date, offsetDays, language),
     formatRelativeDate(date, today, style = 'weekdayShortDayMonth') {

@@ -13,7 +13,11 @@ describe('formatMoney', () => {
   });
 
   it('keeps Latin digits in Arabic', () => {
-    expect(formatMoney(3050, 'GBP', 'ar')).toContain('30.50');
+    expect(formatMoney(3050, 'SAR', 'ar')).toContain('30.50');
+  });
+
+  it('writes a currency without an Arabic symbol as in English', () => {
+    expect(formatMoney(3050, 'GBP', 'ar')).toBe('£30.50');
   });
 });
 

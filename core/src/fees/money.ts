@@ -29,11 +29,12 @@ function countDisplayedDecimals(amount: MinorUnits, currency: string): number {
   return Number.isInteger(toMajorUnits(amount, currency)) ? 0 : getCurrencyDecimalCount(currency);
 }
 
+const ARABIC_LETTER_PATTERN = /[\u0621-\u064A]/;
+
 // Constructing an Intl.NumberFormat costs far more than using one.
 const numberFormatCache = new Map<string, Intl.NumberFormat>();
 
-/** "£30" or "£30.50" */
-export function formatMoney(amount: MinorUnits, currency: string, language: Language): string {
+function formatInLanguage(amount: MinorUnits, currency: string, language: Language): string {
   const decimalCount = countDisplayedDecimals(amount, currency);
   const cacheKey = `${language}:${currency}:${decimalCount}`;
   let numberFormat = numberFormatCache.get(cacheKey);
@@ -48,6 +49,15 @@ export function formatMoney(amount: MinorUnits, currency: string, language: Lang
     numberFormatCache.set(cacheKey, numberFormat);
   }
   return numberFormat.format(toMajorUnits(amount, currency));
+}
+
+/** "£30" or "£30.50" */
+export function formatMoney(amount: MinorUnits, currency: string, language: Language): string {
+  const text = formatInLanguage(amount, currency, language);
+  // Without an Arabic symbol, Intl writes "30 UK£", which right-to-left text reorders to "£UK 30".
+  return language === 'ar' && !ARABIC_LETTER_PATTERN.test(text)
+    ? formatInLanguage(amount, currency, 'en')
+    : text;
 }
 
 /** "30" or "30.50": the text that parseMoneyText reads back as `amount`. */
