@@ -15,12 +15,24 @@ const packagesToTransform = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/app/jestSetup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${packagesToTransform.join('|')})/)`],
+};
+
+module.exports = {
+  projects: [
+    { ...sharedConfig, displayName: 'ios', testPathIgnorePatterns: ['\\.android\\.test\\.'] },
+    // Android repeats only the tests of the phone adapters and of navigation, which open every route.
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+      roots: ['<rootDir>/src/navigation', '<rootDir>/src/platform/native'],
+    },
+  ],
   // The first test of a file also compiles the screens that it opens.
   testTimeout: 120_000,
 };

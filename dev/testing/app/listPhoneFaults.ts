@@ -1,0 +1,44 @@
+/** A host component, as `screen.toJSON()` describes it. */
+interface HostNode {
+  type: string;
+  props: Record<string, unknown>;
+  children: (HostNode | string)[] | null;
+}
+
+function getText(node: HostNode | string): string {
+  return typeof node === 'string'
+    ? node
+    : String(node.props.accessibilityLabel ?? node.children?.map(getText).join(' ') ?? '');
+}
+
+function isControl({ type, props }: HostNode): boolean {
+  return 'onClick' in props || 'onPress' in props || /TextInput|Switch/.test(type);
+}
+
+function isVerticalScrollView({ type, props }: HostNode): boolean {
+  return type === 'RCTScrollView' && !props.horizontal;
+}
+
+function findFault(node: HostNode | string, ancestors: HostNode[]): string | undefined {
+  if (typeof node === 'string') {
+    return ancestors.at(-1)?.type === 'Text' ? undefined : 'Text outside <Text>';
+  }
+  if (isControl(node) && ancestors.some(({ props }) => props.accessible)) {
+    return 'A control inside an accessible view, where a screen reader cannot reach it';
+  }
+  if (isVerticalScrollView(node) && ancestors.some(isVerticalScrollView)) {
+    return 'A vertical list or scroll view inside another';
+  }
+  return undefined;
+}
+
+/** Describes what works in a browser but fails on a phone, in `node` and its descendants. */
+export function listPhoneFaults(node: HostNode | string, ancestors: HostNode[] = []): string[] {
+  const fault = findFault(node, ancestors);
+  if (fault) {
+    return [`${fault}: ${getText(node).slice(0, 60)}`];
+  }
+  return typeof node === 'string'
+    ? []
+    : (node.children ?? []).flatMap(child => listPhoneFaults(child, [...ancestors, node]));
+}

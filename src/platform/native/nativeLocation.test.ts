@@ -1,0 +1,58 @@
+import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
+import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { nativeLocation } from './nativeLocation';
+
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(onSuccess =>
+    onSuccess({ coords: { latitude: 51.52, longitude: -0.06, accuracy: 20 } }),
+  ),
+}));
+
+it('asks for foreground location only', async () => {
+  await nativeLocation.requestPosition();
+
+  expect(requestMultiple).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: ['ios.permission.LOCATION_WHEN_IN_USE'],
+      android: [
+        'android.permission.ACCESS_FINE_LOCATION',
+        'android.permission.ACCESS_COARSE_LOCATION',
+      ],
+    }),
+  );
+});
+
+it('finds the position when only approximate location is granted', async () => {
+  requestMultiple.mockResolvedValueOnce({ fine: 'denied', coarse: 'granted' });
+
+  expect(await nativeLocation.requestPosition()).toEqual({
+    status: 'found',
+    coordinates: { latitude: 51.52, longitude: -0.06 },
+  });
+});
+
+it.each([
+  ['refuses', 'blocked'],
+  ['dismisses', 'denied'],
+])('reports denied when the user %s the prompt', async (_action, status) => {
+  requestMultiple.mockResolvedValueOnce({ location: status });
+
+  expect(await nativeLocation.requestPosition()).toEqual({ status: 'denied' });
+});
+
+it('reports unavailable after a timeout', async () => {
+  Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) =>
+    onError({ code: 3 }),
+  );
+
+  expect(await nativeLocation.requestPosition()).toEqual({ status: 'unavailable' });
+});
+
+it('has no permission before the first prompt', async () => {
+  checkMultiple.mockResolvedValueOnce({ location: 'denied' });
+
+  expect(await nativeLocation.hasPermission()).toBe(false);
+});
