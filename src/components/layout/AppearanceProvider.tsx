@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { createTheme } from '../../constants/theme';
 import { AppThemeContext } from '../../hooks/useAppTheme';
 import { useColorThemeName } from '../../hooks/useColorThemeName';
@@ -35,6 +35,15 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       .catch(console.error)
       .finally(() => setHasLoadedLanguage(true));
   }, [preferredLanguage]);
+
+  // A phone's date pickers and share sheet then match the chosen theme.
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(
+        settings.colorScheme === 'system' ? 'unspecified' : settings.colorScheme,
+      );
+    }
+  }, [settings.colorScheme]);
 
   return (
     <AppThemeContext value={theme}>
