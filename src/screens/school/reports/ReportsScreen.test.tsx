@@ -1,4 +1,4 @@
-import { EXAM_PATHS, SCHOOL_REPORT_PATHS, type ReportTable } from '@riwaq/core';
+import { EXAM_PATHS, SCHOOL_REPORT_PATHS, STUDENT_PATHS, type ReportTable } from '@riwaq/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildSchool,
@@ -6,6 +6,7 @@ import {
   SCHOOL_FIXTURE_IDS,
   STUDENT_FIXTURES,
 } from '../../../../dev/standIn/schoolFixtures';
+import { buildStudentProfile } from '../../../../dev/standIn/studentFixtures';
 import {
   createSchoolTestApp,
   SCHOOL_PORTAL_PATH,
@@ -118,4 +119,16 @@ it('says when no fees are overdue', async () => {
   await pressControl('Arrears', 'tab');
 
   expect(await screen.findByText('No fees are overdue.')).toBeOnTheScreen();
+});
+
+it('exports a report card from the profile of a student', async () => {
+  const app = createSchoolTestApp('teacher');
+  app.server.addRoute('GET', STUDENT_PATHS.student, () => buildStudentProfile());
+  app.server.addRoute('GET', SCHOOL_REPORT_PATHS.studentReportCard, () => undefined);
+  await app.openPath(`${SCHOOL_PORTAL_PATH}/students/${STUDENT_FIXTURES.aisha.id}`);
+
+  await pressControl(/Report card/);
+  await pressControl('PDF for Spring term');
+
+  await waitForQuery(app.server, SCHOOL_REPORT_PATHS.studentReportCard, { termId });
 });
