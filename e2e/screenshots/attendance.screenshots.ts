@@ -10,14 +10,14 @@ import {
 } from '../support/attendanceSteps';
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { captureSheet } from '../support/captureSheet';
+import { captureWithText } from '../support/captureWithText';
 import { expect, getVisibleText, signIn, test } from '../support/fixtures';
 
 const PORTAL_PATH = `/portal/${SEED_SCHOOL_ID}`;
 
 async function capturePage(page, path, expectedText, name) {
   await page.goto(path);
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, `attendance/${name}`);
+  await captureWithText(page, `attendance/${name}`, expectedText);
 }
 
 test('taking a register', async ({ page, server }) => {

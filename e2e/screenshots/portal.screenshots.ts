@@ -1,14 +1,10 @@
 import { createSeedId, SEED_MOSQUE_ID, SEED_SCHOOL_ID } from '../../dev/seed/seedIds';
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureWithText';
 import { expect, getVisibleText, signIn, test } from '../support/fixtures';
 
 const MOSQUE_PATH = `/portal/${SEED_MOSQUE_ID}`;
 const SCHOOL_PATH = `/portal/${SEED_SCHOOL_ID}`;
-
-async function capturePage(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `portal/${name}`);
-}
 
 async function captureAfterPress(page, role, controlName, name) {
   await page.getByRole(role, { name: controlName }).first().click();
@@ -28,27 +24,27 @@ async function downloadSeedPhoto(page) {
 
 test('mosque overview', async ({ page }) => {
   await signIn(page, 'mosqueAdmin', '/portal');
-  await capturePage(page, 'Set up your mosque', 'overview');
+  await captureWithText(page, 'portal/overview', 'Set up your mosque');
   await captureLoadingAndError(page, 'portal/overview', '**/api/organizations/*/overview');
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.reload();
-  await capturePage(page, 'Set up your mosque', 'overview-dark');
+  await captureWithText(page, 'portal/overview-dark', 'Set up your mosque');
 });
 
 test('profile, facilities and media links', async ({ page, context }) => {
   await signIn(page, 'mosqueAdmin', `${MOSQUE_PATH}/profile`);
-  await capturePage(page, 'Website', 'profile');
+  await captureWithText(page, 'portal/profile', 'Website');
   await captureAfterPress(page, 'checkbox', 'Preview', 'profile-preview');
   await page.getByRole('button', { name: 'Change time zone' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'portal/profile-position');
 
   await page.goto(`${MOSQUE_PATH}/media-links`);
-  await capturePage(page, 'Mixlr link', 'media-links');
+  await captureWithText(page, 'portal/media-links', 'Mixlr link');
   await page.getByRole('textbox', { name: 'YouTube' }).fill('youtube.com/@masjidannoor');
   await captureAfterPress(page, 'button', 'Save', 'media-links-invalid');
 
   await page.goto(`${MOSQUE_PATH}/facilities`);
-  await capturePage(page, 'Parking', 'facilities');
+  await captureWithText(page, 'portal/facilities', 'Parking');
   await captureAfterPress(page, 'button', 'Add your own', 'facilities-custom');
   await page.getByRole('textbox', { name: 'Name' }).fill('Bike racks');
   await page.keyboard.press('Enter');
@@ -65,7 +61,7 @@ test('staff and gallery', async ({ page }) => {
   await captureAfterPress(page, 'button', 'Edit Shaykh', 'staff-edit');
 
   await page.goto(`${MOSQUE_PATH}/gallery`);
-  await capturePage(page, 'Before Fajr', 'gallery');
+  await captureWithText(page, 'portal/gallery', 'Before Fajr');
   await chooseFiles(page, 'Choose photos', [
     { ...photo, name: 'minutes.jpg', buffer: Buffer.from('not an image') },
     photo,
@@ -79,7 +75,7 @@ test('staff and gallery', async ({ page }) => {
 
 test('team', async ({ page }) => {
   await signIn(page, 'mosqueAdmin', `${MOSQUE_PATH}/team`);
-  await capturePage(page, 'waiting to join', 'team');
+  await captureWithText(page, 'portal/team', 'waiting to join');
   await captureAfterPress(page, 'tab', 'Invitations', 'team-invitations');
   await captureAfterPress(page, 'button', 'Share SABR7', 'team-code');
   await captureLoadingAndError(page, 'portal/team', '**/api/organizations/*/team/**');
@@ -88,11 +84,11 @@ test('team', async ({ page }) => {
 test('school team and empty pages', async ({ page, server }) => {
   await server.runSql('DELETE FROM staff_members; DELETE FROM invitations');
   await signIn(page, 'schoolAdmin', `${SCHOOL_PATH}/team`);
-  await capturePage(page, 'Remove', 'school-team');
+  await captureWithText(page, 'portal/school-team', 'Remove');
   await captureAfterPress(page, 'tab', 'Invitations', 'team-empty');
   await captureAfterPress(page, 'button', 'Invite someone', 'team-invite');
   await page.goto(`${SCHOOL_PATH}/staff`);
-  await capturePage(page, 'Introduce your people', 'staff-empty');
+  await captureWithText(page, 'portal/staff-empty', 'Introduce your people');
   await page.goto(`${SCHOOL_PATH}/gallery`);
-  await capturePage(page, 'No photos yet', 'gallery-empty');
+  await captureWithText(page, 'portal/gallery-empty', 'No photos yet');
 });

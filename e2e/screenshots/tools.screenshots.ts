@@ -1,13 +1,9 @@
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureWithText';
 import { COMPASS_PERMISSIONS, emitCompassHeading } from '../support/emitCompassHeading';
-import { expect, getVisibleText, signIn, test } from '../support/fixtures';
+import { signIn, test } from '../support/fixtures';
 
 const PHONE_ONLY = { viewportNames: ['phone'] };
-
-async function captureWhenVisible(page, name, text, options) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `tools/${name}`, options);
-}
 
 function tapPad(page, clickCount) {
   return page.getByRole('button', { name: /^Count / }).click({ clickCount });
@@ -17,13 +13,13 @@ test.use({ permissions: COMPASS_PERMISSIONS });
 
 test('quran lists and search', async ({ page }) => {
   await page.goto('/tools');
-  await captureWhenVisible(page, 'hub-first-visit', 'Start reading', PHONE_ONLY);
+  await captureWithText(page, 'tools/hub-first-visit', 'Start reading', PHONE_ONLY);
   await page.getByRole('link', { name: 'Quran' }).click();
-  await captureWhenVisible(page, 'quran-surahs', 'Al-Baqarah');
+  await captureWithText(page, 'tools/quran-surahs', 'Al-Baqarah');
   await page.getByRole('tab', { name: 'Juz' }).click();
-  await captureWhenVisible(page, 'quran-juz', 'Juz 2', PHONE_ONLY);
+  await captureWithText(page, 'tools/quran-juz', 'Juz 2', PHONE_ONLY);
   await page.getByRole('tab', { name: 'Bookmarks' }).click();
-  await captureWhenVisible(page, 'quran-bookmarks-empty', 'No bookmarks yet', PHONE_ONLY);
+  await captureWithText(page, 'tools/quran-bookmarks-empty', 'No bookmarks yet', PHONE_ONLY);
 
   for (const [name, query, expectedText] of [
     ['words', 'النور', 'results'],
@@ -32,7 +28,7 @@ test('quran lists and search', async ({ page }) => {
     ['empty', 'xyz', 'Nothing matches'],
   ]) {
     await page.getByRole('searchbox').fill(query);
-    await captureWhenVisible(page, `quran-search-${name}`, expectedText, PHONE_ONLY);
+    await captureWithText(page, `tools/quran-search-${name}`, expectedText, PHONE_ONLY);
   }
 });
 
@@ -41,11 +37,11 @@ test('quran reader', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Bookmark 93:3' }).click();
   await captureScreen(page, 'tools/reader');
   await page.getByRole('group', { name: 'Ayah 3' }).click();
-  await captureWhenVisible(page, 'reader-ayah-sheet', 'Share ayah', PHONE_ONLY);
+  await captureWithText(page, 'tools/reader-ayah-sheet', 'Share ayah', PHONE_ONLY);
 
   for (const ayah of [2, 7, 286, 255]) {
     await page.goto(`/quran/2?ayah=${ayah}`);
-    await captureWhenVisible(page, `reader-2-${ayah}`, `2:${ayah}`);
+    await captureWithText(page, `tools/reader-2-${ayah}`, `2:${ayah}`);
   }
   await page.getByRole('button', { name: 'Text size and view' }).click();
   await page.getByRole('dialog').getByRole('tab', { name: 'Continuous' }).click();
@@ -59,26 +55,26 @@ test('quran reader', async ({ page, context }) => {
   await captureLoadingAndError(page, 'tools/reader', '**/quranText-*');
 
   await page.goto('/tools');
-  await captureWhenVisible(page, 'hub', 'Continue reading');
+  await captureWithText(page, 'tools/hub', 'Continue reading');
   await page.getByRole('link', { name: 'Quran' }).click();
   await page.getByRole('tab', { name: 'Bookmarks' }).click();
-  await captureWhenVisible(page, 'quran-bookmarks', '93:3', PHONE_ONLY);
+  await captureWithText(page, 'tools/quran-bookmarks', '93:3', PHONE_ONLY);
 });
 
 test('qibla', async ({ page }) => {
   await page.goto('/qibla');
-  await captureWhenVisible(page, 'qibla-no-compass', 'No compass found');
+  await captureWithText(page, 'tools/qibla-no-compass', 'No compass found');
   await emitCompassHeading(page, 118);
-  await captureWhenVisible(page, 'qibla-aligned', 'facing the qibla', PHONE_ONLY);
+  await captureWithText(page, 'tools/qibla-aligned', 'facing the qibla', PHONE_ONLY);
   await page.emulateMedia({ colorScheme: 'dark' });
   await emitCompassHeading(page, 94, -1);
-  await captureWhenVisible(page, 'qibla-uncalibrated-dark', 'needs calibrating');
+  await captureWithText(page, 'tools/qibla-uncalibrated-dark', 'needs calibrating');
 });
 
 test('qibla without a location', async ({ page, context }) => {
   await context.clearPermissions();
   await page.goto('/qibla');
-  await captureWhenVisible(page, 'qibla-no-location', 'Where are you praying?');
+  await captureWithText(page, 'tools/qibla-no-location', 'Where are you praying?');
 });
 
 test('qibla in a browser that asks for motion access', async ({ page }) => {
@@ -87,9 +83,9 @@ test('qibla in a browser that asks for motion access', async ({ page }) => {
     DeviceOrientationEvent.requestPermission = async () => answers.shift();
   });
   await page.goto('/qibla');
-  await captureWhenVisible(page, 'qibla-access-request', 'Turn on the compass', PHONE_ONLY);
+  await captureWithText(page, 'tools/qibla-access-request', 'Turn on the compass', PHONE_ONLY);
   await page.getByRole('button', { name: 'Turn on the compass' }).click();
-  await captureWhenVisible(page, 'qibla-access-denied', 'The compass is turned off', PHONE_ONLY);
+  await captureWithText(page, 'tools/qibla-access-denied', 'The compass is turned off', PHONE_ONLY);
 });
 
 test('tasbih', async ({ page }) => {
@@ -97,9 +93,9 @@ test('tasbih', async ({ page }) => {
   await tapPad(page, 21);
   await captureScreen(page, 'tools/tasbih');
   await tapPad(page, 12);
-  await captureWhenVisible(page, 'tasbih-target-reached', 'Target reached', PHONE_ONLY);
+  await captureWithText(page, 'tools/tasbih-target-reached', 'Target reached', PHONE_ONLY);
   await page.getByRole('button', { name: 'Reset' }).click();
-  await captureWhenVisible(page, 'tasbih-reset', 'Reset count', PHONE_ONLY);
+  await captureWithText(page, 'tools/tasbih-reset', 'Reset count', PHONE_ONLY);
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Add your own dhikr' }).click();
@@ -112,13 +108,13 @@ test('tasbih', async ({ page }) => {
   await captureScreen(page, 'tools/tasbih-custom-dark');
   await page.emulateMedia({ colorScheme: 'light' });
   await page.getByRole('link', { name: 'History' }).click();
-  await captureWhenVisible(page, 'tasbih-history-locked', 'History is for supporters');
+  await captureWithText(page, 'tools/tasbih-history-locked', 'History is for supporters');
 });
 
 test('tasbih history', async ({ page, context, server }) => {
   await server.runSql("UPDATE users SET premium_until = '2028-01-01'");
   await signIn(page, 'member', '/tasbih/history');
-  await captureWhenVisible(page, 'tasbih-history-empty', 'No dhikr counted yet', PHONE_ONLY);
+  await captureWithText(page, 'tools/tasbih-history-empty', 'No dhikr counted yet', PHONE_ONLY);
 
   for (const [index, tapCount] of [33, 66, 34, 50, 20, 70, 45].entries()) {
     await context.clock.setSystemTime(`2027-01-0${index + 1}T13:00:00Z`);
@@ -130,9 +126,9 @@ test('tasbih history', async ({ page, context, server }) => {
     await tapPad(page, tapCount);
   }
   await page.getByRole('link', { name: 'History' }).click();
-  await captureWhenVisible(page, 'tasbih-history-week', 'By dhikr');
+  await captureWithText(page, 'tools/tasbih-history-week', 'By dhikr');
   await page.getByRole('tab', { name: 'Month' }).click();
-  await captureWhenVisible(page, 'tasbih-history-month', 'January 2027');
+  await captureWithText(page, 'tools/tasbih-history-month', 'January 2027');
 });
 
 test.describe('in Arabic', () => {
@@ -147,7 +143,7 @@ test.describe('in Arabic', () => {
       ['tasbih', '/tasbih', 'التسبيح'],
     ]) {
       await page.goto(path);
-      await captureWhenVisible(page, `arabic-${name}`, expectedText, PHONE_ONLY);
+      await captureWithText(page, `tools/arabic-${name}`, expectedText, PHONE_ONLY);
     }
   });
 });

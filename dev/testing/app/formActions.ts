@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServer } from '../../standIn/standInServer';
 
 /** Presses the last match, which is the one in the topmost sheet. */
@@ -6,6 +6,12 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   for (const control of (await screen.findAllByRole(role, { name })).slice(-1)) {
     fireEvent.press(control);
   }
+}
+
+/** Presses the only match, and flushes the updates that its handler starts. */
+export async function pressText(text: string | RegExp): Promise<void> {
+  const element = await screen.findByText(text);
+  await act(async () => void fireEvent.press(element));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -39,6 +39,10 @@ export async function listStudentCharges(
   return response.body;
 }
 
+export async function listDueDates(school: TestSchool, studentId?: string): Promise<string[]> {
+  return (await listStudentCharges(school, studentId)).map(charge => charge.dueDate);
+}
+
 /** Creates a fee that is billed once, and returns the id of its charge to the school's student. */
 export async function createCharge(
   school: TestSchool,
@@ -77,6 +81,11 @@ export async function createPayment(
   const id = randomUUID();
   await putPayment(school, chargeId, { ...overrides, id }).expect(204);
   return id;
+}
+
+export async function payChargeAtIndex(school: TestSchool, chargeIndex: number): Promise<void> {
+  const charges = await listStudentCharges(school);
+  await createPayment(school, charges[chargeIndex]?.id ?? '');
 }
 
 export async function runBillingJobAt(server: TestServer, isoTime: string): Promise<void> {

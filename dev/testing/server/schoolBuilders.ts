@@ -188,3 +188,9 @@ export async function createSchool(
     student: await createLinkedUser(server, { organizationId }, 'student', [studentId]),
   };
 }
+
+export async function withdrawStudent({ admin, path, studentId }: TestSchool): Promise<void> {
+  await admin
+    .put(`${path}/student-departure`, { studentIds: [studentId], status: 'withdrawn' })
+    .expect(204);
+}

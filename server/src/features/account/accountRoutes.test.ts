@@ -5,6 +5,7 @@ import {
   createListing,
   createOffer,
 } from '../../../../dev/testing/server/communityBuilders';
+import { readEmailedToken } from '../../../../dev/testing/server/readEmailedToken';
 import {
   createSchool,
   createSchoolRow,
@@ -29,14 +30,6 @@ async function signUp() {
     password: PASSWORD,
   });
   return { ...body, email, ...createTestClient(server.httpServer, body.accessToken) };
-}
-
-async function readEmailedToken(email) {
-  await server.runQueuedJobs();
-  return server
-    .listEmails(email)
-    .at(-1)
-    .text.match(/token=([\w-]+)/)[1];
 }
 
 async function createFeeCharge(school) {
@@ -151,7 +144,7 @@ describe('changing the email', () => {
   it('leaves the new address unverified', async () => {
     const user = await signUp();
     await user
-      .post('/auth/verify-email', { token: await readEmailedToken(user.email) })
+      .post('/auth/verify-email', { token: await readEmailedToken(server, user.email) })
       .expect(204);
     const email = generateEmail();
 
@@ -166,12 +159,14 @@ describe('changing the email', () => {
 
     await user.put('/me/email', { email, currentPassword: PASSWORD });
 
-    await user.post('/auth/verify-email', { token: await readEmailedToken(email) }).expect(204);
+    await user
+      .post('/auth/verify-email', { token: await readEmailedToken(server, email) })
+      .expect(204);
   });
 
   it('invalidates a link that was sent to the previous address', async () => {
     const user = await signUp();
-    const token = await readEmailedToken(user.email);
+    const token = await readEmailedToken(server, user.email);
 
     await user.put('/me/email', { email: generateEmail(), currentPassword: PASSWORD });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readEmailedToken } from '../../../../dev/testing/server/readEmailedToken';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 
 const server = setUpTestServer();
@@ -14,18 +15,10 @@ async function signUp() {
   return { email, ...body };
 }
 
-async function readEmailedToken(email) {
-  await server.runQueuedJobs();
-  return server
-    .listEmails(email)
-    .at(-1)
-    .text.match(/token=(\S+)/)[1];
-}
-
 async function requestResetToken(email) {
   await server.runQueuedJobs();
   await server.guest.post('/auth/forgot-password', { email });
-  return readEmailedToken(email);
+  return readEmailedToken(server, email);
 }
 
 const getCurrentUser = accessToken => server.guest.get('/me').auth(accessToken, { type: 'bearer' });
@@ -74,7 +67,7 @@ describe('sign-up', () => {
   it('verifies the address through the emailed link', async () => {
     const { email, accessToken } = await signUp();
 
-    await server.guest.post('/auth/verify-email', { token: await readEmailedToken(email) });
+    await server.guest.post('/auth/verify-email', { token: await readEmailedToken(server, email) });
 
     expect((await getCurrentUser(accessToken)).body.isEmailVerified).toBe(true);
   });

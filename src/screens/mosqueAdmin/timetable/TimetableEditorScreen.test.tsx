@@ -1,5 +1,5 @@
 import { PRAYER_TIMETABLE_PATHS } from '@riwaq/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../../dev/seed/seedIds';
 import {
   buildMembership,
@@ -9,6 +9,7 @@ import {
 import { buildEnteredDay, buildTimetable } from '../../../../dev/standIn/prayerFixtures';
 import { addTimetableRoutes } from '../../../../dev/standIn/timetableFixtures';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
+import { pressText } from '../../../../dev/testing/app/formActions';
 
 const ISHA_RULE = { prayer: 'isha', startDate: '2027-01-01', kind: 'fixed', time: '19:30' };
 
@@ -20,11 +21,6 @@ async function openScreen(pathSuffix, timetableOverrides) {
   addTimetableRoutes(app.server);
   await app.openPath(`/portal/${SEED_MOSQUE_ID}/prayer-times${pathSuffix}`);
   return app;
-}
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => void fireEvent.press(element));
 }
 
 async function openFriday() {

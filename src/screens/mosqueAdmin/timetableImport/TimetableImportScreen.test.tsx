@@ -1,16 +1,12 @@
 import { SPREADSHEET_PATHS, TIMETABLE_IMPORT_PATHS } from '@riwaq/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../../dev/seed/seedIds';
 import { buildMembership, buildUser } from '../../../../dev/standIn/accountFixtures';
 import { addTimetableRoutes, buildSpreadsheet } from '../../../../dev/standIn/timetableFixtures';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
+import { pressText } from '../../../../dev/testing/app/formActions';
 
 const LINES = ['Date,Fajr,Dhuhr', '2027-01-08,6:21,12:30', '2027-01-09,6:20,12:30'];
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => void fireEvent.press(element));
-}
 
 async function chooseFile(lines, byteCount = 100) {
   const app = createTestApp({
