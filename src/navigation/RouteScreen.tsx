@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/layout/Screen';
 import { ErrorBoundary } from '../components/states/ErrorBoundary';
@@ -7,6 +7,7 @@ import { ErrorState } from '../components/states/ErrorState';
 import { LoadingPlaceholder } from '../components/states/LoadingPlaceholder';
 import { loadCompleteCatalogue } from '../i18n/i18n';
 import { AccessGuard } from './AccessGuard';
+import { findRoute } from './routeRegistry';
 import type { RouteDefinition } from './routeTypes';
 import { RouteDefinitionContext } from './useRouteDefinition';
 
@@ -20,6 +21,14 @@ type ScreenComponent = ComponentType<{ route: object }>;
 
 const loadedScreens = new Map<RouteDefinition, ScreenComponent>();
 
+async function loadScreen(definition: RouteDefinition, routeName: string): Promise<void> {
+  const [component] = await Promise.all([
+    definition.loadScreen(),
+    STARTUP_ROUTE_NAMES.includes(routeName) ? undefined : loadCompleteCatalogue(),
+  ]);
+  loadedScreens.set(definition, component as ScreenComponent);
+}
+
 /** Unlike React.lazy, it loads again after a failure when it is remounted. */
 function LazyScreen({ definition }: { definition: RouteDefinition }): ReactNode {
   const { t } = useTranslation();
@@ -32,15 +41,19 @@ function LazyScreen({ definition }: { definition: RouteDefinition }): ReactNode 
       return;
     }
     const timer = setTimeout(() => setLoadState({ isDelayed: true }), PLACEHOLDER_DELAY_MS);
-    const isStartupRoute = STARTUP_ROUTE_NAMES.includes(route.name);
-    Promise.all([definition.loadScreen(), isStartupRoute ? undefined : loadCompleteCatalogue()])
-      .then(([component]) => {
-        loadedScreens.set(definition, component as ScreenComponent);
-        setLoadState({});
-      })
+    loadScreen(definition, route.name)
+      .then(() => setLoadState({}))
       .catch(error => setLoadState({ error }))
       .finally(() => clearTimeout(timer));
   }, [definition, route.name]);
+
+  useEffect(() => {
+    const preloadedRoute = findRoute(definition.preloadedRouteName);
+    if (preloadedRoute) {
+      // Opening the route loads it again and shows any error.
+      loadScreen(preloadedRoute, preloadedRoute.name).catch(() => undefined);
+    }
+  }, [definition]);
 
   if (loadState.error) {
     throw loadState.error;
@@ -57,7 +70,12 @@ function LazyScreen({ definition }: { definition: RouteDefinition }): ReactNode 
   );
 }
 
-export function RouteScreen({ definition }: { definition: RouteDefinition }): ReactNode {
+/** Memoized, because the navigator renders every screen in the stack on each navigation. */
+export const RouteScreen = memo(function RouteScreen({
+  definition,
+}: {
+  definition: RouteDefinition;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <RouteDefinitionContext value={definition}>
@@ -74,4 +92,4 @@ export function RouteScreen({ definition }: { definition: RouteDefinition }): Re
       </ErrorBoundary>
     </RouteDefinitionContext>
   );
-}
+});

@@ -54,6 +54,8 @@ export interface RouteDefinition<Props = never> {
   portalMenu?: PortalMenuEntry;
   /** For a tab: a hook that returns the number in its badge. */
   useBadgeCount?: () => number;
+  /** The route that is usually opened next, whose code loads with this one's. */
+  preloadedRouteName?: RouteName;
   loadScreen: () => Promise<(props: Props) => ReactNode>;
 }
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
   TEXT_VARIANTS,
+  type AppTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '../../constants/theme';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useStyles } from '../../hooks/useAppTheme';
 
 /** Arabic letters reach further above and below the line. */
 const ARABIC_LINE_HEIGHT_FACTOR = 1.15;
@@ -30,22 +31,43 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
-  const theme = useAppTheme();
-  const { fontSize, lineHeight, weight: defaultWeight } = TEXT_VARIANTS[variant];
-  const baseStyle: TextStyle = {
-    fontSize,
-    lineHeight: theme.isRightToLeft
-      ? Math.round(lineHeight * ARABIC_LINE_HEIGHT_FACTOR)
-      : lineHeight,
-    fontFamily: theme.fonts[weight ?? defaultWeight],
-    color: theme.colors[color],
-    textAlign: theme.textAlignments[align],
-  };
+  const styles = useStyles(createStyles);
   return (
     <Text
       maxFontSizeMultiplier={variant === 'display' ? 1.2 : 2}
       {...props}
-      style={[baseStyle, isNumeric && NUMERIC_STYLE, style]}
+      style={[
+        styles.variants[variant],
+        styles.weights[weight ?? TEXT_VARIANTS[variant].weight],
+        styles.colors[color],
+        styles.alignments[align],
+        isNumeric && NUMERIC_STYLE,
+        style,
+      ]}
     />
   );
+}
+
+function createStyleSheet<Name extends string, Value>(
+  valuesByName: Record<Name, Value>,
+  createStyle: (value: Value) => TextStyle,
+): Record<Name, TextStyle> {
+  const entries = Object.entries<Value>(valuesByName).map(([name, value]) => [
+    name,
+    createStyle(value),
+  ]);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+/** Style sheets, because an inline style is processed again for every text that is rendered. */
+function createStyles({ colors, fonts, textAlignments, isRightToLeft }: AppTheme) {
+  return {
+    variants: createStyleSheet(TEXT_VARIANTS, ({ fontSize, lineHeight }) => ({
+      fontSize,
+      lineHeight: isRightToLeft ? Math.round(lineHeight * ARABIC_LINE_HEIGHT_FACTOR) : lineHeight,
+    })),
+    weights: createStyleSheet(fonts, fontFamily => ({ fontFamily })),
+    colors: createStyleSheet(colors, color => ({ color })),
+    alignments: createStyleSheet(textAlignments, textAlign => ({ textAlign })),
+  };
 }

@@ -7,6 +7,8 @@ import { ScrollArea, ScrollEndPaddingContext, useRefreshControl } from '../layou
 
 /** An item counts as visible when it is wholly in view or covers this much of the viewport. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
+/** FlashList's default on a phone. Its default in a browser mounts twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
 
 export interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -96,6 +98,7 @@ export function VirtualList<Item>({
       onLoad={correctInitialOffset}
       // Scrolling back from initialIndex would jump each time an item is first measured.
       maintainVisibleContentPosition={{ disabled: initialIndex === undefined }}
+      drawDistance={DRAW_DISTANCE}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={onFirstVisibleItemChange && reportFirstVisibleItem}
       contentContainerStyle={{ paddingBottom }}

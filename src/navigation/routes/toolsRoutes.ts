@@ -25,6 +25,7 @@ export const TOOLS_ROUTES: RouteTable<ToolsRouteParams> = {
     ...TOOL_ROUTE,
     path: 'quran',
     titleKey: 'tools.quran.title',
+    preloadedRouteName: 'QuranReader',
     loadScreen: async () => (await import('../../screens/tools/quran/QuranScreen')).QuranScreen,
   },
   QuranReader: {

@@ -1,16 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/layout/Flex';
-import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
 import { useTimetableSources, type TimetableSource } from './useTimetableSources';
+
+// The sheet brings FlashList, which Home does not otherwise need.
+const LazyOptionSheet = lazy(async () => ({
+  default: (await import('../../components/overlays/OptionSheet')).OptionSheet<
+    TimetableSource['value']
+  >,
+}));
 
 export interface SourceSwitcherProps {
   source: TimetableSource;
@@ -56,13 +62,15 @@ export function SourceSwitcher({
         </AppText>
       </AnimatedPressable>
       {isOpen && (
-        <OptionSheet
-          title={t('home.showTimesFor')}
-          options={sources}
-          value={source.value}
-          onSelect={onSelect}
-          onClose={() => setIsOpen(false)}
-        />
+        <Suspense>
+          <LazyOptionSheet
+            title={t('home.showTimesFor')}
+            options={sources}
+            value={source.value}
+            onSelect={onSelect}
+            onClose={() => setIsOpen(false)}
+          />
+        </Suspense>
       )}
     </>
   );

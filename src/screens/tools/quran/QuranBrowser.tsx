@@ -1,5 +1,5 @@
 import { JUZ_LIST, SURAHS, type AyahReference } from '@riwaq/core';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { SearchField } from '../../../components/common/SearchField';
@@ -48,7 +48,8 @@ export const QuranBrowser = memo(function QuranBrowser({
   onOpen,
 }: QuranBrowserProps): ReactNode {
   const { t } = useTranslation();
-  const hasLastRead = useAppSelector(state => state.quran.lastRead !== null);
+  // Deferred, because it changes while the reader opens over this list.
+  const hasLastRead = useDeferredValue(useAppSelector(state => state.quran.lastRead !== null));
   const [query, setQuery] = useState('');
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('surahs');
 

@@ -1,5 +1,5 @@
 import type { AyahReference, Surah } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../../components/common/ListRow';
 import { ScriptureText } from '../../../components/quran/ScriptureText';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -12,7 +12,11 @@ interface SurahRowProps {
   onOpen: (reference: AyahReference) => void;
 }
 
-export function SurahRow({ surah, isHighlighted, onOpen }: SurahRowProps): ReactNode {
+export const SurahRow = memo(function SurahRow({
+  surah,
+  isHighlighted,
+  onOpen,
+}: SurahRowProps): ReactNode {
   const language = useLanguage();
   const { formatSurahName, describeSurah } = useQuranLabels();
   return (
@@ -37,4 +41,4 @@ export function SurahRow({ surah, isHighlighted, onOpen }: SurahRowProps): React
       onPress={() => onOpen({ surah: surah.number, ayah: 1 })}
     />
   );
-}
+});
