@@ -23,6 +23,7 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+CREATE INDEX ON sessions (expires_at);
 
 CREATE TABLE refresh_tokens (
   token_hash bytea PRIMARY KEY,

@@ -61,6 +61,7 @@ CREATE TABLE notification_preferences (
   is_enabled boolean NOT NULL,
   PRIMARY KEY (user_id, organization_id, channel)
 );
+CREATE INDEX ON notification_preferences (organization_id);
 
 -- Signing out deletes the session, and with it the device's token.
 CREATE TABLE push_tokens (

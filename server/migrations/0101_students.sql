@@ -93,6 +93,7 @@ CREATE TABLE applications (
 );
 CREATE INDEX ON applications (organization_id, status, submitted_at, id);
 CREATE INDEX ON applications (applicant_id);
+CREATE INDEX ON applications (student_id);
 CREATE UNIQUE INDEX applications_one_submitted_per_child
   ON applications (applicant_id, program_id, lower(student_name), date_of_birth)
   WHERE status = 'submitted';

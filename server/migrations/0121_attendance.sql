@@ -16,4 +16,4 @@ CREATE TABLE attendance (
   FOREIGN KEY (organization_id, subject_id) REFERENCES subjects (organization_id, id)
 );
 CREATE INDEX ON attendance (section_id, date);
-CREATE INDEX ON attendance (organization_id, date, status);
+CREATE INDEX ON attendance (organization_id);

@@ -43,6 +43,7 @@ CREATE TABLE assignment_results (
   FOREIGN KEY (organization_id, student_id) REFERENCES students (organization_id, id)
 );
 CREATE INDEX ON assignment_results (student_id);
+CREATE INDEX ON assignment_results (organization_id);
 
 CREATE TABLE recognitions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

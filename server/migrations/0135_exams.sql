@@ -27,6 +27,7 @@ CREATE TABLE marks (
   FOREIGN KEY (organization_id, section_id) REFERENCES sections (organization_id, id)
 );
 CREATE INDEX ON marks (exam_id, section_id, subject_id);
+CREATE INDEX ON marks (organization_id, section_id);
 
 -- A school without rows uses DEFAULT_GRADES.
 CREATE TABLE grades (

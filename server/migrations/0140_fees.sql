@@ -65,4 +65,5 @@ CREATE TABLE fee_payments (
   FOREIGN KEY (organization_id, charge_id) REFERENCES fee_charges (organization_id, id)
 );
 CREATE INDEX ON fee_payments (charge_id);
+CREATE INDEX ON fee_payments (recorded_by);
 CREATE INDEX ON fee_payments (organization_id, paid_on, receipt_number) INCLUDE (amount, reversed_on);

@@ -40,4 +40,5 @@ CREATE TABLE interviews (
 CREATE INDEX ON interviews (teacher_id, starts_at, id);
 CREATE INDEX ON interviews (student_id, starts_at);
 CREATE INDEX ON interviews (parent_id);
+CREATE INDEX ON interviews (organization_id);
 CREATE INDEX ON interviews (next_reminder_at) WHERE next_reminder_at IS NOT NULL;

@@ -2,7 +2,9 @@ import { Command } from 'commander';
 import { migrateDatabase } from './database/migrateDatabase';
 import { runWithDatabase } from './database/runWithDatabase';
 import { exitWithError } from './exitWithError';
-import { SERVER_FEATURES } from './features';
+import { importMosquesCommand } from './features/finder/import/importMosquesCommand';
+import { grantOperatorCommand } from './features/onboarding/grantOperatorCommand';
+import { previewTimetableCommand } from './features/timetableImport/previewTimetableCommand';
 
 const program = new Command('npm run admin --').description('Riwaq operator commands');
 
@@ -14,8 +16,8 @@ program
     console.log(`Applied migrations: ${migrationNames.join(', ') || 'none'}`);
   });
 
-for (const command of SERVER_FEATURES.flatMap(feature => feature.commands ?? [])) {
-  program.addCommand(command);
-}
+program.addCommand(grantOperatorCommand);
+program.addCommand(importMosquesCommand);
+program.addCommand(previewTimetableCommand);
 
 program.parseAsync().catch(exitWithError);

@@ -30,19 +30,21 @@ import { timetableImportFeature } from './timetableImport';
 import { verdictsFeature } from './verdicts';
 import type { ServerFeature } from './serverFeature';
 
+/** Express tries routes in order of registration, so the most requested areas come first. */
 export const SERVER_FEATURES: ServerFeature[] = [
-  authFeature,
   currentUserFeature,
+  finderFeature,
+  messagesFeature,
+  attendanceFeature,
+  authFeature,
   citiesFeature,
   organizationsFeature,
-  finderFeature,
   onboardingFeature,
   teamFeature,
   profileFeature,
   timetableFeature,
   timetableImportFeature,
   outletsFeature,
-  messagesFeature,
   eventsFeature,
   carpoolFeature,
   ideasFeature,
@@ -52,7 +54,6 @@ export const SERVER_FEATURES: ServerFeature[] = [
   schoolFeature,
   studentsFeature,
   scheduleFeature,
-  attendanceFeature,
   lessonsFeature,
   examsFeature,
   feesFeature,

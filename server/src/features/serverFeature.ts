@@ -1,4 +1,3 @@
-import type { Command } from 'commander';
 import type { Router } from 'express';
 import type { Job } from '../jobs/jobQueue';
 import type { ServerContext } from '../serverContext';
@@ -12,6 +11,4 @@ export interface ServerFeature {
   /** Mounted at the root, before the web app. */
   pageRoutes?: RouteRegistrar[];
   jobs?: Job<never>[];
-  /** Subcommands of `npm run admin`. */
-  commands?: Command[];
 }

@@ -17,10 +17,11 @@ export function listRegistersByDate(
   return queryRows(
     database,
     `SELECT organization_id AS "organizationId", section_id AS "sectionId",
-            subject_id AS "subjectId", date, ${ATTENDANCE_COUNTS_JSON} AS counts
-     FROM attendance
-     WHERE organization_id = $1 AND date = $2
-     GROUP BY organization_id, section_id, subject_id, date`,
+            subject_id AS "subjectId", date,
+            json_build_object('present', present, 'absent', absent, 'late', late, 'excused', excused)
+              AS counts
+     FROM register_counts
+     WHERE organization_id = $1 AND date = $2 AND present + absent + late + excused > 0`,
     [organizationId, date],
   );
 }

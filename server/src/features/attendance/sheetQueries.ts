@@ -1,7 +1,7 @@
 import type { AttendanceSave, AttendanceSheet, RegisterKey } from '@riwaq/core';
 import { executeStatement, queryRow, type Database } from '../../database/queries';
 
-type StoredSheet = Omit<AttendanceSheet, 'canRecord'>;
+export type StoredSheet = Omit<AttendanceSheet, 'canRecord'>;
 
 /** Every statement in this file takes these as $1 to $4. */
 function toKeyValues({ organizationId, sectionId, date, subjectId }: RegisterKey): unknown[] {

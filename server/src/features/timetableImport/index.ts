@@ -1,9 +1,7 @@
 import { registerSpreadsheetRoutes } from '../../spreadsheets/spreadsheetRoutes';
 import type { ServerFeature } from '../serverFeature';
-import { previewTimetableCommand } from './previewTimetableCommand';
 import { registerTimetableImportRoutes } from './timetableImportRoutes';
 
 export const timetableImportFeature: ServerFeature = {
   apiRoutes: [registerSpreadsheetRoutes, registerTimetableImportRoutes],
-  commands: [previewTimetableCommand],
 };
