@@ -7,7 +7,6 @@ import type {
   TakenRegister,
 } from '@riwaq/core';
 import { queryRows, type Database } from '../../database/queries';
-import { ATTENDANCE_COUNTS_JSON } from './attendanceSql';
 
 export function listRegistersByDate(
   database: Database,
