@@ -23,7 +23,7 @@ type RosterImportArguments = RosterImportInput & { organizationId: string };
 const ENROLMENT_TAGS = ['Student', 'School'];
 
 const studentRecordsApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ENROLMENT_TAGS })
+  .enhanceEndpoints({ addTagTypes: [...ENROLMENT_TAGS, 'Interview'] })
   .injectEndpoints({
     endpoints: build => ({
       getStudentProfile: build.query<StudentProfile, StudentKey>({
@@ -117,7 +117,7 @@ export function recordDepartures(organizationId: string, input: StudentDeparture
     path: buildPath(STUDENT_PATHS.departure, { organizationId }),
     body: input,
     label: t(`students.departure.${input.status}.submit`, { count: input.studentIds.length }),
-    invalidatedTags: ENROLMENT_TAGS,
+    invalidatedTags: [...ENROLMENT_TAGS, 'Interview'],
   });
 }
 

@@ -115,6 +115,21 @@ export function listUpcomingInterviewsByUser(
   );
 }
 
+export function listUpcomingInterviewsByStudents(
+  database: Database,
+  organizationId: string,
+  studentIds: string[],
+  now: Date,
+): Promise<Interview[]> {
+  return queryRows(
+    database,
+    `${INTERVIEWS_SQL}
+     WHERE interviews.organization_id = $1 AND student_id = ANY($2) AND ends_at > $3
+       AND interviews.status IN ('proposed', 'confirmed')`,
+    [organizationId, studentIds, now],
+  );
+}
+
 /** Undefined when `id` belongs to an interview of another teacher or student. */
 export function upsertInterview(
   database: Database,

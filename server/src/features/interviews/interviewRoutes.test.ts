@@ -6,6 +6,7 @@ import {
   createSchool,
   createSchoolRow,
   createStudent,
+  withdrawStudent,
 } from '../../../../dev/testing/server/schoolBuilders';
 import { testSchoolPermissions } from '../../../../dev/testing/server/schoolPermissions';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
@@ -303,6 +304,28 @@ describe('with 10:00 to 10:10 proposed', () => {
     await school.admin.delete(`${school.path}/team/members/${school.classTeacher.id}/teacher`);
 
     expect(await listPushTitles(school.parent)).toContain('Interview cancelled');
+  });
+
+  it.each(['withdrawn', 'alumni'])('is cancelled when the student becomes %s', async status => {
+    await school.admin.put(`${school.path}/student-departure`, {
+      studentIds: [school.studentId],
+      status,
+    });
+
+    expect((await getFamilyAgenda()).interviews).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('tells the teacher once when the student is withdrawn twice', async () => {
+    await withdrawStudent(school);
+    await withdrawStudent(school);
+
+    expect(await listPushTitles(school.classTeacher)).toEqual(['Interview cancelled']);
+  });
+
+  it('stays proposed when another student is withdrawn', async () => {
+    await withdrawStudent({ ...school, studentId: await createStudent(server, school) });
+
+    expect((await getFamilyAgenda()).interviews).toMatchObject([{ status: 'proposed' }]);
   });
 
   it('is kept as cancelled when the teacher deletes their account', async () => {

@@ -1,9 +1,11 @@
 import { isInterviewOpen, isInterviewUpcoming, type Interview } from '@riwaq/core';
 import type { PoolClient } from 'pg';
+import type { OrganizationAccess } from '../../http/authorization';
 import { ConflictError, requireFound } from '../../http/httpErrors';
 import type { InterviewAccess } from './interviewAuthorization';
 import {
   findInterview,
+  listUpcomingInterviewsByStudents,
   listUpcomingInterviewsByUser,
   updateInterviewStatus,
 } from './interviewQueries';
@@ -94,6 +96,24 @@ export async function cancelInterviewsOfTeacher(
     if (interview.organizationId === organizationId && interview.teacherId === teacherId) {
       await recordCancellation(client, interview, teacherId, now);
     }
+  }
+}
+
+/** Call it when the students withdraw or graduate. */
+export async function cancelInterviewsOfStudents(
+  client: PoolClient,
+  { organizationId, userId }: OrganizationAccess,
+  studentIds: string[],
+  now: Date,
+): Promise<void> {
+  const interviews = await listUpcomingInterviewsByStudents(
+    client,
+    organizationId,
+    studentIds,
+    now,
+  );
+  for (const interview of interviews) {
+    await recordCancellation(client, interview, userId, now);
   }
 }
 

@@ -16,6 +16,7 @@ import {
   NotFoundError,
   requireFound,
 } from '../../http/httpErrors';
+import { cancelInterviewsOfStudents } from '../interviews/statusService';
 import { findOpenSection, type OccupiedSection } from '../school/classQueries';
 import { endEnrolments, startEnrolments, updateFirstJoiningDate } from './enrolmentQueries';
 import { deleteUnassignedGuardians } from './guardianQueries';
@@ -116,11 +117,13 @@ export async function migrateStudents(
 /** Withdraws or graduates the students. One who has already left is unchanged. */
 export async function recordDepartures(
   client: PoolClient,
-  { organizationId, today }: OrganizationAccess,
+  access: OrganizationAccess,
   { studentIds, status }: StudentDepartureInput,
+  now: Date,
 ): Promise<void> {
-  await requireStudents(client, organizationId, studentIds);
-  await endEnrolments(client, studentIds, status, today);
+  await requireStudents(client, access.organizationId, studentIds);
+  await endEnrolments(client, studentIds, status, access.today);
+  await cancelInterviewsOfStudents(client, access, studentIds, now);
 }
 
 export async function reenrolStudent(

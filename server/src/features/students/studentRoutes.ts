@@ -27,7 +27,7 @@ import {
 import { getStudentProfile } from './studentQueries';
 
 export function registerStudentRoutes(router: Router, context: ServerContext): void {
-  const { pool } = context;
+  const { pool, clock } = context;
 
   router.get(STUDENT_PATHS.student, async (request, response) => {
     const access = await requireSchoolStaff(context, request);
@@ -78,7 +78,7 @@ export function registerStudentRoutes(router: Router, context: ServerContext): v
     const access = await requireSchoolAdmin(context, request);
     const input = studentDepartureSchema.parse(request.body);
     await runWithBilling(pool, { ...access, studentIds: input.studentIds }, client =>
-      recordDepartures(client, access, input),
+      recordDepartures(client, access, input, clock.getNow()),
     );
     response.sendStatus(204);
   });
