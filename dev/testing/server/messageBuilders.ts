@@ -39,3 +39,9 @@ export function sendTestMessage(
     ),
   );
 }
+
+/** Runs the queued jobs first. */
+export async function listPushTitles(server: TestServer, user: TestUser): Promise<string[]> {
+  await server.runQueuedJobs();
+  return server.listPushes(user.id).map(push => push.title);
+}

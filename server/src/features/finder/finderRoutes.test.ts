@@ -1,8 +1,14 @@
 import { calculateDestination, calculateDistanceKm, FINDER_RADII_KM } from '@riwaq/core';
 import fc from 'fast-check';
 import { insertRows } from '../../../../dev/seed/insertRows';
-import { buildEnteredDay, LONDON } from '../../../../dev/standIn/prayerFixtures';
-import { createOrganization, createPrayerDays } from '../../../../dev/testing/server/builders';
+import { LONDON } from '../../../../dev/standIn/prayerFixtures';
+import { createOrganization } from '../../../../dev/testing/server/builders';
+import {
+  createAtDistance,
+  listAllResults,
+  listNames,
+  requestPage,
+} from '../../../../dev/testing/server/finderBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 
 const server = setUpTestServer();
@@ -14,63 +20,29 @@ async function deleteOrganizations() {
   await server.pool.query('DELETE FROM organizations');
 }
 
-function createAtDistance(distanceKm, columns = {}) {
-  return createOrganization(server, {
-    ...calculateDestination(LONDON, 90, distanceKm),
-    ...columns,
-  });
-}
-
-function buildAsrRules(time) {
-  return [{ prayer: 'asr', startDate: '2027-01-01', kind: 'fixed', time }];
-}
-
-function requestPage(search = {}) {
-  return server.guest.get('/organizations', { ...DEFAULT_SEARCH, ...search });
-}
-
-async function listAllResults(search = {}) {
-  const results = [];
-  let cursor = '';
-  do {
-    const { body } = await requestPage({ ...search, cursor }).expect(200);
-    results.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return results;
-}
-
-async function listNames(search = {}) {
-  return (await listAllResults(search)).map(result => result.name);
-}
-
-async function getUpcomingPrayer() {
-  return (await listAllResults())[0].upcomingPrayer;
-}
-
 describe('distance', () => {
   it('lists the organizations within radiusKm, nearest first', async () => {
-    await createAtDistance(4.99, { name: 'Far' });
-    await createAtDistance(0.6, { name: 'Near' });
-    await createAtDistance(5.01, { name: 'Outside' });
+    await createAtDistance(server, 4.99, { name: 'Far' });
+    await createAtDistance(server, 0.6, { name: 'Near' });
+    await createAtDistance(server, 5.01, { name: 'Outside' });
 
-    expect(await listAllResults()).toMatchObject([
+    expect(await listAllResults(server)).toMatchObject([
       { name: 'Near', distanceKm: expect.closeTo(0.6) },
       { name: 'Far', distanceKm: expect.closeTo(4.99) },
     ]);
   });
 
   it('pages through organizations at one position without repeating any', async () => {
-    await Promise.all(Array.from({ length: 65 }, () => createAtDistance(1)));
+    await Promise.all(Array.from({ length: 65 }, () => createAtDistance(server, 1)));
 
-    const ids = (await listAllResults()).map(result => result.id);
+    const ids = (await listAllResults(server)).map(result => result.id);
 
     expect([ids.length, new Set(ids).size]).toEqual([65, 65]);
   });
 
   it('counts matches beyond the first page', async () => {
-    await Promise.all(Array.from({ length: 31 }, () => createAtDistance(1)));
-    await createAtDistance(6);
+    await Promise.all(Array.from({ length: 31 }, () => createAtDistance(server, 1)));
+    await createAtDistance(server, 6);
 
     const { body } = await server.guest.get('/organization-count', DEFAULT_SEARCH);
 
@@ -117,7 +89,7 @@ describe('distance', () => {
             calculateDistanceKm(search, first) - calculateDistanceKm(search, second),
         )
         .map(mosque => mosque.name);
-      expect(await listNames(search)).toEqual(expectedNames);
+      expect(await listNames(server, search)).toEqual(expectedNames);
     });
 
     await fc.assert(property, { seed: 1448, numRuns: 12 });
@@ -126,28 +98,28 @@ describe('distance', () => {
 
 describe('filters', () => {
   it.each(['pending', 'unlisted'])('omits a %s organization', async status => {
-    await createAtDistance(1, { listing_status: status });
+    await createAtDistance(server, 1, { listing_status: status });
 
-    expect(await listNames()).toEqual([]);
+    expect(await listNames(server)).toEqual([]);
   });
 
   it('filters by type', async () => {
-    await createAtDistance(1);
-    await createAtDistance(2, { name: 'Noor Academy', type: 'school' });
+    await createAtDistance(server, 1);
+    await createAtDistance(server, 2, { name: 'Noor Academy', type: 'school' });
 
-    expect(await listNames({ type: 'school' })).toEqual(['Noor Academy']);
+    expect(await listNames(server, { type: 'school' })).toEqual(['Noor Academy']);
   });
 
   it('requires every requested facility', async () => {
-    const partial = await createAtDistance(1);
-    const complete = await createAtDistance(2, { name: 'Complete' });
+    const partial = await createAtDistance(server, 1);
+    const complete = await createAtDistance(server, 2, { name: 'Complete' });
     await insertRows(server.pool, 'facilities', [
       { organization_id: partial.id, kind: 'parking', sort_index: 0 },
       { organization_id: complete.id, kind: 'parking', sort_index: 0 },
       { organization_id: complete.id, kind: 'wudu', sort_index: 1 },
     ]);
 
-    expect(await listNames({ facilities: 'wudu,parking' })).toEqual(['Complete']);
+    expect(await listNames(server, { facilities: 'wudu,parking' })).toEqual(['Complete']);
   });
 });
 
@@ -163,37 +135,45 @@ describe('text search', () => {
     ['мечеть', 'Соборная Мечеть'],
     ['มัสยิด', 'มัสยิดกลาง'],
   ])('matches "%s" with "%s"', async (query, name) => {
-    await createAtDistance(1, { name });
-    await createAtDistance(2, { name: 'Darul Ilm' });
+    await createAtDistance(server, 1, { name });
+    await createAtDistance(server, 2, { name: 'Darul Ilm' });
 
-    expect(await listNames({ query })).toEqual([name]);
+    expect(await listNames(server, { query })).toEqual([name]);
   });
 
   it('matches the address', async () => {
-    await createAtDistance(1, { name: 'Darul Ilm', address: '51 Orchard Road' });
+    await createAtDistance(server, 1, { name: 'Darul Ilm', address: '51 Orchard Road' });
 
-    expect(await listNames({ query: 'orchard' })).toEqual(['Darul Ilm']);
+    expect(await listNames(server, { query: 'orchard' })).toEqual(['Darul Ilm']);
   });
 
   it.each(['ilm%', 'ilm\\', '(ilm)'])('ignores the punctuation in "%s"', async query => {
-    await createAtDistance(1, { name: 'Darul Ilm' });
+    await createAtDistance(server, 1, { name: 'Darul Ilm' });
 
-    expect(await listNames({ query })).toEqual(['Darul Ilm']);
+    expect(await listNames(server, { query })).toEqual(['Darul Ilm']);
   });
 
   it('searches everywhere without radiusKm', async () => {
-    await createAtDistance(1);
-    await createAtDistance(17_000, { name: 'Harbour Mosque' });
+    await createAtDistance(server, 1);
+    await createAtDistance(server, 17_000, { name: 'Harbour Mosque' });
 
-    expect(await listNames({ query: 'harbour', radiusKm: undefined })).toEqual(['Harbour Mosque']);
+    expect(await listNames(server, { query: 'harbour', radiusKm: undefined })).toEqual([
+      'Harbour Mosque',
+    ]);
   });
 });
 
 describe('parameters', () => {
   it('treats empty parameters as absent', async () => {
-    await createAtDistance(1);
+    await createAtDistance(server, 1);
 
-    const names = await listNames({ radiusKm: '', query: '', type: '', facilities: '', sort: '' });
+    const names = await listNames(server, {
+      radiusKm: '',
+      query: '',
+      type: '',
+      facilities: '',
+      sort: '',
+    });
 
     expect(names).toEqual(['Masjid an-Noor']);
   });
@@ -207,101 +187,6 @@ describe('parameters', () => {
     { cursor: 'invalid' },
     { sort: 'iqamah', radiusKm: '' },
   ])('refuses %o', async search => {
-    expect((await requestPage(search)).status).toBe(400);
-  });
-});
-
-describe('upcoming prayer', () => {
-  it('is the next entered iqamah', async () => {
-    const { id } = await createAtDistance(1);
-    await createPrayerDays(server, id, [
-      buildEnteredDay('2027-01-07', { asr: ['13:52', '14:15'] }),
-    ]);
-
-    expect(await getUpcomingPrayer()).toEqual({
-      prayer: 'asr',
-      kind: 'iqamah',
-      time: '14:15',
-      instant: '2027-01-07T14:15:00.000Z',
-      isCalculated: false,
-    });
-  });
-
-  it('is a calculated adhan when the mosque has entered nothing', async () => {
-    await createAtDistance(1, { is_claimed: false });
-
-    expect(await getUpcomingPrayer()).toMatchObject({
-      prayer: 'asr',
-      kind: 'adhan',
-      isCalculated: true,
-    });
-  });
-
-  it('is not Friday’s Jumu’ah on Thursday afternoon', async () => {
-    await createAtDistance(1, {
-      jumuah_schedules: [{ startDate: '2027-01-01', endDate: null, times: ['13:15'] }],
-    });
-
-    expect((await getUpcomingPrayer()).prayer).toBe('asr');
-  });
-
-  it('is null for a school', async () => {
-    await createAtDistance(1, { type: 'school' });
-
-    expect(await getUpcomingPrayer()).toBeNull();
-  });
-
-  it('advances once the cached prayer has started', async () => {
-    await createAtDistance(1, { iqamah_rules: buildAsrRules('14:15') });
-    await getUpcomingPrayer();
-
-    server.clock.setTime('2027-01-07T14:15:00Z');
-
-    expect((await getUpcomingPrayer()).prayer).toBe('maghrib');
-  });
-
-  it('reflects an edit made after it was cached', async () => {
-    await createAtDistance(1, { iqamah_rules: buildAsrRules('14:15') });
-    await getUpcomingPrayer();
-
-    await server.pool.query('UPDATE organizations SET iqamah_rules = $1', [
-      JSON.stringify(buildAsrRules('14:45')),
-    ]);
-
-    expect((await getUpcomingPrayer()).time).toBe('14:45');
-  });
-});
-
-describe('sort by iqamah', () => {
-  it('puts the soonest iqamah first even when 35 mosques are nearer', async () => {
-    await Promise.all(
-      Array.from({ length: 35 }, () =>
-        createAtDistance(1, { iqamah_rules: buildAsrRules('14:30') }),
-      ),
-    );
-    await createAtDistance(4, { name: 'Soonest', iqamah_rules: buildAsrRules('14:00') });
-
-    const { body } = await requestPage({ sort: 'iqamah' });
-
-    expect(body.items[0].name).toBe('Soonest');
-  });
-
-  it('keeps the order across pages', async () => {
-    const times = Array.from({ length: 40 }, (_, index) => `14:${index + 10}`);
-    await Promise.all(
-      times.map((time, index) =>
-        createAtDistance(4.5 - index / 10, { name: time, iqamah_rules: buildAsrRules(time) }),
-      ),
-    );
-
-    expect(await listNames({ sort: 'iqamah' })).toEqual(times);
-  });
-
-  it('lists organizations without an iqamah last, nearest first', async () => {
-    await createAtDistance(2, { name: 'School', type: 'school' });
-    await createAtDistance(1, { name: 'Calculated', is_claimed: false });
-    await createAtDistance(3, { name: 'Iqamah', iqamah_rules: buildAsrRules('14:30') });
-
-    expect(await listNames({ sort: 'iqamah' })).toEqual(['Iqamah', 'Calculated', 'School']);
+    expect((await requestPage(server, search)).status).toBe(400);
   });
 });
