@@ -83,4 +83,6 @@ export async function runServer(clock: Clock): Promise<void> {
   await Promise.all([closeHttpServer(server), worker.stop()]);
   context.mailer.close();
   await Promise.all([context.pool.end(), jobPool.end()]);
+  // An idle PDF rendering process would otherwise keep this one alive.
+  process.exit(0);
 }

@@ -18,7 +18,10 @@ type Actor =
 type ActorRequest = [client: TestClient, pathParameters: Record<string, string>];
 
 export interface RouteAccess extends ApiRoute {
-  statuses: Record<Actor, number>;
+  /** Keyed by actor. */
+  statuses: Record<string, number>;
+  /** Those who lack the role. A 403 with another code, such as ALUMNI_ONLY, follows that check. */
+  forbiddenActors: string[];
 }
 
 const ROUTES_HEADING = '## Routes';
@@ -62,16 +65,19 @@ export async function measureRouteAccess(server: TestServer): Promise<RouteAcces
   const actorRequests = Object.entries(await createActorRequests(server));
   const routes: RouteAccess[] = [];
   for (const route of listApiRoutes(server)) {
-    const statusEntries = actorRequests.map(async ([actor, [client, pathParameters]]) => {
+    const requests = actorRequests.map(async ([actor, [client, pathParameters]]) => {
       const response = await client[route.method](buildSamplePath(route, pathParameters));
-      return [actor, response.status];
+      return [actor, response] as const;
     });
-    routes.push({ ...route, statuses: Object.fromEntries(await Promise.all(statusEntries)) });
+    const responses = await Promise.all(requests);
+    const statuses = Object.fromEntries(responses.map(([actor, { status }]) => [actor, status]));
+    const forbiddenActors = responses.filter(([, { body }]) => body.error?.code === 'FORBIDDEN').map(([actor]) => actor);
+    routes.push({ ...route, statuses, forbiddenActors });
   }
   return routes;
 }
 
-function describeAccess({ statuses }: RouteAccess): string {
+function describeAccess({ statuses, forbiddenActors }: RouteAccess): string {
   if (statuses.guest !== 401) {
     return 'public';
   }
@@ -79,7 +85,7 @@ function describeAccess({ statuses }: RouteAccess): string {
     return 'signed in';
   }
   return Object.entries(ROLE_LABELS)
-    .filter(([actor]) => statuses[actor as Actor] !== 403)
+    .filter(([actor]) => !forbiddenActors.includes(actor))
     .map(([, label]) => label)
     .join(', ');
 }

@@ -9,9 +9,9 @@ import {
   type Language,
 } from '@riwaq/core';
 import type { Response, Router } from 'express';
+import type { Pool } from 'pg';
 import { requireRole, type OrganizationAccess } from '../../http/authorization';
 import { ConflictError, requireFound } from '../../http/httpErrors';
-import { sendPdf } from '../../pdf/sendPdf';
 import type { ServerContext } from '../../serverContext';
 import {
   requireSchoolStaff,
@@ -19,18 +19,18 @@ import {
   requireStudentAccess,
 } from '../school/schoolAuthorization';
 import { createReportCardsTable } from './createReportCardsTable';
-import { renderInWorker } from './pdf/renderInWorker';
 import { findTermReportCards, type TermReportCards } from './reportCardQueries';
 import { REPORT_TEXTS } from './reportTexts';
+import { sendReportPdf } from './sendReportPdf';
 import { assertWithinPdfLimit, sendReportTable } from './sendReportTable';
 import { getRegisterNames } from './tableReportQueries';
 
 // A report card shows every subject, so among teachers only the class teacher may read it.
 const CLASS_TEACHER_RIGHT = 'canTakeDailyAttendance';
 
-async function sendReportCardsPdf(
+async function sendReportCardsPdf(pool: Pool,
   response: Response,
-  { organizationName }: OrganizationAccess,
+  { organizationName, userId }: OrganizationAccess,
   reportCards: TermReportCards,
   language: Language,
 ): Promise<void> {
@@ -38,8 +38,8 @@ async function sendReportCardsPdf(
     throw new ConflictError('NOT_ENROLLED_IN_TERM', { termName: reportCards.term.name });
   }
   assertWithinPdfLimit(reportCards.cards.length, MAX_PDF_REPORT_CARD_COUNT);
-  const pdf = await renderInWorker({ organizationName, language, reportCards });
-  sendPdf(response, REPORT_TEXTS[language].reportCard, pdf);
+  const fileName = REPORT_TEXTS[language].reportCard;
+  await sendReportPdf(pool, response, { userId, fileName }, { organizationName, language, reportCards });
 }
 
 export function registerReportCardRoutes(router: Router, context: ServerContext): void {
@@ -55,11 +55,11 @@ export function registerReportCardRoutes(router: Router, context: ServerContext)
       'term',
     );
     if (output.format === 'pdf') {
-      await sendReportCardsPdf(response, access, reportCards, output.language);
+      await sendReportCardsPdf(pool, response, access, reportCards, output.language);
       return;
     }
     const section = await getRegisterNames(pool, filter.sectionId, null);
-    await sendReportTable(
+    await sendReportTable(pool, 
       response,
       access,
       createReportCardsTable(reportCards, section, output.language),
@@ -83,6 +83,6 @@ export function registerReportCardRoutes(router: Router, context: ServerContext)
       await findTermReportCards(pool, access.organizationId, termId, filter),
       'term',
     );
-    await sendReportCardsPdf(response, access, reportCards, language);
+    await sendReportCardsPdf(pool, response, access, reportCards, language);
   });
 }

@@ -1,9 +1,9 @@
 import { MAX_PDF_ROW_COUNT, type Language, type ReportFormat, type ReportTable } from '@riwaq/core';
 import type { Response } from 'express';
+import type { Pool } from 'pg';
 import type { OrganizationAccess } from '../../http/authorization';
 import { BadRequestError } from '../../http/httpErrors';
-import { sendPdf } from '../../pdf/sendPdf';
-import { renderInWorker } from './pdf/renderInWorker';
+import { sendReportPdf } from './sendReportPdf';
 import { serializeCsv } from './serializeCsv';
 
 export function assertWithinPdfLimit(itemCount: number, limit: number): void {
@@ -12,15 +12,15 @@ export function assertWithinPdfLimit(itemCount: number, limit: number): void {
   }
 }
 
-export async function sendReportTable(
+export async function sendReportTable(pool: Pool,
   response: Response,
-  { organizationName }: OrganizationAccess,
+  { organizationName, userId }: OrganizationAccess,
   table: ReportTable,
   { format, language }: { format: ReportFormat; language: Language },
 ): Promise<void> {
   if (format === 'pdf') {
     assertWithinPdfLimit(table.rows.length, MAX_PDF_ROW_COUNT);
-    sendPdf(response, table.title, await renderInWorker({ organizationName, language, table }));
+    await sendReportPdf(pool, response, { userId, fileName: table.title }, { organizationName, language, table });
   } else if (format === 'csv') {
     response.attachment(`${table.title}.csv`).send(serializeCsv(table));
   } else {

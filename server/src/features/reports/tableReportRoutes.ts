@@ -58,7 +58,7 @@ export function registerTableReportRoutes(router: Router, context: ServerContext
       period: formatReportPeriod(query, output.language),
     };
     const table = createAttendanceTable(students, scope, output.language);
-    await sendReportTable(response, access, table, output);
+    await sendReportTable(pool, response, access, table, output);
   });
 
   router.get(SCHOOL_REPORT_PATHS.examResults, async (request, response) => {
@@ -70,7 +70,7 @@ export function registerTableReportRoutes(router: Router, context: ServerContext
     };
     const rights = await requireSectionRight(pool, access, 'canReadRoster', key);
     const table = createExamResultsTable(await getSectionMarks(pool, key, rights), output.language);
-    await sendReportTable(response, access, table, output);
+    await sendReportTable(pool, response, access, table, output);
   });
 
   router.get(SCHOOL_REPORT_PATHS.feeArrears, async (request, response) => {
@@ -87,6 +87,6 @@ export function registerTableReportRoutes(router: Router, context: ServerContext
       period: formatCalendarDate(access.today, 'dayMonthYear', output.language),
     };
     const table = createArrearsTable(students, currency, scope, output.language);
-    await sendReportTable(response, access, table, output);
+    await sendReportTable(pool, response, access, table, output);
   });
 }
