@@ -71,7 +71,9 @@ export async function measureRouteAccess(server: TestServer): Promise<RouteAcces
     });
     const responses = await Promise.all(requests);
     const statuses = Object.fromEntries(responses.map(([actor, { status }]) => [actor, status]));
-    const forbiddenActors = responses.filter(([, { body }]) => body.error?.code === 'FORBIDDEN').map(([actor]) => actor);
+    const forbiddenActors = responses
+      .filter(([, { body }]) => body.error?.code === 'FORBIDDEN')
+      .map(([actor]) => actor);
     routes.push({ ...route, statuses, forbiddenActors });
   }
   return routes;

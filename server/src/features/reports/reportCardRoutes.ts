@@ -28,7 +28,8 @@ import { getRegisterNames } from './tableReportQueries';
 // A report card shows every subject, so among teachers only the class teacher may read it.
 const CLASS_TEACHER_RIGHT = 'canTakeDailyAttendance';
 
-async function sendReportCardsPdf(pool: Pool,
+async function sendReportCardsPdf(
+  pool: Pool,
   response: Response,
   { organizationName, userId }: OrganizationAccess,
   reportCards: TermReportCards,
@@ -39,7 +40,12 @@ async function sendReportCardsPdf(pool: Pool,
   }
   assertWithinPdfLimit(reportCards.cards.length, MAX_PDF_REPORT_CARD_COUNT);
   const fileName = REPORT_TEXTS[language].reportCard;
-  await sendReportPdf(pool, response, { userId, fileName }, { organizationName, language, reportCards });
+  await sendReportPdf(
+    pool,
+    response,
+    { userId, fileName },
+    { organizationName, language, reportCards },
+  );
 }
 
 export function registerReportCardRoutes(router: Router, context: ServerContext): void {
@@ -59,7 +65,8 @@ export function registerReportCardRoutes(router: Router, context: ServerContext)
       return;
     }
     const section = await getRegisterNames(pool, filter.sectionId, null);
-    await sendReportTable(pool, 
+    await sendReportTable(
+      pool,
       response,
       access,
       createReportCardsTable(reportCards, section, output.language),

@@ -12,7 +12,8 @@ export function assertWithinPdfLimit(itemCount: number, limit: number): void {
   }
 }
 
-export async function sendReportTable(pool: Pool,
+export async function sendReportTable(
+  pool: Pool,
   response: Response,
   { organizationName, userId }: OrganizationAccess,
   table: ReportTable,
@@ -20,7 +21,12 @@ export async function sendReportTable(pool: Pool,
 ): Promise<void> {
   if (format === 'pdf') {
     assertWithinPdfLimit(table.rows.length, MAX_PDF_ROW_COUNT);
-    await sendReportPdf(pool, response, { userId, fileName: table.title }, { organizationName, language, table });
+    await sendReportPdf(
+      pool,
+      response,
+      { userId, fileName: table.title },
+      { organizationName, language, table },
+    );
   } else if (format === 'csv') {
     response.attachment(`${table.title}.csv`).send(serializeCsv(table));
   } else {
