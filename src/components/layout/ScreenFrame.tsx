@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, WIDE_GUTTER, type AppTheme } from '../../constants/theme';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { isTabName } from '../../navigation/routeTypes';
+import { OverlayStateContext } from '../overlays/overlayState';
 import { Column, Row } from './Flex';
 import { ScrollEndPaddingContext } from './ScrollArea';
 import { StatusBarScrim } from './StatusBarScrim';
@@ -32,6 +33,8 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  // The screen behind a sheet does not move for the sheet's keyboard.
+  const hasOpenSheet = useContext(OverlayStateContext)?.hasOpenSheet;
   const hasTabBar = isTabName(useRoute().name) && !isWide;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   // In landscape, the camera cutout or the navigation bar is at one side.
@@ -41,7 +44,7 @@ export function ScreenFrame({
 
   return (
     <KeyboardAvoidingView
-      behavior="padding"
+      behavior={hasOpenSheet ? undefined : 'padding'}
       style={[styles.screen, { paddingHorizontal: cutoutInset }]}
     >
       {isFocused && (

@@ -51,6 +51,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           snackbar,
           confirmation,
           activeHostId: hostIds.at(-1),
+          hasOpenSheet: hostIds.length > 1,
           registerHost,
           dismissSnackbar: () => setSnackbar(null),
         }}

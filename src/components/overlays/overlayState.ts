@@ -9,6 +9,7 @@ interface OverlayState {
   snackbar: SnackbarOptions | null;
   confirmation: Confirmation | null;
   activeHostId: string | undefined;
+  hasOpenSheet: boolean;
   dismissSnackbar: () => void;
   /** Returns the function that unregisters the host. */
   registerHost: (hostId: string) => () => void;
