@@ -1,20 +1,20 @@
 import type { Membership } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ShortcutTile } from '../../components/common/ShortcutTile';
 import { Grid } from '../../components/layout/Grid';
 import { Section } from '../../components/layout/Section';
+import { useFittingColumnCount } from '../../hooks/useFittingColumnCount';
 import { usePortalGroups, type NavigationItem } from '../../navigation/navigationItems';
 
-const MAX_COLUMN_COUNT = 4;
-/** The window width that a column needs to fit "Recognitions" at the default text size. */
-const MIN_WIDTH_PER_COLUMN = 93;
+interface ShortcutGridProps {
+  items: NavigationItem[];
+  /** The default fits the longest label, "Recognitions". */
+  minColumnWidth?: number;
+}
 
-export function ShortcutGrid({ items }: { items: NavigationItem[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const fittingColumnCount = Math.floor(width / (MIN_WIDTH_PER_COLUMN * fontScale));
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingColumnCount));
+export function ShortcutGrid({ items, minColumnWidth = 93 }: ShortcutGridProps): ReactNode {
+  const columnCount = useFittingColumnCount(minColumnWidth, 4);
   return (
     <Grid columnCount={columnCount} wideColumnCount={8} gap={8}>
       {items.map(({ route, label, icon, tone, destination }) => (

@@ -36,10 +36,18 @@ function useAttentionItems({ params, dashboard, currency }: SchoolDashboardProps
   const { t } = useTranslation();
   const { formatDate, language } = useFormatters();
   const { today, applications, fees, pendingVerdictCount } = dashboard;
-  const school = useTeachingSchool(params.organizationId).currentData;
+  const { currentData: school, error } = useTeachingSchool(params.organizationId);
   const sections = school ? listSectionsWithoutRegister(school, today) : [];
 
   const items: AttentionItem[] = [
+    {
+      count: !school && error ? 1 : 0,
+      icon: 'alert-circle-outline',
+      tone: 'neutral',
+      title: t('attendance.allRegisters'),
+      subtitle: t('attendance.countsFailed'),
+      to: { screen: 'Attendance', params },
+    },
     {
       count: sections.length,
       icon: 'clipboard-alert-outline',

@@ -3,18 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../components/common/StatisticTile';
 import { Grid } from '../../../components/layout/Grid';
+import { useFittingColumnCount } from '../../../hooks/useFittingColumnCount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
 import type { SchoolDashboardProps } from './dashboardProps';
+
+/** Fits an amount of five digits on one line. */
+const MIN_TILE_WIDTH = 175;
 
 export function HeadlineTiles({ params, dashboard, currency }: SchoolDashboardProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, language } = useFormatters();
   const isWide = useIsWide();
+  const columnCount = useFittingColumnCount(MIN_TILE_WIDTH, 2);
   const { students, fees, assignments, library } = dashboard;
 
   return (
-    <Grid columnCount={2} wideColumnCount={4}>
+    <Grid columnCount={columnCount} wideColumnCount={4}>
       <StatisticTile
         icon="account-group-outline"
         label={t('students.title')}

@@ -22,7 +22,7 @@ export function ManageSection({ membership }: PortalHomeProps): ReactNode {
         to: { screen: 'PortalMenu', params: { organizationId: membership.organizationId } },
       }}
     >
-      <ShortcutGrid items={items} />
+      <ShortcutGrid items={items} minColumnWidth={80} />
     </Section>
   );
 }
