@@ -4,6 +4,7 @@ import {
   activityQuerySchema,
   DASHBOARD_PATHS,
   dashboardQuerySchema,
+  SCHOOL_ROLES,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
@@ -30,7 +31,7 @@ export function registerDashboardRoutes(router: Router, context: ServerContext):
   });
 
   router.get(ACTIVITY_PATHS.studentActivity, async (request, response) => {
-    const { access, student } = await requireReadableStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, SCHOOL_ROLES);
     const { kind, cursor } = activityQuerySchema.parse(request.query);
     const entries = await listReadableActivity(pool, access, student, {
       kind,

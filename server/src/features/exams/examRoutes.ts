@@ -4,6 +4,7 @@ import {
   examParamsSchema,
   examSchema,
   gradeScaleSchema,
+  SCHOOL_ROLES,
   sectionMarksParamsSchema,
   type GradeScale,
   type StudentMarks,
@@ -69,7 +70,7 @@ export function registerExamRoutes(router: Router, context: ServerContext): void
   });
 
   router.get(EXAM_PATHS.studentMarks, async (request, response) => {
-    const { access, student } = await requireReadableStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, SCHOOL_ROLES);
     response.json({
       exams: await listReadableStudentExams(pool, access, student),
       grades: await listGrades(pool, access.organizationId),

@@ -5,14 +5,14 @@ import {
   feeAdjustmentSchema,
   normalizeSearchText,
   schoolRecordParamsSchema,
-  studentParamsSchema,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { ServerContext } from '../../serverContext';
 import { requireAdminRecordKey } from '../school/requireAdminRecordKey';
-import { requireSchoolAdmin, requireStudentAccess } from '../school/schoolAuthorization';
+import { requireReadableStudent } from '../school/requireReadableStudent';
+import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { listLinkedStudents } from '../students/rosterQueries';
 import { listCharges, listChargesByStudents, updateWaiver } from './chargeQueries';
 import { FEE_READER_ROLES, requireChargeDetail, waiveCharge } from './chargeService';
@@ -39,10 +39,8 @@ export function registerChargeRoutes(router: Router, context: ServerContext): vo
   });
 
   router.get(FEE_PATHS.studentCharges, async (request, response) => {
-    const access = await requireRole(context, request, FEE_READER_ROLES);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    await requireStudentAccess(pool, access, FEE_READER_ROLES, studentId);
-    response.json(await listChargesByStudents(pool, access, [studentId]));
+    const { access, student } = await requireReadableStudent(context, request, FEE_READER_ROLES);
+    response.json(await listChargesByStudents(pool, access, [student.id]));
   });
 
   router.get(FEE_PATHS.familyCharges, async (request, response) => {

@@ -4,16 +4,14 @@ import {
   interviewSlotParamsSchema,
   interviewSlotsSchema,
   pageQuerySchema,
-  studentParamsSchema,
   type InterviewAgenda,
 } from '@riwaq/core';
 import type { Router } from 'express';
-import { requireRole } from '../../http/authorization';
 import { createPage } from '../../http/pagination';
 import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
+import { requireReadableStudent } from '../school/requireReadableStudent';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
-import { requireStudentAccess } from '../school/schoolAuthorization';
 import { requireAgendaAccess } from './interviewAuthorization';
 import {
   listAgendaInterviews,
@@ -48,12 +46,10 @@ export function registerAgendaRoutes(router: Router, context: ServerContext): vo
   });
 
   router.get(INTERVIEW_PATHS.studentAgenda, async (request, response) => {
-    const access = await requireRole(context, request, ['parent']);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    await requireStudentAccess(pool, access, ['parent'], studentId);
-    const teacherIds = await listStudentTeacherIds(pool, access.organizationId, studentId);
+    const { access, student } = await requireReadableStudent(context, request, ['parent']);
+    const teacherIds = await listStudentTeacherIds(pool, access.organizationId, student.id);
     const [interviews, slots] = await Promise.all([
-      listStudentInterviews(pool, studentId),
+      listStudentInterviews(pool, student.id),
       listUpcomingSlots(pool, access.organizationId, teacherIds, clock.getNow()),
     ]);
     response.json({ interviews, slots } satisfies InterviewAgenda);

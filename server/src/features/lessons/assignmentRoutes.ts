@@ -7,6 +7,7 @@ import {
   assignmentResultSchema,
   assignmentSchema,
   pageQuerySchema,
+  SCHOOL_ROLES,
   type Assignment,
   type AssignmentCursor,
 } from '@riwaq/core';
@@ -84,12 +85,12 @@ export function registerAssignmentRoutes(router: Router, context: ServerContext)
   });
 
   router.get(ASSIGNMENT_PATHS.studentSummary, async (request, response) => {
-    const { access, student } = await requireReadableStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, SCHOOL_ROLES);
     response.json(await getStudentLessonSummary(pool, student.id, access.today));
   });
 
   router.get(ASSIGNMENT_PATHS.studentHistory, async (request, response) => {
-    const { access, student } = await requireReadableStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, SCHOOL_ROLES);
     const { cursor } = pageQuerySchema.parse(request.query);
     const sortKey = decodeCursor(cursor, assignmentCursorSchema);
     const assignments = await listStudentHistory(pool, student.id, access.today, sortKey);

@@ -3,8 +3,8 @@ import {
   RECOGNITION_PATHS,
   recognitionParamsSchema,
   recognitionSchema,
+  SCHOOL_ROLES,
   SCHOOL_STAFF_ROLES,
-  studentParamsSchema,
   type StudentSummary,
 } from '@riwaq/core';
 import type { Request, Router } from 'express';
@@ -16,7 +16,6 @@ import {
   listPermittedSectionIds,
   requireSchoolStaff,
   requireSectionRight,
-  requireStudentAccess,
 } from '../school/schoolAuthorization';
 import { deleteRecognition, listRecognitions, listStudentRecognitions } from './recognitionQueries';
 import { saveRecognition } from './recognitionService';
@@ -25,9 +24,7 @@ export function registerRecognitionRoutes(router: Router, context: ServerContext
   const { pool } = context;
 
   async function requireTaughtStudent(request: Request): Promise<StudentSummary> {
-    const access = await requireSchoolStaff(context, request);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    const student = await requireStudentAccess(pool, access, SCHOOL_STAFF_ROLES, studentId);
+    const { access, student } = await requireReadableStudent(context, request, SCHOOL_STAFF_ROLES);
     await requireSectionRight(pool, access, 'canTeach', student);
     return student;
   }
@@ -41,7 +38,7 @@ export function registerRecognitionRoutes(router: Router, context: ServerContext
   });
 
   router.get(RECOGNITION_PATHS.studentRecognitions, async (request, response) => {
-    const { student } = await requireReadableStudent(context, request);
+    const { student } = await requireReadableStudent(context, request, SCHOOL_ROLES);
     response.json(await listStudentRecognitions(pool, student.id));
   });
 

@@ -7,15 +7,14 @@ import {
   loanRenewalSchema,
   loanSchema,
   schoolRecordParamsSchema,
-  studentParamsSchema,
   type Role,
 } from '@riwaq/core';
 import type { Router } from 'express';
-import { requireRole } from '../../http/authorization';
 import { createPage, decodeCursor } from '../../http/pagination';
 import type { ServerContext } from '../../serverContext';
 import { requireAdminRecordKey } from '../school/requireAdminRecordKey';
-import { requireSchoolAdmin, requireStudentAccess } from '../school/schoolAuthorization';
+import { requireReadableStudent } from '../school/requireReadableStudent';
+import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { listLoanHistory, listOpenLoans } from './loanQueries';
 import { lendItem, removeLoan, renewLoan, setLoanOutcome } from './loanService';
 
@@ -37,10 +36,8 @@ export function registerLoanRoutes(router: Router, context: ServerContext): void
   });
 
   router.get(LIBRARY_PATHS.studentLoans, async (request, response) => {
-    const access = await requireRole(context, request, LOAN_READER_ROLES);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    await requireStudentAccess(pool, access, LOAN_READER_ROLES, studentId);
-    const studentKey = { organizationId: access.organizationId, id: studentId };
+    const { access, student } = await requireReadableStudent(context, request, LOAN_READER_ROLES);
+    const studentKey = { organizationId: access.organizationId, id: student.id };
     response.json(await listLoanHistory(pool, 'student_id', studentKey));
   });
 

@@ -1,20 +1,17 @@
-import { SCHOOL_ROLES, studentParamsSchema } from '@riwaq/core';
+import { studentParamsSchema, type Role } from '@riwaq/core';
 import type { Request } from 'express';
-import type { OrganizationAccess } from '../../http/authorization';
+import { requireRole, type OrganizationAccess } from '../../http/authorization';
 import type { ServerContext } from '../../serverContext';
-import {
-  requireSchoolMember,
-  requireStudentAccess,
-  type AccessibleStudent,
-} from './schoolAuthorization';
+import { requireStudentAccess, type AccessibleStudent } from './schoolAuthorization';
 
-/** For a record of the path's `:studentId` that their teachers, their parents and they may read. */
+/** Requires one of `allowedRoles`, and that it gives access to the path's `:studentId`. */
 export async function requireReadableStudent(
   context: ServerContext,
   request: Request,
+  allowedRoles: readonly Role[],
 ): Promise<{ access: OrganizationAccess; student: AccessibleStudent }> {
-  const access = await requireSchoolMember(context, request);
+  const access = await requireRole(context, request, allowedRoles);
   const { studentId } = studentParamsSchema.parse(request.params);
-  const student = await requireStudentAccess(context.pool, access, SCHOOL_ROLES, studentId);
+  const student = await requireStudentAccess(context.pool, access, allowedRoles, studentId);
   return { access, student };
 }

@@ -3,7 +3,6 @@ import {
   STUDENT_PATHS,
   studentAccountParamsSchema,
   studentInvitationSchema,
-  studentParamsSchema,
   type StudentAccounts,
   type UninvitedGuardians,
 } from '@riwaq/core';
@@ -11,8 +10,9 @@ import type { Router } from 'express';
 import { requireFound } from '../../http/httpErrors';
 import { createRateLimiter } from '../../http/rateLimiter';
 import type { ServerContext } from '../../serverContext';
+import { requireReadableStudent } from '../school/requireReadableStudent';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
-import { requireSchoolAdmin, requireStudentAccess } from '../school/schoolAuthorization';
+import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { findInvitation } from '../team/invitationQueries';
 import {
   listLinkedAccounts,
@@ -28,12 +28,10 @@ export function registerStudentAccountRoutes(router: Router, context: ServerCont
   const invitationLimiter = createRateLimiter(pool, INVITATION_LIMIT);
 
   router.get(STUDENT_PATHS.accounts, async (request, response) => {
-    const access = await requireSchoolAdmin(context, request);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    await requireStudentAccess(pool, access, ['school_admin'], studentId);
+    const { access, student } = await requireReadableStudent(context, request, ['school_admin']);
     const [accounts, invitations] = await Promise.all([
-      listLinkedAccounts(pool, access.organizationId, studentId),
-      listStudentInvitations(pool, access.organizationId, studentId),
+      listLinkedAccounts(pool, access.organizationId, student.id),
+      listStudentInvitations(pool, access.organizationId, student.id),
     ]);
     response.json({ accounts, invitations } satisfies StudentAccounts);
   });

@@ -11,12 +11,9 @@ import {
 import type { Router } from 'express';
 import type { ServerContext } from '../../serverContext';
 import { runWithBilling } from '../fees/billingService';
+import { requireReadableStudent } from '../school/requireReadableStudent';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
-import {
-  requireSchoolAdmin,
-  requireSchoolStaff,
-  requireStudentAccess,
-} from '../school/schoolAuthorization';
+import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import {
   deleteStudentWithoutRecords,
   migrateStudents,
@@ -30,10 +27,8 @@ export function registerStudentRoutes(router: Router, context: ServerContext): v
   const { pool, clock } = context;
 
   router.get(STUDENT_PATHS.student, async (request, response) => {
-    const access = await requireSchoolStaff(context, request);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    await requireStudentAccess(pool, access, SCHOOL_STAFF_ROLES, studentId);
-    response.json(await getStudentProfile(pool, studentId));
+    const { student } = await requireReadableStudent(context, request, SCHOOL_STAFF_ROLES);
+    response.json(await getStudentProfile(pool, student.id));
   });
 
   router.put(STUDENT_PATHS.student, async (request, response) => {

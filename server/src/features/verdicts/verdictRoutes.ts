@@ -7,21 +7,17 @@ import {
   verdictSchema,
   type OwnVerdict,
   type PublicVerdict,
-  type StudentSummary,
   type Verdict,
 } from '@riwaq/core';
-import type { Request, Router } from 'express';
+import type { Router } from 'express';
 import { runInTransaction } from '../../database/queries';
-import {
-  requireRole,
-  requireVisibleOrganization,
-  type OrganizationAccess,
-} from '../../http/authorization';
+import { requireVisibleOrganization } from '../../http/authorization';
 import { ForbiddenError } from '../../http/httpErrors';
 import { createPage } from '../../http/pagination';
 import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
-import { requireSchoolAdmin, requireStudentAccess } from '../school/schoolAuthorization';
+import { requireReadableStudent } from '../school/requireReadableStudent';
+import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { decideVerdict } from './decideVerdict';
 import { deleteVerdict, findVerdict, listVerdicts, upsertVerdict } from './verdictQueries';
 
@@ -32,17 +28,6 @@ function getSortKey({ submittedAt, studentId }: PublicVerdict): string[] {
 function toPublicVerdict(verdict: Verdict): PublicVerdict {
   const { studentId, studentName, graduationYear, text, submittedAt } = verdict;
   return { studentId, studentName, graduationYear, text, submittedAt };
-}
-
-/** The path's `:studentId` must be the caller's own record. */
-async function requireOwnStudent(
-  context: ServerContext,
-  request: Request,
-): Promise<{ access: OrganizationAccess; student: StudentSummary }> {
-  const access = await requireRole(context, request, ['student']);
-  const { studentId } = studentParamsSchema.parse(request.params);
-  const student = await requireStudentAccess(context.pool, access, ['student'], studentId);
-  return { access, student };
 }
 
 export function registerVerdictRoutes(router: Router, context: ServerContext): void {
@@ -63,13 +48,13 @@ export function registerVerdictRoutes(router: Router, context: ServerContext): v
   });
 
   router.get(VERDICT_PATHS.verdict, async (request, response) => {
-    const { access, student } = await requireOwnStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, ['student']);
     const verdict = await findVerdict(pool, access.organizationId, student.id);
     response.json({ verdict: verdict ?? null } satisfies OwnVerdict);
   });
 
   router.put(VERDICT_PATHS.verdict, async (request, response) => {
-    const { access, student } = await requireOwnStudent(context, request);
+    const { access, student } = await requireReadableStudent(context, request, ['student']);
     if (student.status !== 'alumni') {
       throw new ForbiddenError('ALUMNI_ONLY');
     }
@@ -79,7 +64,7 @@ export function registerVerdictRoutes(router: Router, context: ServerContext): v
   });
 
   router.delete(VERDICT_PATHS.verdict, async (request, response) => {
-    const { student } = await requireOwnStudent(context, request);
+    const { student } = await requireReadableStudent(context, request, ['student']);
     await deleteVerdict(pool, student.id);
     response.sendStatus(204);
   });
