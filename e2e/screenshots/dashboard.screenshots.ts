@@ -2,14 +2,10 @@ import { SEED_SCHOOL_ID } from '../../dev/seed/seedIds';
 import { SEED_STUDENT_IDS } from '../../dev/seed/studentList';
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { captureSheet } from '../support/captureSheet';
+import { captureWithText } from '../support/captureWithText';
 import { expect, getVisibleText, signIn, test } from '../support/fixtures';
 
 const PORTAL_PATH = `/portal/${SEED_SCHOOL_ID}`;
-
-async function captureWithText(page, expectedText, name) {
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, `dashboard/${name}`);
-}
 
 async function captureSection(page, title, name) {
   const heading = page.getByRole('heading', { name: title, exact: true });
@@ -21,23 +17,23 @@ test('the admin’s dashboard', async ({ page }) => {
   await signIn(page, 'schoolAdmin', '/portal');
   for (const period of ['General', 'Today', 'Week', 'Year', 'Month']) {
     await page.getByRole('tab', { name: period }).click();
-    await captureWithText(page, 'Needs you', period.toLowerCase());
+    await captureWithText(page, `dashboard/${period.toLowerCase()}`, 'Needs you');
   }
   await captureSheet(page, 'Find a student', 'dashboard/student-search');
   await captureSection(page, 'Manage', 'results');
   await captureSection(page, 'Lowest attendance', 'figures');
   await page.getByRole('link', { name: 'All pages' }).click();
-  await captureWithText(page, 'Public page', 'menu');
+  await captureWithText(page, 'dashboard/menu', 'Public page');
 });
 
 test('the dashboard’s states', async ({ page }) => {
   await signIn(page, 'schoolAdmin', '/portal');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await captureWithText(page, 'Needs you', 'month-dark');
+  await captureWithText(page, 'dashboard/month-dark', 'Needs you');
   await page.emulateMedia({ colorScheme: 'light' });
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Year' }).click();
-  await captureWithText(page, 'Try again', 'offline');
+  await captureWithText(page, 'dashboard/offline', 'Try again');
   await page.context().setOffline(false);
   await captureLoadingAndError(page, 'dashboard/month', '**/api/organizations/*/dashboard?*');
 });
@@ -51,13 +47,13 @@ test('the teacher’s dashboard', async ({ page }) => {
 test('the parent’s home and timeline', async ({ page }) => {
   await signIn(page, 'parent', '/portal');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await captureWithText(page, 'Coming up', 'parent-dark');
+  await captureWithText(page, 'dashboard/parent-dark', 'Coming up');
   await page.emulateMedia({ colorScheme: 'light' });
   await page.getByRole('radio', { name: 'Yusuf' }).click();
-  await captureWithText(page, 'Coming up', 'parent');
+  await captureWithText(page, 'dashboard/parent', 'Coming up');
   await captureSection(page, 'Go to', 'parent-shortcuts');
   await page.getByRole('link', { name: 'Activity', exact: true }).click();
-  await captureWithText(page, 'Everything', 'activity');
+  await captureWithText(page, 'dashboard/activity', 'Everything');
   await page.getByRole('radio', { name: 'Recognitions' }).click();
   await captureScreen(page, 'dashboard/activity-filtered');
   await captureLoadingAndError(page, 'dashboard/activity', '**/api/**/activity?*');
@@ -65,17 +61,17 @@ test('the parent’s home and timeline', async ({ page }) => {
 
 test('the student’s home', async ({ page }) => {
   await signIn(page, 'student', '/portal');
-  await captureWithText(page, 'Coming up', 'student');
+  await captureWithText(page, 'dashboard/student', 'Coming up');
 });
 
 test('the graduate’s home', async ({ page }) => {
   await signIn(page, 'alumnus', '/portal');
-  await captureWithText(page, 'verdict', 'graduate');
+  await captureWithText(page, 'dashboard/graduate', 'verdict');
 });
 
 test('the activity on a student’s profile', async ({ page }) => {
   await signIn(page, 'teacher', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
   await captureSection(page, 'Recent activity', 'profile-activity');
   await page.getByRole('link', { name: 'All activity' }).click();
-  await captureWithText(page, 'Everything', 'student-activity');
+  await captureWithText(page, 'dashboard/student-activity', 'Everything');
 });

@@ -9,7 +9,7 @@ import { createGooglePlayClient } from '../../../server/src/billing/googlePlayCl
 import type { StoreClients } from '../../../server/src/billing/storeClient';
 import { LOOPBACK_ADDRESS } from '../../server/findFreePort';
 
-interface AppleSubscription {
+export interface AppleSubscription {
   environment: 'Production' | 'Sandbox';
   status: number;
   originalTransactionId: string;

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createUser } from '../../../../dev/testing/server/builders';
+import {
+  FIRST_EXPIRY,
+  setApplePurchase,
+  setGooglePurchase,
+} from '../../../../dev/testing/server/purchaseBuilders';
 import { startStoreApiMock } from '../../../../dev/testing/server/storeApiMock';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import { recheckSubscriptionsJob } from './premiumJobs';
 
 const PURCHASES_PATH = '/me/premium/purchases';
-const FIRST_EXPIRY = '2027-02-07T12:00:00.000Z';
 const SECOND_EXPIRY = '2027-03-07T12:00:00.000Z';
 
 const server = setUpTestServer();
@@ -22,55 +26,6 @@ beforeEach(async () => {
   await server.pool.query('DELETE FROM premium_subscriptions');
 });
 afterAll(() => storeApi.stop());
-
-function setApplePurchase({
-  reference = randomUUID(),
-  productId = 'premium_monthly',
-  expiresAt = FIRST_EXPIRY,
-  willRenew = true,
-  purchaserId,
-  transaction,
-  renewal,
-  ...overrides
-} = {}) {
-  storeApi.state.appleSubscriptions.set(reference, {
-    environment: 'Production',
-    status: 1,
-    originalTransactionId: reference,
-    transaction: {
-      productId,
-      expiresDate: Date.parse(expiresAt),
-      appAccountToken: purchaserId,
-      ...transaction,
-    },
-    renewal: { autoRenewStatus: willRenew ? 1 : 0, ...renewal },
-    ...overrides,
-  });
-  return { store: 'app_store', reference };
-}
-
-function setGooglePurchase({
-  reference = randomUUID(),
-  productId = 'premium_monthly',
-  expiresAt = FIRST_EXPIRY,
-  willRenew = true,
-  purchaserId,
-  ...overrides
-} = {}) {
-  storeApi.state.googlePurchases.set(reference, {
-    subscriptionState: willRenew ? 'SUBSCRIPTION_STATE_ACTIVE' : 'SUBSCRIPTION_STATE_CANCELED',
-    externalAccountIdentifiers: purchaserId && { obfuscatedExternalAccountId: purchaserId },
-    lineItems: [
-      {
-        productId,
-        expiryTime: expiresAt,
-        autoRenewingPlan: willRenew ? { autoRenewEnabled: true } : {},
-      },
-    ],
-    ...overrides,
-  });
-  return { store: 'google_play', reference };
-}
 
 async function createSubscriber(purchase) {
   const user = await createUser(server);
@@ -92,13 +47,13 @@ describe.each([
   ['google_play', setGooglePurchase],
 ])('a purchase in %s', (store, setPurchase) => {
   it('sets premiumUntil to the expiry that the store reports', async () => {
-    const user = await createSubscriber(setPurchase());
+    const user = await createSubscriber(setPurchase(storeApi));
 
     expect(await getPremiumUntil(user)).toBe(FIRST_EXPIRY);
   });
 
   it('keeps a cancelled subscription until its expiry', async () => {
-    const user = await createSubscriber(setPurchase({ willRenew: false }));
+    const user = await createSubscriber(setPurchase(storeApi, { willRenew: false }));
 
     const { body } = await user.get('/me/premium');
 
@@ -111,7 +66,7 @@ describe.each([
   });
 
   it('can be confirmed again by its owner', async () => {
-    const purchase = setPurchase();
+    const purchase = setPurchase(storeApi);
     const user = await createSubscriber(purchase);
 
     await user.post(PURCHASES_PATH, purchase).expect(204);
@@ -128,20 +83,20 @@ describe.each([
   it('is refused when it is for another product', async () => {
     const user = await createUser(server);
 
-    await user.post(PURCHASES_PATH, setPurchase({ productId: 'other' })).expect(400);
+    await user.post(PURCHASES_PATH, setPurchase(storeApi, { productId: 'other' })).expect(400);
   });
 
   it('changes nothing while the store is unavailable', async () => {
     const user = await createUser(server);
     storeApi.state.isUnavailable = true;
 
-    await user.post(PURCHASES_PATH, setPurchase()).expect(502);
+    await user.post(PURCHASES_PATH, setPurchase(storeApi)).expect(502);
 
     expect(await getPremiumUntil(user)).toBeNull();
   });
 
   it('goes to exactly one of two accounts that send it concurrently', async () => {
-    const purchase = setPurchase();
+    const purchase = setPurchase(storeApi);
     const users = [await createUser(server), await createUser(server)];
 
     const responses = await Promise.all(users.map(user => user.post(PURCHASES_PATH, purchase)));
@@ -152,22 +107,24 @@ describe.each([
   it('goes to its purchaser even when another account sends it first', async () => {
     const [purchaser, otherUser] = [await createUser(server), await createUser(server)];
 
-    await otherUser.post(PURCHASES_PATH, setPurchase({ purchaserId: purchaser.id })).expect(409);
+    await otherUser
+      .post(PURCHASES_PATH, setPurchase(storeApi, { purchaserId: purchaser.id }))
+      .expect(409);
 
     expect(await getPremiumUntil(purchaser)).toBe(FIRST_EXPIRY);
   });
 
   it('can be restored to a new account when its purchaser no longer exists', async () => {
-    const user = await createSubscriber(setPurchase({ purchaserId: randomUUID() }));
+    const user = await createSubscriber(setPurchase(storeApi, { purchaserId: randomUUID() }));
 
     expect(await getPremiumUntil(user)).toBe(FIRST_EXPIRY);
   });
 
   it('is extended at expiry when the store has renewed it', async () => {
-    const purchase = setPurchase();
+    const purchase = setPurchase(storeApi);
     const user = await createSubscriber(purchase);
     await runRecheckAt('2027-02-07T11:00Z');
-    setPurchase({ reference: purchase.reference, expiresAt: SECOND_EXPIRY });
+    setPurchase(storeApi, { reference: purchase.reference, expiresAt: SECOND_EXPIRY });
 
     await runRecheckAt(FIRST_EXPIRY);
 
@@ -175,9 +132,9 @@ describe.each([
   });
 
   it('is checked again 15 minutes after a failed check', async () => {
-    const purchase = setPurchase();
+    const purchase = setPurchase(storeApi);
     const user = await createSubscriber(purchase);
-    setPurchase({ reference: purchase.reference, expiresAt: SECOND_EXPIRY });
+    setPurchase(storeApi, { reference: purchase.reference, expiresAt: SECOND_EXPIRY });
     storeApi.state.isUnavailable = true;
     await runRecheckAt(FIRST_EXPIRY);
     storeApi.state.isUnavailable = false;
@@ -190,16 +147,16 @@ describe.each([
 
 describe('the App Store', () => {
   it('confirms a sandbox purchase', async () => {
-    const user = await createSubscriber(setApplePurchase({ environment: 'Sandbox' }));
+    const user = await createSubscriber(setApplePurchase(storeApi, { environment: 'Sandbox' }));
 
     expect(await getPremiumUntil(user)).toBe(FIRST_EXPIRY);
   });
 
   it('refuses a renewal transaction of another account’s subscription', async () => {
-    const purchase = setApplePurchase();
+    const purchase = setApplePurchase(storeApi);
     await createSubscriber(purchase);
     const otherUser = await createUser(server);
-    const renewal = setApplePurchase({ originalTransactionId: purchase.reference });
+    const renewal = setApplePurchase(storeApi, { originalTransactionId: purchase.reference });
 
     const { body } = await otherUser.post(PURCHASES_PATH, renewal);
 
@@ -207,10 +164,10 @@ describe('the App Store', () => {
   });
 
   it('moves a subscription to the account that bought it again', async () => {
-    const purchase = setApplePurchase();
+    const purchase = setApplePurchase(storeApi);
     const previousOwner = await createSubscriber(purchase);
     const purchaser = await createUser(server);
-    setApplePurchase({ reference: purchase.reference, purchaserId: purchaser.id });
+    setApplePurchase(storeApi, { reference: purchase.reference, purchaserId: purchaser.id });
 
     await purchaser.post(PURCHASES_PATH, purchase).expect(204);
 
@@ -220,16 +177,16 @@ describe('the App Store', () => {
   it('keeps Premium through a billing grace period', async () => {
     const renewal = { gracePeriodExpiresDate: Date.parse('2027-02-23T12:00Z') };
 
-    const user = await createSubscriber(setApplePurchase({ status: 4, renewal }));
+    const user = await createSubscriber(setApplePurchase(storeApi, { status: 4, renewal }));
 
     expect(await getPremiumUntil(user)).toBe('2027-02-23T12:00:00.000Z');
   });
 
   it('ends Premium at the daily check after a refund', async () => {
-    const purchase = setApplePurchase();
+    const purchase = setApplePurchase(storeApi);
     const user = await createSubscriber(purchase);
     const transaction = { revocationDate: Date.parse('2027-01-08T09:00Z') };
-    setApplePurchase({ reference: purchase.reference, status: 5, transaction });
+    setApplePurchase(storeApi, { reference: purchase.reference, status: 5, transaction });
 
     await runRecheckAt('2027-01-09T00:00Z');
 
@@ -240,7 +197,9 @@ describe('the App Store', () => {
 describe('Google Play', () => {
   it('changes nothing for a pending purchase', async () => {
     const user = await createUser(server);
-    const purchase = setGooglePurchase({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
+    const purchase = setGooglePurchase(storeApi, {
+      subscriptionState: 'SUBSCRIPTION_STATE_PENDING',
+    });
 
     await user.post(PURCHASES_PATH, purchase).expect(400);
 
@@ -248,9 +207,9 @@ describe('Google Play', () => {
   });
 
   it('ends Premium when the subscription is revoked before its expiry', async () => {
-    const purchase = setGooglePurchase();
+    const purchase = setGooglePurchase(storeApi);
     const user = await createSubscriber(purchase);
-    setGooglePurchase({
+    setGooglePurchase(storeApi, {
       reference: purchase.reference,
       subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED',
     });
@@ -261,10 +220,12 @@ describe('Google Play', () => {
   });
 
   it('deletes the subscription that linkedPurchaseToken names', async () => {
-    const purchase = setGooglePurchase();
+    const purchase = setGooglePurchase(storeApi);
     const previousOwner = await createSubscriber(purchase);
 
-    await createSubscriber(setGooglePurchase({ linkedPurchaseToken: purchase.reference }));
+    await createSubscriber(
+      setGooglePurchase(storeApi, { linkedPurchaseToken: purchase.reference }),
+    );
 
     expect(await getPremiumUntil(previousOwner)).toBeNull();
   });
@@ -284,14 +245,14 @@ describe('without credentials for a store', () => {
   it('refuses its purchases', async () => {
     const user = await createUser(server);
 
-    const { body } = await user.post(PURCHASES_PATH, setApplePurchase());
+    const { body } = await user.post(PURCHASES_PATH, setApplePurchase(storeApi));
 
     expect(body.error.code).toBe('PREMIUM_UNAVAILABLE');
   });
 });
 
 it('refuses a purchase from a guest', async () => {
-  await server.guest.post(PURCHASES_PATH, setApplePurchase()).expect(401);
+  await server.guest.post(PURCHASES_PATH, setApplePurchase(storeApi)).expect(401);
 });
 
 it.each(['', '..', 'a/b', 'a?b'])('refuses the reference "%s"', async reference => {

@@ -4,7 +4,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
 import { PortalShortcuts } from '../../portal/PortalShortcuts';
 import { ConflictNotice } from '../attendance/ConflictNotice';
-import { TeacherDashboard } from '../dashboard/TeacherDashboard';
+import { OwnClassesSection } from '../dashboard/OwnClassesSection';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
 import { useTeachingSchool } from '../shared/useTeachingSchool';
 import { TeachingDay } from './TeachingDay';
@@ -20,7 +20,7 @@ export function TeacherHome({ membership }: PortalHomeProps): ReactNode {
         {school => <TeachingDay school={school} />}
       </QueryView>
       {!isWide && <PortalShortcuts membership={membership} />}
-      <TeacherDashboard organizationId={membership.organizationId} />
+      <OwnClassesSection organizationId={membership.organizationId} />
     </PortalHomeLayout>
   );
 }

@@ -39,7 +39,7 @@ function TeacherFigures({ organizationId }: OrganizationParams): ReactNode {
 }
 
 /** Renders nothing for a teacher who has no class or subject of their own. */
-export function TeacherDashboard({ organizationId }: OrganizationParams): ReactNode {
+export function OwnClassesSection({ organizationId }: OrganizationParams): ReactNode {
   const school = useGetSchoolQuery(organizationId).currentData;
   const hasNoSection = school?.sections.every(section => !section.rights.canTeach);
   return hasNoSection ? null : <TeacherFigures organizationId={organizationId} />;
