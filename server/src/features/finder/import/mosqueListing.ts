@@ -31,6 +31,8 @@ const FACILITY_TAGS: [key: string, kind: FacilityKind][] = [
   ['wheelchair', 'step_free'],
 ];
 
+const validityByTimeZone = new Map<string, boolean>();
+
 export function isMosque({ tags: { amenity, building, religion } }: MapElement): boolean {
   if (amenity === 'place_of_worship' && religion !== undefined) {
     return /^(muslim|islam)$/i.test(religion);
@@ -61,12 +63,19 @@ function getPosition({ openStreetMapId = 'a feature', points }: MapElement): Coo
   return { latitude, longitude };
 }
 
+/** Remembers each answer, because isValidTimeZone takes longer than the rest of a listing. */
+function isSupportedTimeZone(timeZone: string): boolean {
+  const isValid = validityByTimeZone.get(timeZone) ?? isValidTimeZone(timeZone);
+  validityByTimeZone.set(timeZone, isValid);
+  return isValid;
+}
+
 /**
  * Uses exact boundaries, because no admin confirms an imported zone. tz-lookup's approximation puts
  * Thai border towns in Malaysia's zone, which makes every prayer time an hour late.
  */
 function getTimeZone({ latitude, longitude }: Coordinates): string {
-  return listTimeZones(latitude, longitude).find(isValidTimeZone) ?? 'UTC';
+  return listTimeZones(latitude, longitude).find(isSupportedTimeZone) ?? 'UTC';
 }
 
 /** Prefers a city in `timeZone`, because the nearest one can lie across a border. */
