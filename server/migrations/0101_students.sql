@@ -28,7 +28,8 @@ CREATE TABLE enrolments (
   leave_reason text CHECK (leave_reason IN ('moved', 'withdrawn', 'graduated')),
   period daterange NOT NULL GENERATED ALWAYS AS (daterange(joined_on, left_on)) STORED,
   CHECK ((left_on IS NULL) = (leave_reason IS NULL)),
-  EXCLUDE USING gist (student_id WITH =, period WITH &&),
+  -- On the period column, this index would be scanned across all schools for `period @> date`.
+  EXCLUDE USING gist (student_id WITH =, daterange(joined_on, left_on) WITH &&),
   FOREIGN KEY (organization_id, student_id)
     REFERENCES students (organization_id, id) ON DELETE CASCADE,
   FOREIGN KEY (organization_id, section_id) REFERENCES sections (organization_id, id)

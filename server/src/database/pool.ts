@@ -38,8 +38,9 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any query here.
-    options: '-c TimeZone=UTC -c jit=off',
+    // JIT compilation takes longer than any query here. The default random_page_cost assumes a
+    // spinning disk, and makes the planner scan a whole table to join a page of rows.
+    options: '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1',
   });
   // Without these listeners, a dropped connection would end the process.
   const logConnectionError = (error: Error): void =>

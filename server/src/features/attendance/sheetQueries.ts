@@ -8,13 +8,9 @@ function toKeyValues({ organizationId, sectionId, date, subjectId }: RegisterKey
   return [organizationId, sectionId, date, subjectId];
 }
 
-/**
- * A recorded student stays on the sheet even if a move or withdrawal was later backdated.
- * With `period @> $3`, the planner would also scan the index of every school's enrolments.
- */
+/** A recorded student stays on the sheet even if a move or withdrawal was later backdated. */
 const SHEET_STUDENT_IDS_SQL = `
-  SELECT student_id FROM enrolments
-  WHERE section_id = $2 AND joined_on <= $3::date AND (left_on IS NULL OR left_on > $3)
+  SELECT student_id FROM enrolments WHERE section_id = $2 AND period @> $3::date
   UNION
   SELECT student_id FROM attendance
   WHERE section_id = $2 AND date = $3 AND subject_id IS NOT DISTINCT FROM $4::uuid`;
