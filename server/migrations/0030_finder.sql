@@ -32,4 +32,17 @@ ALTER TABLE organizations
 
 CREATE INDEX ON organizations USING gist (unit_vector) WHERE listing_status = 'listed';
 CREATE INDEX ON organizations USING gin (search_text gin_trgm_ops) WHERE listing_status = 'listed';
-CREATE INDEX ON facilities (organization_id, sort_index) INCLUDE (kind);
+
+-- The finder caches a listing, with its facilities and first photo, by its organization's xmin.
+CREATE FUNCTION update_organization_row_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE organizations SET created_at = created_at
+  WHERE id = coalesce(NEW.organization_id, OLD.organization_id);
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER update_organization_row_version AFTER INSERT OR UPDATE OR DELETE ON facilities
+FOR EACH ROW EXECUTE FUNCTION update_organization_row_version();
+CREATE TRIGGER update_organization_row_version AFTER INSERT OR UPDATE OR DELETE ON gallery_items
+FOR EACH ROW EXECUTE FUNCTION update_organization_row_version();

@@ -11,30 +11,21 @@ import { queryRows, type Database } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
 import { TIMETABLE_JSON } from '../organizations/organizationSql';
 
-export interface Match extends Pick<FinderResult, 'id' | 'type' | 'isClaimed'> {
-  /** Changes with every update of the organization's row. */
+export interface Match {
+  id: string;
+  /** Changes with every update of the organization's row, its facilities or its gallery. */
   rowVersion: string;
   /** The straight-line distance from the searched position, on a sphere of radius 1. */
   chordLength: number;
 }
 
-export type Listing = Match & Omit<FinderResult, 'distanceKm' | 'upcomingPrayer'>;
+export type Listing = Pick<Match, 'rowVersion'> &
+  Omit<FinderResult, 'distanceKm' | 'upcomingPrayer'>;
 
-// In every statement, $1 and $2 are the searched position. A scalar subquery is evaluated once.
+// In every search, $1 and $2 are the searched position. A scalar subquery is evaluated once.
 const CHORD_LENGTH = 'unit_vector <-> (SELECT to_unit_vector($1, $2))';
 
-const MATCH_COLUMNS = `
-  id, type, is_claimed AS "isClaimed", xmin AS "rowVersion", ${CHORD_LENGTH} AS "chordLength"`;
-
-const LISTING_COLUMNS = `${MATCH_COLUMNS}, name, address, latitude, longitude`;
-
-const RELATED_COLUMNS = `
-  to_json(ARRAY(
-    SELECT kind FROM facilities WHERE organization_id = listing.id AND kind <> 'other'
-    ORDER BY sort_index
-  )) AS facilities,
-  (SELECT image_id FROM gallery_items WHERE organization_id = listing.id
-   ORDER BY sort_index, id LIMIT 1) AS "imageId"`;
+const MATCH_COLUMNS = `id, xmin AS "rowVersion", ${CHORD_LENGTH} AS "chordLength"`;
 
 /** Appends `value` to `values` and returns its placeholder. */
 function bindValue(values: unknown[], value: unknown): string {
@@ -88,12 +79,12 @@ async function runSearch<Row extends QueryResultRow>(
     : queryRows(database, sql, values);
 }
 
-/** Up to PAGE_SIZE + 1 listings after `previousKey`. */
-export function listNearestListings(
+/** Up to PAGE_SIZE + 1 matches after `previousKey`. */
+export function listNearestMatches(
   database: Database,
   search: FinderSearch,
   previousKey: [chordLength: number, id: string] | undefined,
-): Promise<Listing[]> {
+): Promise<Match[]> {
   const { conditions, values } = createMatchFilter(search);
   if (previousKey) {
     const [chordLength, id] = previousKey.map(value => bindValue(values, value));
@@ -101,32 +92,39 @@ export function listNearestListings(
   }
   // The index orders by distance alone, so WITH TIES leaves equal distances to the outer sort.
   const sql = `
-    SELECT listing.*, ${RELATED_COLUMNS}
-    FROM (
-      SELECT ${LISTING_COLUMNS} FROM organizations WHERE ${conditions.join(' AND ')}
+    SELECT * FROM (
+      SELECT ${MATCH_COLUMNS} FROM organizations WHERE ${conditions.join(' AND ')}
       ORDER BY "chordLength" FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES
-    ) AS listing
+    ) AS nearest
     ORDER BY "chordLength", id LIMIT ${PAGE_SIZE + 1}`;
   return runSearch(database, search, sql, values);
 }
 
 /** In the order of `ids`. */
-export function listListingsByIds(
-  database: Database,
-  { latitude, longitude }: FinderSearch,
-  ids: string[],
-): Promise<Listing[]> {
+export function listListingsByIds(database: Database, ids: string[]): Promise<Listing[]> {
   return queryRows(
     database,
-    `SELECT ${LISTING_COLUMNS}, ${RELATED_COLUMNS} FROM organizations AS listing
-     WHERE id = ANY($3) ORDER BY array_position($3, id)`,
-    [latitude, longitude, ids],
+    `SELECT id, xmin AS "rowVersion", type, is_claimed AS "isClaimed", name, address, latitude,
+            longitude,
+            ARRAY(
+              SELECT kind FROM facilities WHERE organization_id = organizations.id AND kind <> 'other'
+              ORDER BY sort_index
+            ) AS facilities,
+            (SELECT image_id FROM gallery_items WHERE organization_id = organizations.id
+             ORDER BY sort_index, id LIMIT 1) AS "imageId"
+     FROM organizations WHERE id = ANY($1) ORDER BY array_position($1, id)`,
+    [ids],
   );
 }
 
-export function listMatches(database: Database, search: FinderSearch): Promise<Match[]> {
+export function listMatches(
+  database: Database,
+  search: FinderSearch,
+): Promise<(Match & Pick<Listing, 'type' | 'isClaimed'>)[]> {
   const { conditions, values } = createMatchFilter(search);
-  const sql = `SELECT ${MATCH_COLUMNS} FROM organizations WHERE ${conditions.join(' AND ')}`;
+  const sql = `
+    SELECT ${MATCH_COLUMNS}, type, is_claimed AS "isClaimed"
+    FROM organizations WHERE ${conditions.join(' AND ')}`;
   return runSearch(database, search, sql, values);
 }
 

@@ -190,3 +190,31 @@ describe('parameters', () => {
     expect((await requestPage(server, search)).status).toBe(400);
   });
 });
+
+describe('a listing that was already searched', () => {
+  it('shows a new facility at once', async () => {
+    const { id } = await createAtDistance(server, 1);
+    await listAllResults(server);
+
+    await insertRows(server.pool, 'facilities', [
+      { organization_id: id, kind: 'wudu', sort_index: 0 },
+    ]);
+
+    expect(await listAllResults(server)).toMatchObject([{ facilities: ['wudu'] }]);
+  });
+
+  it('loses a deleted photo at once', async () => {
+    const { id } = await createAtDistance(server, 1);
+    await insertRows(server.pool, 'images', [
+      { id, organization_id: id, full_data: '', thumbnail_data: '' },
+    ]);
+    await insertRows(server.pool, 'gallery_items', [
+      { organization_id: id, image_id: id, sort_index: 0 },
+    ]);
+    await listAllResults(server);
+
+    await server.pool.query('DELETE FROM images');
+
+    expect(await listAllResults(server)).toMatchObject([{ imageId: null }]);
+  });
+});

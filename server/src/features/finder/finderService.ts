@@ -9,17 +9,13 @@ import {
 import type { Pool } from 'pg';
 import * as z from 'zod';
 import { createPage, decodeCursor } from '../../http/pagination';
-import {
-  listListingsByIds,
-  listMatches,
-  listNearestListings,
-  type Listing,
-  type Match,
-} from './finderQueries';
+import { listMatches, listNearestMatches, type Match } from './finderQueries';
+import type { ListingLoader } from './listingLoader';
 import type { UpcomingPrayerLoader } from './upcomingPrayerLoader';
 
 interface FinderContext {
   pool: Pool;
+  loadListings: ListingLoader;
   loadUpcomingPrayers: UpcomingPrayerLoader;
 }
 
@@ -31,10 +27,11 @@ const iqamahKeySchema = z.tuple([z.number(), z.number(), idSchema]);
 const NO_IQAMAH_TIMESTAMP = Number.MAX_SAFE_INTEGER;
 
 async function createResults(
-  { loadUpcomingPrayers }: FinderContext,
+  { loadListings, loadUpcomingPrayers }: FinderContext,
   search: FinderSearch,
-  listings: Listing[],
+  matches: Match[],
 ): Promise<FinderResult[]> {
+  const listings = await loadListings(matches);
   const prayers = await loadUpcomingPrayers(listings);
   return listings.map(listing => ({
     id: listing.id,
@@ -56,12 +53,12 @@ export async function searchByDistance(
   search: FinderSearch,
   cursor: string | undefined,
 ): Promise<Page<FinderResult>> {
-  const listings = await listNearestListings(
+  const matches = await listNearestMatches(
     context.pool,
     search,
     decodeCursor(cursor, distanceKeySchema),
   );
-  const { items, nextCursor } = createPage(listings, ({ chordLength, id }) => [chordLength, id]);
+  const { items, nextCursor } = createPage(matches, ({ chordLength, id }) => [chordLength, id]);
   return { items: await createResults(context, search, items), nextCursor };
 }
 
@@ -92,13 +89,11 @@ export async function searchByIqamah(
   const previousKey = decodeCursor(cursor, iqamahKeySchema);
   const matches = await listMatches(context.pool, search);
   const prayers = await context.loadUpcomingPrayers(matches.filter(match => match.isClaimed));
-  const sortKeys = matches
-    .map(match => getIqamahSortKey(match, prayers.get(match.id)))
-    .filter(sortKey => !previousKey || compareSortKeys(sortKey, previousKey) > 0)
-    .sort(compareSortKeys);
+  const rankedMatches = matches
+    .map(match => ({ ...match, sortKey: getIqamahSortKey(match, prayers.get(match.id)) }))
+    .filter(({ sortKey }) => !previousKey || compareSortKeys(sortKey, previousKey) > 0)
+    .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey));
 
-  const { items: pageKeys, nextCursor } = createPage(sortKeys, sortKey => sortKey);
-  const pageIds = pageKeys.map(([, , id]) => id);
-  const listings = await listListingsByIds(context.pool, search, pageIds);
-  return { items: await createResults(context, search, listings), nextCursor };
+  const { items, nextCursor } = createPage(rankedMatches, match => match.sortKey);
+  return { items: await createResults(context, search, items), nextCursor };
 }

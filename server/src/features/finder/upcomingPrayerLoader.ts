@@ -7,10 +7,12 @@ import {
 } from '@riwaq/core';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
-import { listTimetablesByIds, type Match } from './finderQueries';
+import { listTimetablesByIds, type Listing } from './finderQueries';
 
 /** Resolves to a map by organization id, which omits schools. */
-export type UpcomingPrayerLoader = (matches: Match[]) => Promise<Map<string, UpcomingPrayer>>;
+export type UpcomingPrayerLoader = (
+  matches: Pick<Listing, 'id' | 'type' | 'rowVersion'>[],
+) => Promise<Map<string, UpcomingPrayer>>;
 
 interface CacheEntry {
   prayer: UpcomingPrayer;
