@@ -33,14 +33,10 @@ async function captureRoutes(page, login, variantName, viewportNames) {
 
 /** Imitates a phone's text size setting, which scales text and line heights but not the layout. */
 function enlargeText(page) {
-  const rules = ['font-size', 'line-height'].flatMap(property =>
-    Array.from(
-      { length: 34 },
-      (_, size) =>
-        `[style*="Figtree"][style*="${property}: ${size}px"] { ${property}: ${size * LARGE_TEXT_SCALE}px !important }`,
-    ),
-  );
-  return page.addStyleTag({ content: rules.join('\n') });
+  // react-native-web gives every text dir="auto", and icons are the hidden ones.
+  return page.addStyleTag({
+    content: `[dir=auto]:not([aria-hidden]) { zoom: ${LARGE_TEXT_SCALE} }`,
+  });
 }
 
 /** Unlike `context.setOffline`, this leaves the app's own files reachable, as a phone has them. */

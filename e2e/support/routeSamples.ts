@@ -51,7 +51,7 @@ const MESSAGE_ID = createSeedId('message:Winter food bank: can you help?');
 const BOOK_ID = getSeedBookId('The Sealed Nectar');
 const UNCLAIMED_MOSQUE_ID = createSeedId('Canal Street Prayer Hall');
 
-/** src/navigation/linking.test.ts fails when a route is missing here. */
+/** src/navigation/everyRoute.test.tsx fails when a route is missing here. */
 export const ROUTE_SAMPLES: Record<RouteName, RouteSample> = {
   SignIn: { path: '/sign-in', logins: GUEST },
   SignUp: { path: '/sign-up', logins: GUEST },

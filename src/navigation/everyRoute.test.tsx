@@ -1,41 +1,28 @@
 // Opens every route with the real API's answers, so that a new route needs no fixtures here.
-import { API_BASE_PATH, AUTH_PATHS, buildPath } from '@riwaq/core';
+import { API_BASE_PATH, AUTH_PATHS } from '@riwaq/core';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { Pressable, ScrollView, View } from 'react-native';
-import { SEED_MOSQUE_ID, SEED_SCHOOL_ID } from '../../dev/seed/seedIds';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { buildUser } from '../../dev/standIn/accountFixtures';
 import { createTestApp } from '../../dev/testing/app/createTestApp';
 import { listPhoneFaults } from '../../dev/testing/app/listPhoneFaults';
+import { ROUTE_SAMPLES } from '../../e2e/support/routeSamples';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
-import { STACK_ROUTES, TAB_ROUTES } from './routeRegistry';
+import { ROUTES } from './routes';
 import { RouteScreen } from './RouteScreen';
 
 const ERROR_TITLE_PATTERN = /^(Not allowed for your role|Something went wrong)$/;
 
-const LOGINS_BY_ROLE = {
-  mosque_admin: 'mosqueAdmin',
-  school_admin: 'schoolAdmin',
-  teacher: 'teacher',
-  parent: 'parent',
-  student: 'student',
-};
-
-function listLogins({ name, access }) {
-  if (name === 'Portal') {
-    return Object.values(LOGINS_BY_ROLE);
-  }
-  if (typeof access === 'string') {
-    return [access === 'operator' ? 'operator' : 'member'];
-  }
-  return [LOGINS_BY_ROLE[Object.keys(LOGINS_BY_ROLE).find(role => access.includes(role))]];
-}
-
-const VISITS = [...TAB_ROUTES, ...STACK_ROUTES].flatMap(route =>
-  listLogins(route).map(login => ({ ...route, login })),
+const VISITS = Object.entries(ROUTE_SAMPLES).flatMap(([name, { path, logins }]) =>
+  (name === 'Portal' ? logins : logins.slice(0, 1)).map(login => ({
+    name,
+    path,
+    // The sign-in screens are the same for a member.
+    login: login === 'guest' ? 'member' : login,
+  })),
 );
 
 const tokensByLogin = {};
@@ -66,7 +53,7 @@ async function signIn(login) {
 }
 
 /** Resolves once the screen has loaded, to the URL of each request that failed. */
-async function openRoute(pathPattern, login) {
+async function openRoute(path, login) {
   const { services, openPath } = createTestApp({ user: buildUser(TEST_LOGINS[login]) });
   const failedUrls = [];
   let pendingRequestCount = 0;
@@ -80,12 +67,6 @@ async function openRoute(pathPattern, login) {
   tokensByLogin[login] ??= await signIn(login);
   await services.tokenStorage.writeTokens(tokensByLogin[login]);
 
-  const isMosque = ['member', 'mosqueAdmin'].includes(login) && !pathPattern.startsWith('schools/');
-  const organizationId = isMosque ? SEED_MOSQUE_ID : SEED_SCHOOL_ID;
-  const path = buildPath(`/${pathPattern}`, { ...server.routeParameters, organizationId });
-  if (/undefined|null/.test(path)) {
-    throw new Error(`findRouteParameters has no value for a parameter of ${pathPattern}`);
-  }
   await openPath(path);
   await waitFor(() => {
     expect(pendingRequestCount).toBe(0);
@@ -94,6 +75,10 @@ async function openRoute(pathPattern, login) {
   });
   return failedUrls;
 }
+
+it('has a sample of every route', () => {
+  expect(Object.keys(ROUTE_SAMPLES).sort()).toEqual(Object.keys(ROUTES).sort());
+});
 
 it.each(VISITS)('renders $name for $login', async ({ name, path, login }) => {
   const logError = jest.spyOn(console, 'error');
