@@ -1,7 +1,7 @@
 import type { Membership } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../components/artwork/Logo';
 import { AppText } from '../components/common/AppText';
@@ -18,6 +18,7 @@ import { usePortalGroups, useTabItems, type NavigationItem } from './navigationI
 import { findRoute, type NamedRoute } from './routeRegistry';
 import type { OrganizationParams } from './routeTypes';
 import { SidebarLink } from './SidebarLink';
+import { SidebarScrollView } from './SidebarScrollView';
 
 export interface FocusedRoute {
   name: string;
@@ -119,7 +120,7 @@ export function Sidebar({ focusedRoute }: { focusedRoute: FocusedRoute }): React
           {t('common.appName')}
         </AppText>
       </Row>
-      <ScrollView>
+      <SidebarScrollView>
         {useTabItems().map(item => {
           const isActive = item.route.name === currentRoute?.tab;
           return isActive && membership && item.route.name === 'Portal' ? (
@@ -133,7 +134,7 @@ export function Sidebar({ focusedRoute }: { focusedRoute: FocusedRoute }): React
             <SidebarLink key={item.route.name} item={item} isActive={isActive} />
           );
         })}
-      </ScrollView>
+      </SidebarScrollView>
       {isSignedIn ? <AccountLink /> : <GuestLinks />}
     </View>
   );

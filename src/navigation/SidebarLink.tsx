@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AnimatedPressable } from '../components/animations/AnimatedPressable';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -8,6 +8,7 @@ import { useStyles } from '../hooks/useAppTheme';
 import { getCurrentPageProps } from './getCurrentPageProps';
 import { NavigationBadge } from './NavigationBadge';
 import type { NavigationItem } from './navigationItems';
+import { ActiveLinkRefContext } from './SidebarScrollView';
 
 export function SidebarLink({
   item,
@@ -17,21 +18,24 @@ export function SidebarLink({
   isActive: boolean;
 }): ReactNode {
   const styles = useStyles(createStyles);
+  const activeLinkRef = useContext(ActiveLinkRefContext);
   const { route, label, icon, activeIcon = icon, destination } = item;
   const color = isActive ? 'primary' : 'text';
   return (
-    <AnimatedPressable
-      to={destination}
-      {...getCurrentPageProps(isActive)}
-      pressedScale={0.98}
-      style={[styles.link, isActive && styles.activeLink]}
-    >
-      <Icon name={isActive ? activeIcon : icon} size={20} color={color} />
-      <AppText weight="semibold" color={color} style={styles.label}>
-        {label}
-      </AppText>
-      {route.useBadgeCount && <NavigationBadge useCount={route.useBadgeCount} />}
-    </AnimatedPressable>
+    <View ref={isActive ? activeLinkRef : undefined} collapsable={false}>
+      <AnimatedPressable
+        to={destination}
+        {...getCurrentPageProps(isActive)}
+        pressedScale={0.98}
+        style={[styles.link, isActive && styles.activeLink]}
+      >
+        <Icon name={isActive ? activeIcon : icon} size={20} color={color} />
+        <AppText weight="semibold" color={color} style={styles.label}>
+          {label}
+        </AppText>
+        {route.useBadgeCount && <NavigationBadge useCount={route.useBadgeCount} />}
+      </AnimatedPressable>
+    </View>
   );
 }
 
