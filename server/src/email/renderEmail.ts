@@ -18,6 +18,8 @@ export interface EmailContent {
   footerLink?: EmailLink;
 }
 
+const APP_NAMES: Record<Language, string> = { en: 'Riwaq', ar: 'رواق' };
+
 const { background, surface, text, secondary, primary, onPrimary } = LIGHT_PALETTE;
 
 // Many mail clients ignore <style> elements.
@@ -31,7 +33,7 @@ const STYLES = {
 
 function renderHtml({
   language,
-  senderName = 'Riwaq',
+  senderName = APP_NAMES[language],
   subject,
   body,
   action,
@@ -49,7 +51,8 @@ function renderHtml({
             ${action && html`<a href="${action.url}" style="${STYLES.button}">${action.label}</a>`}
           </div>
           <p style="${STYLES.footer}">
-            ${footer} ${footerLink && html`<a href="${footerLink.url}">${footerLink.label}</a>`}
+            ${footer}
+            ${footerLink && html`<a href="${footerLink.url}" style="color:${primary}">${footerLink.label}</a>`}
           </p>
         </div>
       </body>
