@@ -4,7 +4,8 @@ import type { IconName } from '../../constants/icons';
 import type { AppTheme, Tone } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { AnimatedPressable, type PressAction } from '../animations/AnimatedPressable';
-import { Column, Row } from '../layout/Flex';
+import { Row } from '../layout/Flex';
+import { TextBlock } from '../layout/TextBlock';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -52,7 +53,7 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column isExpanded gap={2}>
+      <TextBlock trailing={trailing}>
         <AppText weight="bold">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="secondary" numberOfLines={3}>
@@ -60,8 +61,7 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
-      </Column>
-      {trailing}
+      </TextBlock>
       {selection && (
         <Icon
           name={SELECTION_ICONS[selection.role][selection.isChecked ? 'checked' : 'unchecked']}
@@ -75,7 +75,7 @@ export function ListRow({
   );
 
   return (
-    <Row gap={0} style={fillStyle}>
+    <Row gap={0} justify="flex-end" isWrapping={Boolean(actions)} style={fillStyle}>
       {isPressable ? (
         <AnimatedPressable
           {...action}
@@ -101,7 +101,10 @@ export function ListRow({
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     content: {
-      flex: 1,
+      // Actions that would leave less than flexBasis wrap to a line of their own.
+      flexBasis: 180,
+      flexGrow: 1,
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 12,
@@ -110,7 +113,7 @@ function createStyles({ colors }: AppTheme) {
       paddingVertical: 11,
       outlineOffset: -3,
     },
-    actions: { paddingEnd: 12 },
+    actions: { paddingEnd: 12, paddingVertical: 6 },
     plain: { backgroundColor: colors.surface },
     highlighted: { backgroundColor: colors.primaryTint },
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { PressAction } from '../animations/AnimatedPressable';
 import { Column, Row } from '../layout/Flex';
 import { AppText } from './AppText';
@@ -21,10 +22,11 @@ export function StatisticTile({
   tone,
   ...action
 }: StatisticTileProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card {...action} padding={12} style={{ flexGrow: 1, justifyContent: 'center' }}>
       <Row gap={12}>
-        <IconTile icon={icon} tone={tone} />
+        {!isCompact && <IconTile icon={icon} tone={tone} />}
         <Column isExpanded gap={0}>
           <AppText variant="subtitle" weight="extrabold">
             {value}

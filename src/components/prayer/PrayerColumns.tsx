@@ -9,6 +9,7 @@ import { TimeText } from './TimeText';
 import { PRAYER_ICONS } from '../../constants/icons';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { getPrayerProgress } from './getPrayerProgress';
 
@@ -27,6 +28,7 @@ function PrayerColumn({
 }: PrayerColumnsProps & { prayer: Prayer }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const { day, now } = schedule;
   const sessions = prayer === 'dhuhr' ? day.jumuahSessions : [];
   const jumuah = sessions.find(session => session.instant > now) ?? sessions[0];
@@ -53,12 +55,20 @@ function PrayerColumn({
       </AppText>
       {isProminent && <Icon name={PRAYER_ICONS[name]} size={21} color={color} />}
       <TimeText
+        isDayPeriodHidden={isCompact}
         weight="bold"
         color={color}
         time={day[prayer].adhan?.time}
         isEstimated={day.estimatedTimes.includes(prayer)}
       />
-      {iqamah && <TimeText variant="caption" color={detailColor} time={iqamah.time} />}
+      {iqamah && (
+        <TimeText
+          isDayPeriodHidden={isCompact}
+          variant="caption"
+          color={detailColor}
+          time={iqamah.time}
+        />
+      )}
     </Column>
   );
 }

@@ -11,10 +11,17 @@ interface TimeTextProps extends AppTextProps {
   /** Undefined reads "Not listed". */
   time: WallClockTime | undefined;
   isEstimated?: boolean;
+  /** Omits "am" and "pm", where the prayer's name implies them and five columns must fit. */
+  isDayPeriodHidden?: boolean;
 }
 
 /** A time for tight columns: on a 12-hour clock, "am" and "pm" are set smaller. */
-export function TimeText({ time, isEstimated = false, ...textProps }: TimeTextProps): ReactNode {
+export function TimeText({
+  time,
+  isEstimated = false,
+  isDayPeriodHidden = false,
+  ...textProps
+}: TimeTextProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   if (!time) {
@@ -29,7 +36,7 @@ export function TimeText({ time, isEstimated = false, ...textProps }: TimeTextPr
     <AppText isNumeric {...textProps}>
       {isEstimated && ESTIMATE_MARK}
       {digits}
-      {dayPeriod ? <Text style={{ fontSize: 10 }}>{dayPeriod}</Text> : null}
+      {dayPeriod && !isDayPeriodHidden ? <Text style={{ fontSize: 10 }}>{dayPeriod}</Text> : null}
     </AppText>
   );
 }

@@ -37,7 +37,13 @@ export function DiagnosticsScreen(): ReactNode {
             <AppText variant="caption" color="secondary" style={{ flex: 2 }}>
               {label}
             </AppText>
-            <AppText selectable variant="caption" weight="bold" align="end" style={{ flex: 3 }}>
+            <AppText
+              selectable
+              variant="caption"
+              weight="bold"
+              align="end"
+              style={{ flex: 3, minWidth: 0 }}
+            >
               {value}
             </AppText>
           </Row>

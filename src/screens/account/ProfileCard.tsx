@@ -6,6 +6,7 @@ import { CurrentUserAvatar } from '../../components/common/CurrentUserAvatar';
 import { IconButton } from '../../components/common/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { QueryView } from '../../components/states/QueryView';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsPremium } from '../../hooks/useIsPremium';
 import { useGetCurrentUserQuery } from '../../services/currentUserApi';
 import { GradientCard } from './GradientCard';
@@ -14,11 +15,12 @@ import { NameSheet } from './NameSheet';
 function ProfileSummary({ user }: { user: CurrentUser }): ReactNode {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
+  const isCompact = useIsCompact();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <GradientCard>
       <Row gap={12}>
-        <CurrentUserAvatar isOnSky size={60} />
+        {!isCompact && <CurrentUserAvatar isOnSky size={60} />}
         <Column isExpanded gap={2}>
           {isPremium && (
             <AppText variant="label" color="onSky">

@@ -8,6 +8,7 @@ import { SkyBackground } from '../../components/artwork/SkyBackground';
 import { CurrentUserAvatar } from '../../components/common/CurrentUserAvatar';
 import { Column, Row } from '../../components/layout/Flex';
 import { MIN_TOUCH_SIZE, RADII, WIDE_GUTTER } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsWide } from '../../hooks/useIsWide';
 
 interface HomeHeroProps {
@@ -20,6 +21,7 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isCompact = useIsCompact();
 
   return (
     <Column
@@ -27,7 +29,7 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
       style={
         isWide
           ? [styles.wideHero, { marginTop: insets.top + 28 }]
-          : [styles.hero, { paddingTop: insets.top + 20 }]
+          : [styles.hero, isCompact && styles.compactHero, { paddingTop: insets.top + 20 }]
       }
     >
       <SkyBackground period={skyPeriod} maxSkylineScale={isWide ? 1.8 : 1} />
@@ -52,6 +54,8 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
 
 const styles = StyleSheet.create({
   hero: { minHeight: 260, paddingHorizontal: 20, paddingBottom: 112 },
+  // The text reaches across to the sun and the minarets, so it must end above them.
+  compactHero: { paddingBottom: 140 },
   wideHero: {
     minHeight: 290,
     marginHorizontal: WIDE_GUTTER,

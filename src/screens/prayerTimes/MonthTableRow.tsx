@@ -10,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
+import { AppText, type AppTextProps } from '../../components/common/AppText';
 import { Column, Row } from '../../components/layout/Flex';
 import { TimeText } from '../../components/prayer/TimeText';
 import type { AppTheme } from '../../constants/theme';
@@ -18,6 +18,13 @@ import { useStyles } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 import { joinDetails } from '../../utils/joinDetails';
+
+/** Six columns overlap on a phone at a larger size. Prayer times shows any day at full size. */
+const MAX_FONT_SCALE = 1.2;
+
+function TableText(props: AppTextProps): ReactNode {
+  return <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
 
 function useColumnNames(): readonly DailyTime[] {
   return useIsWide() ? DAILY_TIMES : PRAYERS;
@@ -33,7 +40,11 @@ function listCongregationTimes(day: PrayerDay, name: DailyTime): ScheduledTime[]
 
 function TimesCell({ day, name }: { day: PrayerDay; name: DailyTime }): ReactNode {
   const isWide = useIsWide();
-  const variant = isWide ? 'body' : 'caption';
+  const textProps = {
+    variant: isWide ? 'body' : 'caption',
+    isDayPeriodHidden: !isWide,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
   const adhan = name === 'sunrise' ? day.sunrise : day[name].adhan;
   return (
     <Column
@@ -44,14 +55,14 @@ function TimesCell({ day, name }: { day: PrayerDay; name: DailyTime }): ReactNod
       style={isWide && { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 }}
     >
       <TimeText
-        variant={variant}
+        {...textProps}
         color="secondary"
         align="center"
         time={adhan?.time}
         isEstimated={day.estimatedTimes.includes(name)}
       />
       {listCongregationTimes(day, name).map(({ time }) => (
-        <TimeText key={time} variant={variant} weight="bold" time={time} />
+        <TimeText key={time} {...textProps} weight="bold" time={time} />
       ))}
     </Column>
   );
@@ -62,11 +73,11 @@ export function MonthTableHeader(): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <Row gap={0} style={styles.header}>
-      <AppText variant="label" color="secondary" style={styles.dateCell}>
+      <TableText variant="label" color="secondary" style={styles.dateCell}>
         {t('prayer.date')}
-      </AppText>
+      </TableText>
       {useColumnNames().map(name => (
-        <AppText
+        <TableText
           key={name}
           variant="label"
           color="secondary"
@@ -74,7 +85,7 @@ export function MonthTableHeader(): ReactNode {
           style={styles.timeHeading}
         >
           {t(`prayer.names.${name}`)}
-        </AppText>
+        </TableText>
       ))}
     </Row>
   );
@@ -97,18 +108,18 @@ export function MonthTableRow({
     <View accessible style={[styles.row, isToday && styles.todayRow]}>
       <Row gap={0}>
         <View style={styles.dateCell}>
-          <AppText variant="caption" weight="bold" color={isToday ? 'primary' : 'text'}>
+          <TableText variant="caption" weight="bold" color={isToday ? 'primary' : 'text'}>
             {isToday
               ? t('common.today')
               : `${formatDate(day.date, 'weekdayShort')} ${getDateParts(day.date).day}`}
-          </AppText>
-          <AppText variant="label" weight="medium" color="secondary">
+          </TableText>
+          <TableText variant="label" weight="medium" color="secondary">
             {formatHijriDayMonth(day.date, hijriOffsetDays, language)}
-          </AppText>
+          </TableText>
           {day.source === 'calculated' && (
-            <AppText variant="label" color="warning">
+            <TableText variant="label" color="warning">
               {t('prayer.calculated')}
-            </AppText>
+            </TableText>
           )}
         </View>
         {useColumnNames().map(name => (
@@ -116,9 +127,9 @@ export function MonthTableRow({
         ))}
       </Row>
       {day.specialPrayers.map(({ id, name, times }) => (
-        <AppText key={id} variant="label" color="primary">
+        <TableText key={id} variant="label" color="primary">
           {joinDetails(name, ...times.map(formatTime))}
-        </AppText>
+        </TableText>
       ))}
     </View>
   );
@@ -129,7 +140,7 @@ function createStyles({ colors }: AppTheme) {
     header: { paddingStart: 13, paddingEnd: 5, marginBottom: -4 },
     row: { gap: 4, paddingStart: 12, paddingEnd: 4, paddingVertical: 8 },
     todayRow: { backgroundColor: colors.primaryTint },
-    dateCell: { width: 76 },
+    dateCell: { width: '21%', maxWidth: 96 },
     timeHeading: { flex: 1 },
   });
 }

@@ -105,7 +105,7 @@ function createStyles({ colors }: AppTheme) {
     row: { minHeight: 46, paddingStart: 10, borderRadius: RADII.tile },
     nextRow: { backgroundColor: colors.primaryTint },
     name: { marginStart: 10, columnGap: 6, rowGap: 0 },
-    timeCell: { minWidth: 64, alignItems: 'flex-end' },
+    timeCell: { minWidth: 64, paddingStart: 8, alignItems: 'flex-end' },
     reminderCell: { width: MIN_TOUCH_SIZE },
   });
 }

@@ -4,7 +4,8 @@ import { AnimatedPressable, type PressAction } from '../../components/animations
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
-import { Column, Row } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
+import { TextBlock } from '../../components/layout/TextBlock';
 import { DaySessionRows } from '../../components/prayer/DaySessionRows';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
@@ -45,13 +46,12 @@ export function TimetableCard({
       <AnimatedPressable {...headerAction} pressedScale={0.98}>
         <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE }}>
           <IconTile icon={icon} tone={tone} />
-          <Column isExpanded gap={0}>
+          <TextBlock trailing={<PrayerSourceLabel source={day.source} />}>
             <AppText weight="bold">{title}</AppText>
             <AppText variant="caption" color="secondary">
               {joinDetails(subtitle, schedule.timeZoneNote)}
             </AppText>
-          </Column>
-          <PrayerSourceLabel source={day.source} />
+          </TextBlock>
         </Row>
       </AnimatedPressable>
       {isExpanded ? <PrayerDayTable schedule={schedule} /> : <PrayerColumns schedule={schedule} />}

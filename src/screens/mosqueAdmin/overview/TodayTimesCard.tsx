@@ -13,6 +13,7 @@ import { TimeText } from '../../../components/prayer/TimeText';
 import { RADII, type AppTheme } from '../../../constants/theme';
 import { useStyles } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { usePrayerSchedule } from '../../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../../utils/joinDetails';
 
@@ -20,6 +21,7 @@ export function TodayTimesCard({ mosque }: { mosque: OrganizationDetail }): Reac
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { formatDate, formatHijriDate } = useFormatters();
+  const isCompact = useIsCompact();
   const { timetable } = mosque;
   const { today, day, nextCall, skyPeriod, timeZoneNote } = usePrayerSchedule(timetable);
 
@@ -39,8 +41,16 @@ export function TodayTimesCard({ mosque }: { mosque: OrganizationDetail }): Reac
         <AppText variant="caption" color="secondary">
           {t(`prayer.names.${prayer}`)}
         </AppText>
-        <TimeText weight="bold" time={adhan?.time} />
-        {iqamah && <TimeText variant="caption" weight="bold" color="primary" time={iqamah.time} />}
+        <TimeText isDayPeriodHidden={isCompact} weight="bold" time={adhan?.time} />
+        {iqamah && (
+          <TimeText
+            isDayPeriodHidden={isCompact}
+            variant="caption"
+            weight="bold"
+            color="primary"
+            time={iqamah.time}
+          />
+        )}
       </Column>
     );
   }
