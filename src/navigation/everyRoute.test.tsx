@@ -85,7 +85,7 @@ it.each(VISITS)('renders $name for $login', async ({ name, path, login }) => {
 
   const failedUrls = await openRoute(path, login);
   const outcome = {
-    name: screen.UNSAFE_getByType(RouteScreen).props.definition.name,
+    name: screen.UNSAFE_getByType(RouteScreen.type).props.definition.name,
     failedUrls,
     errorTitleCount: screen.queryAllByText(ERROR_TITLE_PATTERN).length,
     loggedErrors: logError.mock.calls,
