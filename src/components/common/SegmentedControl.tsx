@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends OptionValue>({
   );
 }
 
-function createStyles({ colors }: AppTheme) {
+function createStyles({ colors, isDark }: AppTheme) {
   return StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -63,6 +63,8 @@ function createStyles({ colors }: AppTheme) {
       paddingHorizontal: 4,
       borderRadius: RADII.tile,
     },
-    selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.backdrop}22` },
+    selected: {
+ // In the dark theme, `surface` is darker than the track.
+ backgroundColor: isDark ? `${colors.primary}40` : colors.surface, boxShadow: `0 1px 3px ${colors.backdrop}22` },
   });
 }

@@ -16,7 +16,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   const showSnackbar = useSnackbar();
 
   async function changeValue(nextValue: boolean): Promise<void> {
@@ -27,9 +27,11 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
     }
   }
 
+  // In the dark theme, an opaque `secondary` is as light as `primary`.
+  const offColor = isDark ? `${colors.secondary}66` : colors.secondary;
   // react-native-web reads activeThumbColor, which React Native's types omit.
   const colorProps = {
-    trackColor: { true: colors.primary, false: colors.secondary },
+    trackColor: { true: colors.primary, false: offColor },
     thumbColor: colors.onSky,
     activeThumbColor: colors.onSky,
   };
