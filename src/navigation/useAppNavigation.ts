@@ -8,7 +8,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { isTabName, type Destination } from './routeTypes';
+import { isTabName, type Destination, type TabName } from './routeTypes';
 import { useRouteDefinition } from './useRouteDefinition';
 
 interface RouteTarget {
@@ -30,6 +30,8 @@ interface AppNavigation {
   navigateTo(destination: Destination): void;
   /** Replaces the current screen, so that Back skips it. Not for tabs. */
   replaceWith(destination: Destination): void;
+  /** Opens a tab and removes the current screen, even one that a link opened without the tabs. */
+  popToTab(tabName: TabName): void;
   /** Merges `params` into the current route, and so into the browser's URL. */
   setParams(params: Record<string, string | undefined>): void;
 }
@@ -40,6 +42,7 @@ export function useAppNavigation(): AppNavigation {
     () => ({
       navigateTo: destination => dispatch(createNavigateAction(destination)),
       replaceWith: ({ screen, params }) => dispatch(StackActions.replace(screen, params)),
+      popToTab: screen => dispatch(StackActions.popTo('Tabs', { screen })),
       setParams: params => dispatch(CommonActions.setParams(params)),
     }),
     [dispatch],

@@ -9,12 +9,12 @@ export function useOpenPortal(): (
   membership: Pick<Membership, 'organizationId' | 'role'>,
 ) => Promise<void> {
   const dispatch = useAppDispatch();
-  const { navigateTo } = useAppNavigation();
+  const { popToTab } = useAppNavigation();
   const [fetchCurrentUser] = currentUserApi.useLazyGetCurrentUserQuery();
 
   return async membership => {
     await fetchCurrentUser();
     dispatch(membershipSelected(membership));
-    navigateTo({ screen: 'Portal' });
+    popToTab('Portal');
   };
 }
