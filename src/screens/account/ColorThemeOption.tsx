@@ -51,7 +51,7 @@ export function ColorThemeOption({ themeName }: { themeName: ColorThemeName }): 
         <ThemePreview themeName={themeName} />
         {isLocked && <SupporterMark size={20} style={styles.mark} />}
       </View>
-      <AppText variant="label" align="center" color={isSelected ? 'primary' : 'secondary'}>
+      <AppText variant="label" align="center" maxFontSizeMultiplier={1.2} color={isSelected ? 'primary' : 'secondary'}>
         {name}
       </AppText>
     </Column>
