@@ -18,6 +18,13 @@ const LONG_NAMES_SQL = `
   UPDATE users SET name = name || ' Abdurrahman al-Muhammadi';
   UPDATE students SET name = name || ' Abdurrahman al-Muhammadi'`;
 
+/** Keeps the people and the organizations. A route to a deleted record shows that it is gone. */
+const DELETE_RECORDS_SQL = `
+  TRUNCATE applications, assignments, attendance, carpool_listings, delegations, events, exams, fees,
+    gallery_items, ideas, interview_slots, interviews, library_items, listing_requests, messages,
+    post_reports, prayer_days, recognitions, register_counts, schedule_slots, staff_members, verdicts
+  CASCADE`;
+
 function listPrimaryVisits(login) {
   return listRouteVisits(login).filter(visit => visit.isPrimary);
 }
@@ -31,7 +38,7 @@ async function captureRoutes(page, login, variantName, viewportNames) {
   }
 }
 
-/** Imitates a phone's text size setting, which scales text and line heights but not the layout. */
+/** Imitates a phone's text size setting, but without `fontScale` and `maxFontSizeMultiplier`. */
 function enlargeText(page) {
   // react-native-web gives every text dir="auto", and icons are the hidden ones.
   return page.addStyleTag({
@@ -96,6 +103,12 @@ for (const login of LOGINS) {
         isLoading: true,
       });
     }
+  });
+
+  test(`routes: empty, ${login}`, async ({ page, server }) => {
+    await server.runSql(DELETE_RECORDS_SQL);
+    await startSession(page, login);
+    await captureRoutes(page, login, 'empty', ['phone']);
   });
 
   test(`routes: error, ${login}`, async ({ page }) => {

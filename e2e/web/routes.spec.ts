@@ -11,8 +11,8 @@ import { createScreenWaiter, listRouteVisits, openPath, startSession } from '../
 /** The narrowest width of the phone layout and of the wide layout. */
 const VIEWPORT_WIDTHS = [320, 900];
 
-/** An error state offers the first, and a refused or unknown route the second. */
-const FAILURE_ACTION_PATTERN = /^(Try again|Go to Home)$/;
+/** Offered by an error state, by a refused or unknown route, and by a blocked navigation. */
+const FAILURE_ACTION_PATTERN = /^(Try again|Go to Home|Keep editing)$/;
 
 /** Starting at the current width saves a resize, and makes axe alternate between the layouts. */
 function listWidthsFromCurrent(page) {

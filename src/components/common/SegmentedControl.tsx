@@ -64,7 +64,9 @@ function createStyles({ colors, isDark }: AppTheme) {
       borderRadius: RADII.tile,
     },
     selected: {
- // In the dark theme, `surface` is darker than the track.
- backgroundColor: isDark ? `${colors.primary}40` : colors.surface, boxShadow: `0 1px 3px ${colors.backdrop}22` },
+      // In the dark theme, `surface` is darker than the track.
+      backgroundColor: isDark ? `${colors.primary}40` : colors.surface,
+      boxShadow: `0 1px 3px ${colors.backdrop}22`,
+    },
   });
 }

@@ -51,7 +51,12 @@ export function ColorThemeOption({ themeName }: { themeName: ColorThemeName }): 
         <ThemePreview themeName={themeName} />
         {isLocked && <SupporterMark size={20} style={styles.mark} />}
       </View>
-      <AppText variant="label" align="center" maxFontSizeMultiplier={1.2} color={isSelected ? 'primary' : 'secondary'}>
+      <AppText
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        color={isSelected ? 'primary' : 'secondary'}
+      >
         {name}
       </AppText>
     </Column>
