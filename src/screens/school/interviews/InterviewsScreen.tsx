@@ -120,6 +120,10 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
               icon="human-male-board"
               title={t('interviews.noTeachers.title')}
               message={t('interviews.noTeachers.message')}
+              action={{
+                label: t('school.checklist.teachers.title'),
+                to: { screen: 'Team', params: { organizationId } },
+              }}
             />
           )
         }

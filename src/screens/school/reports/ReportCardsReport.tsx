@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useSnackbar } from '../../../hooks/useOverlays';
 import { useSharing } from '../../../hooks/useSharing';
+import { NoSectionsState } from '../shared/NoSectionsState';
 import { SectionPicker, TermPicker } from '../shared/SchoolPickers';
 import { EmptyReport } from './EmptyReport';
 import { ReportPreview } from './ReportPreview';
@@ -28,14 +29,16 @@ export function ReportCardsReport({
   const term = terms.find(({ id }) => id === termId) ?? terms[0];
   const path = buildPath(SCHOOL_REPORT_PATHS.reportCards, { organizationId });
 
-  if (!section) {
+  if (sections.length === 0) {
     return (
-      <EmptyReport
-        message={
-          sections.length > 0 ? t('reports.empty.notClassTeacher') : t('reports.empty.noSections')
-        }
+      <NoSectionsState
+        organizationId={organizationId}
+        teacherMessage={t('reports.empty.noSections')}
       />
     );
+  }
+  if (!section) {
+    return <EmptyReport message={t('reports.empty.notClassTeacher')} />;
   }
   if (!term) {
     return <EmptyReport message={t('reports.empty.noTerms')} />;

@@ -19,7 +19,7 @@ import { selectIsOffline } from '../../../../store/connectionSlice';
 import { useAppSelector } from '../../../../store/storeHooks';
 import { useTeachingSchool } from '../../shared/useTeachingSchool';
 import { ConflictNotice } from '../ConflictNotice';
-import { NoSectionsState } from './NoSectionsState';
+import { NoSectionsState } from '../../shared/NoSectionsState';
 import { SectionRegistersCard } from './SectionRegistersCard';
 
 const WIDE_COLUMN_COUNT = 3;
@@ -83,7 +83,12 @@ export function DayRegisters({
             </Grid>
           )}
           header={hasConflicts ? <ConflictNotice /> : undefined}
-          emptyState={<NoSectionsState organizationId={organizationId} />}
+          emptyState={
+            <NoSectionsState
+              organizationId={organizationId}
+              teacherMessage={t('attendance.noSectionsForTeacher')}
+            />
+          }
           onRefresh={combineQueries(schoolQuery, registersQuery).refetch}
         />
       </>

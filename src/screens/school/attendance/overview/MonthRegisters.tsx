@@ -11,7 +11,7 @@ import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import { SectionPicker } from '../../shared/SchoolPickers';
 import { listRegisterOptions } from '../registerOptions';
 import { MonthTable } from './MonthTable';
-import { NoSectionsState } from './NoSectionsState';
+import { NoSectionsState } from '../../shared/NoSectionsState';
 
 interface MonthRegistersProps extends OrganizationParams {
   date: CalendarDate;
@@ -42,7 +42,12 @@ export function MonthRegisters({
     const option = options.find(({ value }) => value === subjectId) ?? options[0];
 
     if (!section || !option) {
-      return <NoSectionsState organizationId={organizationId} />;
+      return (
+        <NoSectionsState
+          organizationId={organizationId}
+          teacherMessage={t('attendance.noSectionsForTeacher')}
+        />
+      );
     }
     return (
       <>

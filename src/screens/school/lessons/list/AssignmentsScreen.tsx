@@ -12,6 +12,7 @@ import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { toAssignmentKey } from '../../../../services/assignmentsApi';
+import { NoSectionsState } from '../../shared/NoSectionsState';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AssignmentSheet } from '../editor/AssignmentSheet';
 import { useTaughtSections } from '../useTaughtSections';
@@ -62,12 +63,19 @@ export function AssignmentsScreen({ route }: RouteScreenProps<'Assignments'>): R
       appearance="cards"
       getKey={assignment => assignment.id}
       emptyState={
-        <EmptyState
-          icon="book-open-page-variant-outline"
-          title={t('lessons.empty.title')}
-          message={t(canAdd ? 'lessons.empty.message' : 'lessons.empty.noSections')}
-          action={canAdd ? addAction : undefined}
-        />
+        canAdd ? (
+          <EmptyState
+            icon="book-open-page-variant-outline"
+            title={t('lessons.empty.title')}
+            message={t('lessons.empty.message')}
+            action={addAction}
+          />
+        ) : (
+          <NoSectionsState
+            organizationId={organizationId}
+            teacherMessage={t('lessons.empty.noSections')}
+          />
+        )
       }
       renderItem={(assignment, index) => (
         <AssignmentCard
