@@ -8,6 +8,11 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   }
 }
 
+/** Unlike pressControl, fails if several controls match. */
+export async function pressUniqueControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
 /** Presses the only match, and flushes the updates that its handler starts. */
 export async function pressText(text: string | RegExp): Promise<void> {
   const element = await screen.findByText(text);

@@ -6,6 +6,7 @@ import { buildUser } from '../../../dev/standIn/accountFixtures';
 import { addFinderRoute, buildFinderResult } from '../../../dev/standIn/finderFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
+import { pressUniqueControl } from '../../../dev/testing/app/formActions';
 
 const CALCULATED_MAGHRIB = {
   prayer: 'maghrib',
@@ -21,10 +22,6 @@ function createFinderApp(fixtures = { isGuest: true }) {
   addFinderRoute(app.server, listResults);
   app.services.location.setResult({ status: 'found', coordinates: SEED_POSITION });
   return { ...app, listResults };
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function waitForSearch(app, expectedSearch) {
@@ -90,7 +87,7 @@ describe('results', () => {
   it('opens directions in the maps app', async () => {
     await createFinderApp().openPath('/mosques');
 
-    await pressControl('button', 'Directions to Masjid an-Noor');
+    await pressUniqueControl('button', 'Directions to Masjid an-Noor');
 
     await waitFor(() =>
       expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=51.5238,-0.0548'),
@@ -104,7 +101,7 @@ describe('results', () => {
     });
     await app.openPath('/mosques');
 
-    await pressControl('button', 'Try again');
+    await pressUniqueControl('button', 'Try again');
 
     expect(await screen.findByText('1 within 5 km')).toBeOnTheScreen();
   });
@@ -115,7 +112,7 @@ describe('search', () => {
     const app = createFinderApp();
     await app.openPath('/mosques');
 
-    await pressControl('radio', '25 km');
+    await pressUniqueControl('radio', '25 km');
 
     await waitForSearch(app, { radiusKm: 25 });
   });
@@ -124,10 +121,10 @@ describe('search', () => {
     const app = createFinderApp();
     await app.openPath('/mosques');
 
-    await pressControl('button', 'Filters');
-    await pressControl('radio', 'Schools');
-    await pressControl('checkbox', 'Parking');
-    await pressControl('checkbox', 'Step-free');
+    await pressUniqueControl('button', 'Filters');
+    await pressUniqueControl('radio', 'Schools');
+    await pressUniqueControl('checkbox', 'Parking');
+    await pressUniqueControl('checkbox', 'Step-free');
 
     await waitForSearch(app, { type: 'school', facilities: ['parking', 'step_free'] });
   });
@@ -136,8 +133,8 @@ describe('search', () => {
     const app = createFinderApp();
     await app.openPath('/mosques');
 
-    await pressControl('button', 'Sort by: Nearest');
-    await pressControl('radio', /Next iqamah/);
+    await pressUniqueControl('button', 'Sort by: Nearest');
+    await pressUniqueControl('radio', /Next iqamah/);
 
     await waitForSearch(app, { sort: 'iqamah' });
   });
@@ -148,7 +145,7 @@ describe('search', () => {
     await app.openPath('/mosques');
 
     fireEvent.changeText(await screen.findByLabelText('Search mosques and schools'), 'harbour');
-    await pressControl('button', 'Search everywhere');
+    await pressUniqueControl('button', 'Search everywhere');
 
     await waitForSearch(app, { query: 'harbour', radiusKm: undefined });
   });
@@ -179,12 +176,12 @@ describe('location', () => {
       },
     ]);
     await app.openPath('/mosques');
-    await pressControl('button', 'Use my location');
+    await pressUniqueControl('button', 'Use my location');
     await screen.findByText(/Choose a city instead/);
 
-    await pressControl('button', 'Choose a city');
+    await pressUniqueControl('button', 'Choose a city');
     fireEvent.changeText(screen.getByLabelText('Search for a city'), 'leeds');
-    await pressControl('button', /Leeds/);
+    await pressUniqueControl('button', /Leeds/);
 
     await waitForSearch(app, { latitude: 53.8, longitude: -1.55 });
   });
@@ -217,8 +214,8 @@ describe('map', () => {
   it('opens the mosque on the second press of its pin', async () => {
     await createFinderApp().openPath('/mosques');
 
-    await pressControl('button', 'Masjid an-Noor · 14:15');
-    await pressControl('button', 'Masjid an-Noor · 14:15');
+    await pressUniqueControl('button', 'Masjid an-Noor · 14:15');
+    await pressUniqueControl('button', 'Masjid an-Noor · 14:15');
 
     expect(await screen.findByText('Today’s times')).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
 import { CURRENT_USER_PATHS, ORGANIZATION_PATHS } from '@riwaq/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../dev/seed/seedIds';
 import { buildOrganization } from '../../../dev/standIn/accountFixtures';
 import { buildEnteredDay, buildTimetable } from '../../../dev/standIn/prayerFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
+import { pressUniqueControl } from '../../../dev/testing/app/formActions';
 
 const DETAIL_PATH = `/mosques/${SEED_MOSQUE_ID}`;
 const ENTERED_TIMETABLE = buildTimetable({
@@ -16,10 +17,6 @@ async function openDetail(overrides = {}, fixtures = {}) {
   await app.openPath(DETAIL_PATH);
   await screen.findByRole('tab', { name: 'About' });
   return app;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 describe('content', () => {
@@ -58,7 +55,7 @@ describe('content', () => {
   it('renders the about article as markdown', async () => {
     await openDetail({ about: 'Open **every day**' });
 
-    await pressControl('tab', 'About');
+    await pressUniqueControl('tab', 'About');
 
     expect(screen.getByText('every day')).toBeOnTheScreen();
   });
@@ -76,7 +73,7 @@ describe('content', () => {
       ],
     });
 
-    await pressControl('tab', 'Staff');
+    await pressUniqueControl('tab', 'Staff');
 
     expect(screen.getByText('Studied in Fez.')).toBeOnTheScreen();
   });
@@ -101,8 +98,8 @@ describe('content', () => {
     }));
     await openDetail({ gallery });
 
-    await pressControl('button', 'Courtyard');
-    await pressControl('button', 'Next');
+    await pressUniqueControl('button', 'Courtyard');
+    await pressUniqueControl('button', 'Next');
 
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
   });
@@ -115,10 +112,10 @@ describe('content', () => {
     ['Play live audio', 'https://noor.mixlr.com/embed'],
   ])('loads the player only after "%s"', async (buttonName, expectedUrl) => {
     await openDetail({ youtubeChannelId: 'UCabc', mixlrUsername: 'noor' });
-    await pressControl('tab', 'Media');
+    await pressUniqueControl('tab', 'Media');
     expect(screen.queryByTestId(expectedUrl)).toBeNull();
 
-    await pressControl('button', buttonName);
+    await pressUniqueControl('button', buttonName);
 
     expect(screen.getByTestId(expectedUrl)).toBeOnTheScreen();
   });
@@ -128,7 +125,7 @@ describe('actions', () => {
   it('follows the mosque', async () => {
     const { server } = await openDetail();
 
-    await pressControl('button', 'Follow');
+    await pressUniqueControl('button', 'Follow');
 
     await screen.findByText('You’re following Masjid an-Noor');
     expect(server.listRequests('PUT', CURRENT_USER_PATHS.follow)).toHaveLength(1);
@@ -137,8 +134,8 @@ describe('actions', () => {
   it('unfollows after confirmation', async () => {
     const { server } = await openDetail({}, { followedIds: [SEED_MOSQUE_ID] });
 
-    await pressControl('button', 'Following');
-    await pressControl('button', 'Unfollow');
+    await pressUniqueControl('button', 'Following');
+    await pressUniqueControl('button', 'Unfollow');
 
     await screen.findByText('You no longer follow Masjid an-Noor');
     expect(server.listRequests('DELETE', CURRENT_USER_PATHS.follow)).toHaveLength(1);
@@ -147,7 +144,7 @@ describe('actions', () => {
   it('sets the home mosque', async () => {
     const { server } = await openDetail();
 
-    await pressControl('button', 'Set as home');
+    await pressUniqueControl('button', 'Set as home');
 
     await screen.findByText('Masjid an-Noor is now your home mosque');
     expect(server.listRequests('PUT', CURRENT_USER_PATHS.homeMosque)).toMatchObject([
@@ -164,7 +161,7 @@ describe('actions', () => {
   it('opens sign-in when a guest presses Follow', async () => {
     await openDetail({}, { isGuest: true });
 
-    await pressControl('button', 'Follow');
+    await pressUniqueControl('button', 'Follow');
 
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
@@ -179,7 +176,7 @@ describe('actions', () => {
     const { services } = await openDetail();
     const shareText = jest.spyOn(services.sharing, 'shareText');
 
-    await pressControl('button', 'Share');
+    await pressUniqueControl('button', 'Share');
 
     await waitFor(() =>
       expect(shareText).toHaveBeenCalledWith({

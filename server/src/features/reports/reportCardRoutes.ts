@@ -5,19 +5,15 @@ import {
   reportTermQuerySchema,
   SCHOOL_REPORT_PATHS,
   SCHOOL_STAFF_ROLES,
-  studentParamsSchema,
   type Language,
 } from '@riwaq/core';
 import type { Response, Router } from 'express';
 import type { Pool } from 'pg';
-import { requireRole, type OrganizationAccess } from '../../http/authorization';
+import type { OrganizationAccess } from '../../http/authorization';
 import { ConflictError, requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
-import {
-  requireSchoolStaff,
-  requireSectionRight,
-  requireStudentAccess,
-} from '../school/schoolAuthorization';
+import { requireReadableStudent } from '../school/requireReadableStudent';
+import { requireSchoolStaff, requireSectionRight } from '../school/schoolAuthorization';
 import { createReportCardsTable } from './createReportCardsTable';
 import { findTermReportCards, type TermReportCards } from './reportCardQueries';
 import { REPORT_TEXTS } from './reportTexts';
@@ -76,16 +72,17 @@ export function registerReportCardRoutes(router: Router, context: ServerContext)
 
   router.get(SCHOOL_REPORT_PATHS.studentReportCard, async (request, response) => {
     const allowedRoles = [...SCHOOL_STAFF_ROLES, 'parent'] as const;
-    const access = await requireRole(context, request, allowedRoles);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    const student = await requireStudentAccess(pool, access, allowedRoles, studentId);
+    const { access, student } = await requireReadableStudent(context, request, allowedRoles);
     const isTeacherOnly = student.grantingRoles.every(role => role === 'teacher');
     if (isTeacherOnly) {
       await requireSectionRight(pool, access, CLASS_TEACHER_RIGHT, student);
     }
     const { language } = reportOutputSchema.parse(request.query);
     const { termId } = reportTermQuerySchema.parse(request.query);
-    const filter = { studentId, sectionId: isTeacherOnly ? student.sectionId : undefined };
+    const filter = {
+      studentId: student.id,
+      sectionId: isTeacherOnly ? student.sectionId : undefined,
+    };
     const reportCards = requireFound(
       await findTermReportCards(pool, access.organizationId, termId, filter),
       'term',
