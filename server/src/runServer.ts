@@ -9,7 +9,7 @@ import { createApp } from './createApp';
 import { createLogger } from './createLogger';
 import { isDatabaseUnavailable } from './database/databaseErrors';
 import { migrateDatabase } from './database/migrateDatabase';
-import { createPool, JOB_POOL_TIMEOUTS, REQUEST_POOL_TIMEOUTS } from './database/pool';
+import { closePool, createPool, JOB_POOL_TIMEOUTS, REQUEST_POOL_TIMEOUTS } from './database/pool';
 import { queryOptionalRow } from './database/queries';
 import { runWithDatabase } from './database/runWithDatabase';
 import { createSmtpMailer } from './email/mailer';
@@ -82,7 +82,7 @@ export async function runServer(clock: Clock): Promise<void> {
   logger.info({ signal: await stopSignal }, 'Stopping');
   await Promise.all([closeHttpServer(server), worker.stop()]);
   context.mailer.close();
-  await Promise.all([context.pool.end(), jobPool.end()]);
+  await Promise.all([closePool(context.pool), closePool(jobPool)]);
   // An idle PDF rendering process would otherwise keep this one alive.
   process.exit(0);
 }

@@ -3,6 +3,7 @@ import express, { Router } from 'express';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from '../../../server/src/createApp';
+import { closePool } from '../../../server/src/database/pool';
 import { createSmtpMailer } from '../../../server/src/email/mailer';
 import { findUserByEmail } from '../../../server/src/features/auth/userQueries';
 import { requireFound } from '../../../server/src/http/httpErrors';
@@ -68,7 +69,7 @@ async function serveOneTest(): Promise<void> {
   context.mailer.close();
   // Requests that were in flight fail once the pool ends.
   context.logger.level = 'silent';
-  await Promise.all([catcher.stop(), context.pool.end()]);
+  await Promise.all([catcher.stop(), closePool(context.pool)]);
   await dropDatabase(databaseUrl);
   process.send?.('stopped');
 }

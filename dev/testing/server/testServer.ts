@@ -7,6 +7,7 @@ import type { Pool } from 'pg';
 import supertest, { type Test } from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createApp } from '../../../server/src/createApp';
+import { closePool } from '../../../server/src/database/pool';
 import type { Email, Mailer } from '../../../server/src/email/mailer';
 import { createWorkerOptions } from '../../../server/src/jobs/worker';
 import { createDevContext, type DevContext } from '../../server/createDevContext';
@@ -85,7 +86,7 @@ export function setUpTestServer(): TestServer {
   beforeEach(() => server.clock.setTime(TEST_START_TIME));
   afterAll(async () => {
     server.httpServer.close();
-    await server.pool.end();
+    await closePool(server.pool);
     await dropDatabase(server.databaseUrl);
   });
   return server;

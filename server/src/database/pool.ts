@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { setTimeout as waitMilliseconds } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -48,4 +49,15 @@ export function createPool(
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
   return pool;
+}
+
+/**
+ * pool.end() alone abandons the statements that are waiting for a connection, such as the one with
+ * which a stopping worker records its last job as done.
+ */
+export async function closePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) {
+    await waitMilliseconds(10);
+  }
+  await pool.end();
 }
