@@ -1,21 +1,41 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 import type { AppTheme } from '../../constants/theme';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
 
 /** A TextInput in the theme's font and colours, for use inside an InputFrame. */
 export function BareTextInput({
   style,
+  selectTextOnFocus,
+  onFocus,
   ...props
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
   const { colors, isDark } = useAppTheme();
   const styles = useStyles(createStyles);
+  const isWeb = Platform.OS === 'web';
+
+  // react-native-web selects on a timer, which can fire after a fast typist's first digit.
+  function handleFocus(event: FocusEvent): void {
+    if (selectTextOnFocus && isWeb) {
+      (event.target as unknown as { select(): void }).select();
+    }
+    onFocus?.(event);
+  }
+
   return (
     <TextInput
       placeholderTextColor={colors.secondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...props}
+      selectTextOnFocus={selectTextOnFocus && !isWeb}
+      onFocus={handleFocus}
       style={[styles.input, props.multiline && styles.multiline, style]}
     />
   );
