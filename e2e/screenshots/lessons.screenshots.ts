@@ -74,7 +74,7 @@ test('family assignments', async ({ page }) => {
 
 test('recognitions and profile', async ({ page }) => {
   await signIn(page, 'schoolAdmin', `${PORTAL_PATH}/recognitions`);
-  await expect(getVisibleText(page, 'Aisha Mansour')).toBeVisible();
+  await expect(getVisibleText(page, 'Aisha Mansour').first()).toBeVisible();
   await captureScreen(page, 'lessons/recognitions');
   await captureSheet(page, 'Recognise a student', 'lessons/recognition-sheet');
   await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);

@@ -16,7 +16,7 @@ export interface SpawnedProcess {
 export interface ServerProcess extends SpawnedProcess {
   apiUrl: string;
   /** Sends SIGKILL and waits for the exit. */
-  kill(): Promise<void>;
+  killProcess(): Promise<void>;
 }
 
 /** Identifies the connections of server processes in pg_stat_activity. */
@@ -63,7 +63,7 @@ export async function startServerProcess(
   };
   const child = spawnServer(settings, isoTime);
   const findPort = (): string | undefined => /"port":(\d+)\}/.exec(child.getOutput())?.[1];
-  async function kill(): Promise<void> {
+  async function killProcess(): Promise<void> {
     child.sendSignal('SIGKILL');
     await child.exitCode;
   }
@@ -71,8 +71,8 @@ export async function startServerProcess(
   try {
     await waitUntil(() => findPort() !== undefined);
   } catch (cause) {
-    await kill();
+    await killProcess();
     throw new Error(`The server did not listen. Output: ${child.getOutput()}`, { cause });
   }
-  return { ...child, kill, apiUrl: `http://${LOOPBACK_ADDRESS}:${findPort()}/api` };
+  return { ...child, killProcess, apiUrl: `http://${LOOPBACK_ADDRESS}:${findPort()}/api` };
 }

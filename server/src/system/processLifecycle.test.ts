@@ -23,7 +23,7 @@ async function startProcessWithCatcher() {
   await catcher.start();
   const serverProcess = await startServerProcess(server.databaseUrl, catcher.smtpUrl);
   onTestFinished(async () => {
-    await serverProcess.kill();
+    await serverProcess.killProcess();
     await catcher.stop();
   });
   return { serverProcess, catcher };
@@ -72,7 +72,7 @@ it('emails every follower, and repeats one batch of 25, after SIGKILL in mid-bro
   ];
   catcher.onEmail = async () => {
     if (catcher.emails.length === 50) {
-      await serverProcess.kill();
+      await serverProcess.killProcess();
     }
   };
 

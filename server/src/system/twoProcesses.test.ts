@@ -42,7 +42,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all(processes.map(serverProcess => serverProcess.kill()));
+  await Promise.all(processes.map(serverProcess => serverProcess.killProcess()));
   await catcher.stop();
 });
 
