@@ -59,3 +59,28 @@ test('an export is downloaded under a readable name', async ({ page }) => {
 
   expect((await downloadPromise).suggestedFilename()).toBe('Masjid an-Noor QR poster.pdf');
 });
+
+test('a refused location leads to the city picker', async ({ page, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await page.goto('/mosques');
+
+  await page.getByRole('button', { name: 'Use my location' }).click();
+
+  await expect(page.getByText('Location is turned off')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Choose a city' })).toBeVisible();
+});
+
+test('Premium explains that subscribing needs the phone app', async ({ page }) => {
+  await signIn(page, 'member', '/premium');
+
+  await expect(page.getByText('Subscribe in the phone app')).toBeVisible();
+});
+
+test('a reminder explains that it needs the phone app', async ({ page }) => {
+  await signIn(page, 'member', '/prayer-times');
+
+  await page.getByRole('button', { name: 'Asr reminder' }).click();
+
+  await expect(page.getByText('Reminders need the phone app')).toBeVisible();
+});
