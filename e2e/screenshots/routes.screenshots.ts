@@ -58,13 +58,13 @@ async function disconnectApi(page) {
 for (const login of LOGINS) {
   test(`routes: light, ${login}`, async ({ page }) => {
     await startSession(page, login);
-    await captureRoutes(page, login, 'light', ['phone', 'desktop']);
+    await captureRoutes(page, login, 'light');
   });
 
   test(`routes: dark, ${login}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme: 'dark' });
     await startSession(page, login);
-    await captureRoutes(page, login, 'dark', ['phone', 'desktop']);
+    await captureRoutes(page, login, 'dark');
   });
 
   test(`routes: arabic, ${login}`, async ({ page }) => {
@@ -72,7 +72,7 @@ for (const login of LOGINS) {
     await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
     await page.reload();
     await waitForHeading(page);
-    await captureRoutes(page, login, 'arabic', ['phone', 'desktop']);
+    await captureRoutes(page, login, 'arabic');
   });
 
   test.describe(() => {
@@ -98,28 +98,25 @@ for (const login of LOGINS) {
     for (const { name, path } of listPrimaryVisits(login)) {
       await openPath(page, path);
       await waitForHeading(page);
-      await captureScreen(page, `routes/loading/${login}-${name}`, {
-        viewportNames: ['phone'],
-        isLoading: true,
-      });
+      await captureScreen(page, `routes/loading/${login}-${name}`, { isLoading: true });
     }
   });
 
   test(`routes: empty, ${login}`, async ({ page, server }) => {
     await server.runSql(DELETE_RECORDS_SQL);
     await startSession(page, login);
-    await captureRoutes(page, login, 'empty', ['phone']);
+    await captureRoutes(page, login, 'empty');
   });
 
   test(`routes: error, ${login}`, async ({ page }) => {
     await startSession(page, login);
     await page.route(API_PATTERN, route => route.fulfill({ status: 500 }));
-    await captureRoutes(page, login, 'error', ['phone']);
+    await captureRoutes(page, login, 'error');
   });
 
   test(`routes: offline, ${login}`, async ({ page }) => {
     await startSession(page, login);
     await disconnectApi(page);
-    await captureRoutes(page, login, 'offline', ['phone']);
+    await captureRoutes(page, login, 'offline');
   });
 }
