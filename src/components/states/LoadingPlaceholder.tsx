@@ -41,7 +41,7 @@ function PlaceholderRow({ index }: { index: number }): ReactNode {
 }
 
 interface LoadingPlaceholderProps {
-  shape?: 'rows' | 'cards';
+  shape?: 'rows' | 'cards' | 'fields';
   count?: number;
   /** PlaceholderBlocks in the content's own shape, in place of `shape`. */
   children?: ReactNode;
@@ -62,6 +62,14 @@ function PlaceholderShape({
         ))}
       </RowGroup>
     );
+  }
+  if (shape === 'fields') {
+    return indexes.map(index => (
+      <Column key={index} gap={8}>
+        <PlaceholderBlock width={96} height={14} />
+        <PlaceholderBlock height={52} />
+      </Column>
+    ));
   }
   return indexes.map(index => (
     <Card key={index}>
