@@ -15,7 +15,7 @@ const ENGLISH_TEXTS = {
 };
 
 const ARABIC_TEXTS: typeof ENGLISH_TEXTS = {
-  silencePhone: 'يُرجى إسكات الهاتف',
+  silencePhone: 'يُرجى وضع الهاتف على الصامت',
   straightenRows: 'سوّوا صفوفكم وسدّوا الفُرَج',
   laterSessions: 'ثم',
   fullScreen: 'ملء الشاشة',

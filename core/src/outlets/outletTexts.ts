@@ -51,7 +51,7 @@ const ARABIC_TEXTS: OutletTexts = {
   hijriDate: 'الهجري',
   entered: 'من المسجد',
   calculated: 'محسوبة',
-  calculatedNote: 'محسوبة: لم يدخل المسجد مواقيته لهذه الأيام.',
+  calculatedNote: 'محسوبة: لم يُدخل المسجد مواقيته لهذه الأيام.',
   describeUpdate: date => `آخر تحديث للمواقيت ${date}`,
   today: 'اليوم',
   tomorrow: 'غدًا',
@@ -60,7 +60,7 @@ const ARABIC_TEXTS: OutletTexts = {
   describeIqamahCountdown: prayer => `إقامة ${prayer} بعد`,
   describeIqamahChange: (prayer, time, weekday) =>
     `تتغير إقامة ${prayer} إلى ${time} يوم ${weekday}`,
-  describeFast: (startTime, endTime) => `نهاية السحور ${startTime} · الإفطار ${endTime}`,
+  describeFast: (startTime, endTime) => `الإمساك ${startTime} · الإفطار ${endTime}`,
 };
 
 export const OUTLET_TEXTS: Record<Language, OutletTexts> = { en: ENGLISH_TEXTS, ar: ARABIC_TEXTS };

@@ -24,7 +24,7 @@ function createAbsenceMessage({
       },
       ar: {
         subject: `تم تسجيل غياب ${studentName}`,
-        body: `تم تسجيل غياب ${studentName} يوم ${formatCalendarDate(date, 'weekdayDayMonth', 'ar')}. إن لم تكن تتوقع ذلك، فيُرجى التواصل مع ${organizationName}.`,
+        body: `تم تسجيل غياب ${studentName} يوم ${formatCalendarDate(date, 'weekdayDayMonth', 'ar')}. إن لم تكن على علم بذلك فيُرجى التواصل مع ${organizationName}.`,
       },
     },
     pushTexts: {

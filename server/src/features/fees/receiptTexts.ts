@@ -32,7 +32,7 @@ export const RECEIPT_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     reversed: 'أُلغيت هذه الدفعة في',
     student: 'الطالب',
     className: 'الصف',
-    fee: 'الرسم',
+    fee: 'الرسوم',
     period: 'الفترة',
     method: 'طريقة الدفع',
     note: 'ملاحظة',

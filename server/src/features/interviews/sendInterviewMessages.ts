@@ -8,7 +8,7 @@ const SUBJECTS = {
   proposed: { en: 'Interview proposed', ar: 'اقتراح موعد لقاء' },
   booked: { en: 'Interview booked', ar: 'حُجز موعد لقاء' },
   confirmed: { en: 'Interview confirmed', ar: 'تأكّد موعد اللقاء' },
-  moved: { en: 'Interview moved', ar: 'نُقل اللقاء' },
+  moved: { en: 'Interview moved', ar: 'تغيّر موعد اللقاء' },
   cancelled: { en: 'Interview cancelled', ar: 'أُلغي اللقاء' },
   reminder: { en: 'Interview reminder', ar: 'تذكير بموعد اللقاء' },
 };

@@ -20,7 +20,7 @@ export function createApprovalTexts({
     ar: {
       ...PORTAL_TEXTS.ar,
       subject: isClaim ? `أصبحت تدير ${name}` : `تمت الموافقة على ${name}`,
-      body: `السلام عليكم.\n\nوافقنا على طلبك. يمكن للناس العثور على ${name} ومتابعته في رواق، ويمكنك إطلاعهم على الجديد من البوابة.`,
+      body: `السلام عليكم.\n\nوافقنا على طلبك. يمكن للناس العثور على صفحة ${name} ومتابعتها في رواق، ويمكنك إطلاعهم على الجديد من البوابة.`,
     },
   };
 }
@@ -38,7 +38,7 @@ export function createRejectionTexts({
     },
     ar: {
       subject: `تعذّرت الموافقة على طلبك بشأن ${name}`,
-      body: `السلام عليكم.\n\nكتب المراجع:\n${rejectionReason}\n\nيمكنك استكمال طلبك وإرساله من جديد.`,
+      body: `السلام عليكم.\n\nملاحظة فريق رواق:\n${rejectionReason}\n\nيمكنك استكمال طلبك وإرساله من جديد.`,
       actionLabel: 'عرض طلبك',
       footer: 'وصلتك هذه الرسالة لأنك أرسلت الطلب.',
     },
@@ -58,8 +58,8 @@ export function createListingStatusTexts(
       },
       ar: {
         ...PORTAL_TEXTS.ar,
-        subject: `أُعيد إدراج ${name}`,
-        body: `السلام عليكم.\n\nيمكن للناس العثور على ${name} ومتابعته في رواق من جديد.`,
+        subject: `أُعيد نشر صفحة ${name}`,
+        body: `السلام عليكم.\n\nيمكن للناس العثور على صفحة ${name} ومتابعتها في رواق من جديد.`,
       },
     };
   }
@@ -71,8 +71,8 @@ export function createListingStatusTexts(
     },
     ar: {
       ...PORTAL_TEXTS.ar,
-      subject: `أُلغي إدراج ${name}`,
-      body: `السلام عليكم.\n\nلم يعد ${name} ظاهرًا للعامة. البوابة والسجلات كما هي.\n\nكتب المراجع:\n${change.reason}`,
+      subject: `أُخفيت صفحة ${name}`,
+      body: `السلام عليكم.\n\nلم تعد صفحة ${name} ظاهرة للعامة. البوابة والسجلات كما هي.\n\nملاحظة فريق رواق:\n${change.reason}`,
     },
   };
 }

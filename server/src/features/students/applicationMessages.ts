@@ -22,7 +22,7 @@ export function createAcceptanceTexts(
     },
     ar: {
       subject: `تم قبول ${studentName}`,
-      body: `قبلت ${organizationName} طلبك. يبدأ دوام ${studentName} في ${sectionName} بتاريخ ${formatCalendarDate(joinedOn, 'dayMonthYear', 'ar')}.\n\n${note}`.trim(),
+      body: `قُبل طلبك في ${organizationName}. تبدأ دراسة ${studentName} في ${sectionName} بتاريخ ${formatCalendarDate(joinedOn, 'dayMonthYear', 'ar')}.\n\n${note}`.trim(),
     },
   };
 }

@@ -30,7 +30,7 @@ export function createInvitationTexts({
     },
     ar: {
       subject: `انضم إلى ${organizationName} في رواق`,
-      body: `السلام عليكم.\n\nدعاك ${inviterName ?? 'أحد المشرفين'} للانضمام إلى ${organizationName} بصفة ${ROLE_NAMES[role].ar}. سجّل الدخول أو أنشئ حسابًا بهذا البريد لقبول الدعوة.\n\nويمكنك إدخال الرمز ${formatInvitationCode(code)} في التطبيق. يعمل مرة واحدة خلال ${INVITATION_LIFETIME_DAYS} يومًا.`,
+      body: `السلام عليكم.\n\nوصلتك دعوة من ${inviterName ?? 'أحد المشرفين'} للانضمام إلى ${organizationName} بصفة ${ROLE_NAMES[role].ar}. سجّل الدخول أو أنشئ حسابًا بهذا البريد لقبول الدعوة.\n\nويمكنك إدخال الرمز ${formatInvitationCode(code)} في التطبيق. يعمل مرة واحدة خلال ${INVITATION_LIFETIME_DAYS} يومًا.`,
       actionLabel: 'عرض الدعوة',
       footer: 'إن لم تكن تنتظر هذه الدعوة فتجاهل الرسالة.',
     },

@@ -11,7 +11,7 @@ function createDecisionTexts({ status, note }: VerdictDecision): MessageTexts {
         subject: 'Your verdict is published',
         body: 'Thank you. Your words are now on the school’s page.',
       },
-      ar: { subject: 'نُشرت شهادتك', body: 'شكرًا لك. كلماتك الآن على صفحة المدرسة.' },
+      ar: { subject: 'نُشر رأيك', body: 'شكرًا لك. كلماتك الآن على صفحة المدرسة.' },
     };
   }
   return {
@@ -19,7 +19,7 @@ function createDecisionTexts({ status, note }: VerdictDecision): MessageTexts {
       subject: 'Your verdict was not published',
       body: `You are welcome to edit it and send it again.\n\n${note}`.trim(),
     },
-    ar: { subject: 'لم تُنشر شهادتك', body: `يمكنك تعديلها وإرسالها من جديد.\n\n${note}`.trim() },
+    ar: { subject: 'لم يُنشر رأيك', body: `يمكنك تعديله وإرساله من جديد.\n\n${note}`.trim() },
   };
 }
 

@@ -70,7 +70,7 @@ const ARABIC_TEXTS: PageTexts = {
       title: 'لم نجد هذه الصفحة',
       message: 'قد يكون الرابط خاطئًا، أو أن الصفحة لم تُنشر بعد.',
     },
-    unavailable: { title: 'حدث خطأ ما', message: 'هناك مشكلة لدينا. حاول مرة أخرى بعد قليل.' },
+    unavailable: { title: 'حدث خطأ ما', message: 'حدث خلل لدينا. حاول بعد قليل.' },
   },
   facilityNames: {
     womens_area: 'مصلى النساء',
