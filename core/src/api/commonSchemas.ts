@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { toLatinDigits } from '../locale/toLatinDigits';
 import { isValidTimeZone } from '../time/zonedTime';
 
 export const idSchema = z.uuid('required');
@@ -36,6 +37,14 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
 }
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('invalidEmail'));
+
+/** At least five digits, with the usual separators. */
+const PHONE_PATTERN = /^(?=(\D*\d){5})[\d\s+().,/-]+$/;
+
+/** Stays text, so a leading zero or plus sign survives. May be empty. */
+export const phoneSchema = createTextSchema(40)
+  .transform(toLatinDigits)
+  .refine(phone => phone === '' || PHONE_PATTERN.test(phone), 'invalidPhone');
 
 export const organizationParamsSchema = z.object({ organizationId: idSchema });
 

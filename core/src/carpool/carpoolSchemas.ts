@@ -5,17 +5,15 @@ import {
   createTextSchema,
   idSchema,
   pageQuerySchema,
+  phoneSchema,
   wallClockTimeSchema,
 } from '../api/commonSchemas';
 import { CARPOOL_DECISIONS, CARPOOL_DIRECTIONS, MAX_CARPOOL_SEAT_COUNT } from './carpoolApi';
 
-/** Empty, or Latin or Arabic-Indic digits with the usual separators. */
-const PHONE_PATTERN = /^(\+?[ (]*([\d\u0660-\u0669][ ().-]*){5,})?$/;
-
 export const carpoolOfferSchema = z.object({
   seatCount: z.int().min(1).max(MAX_CARPOOL_SEAT_COUNT),
   note: createTextSchema(300),
-  phone: createTextSchema(30).regex(PHONE_PATTERN, 'carpoolPhoneInvalid'),
+  phone: phoneSchema,
 });
 export type CarpoolOfferInput = z.infer<typeof carpoolOfferSchema>;
 

@@ -1,3 +1,4 @@
+export * from './buildPhoneUrl';
 export * from './formatDates';
 export * from './language';
 export * from './normalizeSearchText';

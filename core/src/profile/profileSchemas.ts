@@ -5,21 +5,16 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  phoneSchema,
   timeZoneSchema,
 } from '../api/commonSchemas';
 import { FACILITY_KINDS } from '../organizations/organizationTypes';
 import { parseMixlrUsername, parseYoutubeChannelId } from './mediaLinks';
 import { MAX_FACILITY_COUNT, MAX_GALLERY_ITEM_COUNT, MAX_STAFF_MEMBER_COUNT } from './profileApi';
 
-const PHONE_PATTERN = /^\(?\+?[\s().-]*([\d٠-٩][\s().-]*){5,17}$/;
 const URL_SCHEME_PATTERN = /^[a-z]+:/i;
 // React Native's URL class accepts any text, so z.url() would reject nothing on a phone.
 const WEBSITE_PATTERN = /^https?:\/\/[^\s/?#@:.]+(\.[^\s/?#@:.]+)+(:\d+)?([/?#]\S*)?$/i;
-
-const phoneSchema = createTextSchema(30).refine(
-  text => text === '' || PHONE_PATTERN.test(text),
-  'invalidOrganizationPhone',
-);
 
 const websiteSchema = createTextSchema(200)
   .transform(text => (text === '' || URL_SCHEME_PATTERN.test(text) ? text : `https://${text}`))

@@ -5,18 +5,18 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  phoneSchema,
 } from '../api/commonSchemas';
 import { personNameSchema } from '../auth/authSchemas';
 import { APPLICATION_STATUSES } from './applicationApi';
 import { GUARDIAN_RELATIONS } from './studentApi';
-import { contactPhoneSchema } from './studentSchemas';
 
 export const applicationSchema = z.object({
   programId: idSchema,
   studentName: personNameSchema,
   dateOfBirth: calendarDateSchema,
   relation: z.enum(GUARDIAN_RELATIONS),
-  phone: contactPhoneSchema,
+  phone: phoneSchema,
   note: createTextSchema(1000),
 });
 export type ApplicationInput = z.infer<typeof applicationSchema>;

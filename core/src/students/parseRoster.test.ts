@@ -85,7 +85,7 @@ it('gives an unnamed father’s phone to the guardian who is the father', () => 
 it.each([
   ['Sara;31/02/2016;', 'invalidDate', '31/02/2016'],
   ['Sara;01/02/2030;', 'futureBirthDate', '01/02/2030'],
-  ['Sara;;4.477E+11', 'invalidContactPhone', '4.477E+11'],
+  ['Sara;;4.477E+11', 'invalidPhone', '4.477E+11'],
   [';01/02/2016;', 'missingStudentName', ''],
   ['Total;;', 'missingStudentName', ''],
 ])('leaves out the row "%s" with %s', (line, messageKey, value) => {

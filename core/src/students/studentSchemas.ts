@@ -6,9 +6,9 @@ import {
   emailSchema,
   idSchema,
   pageQuerySchema,
+  phoneSchema,
 } from '../api/commonSchemas';
 import { personNameSchema } from '../auth/authSchemas';
-import { toLatinDigits } from '../locale/toLatinDigits';
 import { FAMILY_ROLES } from '../school/schoolApi';
 import type { CalendarDate } from '../time/calendarDate';
 import { GUARDIAN_RELATIONS, STUDENT_STATUSES } from './studentApi';
@@ -27,12 +27,6 @@ export const studentListQuerySchema = pageQuerySchema.extend({
 export const studentCursorSchema = z.tuple([createTextSchema(1000), idSchema]);
 
 const MAX_SELECTED_STUDENT_COUNT = 2000;
-const PHONE_PATTERN = /^(?=(\D*\d){5})[\d\s+().,/-]+$/;
-
-/** Stays text, so a leading zero or plus sign survives. May be empty. */
-export const contactPhoneSchema = createTextSchema(40)
-  .transform(toLatinDigits)
-  .refine(phone => phone === '' || PHONE_PATTERN.test(phone), 'invalidContactPhone');
 
 const contactEmailSchema = createTextSchema(254)
   .toLowerCase()
@@ -41,7 +35,7 @@ const contactEmailSchema = createTextSchema(254)
 export const studentDetailsSchema = z.object({
   name: personNameSchema,
   dateOfBirth: calendarDateSchema.nullable(),
-  emergencyPhone: contactPhoneSchema,
+  emergencyPhone: phoneSchema,
   medicalNote: createTextSchema(1000),
 });
 export type StudentDetails = z.infer<typeof studentDetailsSchema>;
@@ -68,7 +62,7 @@ export function rejectFutureBirthDate<Schema extends z.ZodType<{ dateOfBirth: st
 export const guardianSchema = z.object({
   name: personNameSchema,
   relation: z.enum(GUARDIAN_RELATIONS),
-  phone: contactPhoneSchema,
+  phone: phoneSchema,
   email: contactEmailSchema,
 });
 export type GuardianInput = z.infer<typeof guardianSchema>;

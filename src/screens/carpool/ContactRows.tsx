@@ -1,4 +1,4 @@
-import type { CarpoolContact } from '@riwaq/core';
+import { buildPhoneUrl, type CarpoolContact } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -16,7 +16,7 @@ export function ContactRows({ contact: { phone, email } }: { contact: CarpoolCon
           title={t('carpool.call')}
           // The isolate keeps the groups of digits in order inside right-to-left text.
           subtitle={`\u2066${phone}\u2069`}
-          onPress={() => Linking.openURL(`tel:${phone.replaceAll(' ', '')}`)}
+          onPress={() => Linking.openURL(buildPhoneUrl(phone))}
         />
       ) : null}
       <ListRow

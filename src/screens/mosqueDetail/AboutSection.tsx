@@ -1,4 +1,4 @@
-import type { OrganizationDetail } from '@riwaq/core';
+import { buildPhoneUrl, type OrganizationDetail } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -48,7 +48,7 @@ export function AboutSection({ organization }: { organization: OrganizationDetai
             tone="success"
             title={t('finder.detail.call')}
             subtitle={phone}
-            onPress={() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+            onPress={() => Linking.openURL(buildPhoneUrl(phone))}
           />
         ) : null}
         {website ? (

@@ -1,4 +1,4 @@
-import { getTimeZoneCity, type ListingRequest } from '@riwaq/core';
+import { buildPhoneUrl, getTimeZoneCity, type ListingRequest } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -52,7 +52,7 @@ export function RequestDetails({ request }: { request: ListingRequest }): ReactN
             variant="secondary"
             icon="phone-outline"
             label={phone}
-            onPress={() => Linking.openURL(`tel:${encodeURIComponent(phone)}`)}
+            onPress={() => Linking.openURL(buildPhoneUrl(phone))}
           />
         )}
       </Row>

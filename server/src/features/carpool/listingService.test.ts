@@ -102,7 +102,7 @@ it('lets no other user edit, close or delete a listing', async () => {
 
 it.each([
   [{ departureDate: '2027-01-07' }, 'carpoolDepartureInPast'],
-  [{ phone: 'call me' }, 'carpoolPhoneInvalid'],
+  [{ phone: 'call me' }, 'invalidPhone'],
   [{ seatCount: 0 }, 'tooSmall'],
 ])('refuses %j', async (overrides, messageKey) => {
   const { owner, path, input } = await createListing(server);

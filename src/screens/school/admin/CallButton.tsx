@@ -1,3 +1,4 @@
+import { buildPhoneUrl } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -6,8 +7,7 @@ import { IconButton } from '../../../components/common/IconButton';
 /** Dials the first number in `phone`. Renders nothing when it is empty. */
 export function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
   const { t } = useTranslation();
-  const firstNumber = phone.replace(/(,| \/).*|[^\d+]/g, '');
-  if (!firstNumber) {
+  if (!phone) {
     return null;
   }
   return (
@@ -15,7 +15,7 @@ export function CallButton({ name, phone }: { name: string; phone: string }): Re
       variant="tinted"
       icon="phone-outline"
       label={t('students.call', { name })}
-      onPress={() => Linking.openURL(`tel:${firstNumber}`)}
+      onPress={() => Linking.openURL(buildPhoneUrl(phone))}
     />
   );
 }

@@ -1,5 +1,6 @@
 import {
   buildDirectionsUrl,
+  buildPhoneUrl,
   describeOutletEvent,
   formatCalendarDate,
   getDateParts,
@@ -30,7 +31,7 @@ function renderContact({ organization, texts }: PageModel): SafeHtml {
     html`<div>
         <p><bdi>${address}</bdi></p>
         <p class="links">
-          ${phone && html`<a class="text-button" dir="ltr" href="tel:${phone.replace(/[^\d+]/g, '')}">${phone}</a>`}
+          ${phone && html`<a class="text-button" dir="ltr" href="${buildPhoneUrl(phone)}">${phone}</a>`}
           ${websiteHost && html`<a class="text-button" rel="nofollow" href="${website}">${websiteHost}</a>`}
         </p>
       </div>
