@@ -5,7 +5,6 @@ import type { CalendarDate } from '../time/calendarDate';
 export const STUDENT_PATHS = {
   students: '/organizations/:organizationId/students',
   linkedStudents: '/organizations/:organizationId/linked-students',
-  roster: '/organizations/:organizationId/sections/:sectionId/roster',
   seatedStudents: '/organizations/:organizationId/sections/:sectionId/seated-students',
   student: '/organizations/:organizationId/students/:studentId',
   reenrolment: '/organizations/:organizationId/students/:studentId/reenrolment',

@@ -16,8 +16,6 @@ import { GUARDIAN_RELATIONS, STUDENT_STATUSES } from './studentApi';
 export const studentParamsSchema = z.object({ studentId: idSchema });
 export const sectionParamsSchema = z.object({ sectionId: idSchema });
 
-export const rosterQuerySchema = z.object({ date: calendarDateSchema.optional() });
-
 export const studentListQuerySchema = pageQuerySchema.extend({
   query: createTextSchema(100).optional(),
   status: z.enum(STUDENT_STATUSES).optional(),

@@ -80,7 +80,6 @@ testSchoolPermissions(server, [
   })),
 
   { method: 'get', path: STUDENT_PATHS.students, allowed: ALL_STAFF },
-  { method: 'get', path: STUDENT_PATHS.roster, allowed: SECTION_STAFF },
   { method: 'get', path: STUDENT_PATHS.linkedStudents, allowed: ALL_FAMILIES },
   {
     method: 'get',

@@ -147,19 +147,17 @@ describe('classes', () => {
 
 describe('rights', () => {
   it.each([
-    ['2027-01-05', 403],
-    ['2027-01-06', 200],
-    ['2027-01-08', 200],
-    ['2027-01-09', 403],
+    ['2027-01-05T23:59Z', 404],
+    ['2027-01-06T00:00Z', 200],
+    ['2027-01-08T23:59Z', 200],
+    ['2027-01-09T00:00Z', 404],
   ])(
-    'answers a substitute for 6 to 8 January who reads the roster of %s with %i',
-    async (date, expectedStatus) => {
+    'answers a substitute for 6 to 8 January who reads a student at %s with %i',
+    async (time, expectedStatus) => {
       const substitute = await createSubstitute(server, school, [school.classTeacher]);
+      server.clock.setTime(time);
 
-      const { status } = await substitute.get(
-        `${school.path}/sections/${school.sectionId}/roster`,
-        { date },
-      );
+      const { status } = await substitute.get(`${school.path}/students/${school.studentId}`);
 
       expect(status).toBe(expectedStatus);
     },

@@ -1,6 +1,5 @@
 import {
   normalizeSearchText,
-  type DateRange,
   type FamilyRole,
   type LinkedStudent,
   type RosterStudent,
@@ -20,23 +19,6 @@ interface StudentSearch extends StudentFilter {
 export interface StudentLink {
   studentId: string;
   userId: string;
-}
-
-/** Everyone enrolled in the section on any date of the range, even if they have since left it. */
-export function listRoster(
-  database: Database,
-  sectionId: string,
-  { startDate, endDate }: DateRange,
-): Promise<RosterStudent[]> {
-  return queryRows(
-    database,
-    `SELECT id, name FROM students
-     WHERE id IN (
-       SELECT student_id FROM enrolments WHERE section_id = $1 AND period && daterange($2, $3, '[]')
-     )
-     ORDER BY search_name, id`,
-    [sectionId, startDate, endDate],
-  );
 }
 
 /** Unlike today's roster, it includes students whose first day is still to come. */

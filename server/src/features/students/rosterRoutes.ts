@@ -1,7 +1,6 @@
 import {
   FAMILY_ROLES,
   normalizeSearchText,
-  rosterQuerySchema,
   sectionParamsSchema,
   STUDENT_PATHS,
   studentCursorSchema,
@@ -16,9 +15,8 @@ import {
   listPermittedSectionIds,
   requireSchoolAdmin,
   requireSchoolStaff,
-  requireSectionRight,
 } from '../school/schoolAuthorization';
-import { listLinkedStudents, listRoster, listSeatedStudents, listStudents } from './rosterQueries';
+import { listLinkedStudents, listSeatedStudents, listStudents } from './rosterQueries';
 
 export function registerRosterRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
@@ -34,14 +32,6 @@ export function registerRosterRoutes(router: Router, context: ServerContext): vo
         : await listPermittedSectionIds(pool, access, 'canReadRoster'),
     });
     response.json(createPage(students, student => [normalizeSearchText(student.name), student.id]));
-  });
-
-  router.get(STUDENT_PATHS.roster, async (request, response) => {
-    const access = await requireSchoolStaff(context, request);
-    const { sectionId } = sectionParamsSchema.parse(request.params);
-    const { date = access.today } = rosterQuerySchema.parse(request.query);
-    await requireSectionRight(pool, access, 'canReadRoster', { sectionId, date });
-    response.json(await listRoster(pool, sectionId, { startDate: date, endDate: date }));
   });
 
   router.get(STUDENT_PATHS.seatedStudents, async (request, response) => {

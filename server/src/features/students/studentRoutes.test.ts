@@ -47,9 +47,11 @@ async function getProfile(studentId = school.studentId) {
   return (await school.admin.get(`${school.path}/students/${studentId}`)).body;
 }
 
-async function listRosterNames(sectionId, date) {
-  const { body } = await school.admin.get(`${school.path}/sections/${sectionId}/roster`, { date });
-  return body.map(student => student.name);
+async function listRosterNames(sectionId, date = '2027-01-07') {
+  const { body } = await school.admin.get(
+    `${school.path}/sections/${sectionId}/attendance/${date}`,
+  );
+  return body.rows.map(student => student.name);
 }
 
 describe('students', () => {
