@@ -12,9 +12,6 @@ import { MESSAGE_CHANNELS, MESSAGE_TYPES } from './messageTypes';
 
 export const messageParamsSchema = z.object({ messageId: idSchema });
 
-export const messageSortKeySchema = z.tuple([instantSchema, idSchema]);
-export type MessageSortKey = z.output<typeof messageSortKeySchema>;
-
 export const inboxFiltersSchema = z.object({
   search: createTextSchema(100).optional(),
   senderId: idSchema.optional(),

@@ -5,13 +5,12 @@ import {
   sectionAttendanceQuerySchema,
   sectionParamsSchema,
   STUDENT_ATTENDANCE_ROLES,
-  studentParamsSchema,
   type StudentAttendance,
 } from '@riwaq/core';
 import type { Router } from 'express';
-import { requireRole } from '../../http/authorization';
 import type { ServerContext } from '../../serverContext';
-import { requireSchoolStaff, requireStudentAccess } from '../school/schoolAuthorization';
+import { requireReadableStudent } from '../school/requireReadableStudent';
+import { requireSchoolStaff } from '../school/schoolAuthorization';
 import { listAttendanceBySection } from './historyQueries';
 import { listReadableRegisters, listReadableStudentRecords } from './historyService';
 import { requireRegisterRight } from './requireRegisterRight';
@@ -34,9 +33,11 @@ export function registerHistoryRoutes(router: Router, context: ServerContext): v
   });
 
   router.get(ATTENDANCE_PATHS.studentAttendance, async (request, response) => {
-    const access = await requireRole(context, request, STUDENT_ATTENDANCE_ROLES);
-    const { studentId } = studentParamsSchema.parse(request.params);
-    const student = await requireStudentAccess(pool, access, STUDENT_ATTENDANCE_ROLES, studentId);
+    const { access, student } = await requireReadableStudent(
+      context,
+      request,
+      STUDENT_ATTENDANCE_ROLES,
+    );
     const range = dateRangeSchema.parse(request.query);
     const records = await listReadableStudentRecords(pool, access, student, range);
     response.json({ studentName: student.name, records } satisfies StudentAttendance);

@@ -1,5 +1,5 @@
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@riwaq/core';
-import { renderEmail } from '../../email/renderEmail';
+import { sendActionEmail } from '../../email/sendActionEmail';
 import type { Job } from '../../jobs/jobQueue';
 import { ACCOUNT_EMAIL_TEXTS } from './accountEmailTexts';
 import { generateToken, hashToken } from './opaqueTokens';
@@ -26,19 +26,9 @@ export const sendAccountEmailJob: Job<{ email: string; purpose: EmailTokenPurpos
     const { path, lifetimeMs } = EMAIL_LINKS[purpose];
     const token = generateToken();
     const expiresAt = new Date(clock.getNow().getTime() + lifetimeMs);
-    await insertEmailToken(pool, {
-      tokenHash: hashToken(token),
-      email,
-      purpose,
-      expiresAt,
-    });
-
-    const { actionLabel, ...texts } = ACCOUNT_EMAIL_TEXTS[purpose][user.language];
-    const action = { label: actionLabel, url: `${publicUrl}${path}?token=${token}` };
-    await mailer.sendEmail({
-      to: email,
-      ...renderEmail({ ...texts, language: user.language, action }),
-    });
+    await insertEmailToken(pool, { tokenHash: hashToken(token), email, purpose, expiresAt });
+    const url = `${publicUrl}${path}?token=${token}`;
+    await sendActionEmail(mailer, user, ACCOUNT_EMAIL_TEXTS[purpose], url);
   },
 };
 

@@ -1,4 +1,5 @@
 import type { CurrentUser, Language } from '@riwaq/core';
+import type { PoolClient } from 'pg';
 import { executeStatement, queryOptionalRow, type Database } from '../../database/queries';
 
 export type User = Omit<CurrentUser, 'memberships'>;
@@ -61,4 +62,9 @@ export async function updatePasswordHash(
     userId,
     passwordHash,
   ]);
+}
+
+/** Serializes the transactions of one user. Foreign key checks are not blocked. */
+export async function lockUser(client: PoolClient, userId: string): Promise<void> {
+  await executeStatement(client, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }

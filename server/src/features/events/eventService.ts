@@ -9,12 +9,12 @@ import {
 } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../http/httpErrors';
+import { lockOrganization } from '../organizations/lockOrganization';
 import { notifyAttendees, notifyFollowers, type EventTransaction } from './eventNotices';
 import {
   cancelOccurrences,
   deleteOccurrences,
   listOccurrences,
-  lockOrganizationEvents,
   upsertOccurrences,
   type Occurrence,
 } from './occurrenceQueries';
@@ -24,7 +24,7 @@ async function lockOccurrences(
   eventId: string,
   scope: EventScope,
 ): Promise<Occurrence[]> {
-  await lockOrganizationEvents(client, organizationId);
+  await lockOrganization(client, organizationId);
   return listOccurrences(client, { organizationId, eventId, scope });
 }
 

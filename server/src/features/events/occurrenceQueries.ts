@@ -13,16 +13,6 @@ export interface OccurrenceSelector {
   scope: EventScope;
 }
 
-/** Serializes the writes to one organization's events until the transaction ends. */
-export async function lockOrganizationEvents(
-  database: Database,
-  organizationId: string,
-): Promise<void> {
-  await executeStatement(database, 'SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [
-    organizationId,
-  ]);
-}
-
 /** The occurrence `eventId` comes first. Empty when the organization has no such event. */
 export function listOccurrences(
   database: Database,

@@ -1,11 +1,4 @@
-import type {
-  InboxFilters,
-  InboxMessage,
-  InboxStatus,
-  Language,
-  MessageSender,
-  MessageSortKey,
-} from '@riwaq/core';
+import type { InboxFilters, InboxMessage, InboxStatus, Language, MessageSender } from '@riwaq/core';
 import {
   executeStatement,
   queryOptionalRow,
@@ -14,6 +7,7 @@ import {
   type Database,
 } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
+import type { TimeSortKey } from '../../http/timeCursor';
 
 interface FirstPageReceipts {
   language: Language;
@@ -43,7 +37,7 @@ export function listInboxMessages(
   userId: string,
   limit: number,
   { senderId, type, isUnread, sentFrom, sentBefore, search }: InboxFilters = {},
-  cursor?: MessageSortKey,
+  after: TimeSortKey = [null, null],
 ): Promise<InboxMessage[]> {
   return queryRows(
     database,
@@ -58,18 +52,7 @@ export function listInboxMessages(
        AND ($9::timestamptz IS NULL OR ("sentAt", id) < ($9, $10::uuid))
      ORDER BY "sentAt" DESC, id DESC
      LIMIT $2`,
-    [
-      userId,
-      limit,
-      senderId,
-      type,
-      isUnread,
-      sentFrom,
-      sentBefore,
-      search,
-      cursor?.[0],
-      cursor?.[1],
-    ],
+    [userId, limit, senderId, type, isUnread, sentFrom, sentBefore, search, ...after],
   );
 }
 

@@ -3,7 +3,6 @@ import {
   inboxReadSchema,
   MESSAGE_PATHS,
   messageParamsSchema,
-  messageSortKeySchema,
   pageQuerySchema,
   RECENT_MESSAGE_COUNT,
   type Inbox,
@@ -11,7 +10,8 @@ import {
 import type { Router } from 'express';
 import { requireUser } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
-import { createPage, decodeCursor, PAGE_SIZE } from '../../http/pagination';
+import { createPage, PAGE_SIZE } from '../../http/pagination';
+import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import {
   findInboxMessage,
@@ -35,7 +35,7 @@ export function registerInboxRoutes(router: Router, context: ServerContext): voi
       response.type('json').send(await serializeFirstPage(pool, userId));
       return;
     }
-    const sortKey = decodeCursor(cursor, messageSortKeySchema);
+    const sortKey = decodeTimeCursor(cursor);
     const rows = await listInboxMessages(pool, userId, PAGE_SIZE + 1, filters, sortKey);
     response.json(createPage(rows, message => [message.sentAt, message.id]));
   });

@@ -1,6 +1,7 @@
-import type { AudienceOption, MessageAudience, MessageSortKey, SentNotice } from '@riwaq/core';
+import type { AudienceOption, MessageAudience, SentNotice } from '@riwaq/core';
 import { executeStatement, queryRows, type Database } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
+import type { TimeSortKey } from '../../http/timeCursor';
 import { AUDIENCE_MEMBERS_SQL } from './audienceSql';
 
 /** Lists followers, and every other audience that has a member. */
@@ -38,7 +39,7 @@ export function listSentNotices(
   database: Database,
   organizationId: string,
   readerId: string,
-  cursor?: MessageSortKey,
+  after: TimeSortKey,
 ): Promise<SentNotice[]> {
   return queryRows(
     database,
@@ -58,7 +59,7 @@ export function listSentNotices(
        AND ($3::timestamptz IS NULL OR (sent_at, messages.id) < ($3, $4::uuid))
      ORDER BY sent_at DESC, messages.id DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [organizationId, readerId, cursor?.[0], cursor?.[1]],
+    [organizationId, readerId, ...after],
   );
 }
 

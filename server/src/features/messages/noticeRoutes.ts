@@ -2,15 +2,15 @@ import {
   ADMIN_ROLES,
   MESSAGE_PATHS,
   messageParamsSchema,
-  messageSortKeySchema,
   noticeSchema,
   pageQuerySchema,
   type NoticeOptions,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { requireRole } from '../../http/authorization';
-import { createPage, decodeCursor } from '../../http/pagination';
+import { createPage } from '../../http/pagination';
 import { createRateLimiter } from '../../http/rateLimiter';
+import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import { deleteAnnouncement, listAudienceOptions, listSentNotices } from './noticeQueries';
 import { sendNotice } from './noticeService';
@@ -30,7 +30,7 @@ export function registerNoticeRoutes(router: Router, context: ServerContext): vo
   router.get(MESSAGE_PATHS.notices, async (request, response) => {
     const { organizationId, userId } = await requireRole(context, request, ADMIN_ROLES);
     const { cursor } = pageQuerySchema.parse(request.query);
-    const sortKey = decodeCursor(cursor, messageSortKeySchema);
+    const sortKey = decodeTimeCursor(cursor);
     const rows = await listSentNotices(pool, organizationId, userId, sortKey);
     response.json(createPage(rows, notice => [notice.sentAt, notice.id]));
   });

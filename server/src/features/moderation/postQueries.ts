@@ -31,10 +31,6 @@ export function findPost(
   );
 }
 
-export async function lockAuthor(database: Database, authorId: string): Promise<void> {
-  await executeStatement(database, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [authorId]);
-}
-
 /** Returns 0 when the post is already in the log. */
 export function insertPostLogEntry(
   database: Database,

@@ -1,7 +1,8 @@
 import { MILLISECONDS_PER_HOUR, MILLISECONDS_PER_MINUTE, type PostType } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import { ConflictError } from '../../http/httpErrors';
-import { countPostsSince, insertPostLogEntry, lockAuthor, type AuthoredPost } from './postQueries';
+import { lockUser } from '../auth/userQueries';
+import { countPostsSince, insertPostLogEntry, type AuthoredPost } from './postQueries';
 
 const HOURLY_POST_LIMITS: Record<PostType, number> = {
   idea: 5,
@@ -19,7 +20,7 @@ export async function recordPost(
   now: Date,
 ): Promise<{ isNew: boolean }> {
   // The row lock serializes concurrent posts by one author.
-  await lockAuthor(client, post.authorId);
+  await lockUser(client, post.authorId);
   if ((await insertPostLogEntry(client, post, now)) === 0) {
     return { isNew: false };
   }

@@ -14,6 +14,7 @@ import {
   type Database,
 } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
+import type { TimeSortKey } from '../../http/timeCursor';
 import { LISTING_COLUMNS } from './listingQueries';
 
 export interface RequestSubmission extends ListingRequestInput {
@@ -74,12 +75,6 @@ export async function deleteUnapprovedClaim(
   );
 }
 
-export async function lockApplicant(database: Database, applicantId: string): Promise<void> {
-  await executeStatement(database, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
-    applicantId,
-  ]);
-}
-
 export async function countUnapprovedRequests(
   database: Database,
   applicantId: string,
@@ -111,9 +106,8 @@ export function listRequestsByUser(database: Database, userId: string): Promise<
 export function listPendingRequests(
   database: Database,
   kind: ListingRequestKind,
-  after: [submittedAt: string, id: string] | undefined,
+  after: TimeSortKey,
 ): Promise<ListingRequest[]> {
-  const [afterSubmittedAt, afterId] = after ?? [];
   return queryRows(
     database,
     `SELECT ${REQUEST_COLUMNS}
@@ -122,7 +116,7 @@ export function listPendingRequests(
        AND ($2::timestamptz IS NULL OR (submitted_at, id) > ($2, $3))
      ORDER BY submitted_at, id
      LIMIT ${PAGE_SIZE + 1}`,
-    [kind, afterSubmittedAt, afterId],
+    [kind, ...after],
   );
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import { ConflictError, NotFoundError } from '../../http/httpErrors';
+import { lockUser } from '../auth/userQueries';
 import { getNearestCity } from '../cities/cityService';
 import { createSlug } from '../finder/createSlug';
 import { insertMembership } from '../organizations/membershipQueries';
@@ -15,7 +16,6 @@ import { deleteOrganization, insertPendingOrganization, lockListing } from './li
 import {
   countUnapprovedRequests,
   deleteRegistrationRequest,
-  lockApplicant,
   upsertListingRequest,
   type RequestSubmission,
 } from './listingRequestQueries';
@@ -25,7 +25,7 @@ async function submitListingRequest(
   kind: ListingRequestKind,
   submission: RequestSubmission,
 ): Promise<void> {
-  await lockApplicant(client, submission.applicantId);
+  await lockUser(client, submission.applicantId);
   await upsertListingRequest(client, kind, submission);
   const limit = MAX_UNAPPROVED_REQUEST_COUNT;
   if ((await countUnapprovedRequests(client, submission.applicantId)) > limit) {

@@ -1,7 +1,6 @@
 import {
   createTextSchema,
   idSchema,
-  instantSchema,
   listingDecisionSchema,
   listingRequestParamsSchema,
   listingRequestQuerySchema,
@@ -15,12 +14,12 @@ import * as z from 'zod';
 import { runInTransaction } from '../../database/queries';
 import { requireOperator } from '../../http/authorization';
 import { createPage, decodeCursor } from '../../http/pagination';
+import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import { searchListings } from './listingQueries';
 import { countPendingRequests, listPendingRequests } from './listingRequestQueries';
 import { changeListingStatus, decideListingRequest } from './operatorService';
 
-const requestSortKeySchema = z.tuple([instantSchema, idSchema]);
 const listingSortKeySchema = z.tuple([createTextSchema(500), idSchema]);
 
 export function registerOperatorRoutes(router: Router, context: ServerContext): void {
@@ -34,7 +33,7 @@ export function registerOperatorRoutes(router: Router, context: ServerContext): 
   router.get(OPERATOR_PATHS.requests, async (request, response) => {
     await requireOperator(context, request);
     const { kind, cursor } = listingRequestQuerySchema.parse(request.query);
-    const rows = await listPendingRequests(pool, kind, decodeCursor(cursor, requestSortKeySchema));
+    const rows = await listPendingRequests(pool, kind, decodeTimeCursor(cursor));
     response.json(createPage(rows, ({ submittedAt, id }) => [submittedAt, id]));
   });
 

@@ -8,6 +8,7 @@ import {
 } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import { executeStatement, queryRow, type Database } from '../../database/queries';
+import { ENTERED_UNTIL_SQL } from '../timetable/timetableQueries';
 
 export function getPortalOverview(
   database: Database,
@@ -25,11 +26,7 @@ export function getPortalOverview(
        ) AS "adminCount",
        (SELECT count(*) FROM invitations WHERE organization_id = $1 AND status = 'redeemed'
        ) AS "unconfirmedMemberCount",
-       (SELECT max(date)
-        FROM (SELECT date, row_number() OVER (ORDER BY date) - 1 AS day_index
-              FROM prayer_days WHERE organization_id = $1 AND date >= $2) AS upcoming_days
-        WHERE date - $2 = day_index
-       ) AS "lastEnteredDate"`,
+       (${ENTERED_UNTIL_SQL}) AS "lastEnteredDate"`,
     [organizationId, today, now, ADMIN_ROLES],
   );
 }

@@ -7,9 +7,10 @@ import type {
   SectionName,
   Term,
 } from '@riwaq/core';
-import { queryOptionalRow, queryRows, type Database } from '../../database/queries';
+import { queryRows, type Database } from '../../database/queries';
 import { ATTENDANCE_COUNTS_JSON } from '../attendance/attendanceSql';
 import { listGrades } from '../exams/gradeQueries';
+import { findTermById } from '../school/structureQueries';
 
 export interface ReportCardMark extends ScoreRatio {
   examId: string;
@@ -90,12 +91,7 @@ export async function findTermReportCards(
   termId: string,
   { sectionId, studentId }: ReportCardFilter,
 ): Promise<TermReportCards | undefined> {
-  const term = await queryOptionalRow<Term>(
-    database,
-    `SELECT id, name, start_date AS "startDate", end_date AS "endDate"
-     FROM terms WHERE organization_id = $1 AND id = $2`,
-    [organizationId, termId],
-  );
+  const term = await findTermById(database, organizationId, termId);
   if (!term) {
     return undefined;
   }

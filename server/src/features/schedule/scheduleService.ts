@@ -3,8 +3,9 @@ import type { Pool } from 'pg';
 import { isConstraintViolation } from '../../database/databaseErrors';
 import { ConflictError, requireFound } from '../../http/httpErrors';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
+import { findTermById } from '../school/structureQueries';
 import { listSubstitutions } from './delegationQueries';
-import { findOverlappingSlot, findTermById, listSlotsByTerms, upsertSlot } from './slotQueries';
+import { findOverlappingSlot, listSlotsByTerms, upsertSlot } from './slotQueries';
 
 export async function getTermSchedule(
   pool: Pool,

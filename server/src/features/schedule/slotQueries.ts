@@ -3,7 +3,6 @@ import type {
   ScheduleSlot,
   ScheduleSlotInput,
   SchoolRecordKey,
-  Term,
 } from '@riwaq/core';
 import {
   executeStatement,
@@ -25,19 +24,6 @@ const SLOTS_SQL = `
   JOIN subjects ON subjects.id = subject_id
   LEFT JOIN users ON users.id = slots.teacher_id
   WHERE slots.organization_id = $1`;
-
-export function findTermById(
-  database: Database,
-  organizationId: string,
-  termId: string,
-): Promise<Term | undefined> {
-  return queryOptionalRow(
-    database,
-    `SELECT id, name, start_date AS "startDate", end_date AS "endDate"
-     FROM terms WHERE organization_id = $1 AND id = $2`,
-    [organizationId, termId],
-  );
-}
 
 export function listSlotsByTerms(
   database: Database,

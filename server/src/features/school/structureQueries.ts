@@ -1,5 +1,5 @@
-import type { SchoolSection, SchoolSettings, SchoolStructure } from '@riwaq/core';
-import { queryRow, type Database } from '../../database/queries';
+import type { SchoolSection, SchoolSettings, SchoolStructure, Term } from '@riwaq/core';
+import { queryOptionalRow, queryRow, type Database } from '../../database/queries';
 
 export interface StoredStructure extends Omit<SchoolStructure, 'sections' | 'archivedSections'> {
   sections: Omit<SchoolSection, 'rights'>[];
@@ -31,6 +31,19 @@ export function getSchoolSettings(
   organizationId: string,
 ): Promise<SchoolSettings> {
   return queryRow(database, SETTINGS_SQL, [organizationId]);
+}
+
+export function findTermById(
+  database: Database,
+  organizationId: string,
+  termId: string,
+): Promise<Term | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT id, name, start_date AS "startDate", end_date AS "endDate"
+     FROM terms WHERE organization_id = $1 AND id = $2`,
+    [organizationId, termId],
+  );
 }
 
 export function getStoredStructure(

@@ -7,21 +7,21 @@ import type {
 } from '@riwaq/core';
 import { executeStatement, queryRow, type Database } from '../../database/queries';
 
+/** The last of organization $1's consecutive entered dates from $2, or null if $2 has no entry. */
+export const ENTERED_UNTIL_SQL = `
+  SELECT max(date) AS "enteredUntil"
+  FROM (
+    SELECT date, row_number() OVER (ORDER BY date) - 1 AS day_index
+    FROM prayer_days WHERE organization_id = $1 AND date >= $2
+  ) AS upcoming_days
+  WHERE date - $2::date = day_index`;
+
 export function getTimetableCoverage(
   database: Database,
   organizationId: string,
   today: CalendarDate,
 ): Promise<PrayerTimetableCoverage> {
-  return queryRow(
-    database,
-    `SELECT max(date) AS "enteredUntil"
-     FROM (
-       SELECT date, row_number() OVER (ORDER BY date) - 1 AS day_index
-       FROM prayer_days WHERE organization_id = $1 AND date >= $2
-     ) AS upcoming_days
-     WHERE date - $2::date = day_index`,
-    [organizationId, today],
-  );
+  return queryRow(database, ENTERED_UNTIL_SQL, [organizationId, today]);
 }
 
 export async function updateTimetableTimestamp(
