@@ -10,8 +10,8 @@ export const SCHOOL_REPORT_PATHS = {
 export const REPORT_FORMATS = ['json', 'csv', 'pdf'] as const;
 export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
-/** A table is limited only as a PDF, whose layout time grows faster than its row count. */
-export const MAX_PDF_ROW_COUNT = 500;
+/** A table is limited only as a PDF, whose layout holds every row in memory. */
+export const MAX_PDF_ROW_COUNT = 2500;
 export const MAX_PDF_REPORT_CARD_COUNT = 100;
 
 export interface ReportFigure {

@@ -16,13 +16,49 @@ interface PdfPageProps {
 
 const FOOTER_HEIGHT = 24;
 
+function PageFooter({ organizationName }: Pick<PdfPageProps, 'organizationName'>): ReactNode {
+  return (
+    <PdfRow
+      isRepeated
+      style={{
+        position: 'absolute',
+        left: PDF_MARGIN,
+        bottom: PDF_MARGIN - 6,
+        width: PDF_CONTENT_WIDTH,
+        gap: 12,
+      }}
+    >
+      <PdfBrand />
+      <View style={{ flex: 1 }}>
+        <PdfText size={8} color={LIGHT_PALETTE.secondary} maxLines={1}>
+          {organizationName}
+        </PdfText>
+      </View>
+      <Text
+        style={{
+          width: 32,
+          fontFamily: 'Figtree',
+          fontSize: 8,
+          textAlign: 'center',
+          color: LIGHT_PALETTE.secondary,
+        }}
+        render={({ subPageNumber, subPageTotalPages }) => `${subPageNumber} / ${subPageTotalPages}`}
+      />
+    </PdfRow>
+  );
+}
+
 /** A branded A4 page. Content that overflows continues on further pages, each with the footer. */
 export function PdfPage({ organizationName, title, subtitle, children }: PdfPageProps): ReactNode {
   return (
     <Page
       size="A4"
+      // The default engine lays out all remaining content again for each page, in quadratic time.
+      experimentalPagination
       style={{ padding: PDF_MARGIN, paddingBottom: PDF_MARGIN + FOOTER_HEIGHT, gap: 14 }}
     >
+      {/* A repeated element starts on the page that it first falls on, so it comes first. */}
+      <PageFooter organizationName={organizationName} />
       <PdfSkyHeader height={104} skylineScale={0.68}>
         <PdfText size={11} isBold color={FIXED_COLORS.gold} maxLines={1}>
           {organizationName}
@@ -35,35 +71,6 @@ export function PdfPage({ organizationName, title, subtitle, children }: PdfPage
         </PdfText>
       </PdfSkyHeader>
       {children}
-      <PdfRow
-        isRepeated
-        style={{
-          position: 'absolute',
-          left: PDF_MARGIN,
-          bottom: PDF_MARGIN - 6,
-          width: PDF_CONTENT_WIDTH,
-          gap: 12,
-        }}
-      >
-        <PdfBrand />
-        <View style={{ flex: 1 }}>
-          <PdfText size={8} color={LIGHT_PALETTE.secondary} maxLines={1}>
-            {organizationName}
-          </PdfText>
-        </View>
-        <Text
-          style={{
-            width: 32,
-            fontFamily: 'Figtree',
-            fontSize: 8,
-            textAlign: 'center',
-            color: LIGHT_PALETTE.secondary,
-          }}
-          render={({ subPageNumber, subPageTotalPages }) =>
-            `${subPageNumber} / ${subPageTotalPages}`
-          }
-        />
-      </PdfRow>
     </Page>
   );
 }

@@ -29,11 +29,16 @@ export function PdfTable<Row>({ columns, rows }: PdfTableProps<Row>): ReactNode 
         style={{ ...ROW_STYLE, borderRadius: 6, backgroundColor: LIGHT_PALETTE.primaryTint }}
       >
         {columns.map(({ title, flex = 1, align }, columnIndex) => (
-          <View key={columnIndex} style={{ flex }}>
-            <PdfText size={9} isBold color={LIGHT_PALETTE.primary} align={align}>
-              {title}
-            </PdfText>
-          </View>
+          <PdfText
+            key={columnIndex}
+            flex={flex}
+            size={9}
+            isBold
+            color={LIGHT_PALETTE.primary}
+            align={align}
+          >
+            {title}
+          </PdfText>
         ))}
       </PdfRow>
       {rows.map((row, rowIndex) => (
@@ -42,11 +47,9 @@ export function PdfTable<Row>({ columns, rows }: PdfTableProps<Row>): ReactNode 
           style={{ ...ROW_STYLE, borderBottomWidth: 0.5, borderBottomColor: LIGHT_PALETTE.border }}
         >
           {columns.map(({ getText, flex = 1, align, isBold }, columnIndex) => (
-            <View key={columnIndex} style={{ flex }}>
-              <PdfText size={9.5} isBold={isBold} align={align}>
-                {getText(row)}
-              </PdfText>
-            </View>
+            <PdfText key={columnIndex} flex={flex} size={9.5} isBold={isBold} align={align}>
+              {getText(row)}
+            </PdfText>
           ))}
         </PdfRow>
       ))}

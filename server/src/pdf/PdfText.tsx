@@ -13,6 +13,8 @@ interface PdfTextProps {
   color?: string;
   align?: PdfAlignment;
   maxLines?: number;
+  /** Its share of a row's width. */
+  flex?: number;
 }
 
 const STARTS_WITH_ARABIC_LETTER = /^\P{Letter}*\p{Script=Arabic}/u;
@@ -27,6 +29,7 @@ export function PdfText({
   color = LIGHT_PALETTE.text,
   align = 'start',
   maxLines,
+  flex,
 }: PdfTextProps): ReactNode {
   const alignments = useIsRightToLeft() ? RIGHT_TO_LEFT_ALIGNMENTS : LEFT_TO_RIGHT_ALIGNMENTS;
   const isArabic = STARTS_WITH_ARABIC_LETTER.test(children);
@@ -42,6 +45,7 @@ export function PdfText({
         direction: isArabic ? 'rtl' : 'ltr',
         textAlign: alignments[align],
         ...(maxLines && { maxLines, textOverflow: 'ellipsis' }),
+        ...(flex && { flex }),
       }}
     >
       {children}

@@ -118,12 +118,12 @@ describe('attendance', () => {
     expect(body.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
   });
 
-  it('refuses a PDF of more than 500 rows', async () => {
-    await createStudents(server, school, 500);
+  it('refuses a PDF of more than 2,500 rows', async () => {
+    await createStudents(server, school, 2500);
 
     const { body } = await getReport('attendance', { format: 'pdf' });
 
-    expect(body.error).toMatchObject({ code: 'REPORT_TOO_LARGE', details: { limit: 500 } });
+    expect(body.error).toMatchObject({ code: 'REPORT_TOO_LARGE', details: { limit: 2500 } });
   });
 });
 
