@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { signAccessToken } from '../../../server/src/features/auth/accessTokens';
 import { insertSession } from '../../../server/src/features/auth/tokenQueries';
 import { insertMembership } from '../../../server/src/features/organizations/membershipQueries';
+import { insertOrganization } from '../../seed/insertOrganization';
 import { insertRows } from '../../seed/insertRows';
 import { createFakeClock } from '../../standIn/fakeClock';
-import { LONDON } from '../../standIn/prayerFixtures';
 import { createTestClient, type TestClient, type TestServer } from './testServer';
 
 /** Values by column name, replacing a builder's defaults. */
@@ -51,27 +51,11 @@ export async function createMember(
 }
 
 /** By default a listed, claimed mosque in London. */
-export async function createOrganization(
+export function createOrganization(
   { pool, clock }: TestServer,
   columns: ColumnValues = {},
 ): Promise<{ id: string; slug: string }> {
-  const id = randomUUID();
-  const row = {
-    id,
-    slug: id,
-    type: 'mosque',
-    name: 'Masjid an-Noor',
-    listing_status: 'listed',
-    is_claimed: true,
-    latitude: LONDON.latitude,
-    longitude: LONDON.longitude,
-    time_zone: LONDON.timeZone,
-    calculation: { method: 'MuslimWorldLeague', asrSchool: 'standard' },
-    created_at: clock.getNow(),
-    ...columns,
-  };
-  await insertRows(pool, 'organizations', [row]);
-  return { id: row.id, slug: row.slug };
+  return insertOrganization(pool, { created_at: clock.getNow(), ...columns });
 }
 
 export function createPrayerDays(
