@@ -57,16 +57,18 @@ export function getAttendanceStatistics(
     `WITH registers AS NOT MATERIALIZED (
        SELECT * FROM register_counts
        WHERE organization_id = $1 AND ${IS_READABLE_SQL} AND present + absent + late + excused > 0
-     ), days AS (
-       SELECT date, sum(present) AS present, sum(absent) AS absent, sum(late) AS late,
+     ), totals AS (
+       SELECT date, section_id, sum(present) AS present, sum(absent) AS absent, sum(late) AS late,
               sum(excused) AS excused
-       FROM registers WHERE date BETWEEN $4 AND $5 GROUP BY date
+       FROM registers WHERE date BETWEEN $4 AND $5 GROUP BY GROUPING SETS (date, section_id)
+     ), days AS (
+       SELECT * FROM totals WHERE date IS NOT NULL
      ), trend AS (
        SELECT date_trunc($6, date::timestamp)::date AS date, ${SUMMED_COUNTS_JSON} AS counts
        FROM days GROUP BY 1
      ), section_counts AS (
        SELECT section_id, ${SUMMED_COUNTS_JSON} AS counts
-       FROM registers WHERE date BETWEEN $4 AND $5 GROUP BY section_id
+       FROM totals WHERE section_id IS NOT NULL GROUP BY section_id
      )
      SELECT
        (SELECT ${SUMMED_COUNTS_JSON} FROM days) AS counts,
@@ -99,13 +101,13 @@ export function getAssignmentStatistics(
     database,
     `SELECT
        CASE WHEN sum(result_count) > 0
-         THEN json_build_object('score', sum(score), 'maxMarks', sum(result_count * full_marks))
+         THEN json_build_object('score', sum(total_score), 'maxMarks', sum(result_count * full_marks))
        END AS total,
        json_build_object(
-         'excellent', coalesce(sum(excellent), 0), 'good', coalesce(sum(good), 0),
-         'fair', coalesce(sum(fair), 0), 'poor', coalesce(sum(poor), 0)
+         'excellent', coalesce(sum(excellent_count), 0), 'good', coalesce(sum(good_count), 0),
+         'fair', coalesce(sum(fair_count), 0), 'poor', coalesce(sum(poor_count), 0)
        ) AS "behaviourCounts"
-     FROM assignments JOIN assignment_totals ON assignment_id = id
+     FROM assignments
      WHERE organization_id = $1 AND ($2::uuid[] IS NULL OR section_id = ANY($2))
        AND due_date BETWEEN $3 AND $4`,
     [organizationId, scope?.taughtSectionIds, startDate, endDate],

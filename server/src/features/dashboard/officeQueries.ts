@@ -21,10 +21,12 @@ export function getOfficeStatistics(
         ) FROM fee_charges WHERE organization_id = $1 AND balance > 0
        ) AS fees,
        (SELECT json_build_object(
-          'lentCount', count(*) FILTER (WHERE lent_on BETWEEN $3 AND $4),
-          'loanedCount', count(*) FILTER (WHERE closed_on IS NULL),
-          'overdueCount', count(*) FILTER (WHERE closed_on IS NULL AND due_date < $2)
-        ) FROM library_loans WHERE organization_id = $1
+          'lentCount', (
+            SELECT count(*) FROM library_loans WHERE organization_id = $1 AND lent_on BETWEEN $3 AND $4
+          ),
+          'loanedCount', count(*),
+          'overdueCount', count(*) FILTER (WHERE due_date < $2)
+        ) FROM library_loans WHERE organization_id = $1 AND closed_on IS NULL
        ) AS library,
        (SELECT json_build_object(
           'submittedCount', count(*), 'oldestDate', (min(submitted_at) AT TIME ZONE $5)::date

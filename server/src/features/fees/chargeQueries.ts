@@ -37,7 +37,10 @@ const CHARGE_JOINS = `
   JOIN students ON students.id = student_id
   JOIN terms ON terms.id = term_id`;
 
-/** The charges due nearest to today come first. */
+/**
+ * The charges due nearest to today come first. An index scan in each direction from today finds the
+ * page's due dates, so that only the charges of those dates are sorted by name.
+ */
 export function listCharges(
   database: Database,
   { organizationId, today }: SchoolDate,
@@ -47,20 +50,32 @@ export function listCharges(
   const [afterDueDate, afterSearchName, afterId] = afterSortKey ?? [];
   return queryRows(
     database,
-    `WITH charges AS (
-       SELECT fee_charges.* FROM fee_charges JOIN students ON students.id = student_id
-       WHERE fee_charges.organization_id = $1 AND students.organization_id = $1
-         AND strpos(search_name, $3) > 0
+    `WITH matches AS NOT MATERIALIZED (
+       SELECT * FROM (
+         SELECT *, abs(due_date - $2::date) AS day_distance,
+                (SELECT search_name FROM students WHERE id = student_id) AS search_name
+         FROM fee_charges WHERE organization_id = $1
+       ) AS charges
+       WHERE ($3 = '' OR student_id IN (
+           SELECT id FROM students WHERE organization_id = $1 AND strpos(search_name, $3) > 0
+         ))
          AND ($4::text IS NULL OR ${CHARGE_STATUS} = $4)
          AND ($5::uuid IS NULL OR fee_id IN (
            SELECT id FROM fees WHERE organization_id = $1 AND class_id = $5
          ))
-         AND ($6::date IS NULL OR (abs(due_date - $2), due_date, search_name, fee_charges.id)
-                                  > (abs($6 - $2), $6, $7, $8))
-       ORDER BY abs(due_date - $2), due_date, search_name, fee_charges.id
-       LIMIT ${PAGE_SIZE + 1}
+         AND ($6::date IS NULL OR (day_distance, due_date, search_name, id) > (abs($6 - $2), $6, $7, $8))
+     ), page_dates AS (
+       (SELECT day_distance, due_date FROM matches WHERE due_date <= $2
+        ORDER BY due_date DESC LIMIT ${PAGE_SIZE + 1})
+       UNION ALL
+       (SELECT day_distance, due_date FROM matches WHERE due_date > $2
+        ORDER BY due_date LIMIT ${PAGE_SIZE + 1})
+       ORDER BY day_distance, due_date LIMIT ${PAGE_SIZE + 1}
+     ), page AS (
+       SELECT id FROM matches WHERE due_date = ANY(ARRAY(SELECT due_date FROM page_dates))
+       ORDER BY day_distance, due_date, search_name, id LIMIT ${PAGE_SIZE + 1}
      )
-     SELECT ${CHARGE_COLUMNS} FROM charges ${CHARGE_JOINS}
+     SELECT ${CHARGE_COLUMNS} FROM page JOIN fee_charges AS charges USING (id) ${CHARGE_JOINS}
      ORDER BY abs(due_date - $2), due_date, search_name, charges.id`,
     [
       organizationId,

@@ -158,6 +158,21 @@ describe('the lists of charges', () => {
     ]);
   });
 
+  it('orders by distance from today, on either side of it', async () => {
+    await createFee(school, { dueDay: 5 });
+    await createCharge(school, { dueDay: 8 });
+
+    const response = await school.admin.get(`${school.path}/charges`);
+
+    expect(response.body.items.map((charge: FeeCharge) => charge.dueDate)).toEqual([
+      '2027-01-08',
+      '2027-01-05',
+      '2027-02-05',
+      '2027-03-05',
+      '2027-04-05',
+    ]);
+  });
+
   it('returns each charge once across pages', async () => {
     await createStudents(server, school, 9);
     await createFee(school);

@@ -52,9 +52,7 @@ export function listAssignments(
     database,
     `SELECT ${ASSIGNMENT_COLUMNS},
        (SELECT count(*) FROM (${ASSIGNED_STUDENTS_SQL}) AS assigned) AS "studentCount",
-       (SELECT count(*) FROM assignment_results WHERE assignment_id = assignments.id) AS "markedCount",
-       (SELECT coalesce(sum(score), 0) FROM assignment_results
-        WHERE assignment_id = assignments.id) AS "totalScore"
+       result_count AS "markedCount", total_score AS "totalScore"
      FROM ${ASSIGNMENT_TABLES}
      WHERE assignments.organization_id = $1 AND section_id = ANY($2)
        AND ($3::date IS NULL OR (due_date, assignments.id) < ($3, $4))
