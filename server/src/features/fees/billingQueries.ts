@@ -1,4 +1,11 @@
-import type { BillingInputs, CalendarDate, PlannedCharge, StoredCharge } from '@riwaq/core';
+import type {
+  BillingInputs,
+  CalendarDate,
+  Fee,
+  FeeSchedule,
+  PlannedCharge,
+  StoredCharge,
+} from '@riwaq/core';
 import { executeStatement, queryRow, queryRows, type Database } from '../../database/queries';
 
 export interface BillingScope {
@@ -7,12 +14,33 @@ export interface BillingScope {
   today: CalendarDate;
   /** Undefined covers every student of the school. */
   studentIds?: string[];
+  /** Undefined covers every fee of the school. */
+  feeId?: string;
 }
 
 export interface BillableSchool {
   organizationId: string;
   organizationName: string;
   timeZone: string;
+}
+
+/** The fees of `scope` that have charged one of its students, or that could. */
+export function listBillableFees(
+  database: Database,
+  { organizationId, studentIds, feeId }: BillingScope,
+): Promise<(FeeSchedule & Pick<Fee, 'id' | 'classId' | 'stoppedOn'>)[]> {
+  return queryRows(
+    database,
+    `SELECT id, class_id AS "classId", frequency, due_day AS "dueDay", bills_from AS "billsFrom",
+            stopped_on AS "stoppedOn"
+     FROM fees
+     WHERE organization_id = $1 AND ($3::uuid IS NULL OR id = $3)
+       AND ($2::uuid[] IS NULL
+            OR id IN (SELECT fee_id FROM fee_charges WHERE student_id = ANY($2))
+            OR class_id IN (SELECT class_id FROM enrolments JOIN sections ON sections.id = section_id
+                            WHERE enrolments.organization_id = $1 AND student_id = ANY($2)))`,
+    [organizationId, studentIds, feeId],
+  );
 }
 
 export function getBillingInputs(

@@ -4,16 +4,16 @@ import type { Database } from '../../database/queries';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
 import {
   getBillingInputs,
+  listBillableFees,
   listStoredCharges,
   removeCharges,
   upsertCharges,
   type BillingScope,
 } from './billingQueries';
-import { listFees } from './feeQueries';
 
 /** Makes the stored charges match the school's fees, terms and enrolments. Idempotent. */
 export async function generateCharges(database: Database, scope: BillingScope): Promise<void> {
-  const fees = await listFees(database, scope.organizationId);
+  const fees = await listBillableFees(database, scope);
   if (fees.length === 0) {
     return;
   }

@@ -38,7 +38,9 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
     const key = schoolRecordParamsSchema.parse(request.params);
     const fee = feeSchema.parse(request.body);
     requireFound(
-      await runWithBilling(pool, access, client => insertFee(client, key, fee, access.today)),
+      await runWithBilling(pool, { ...access, feeId: key.id }, client =>
+        insertFee(client, key, fee, access.today),
+      ),
       'fee',
     );
     response.sendStatus(204);
@@ -55,7 +57,9 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
     const key = schoolRecordParamsSchema.parse(request.params);
     const revision = feeRevisionSchema.parse(request.body);
     requireFound(
-      await runWithBilling(pool, access, client => updateFee(client, key, revision, access.today)),
+      await runWithBilling(pool, { ...access, feeId: key.id }, client =>
+        updateFee(client, key, revision, access.today),
+      ),
       'fee',
     );
     response.sendStatus(204);
@@ -65,7 +69,9 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
     requireFound(
-      await runWithBilling(pool, access, client => stopFee(client, key, access.today)),
+      await runWithBilling(pool, { ...access, feeId: key.id }, client =>
+        stopFee(client, key, access.today),
+      ),
       'fee',
     );
     response.sendStatus(204);
@@ -74,7 +80,7 @@ export function registerFeeRoutes(router: Router, context: ServerContext): void 
   router.delete(FEE_PATHS.stop, async (request, response) => {
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
-    await runWithBilling(pool, access, client => resumeFee(client, key));
+    await runWithBilling(pool, { ...access, feeId: key.id }, client => resumeFee(client, key));
     response.sendStatus(204);
   });
 }

@@ -11,6 +11,7 @@ import {
   type ApplicationPage,
 } from '@riwaq/core';
 import type { Router } from 'express';
+import { randomUUID } from 'node:crypto';
 import {
   requireUser,
   requireVerifiedUser,
@@ -76,8 +77,9 @@ export function registerApplicationRoutes(router: Router, context: ServerContext
     const access = await requireSchoolAdmin(context, request);
     const { applicationId } = applicationParamsSchema.parse(request.params);
     const decision = applicationDecisionSchema.parse(request.body);
-    await runWithBilling(pool, access, client =>
-      decideApplication(client, access.organizationId, applicationId, decision, clock.getNow()),
+    const key = { organizationId: access.organizationId, applicationId, studentId: randomUUID() };
+    await runWithBilling(pool, { ...access, studentIds: [key.studentId] }, client =>
+      decideApplication(client, key, decision, clock.getNow()),
     );
     response.sendStatus(204);
   });

@@ -101,8 +101,8 @@ async function acceptApplication(
   client: PoolClient,
   application: ReceivedApplication,
   acceptance: ApplicationAcceptance,
+  studentId: string,
 ): Promise<MessageTexts> {
-  const studentId = randomUUID();
   const section = await enrolNewStudent(client, application.organizationId, studentId, {
     name: application.studentName,
     dateOfBirth: application.dateOfBirth,
@@ -125,11 +125,17 @@ async function rejectApplication(
   return createRejectionTexts(application, rejection.note);
 }
 
+interface DecisionKey {
+  organizationId: string;
+  applicationId: string;
+  /** The id of the student that an acceptance creates. */
+  studentId: string;
+}
+
 /** Repeating a decision changes nothing. A rejected application may still be accepted later. */
 export async function decideApplication(
   client: PoolClient,
-  organizationId: string,
-  applicationId: string,
+  { organizationId, applicationId, studentId }: DecisionKey,
   decision: ApplicationDecision,
   now: Date,
 ): Promise<void> {
@@ -145,7 +151,7 @@ export async function decideApplication(
   }
   const texts =
     decision.status === 'accepted'
-      ? await acceptApplication(client, application, decision)
+      ? await acceptApplication(client, application, decision, studentId)
       : await rejectApplication(client, application, decision);
   await sendMessage(client, createDecisionMessage(application, decision, texts), now);
 }

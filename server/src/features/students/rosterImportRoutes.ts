@@ -1,7 +1,7 @@
 import { createRosterImportSchema, STUDENT_PATHS } from '@riwaq/core';
 import type { Router } from 'express';
 import type { ServerContext } from '../../serverContext';
-import { runWithBilling } from '../fees/billingService';
+import { runWithSchoolLock } from '../school/runWithSchoolLock';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { createImportPlan, importRoster } from './rosterImportService';
 
@@ -18,9 +18,7 @@ export function registerRosterImportRoutes(router: Router, context: ServerContex
     const access = await requireSchoolAdmin(context, request);
     const input = createRosterImportSchema(access.today).parse(request.body);
     response.json(
-      await runWithBilling(pool, access, client =>
-        importRoster(client, access.organizationId, input),
-      ),
+      await runWithSchoolLock(pool, access, client => importRoster(client, access, input)),
     );
   });
 }

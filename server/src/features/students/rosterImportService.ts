@@ -9,6 +9,8 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import type { Database } from '../../database/queries';
+import type { OrganizationAccess } from '../../http/authorization';
+import { generateCharges } from '../fees/billingService';
 import { getStoredStructure } from '../school/structureQueries';
 import { assertSeatsAvailable } from './enrolmentService';
 import { upsertGuardianAssignments, upsertGuardians } from './guardianQueries';
@@ -34,7 +36,7 @@ export async function createImportPlan(
 /** Expects the client of runWithSchoolLock. */
 export async function importRoster(
   client: PoolClient,
-  organizationId: string,
+  { organizationId, today }: OrganizationAccess,
   { entries, joinedOn }: RosterImportInput,
 ): Promise<RosterImportSummary> {
   const plan = await createImportPlan(client, organizationId, entries);
@@ -45,5 +47,7 @@ export async function importRoster(
   await insertEnrolledStudents(client, organizationId, plan.students, joinedOn);
   await upsertGuardians(client, organizationId, plan.guardians);
   await upsertGuardianAssignments(client, organizationId, plan.guardianAssignments);
+  const studentIds = plan.students.map(student => student.id);
+  await generateCharges(client, { organizationId, today, studentIds });
   return plan.summary;
 }
