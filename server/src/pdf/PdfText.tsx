@@ -1,6 +1,7 @@
 import { Text } from '@react-pdf/renderer';
 import { LIGHT_PALETTE } from '@riwaq/core';
 import type { ReactNode } from 'react';
+import { listFontFamilies, toPrintableText } from './pdfFonts';
 import { useIsRightToLeft } from './pdfLanguage';
 
 export type PdfAlignment = 'start' | 'center' | 'end';
@@ -32,11 +33,12 @@ export function PdfText({
   flex,
 }: PdfTextProps): ReactNode {
   const alignments = useIsRightToLeft() ? RIGHT_TO_LEFT_ALIGNMENTS : LEFT_TO_RIGHT_ALIGNMENTS;
-  const isArabic = STARTS_WITH_ARABIC_LETTER.test(children);
+  const text = toPrintableText(children);
+  const isArabic = STARTS_WITH_ARABIC_LETTER.test(text);
   return (
     <Text
       style={{
-        fontFamily: isArabic ? ['IBMPlexSansArabic', 'Figtree'] : ['Figtree', 'IBMPlexSansArabic'],
+        fontFamily: listFontFamilies(text, isArabic),
         fontSize: size,
         fontWeight: isBold ? 'bold' : 'normal',
         color,
@@ -48,7 +50,7 @@ export function PdfText({
         ...(flex && { flex }),
       }}
     >
-      {children}
+      {text}
     </Text>
   );
 }

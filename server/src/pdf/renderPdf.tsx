@@ -1,23 +1,9 @@
 // Importing @react-pdf/renderer is slow, so a route loads its document module with `await import`.
 import { Document, Font, renderToBuffer } from '@react-pdf/renderer';
 import type { Language } from '@riwaq/core';
-import { fileURLToPath } from 'node:url';
 import type { ReactNode } from 'react';
 import { PdfLanguageContext } from './pdfLanguage';
 
-function getFontPath(fontName: string): string {
-  return fileURLToPath(new URL(`../../../src/assets/fonts/${fontName}.ttf`, import.meta.url));
-}
-
-for (const family of ['Figtree', 'IBMPlexSansArabic']) {
-  Font.register({
-    family,
-    fonts: [
-      { src: getFontPath(`${family}-Medium`) },
-      { src: getFontPath(`${family}-Bold`), fontWeight: 'bold' },
-    ],
-  });
-}
 // The default callback applies English hyphenation to every word, names included.
 Font.registerHyphenationCallback(word => [word]);
 
