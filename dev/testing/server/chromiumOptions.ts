@@ -1,6 +1,20 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+const DISABLED_FEATURES = [
+  // Headless Chromium loads these for each browser context, at about a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // --disable-features replaces Playwright's own list, from which these come.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function findChromiumPath(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = directories.flatMap(directory =>
@@ -19,6 +33,7 @@ export function getChromiumOptions(): { executablePath: string; args: string[] }
     executablePath: findChromiumPath(),
     args: [
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
   };
