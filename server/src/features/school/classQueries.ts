@@ -92,52 +92,46 @@ export function upsertSubject(
   );
 }
 
-export async function archiveClass(
+export async function archiveRecord(
   database: Database,
+  tableName: 'classes' | 'sections' | 'subjects',
   { organizationId, id }: SchoolRecordKey,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE ${tableName} SET is_archived = true WHERE organization_id = $1 AND id = $2`,
+    [organizationId, id],
+  );
+}
+
+export async function archiveSectionsAndSubjects(
+  database: Database,
+  organizationId: string,
+  classId: string,
 ): Promise<void> {
   await executeStatement(
     database,
     `WITH archived_sections AS (
        UPDATE sections SET is_archived = true WHERE organization_id = $1 AND class_id = $2
-     ), archived_subjects AS (
-       UPDATE subjects SET is_archived = true, teacher_id = NULL
-       WHERE organization_id = $1 AND class_id = $2
-       RETURNING id
-     ), deleted_slots AS (
-       DELETE FROM schedule_slots
-       WHERE organization_id = $1 AND subject_id IN (SELECT id FROM archived_subjects)
      )
-     UPDATE classes SET is_archived = true WHERE organization_id = $1 AND id = $2`,
-    [organizationId, id],
+     UPDATE subjects SET is_archived = true WHERE organization_id = $1 AND class_id = $2`,
+    [organizationId, classId],
   );
 }
 
-export async function archiveSection(
+/** Deletes their timetable slots, and ends the rights that an archived subject gave its teacher. */
+export async function detachArchivedRecords(
   database: Database,
-  { organizationId, id }: SchoolRecordKey,
+  organizationId: string,
 ): Promise<void> {
   await executeStatement(
     database,
     `WITH deleted_slots AS (
-       DELETE FROM schedule_slots WHERE organization_id = $1 AND section_id = $2
+       DELETE FROM schedule_slots USING sections, subjects
+       WHERE schedule_slots.organization_id = $1 AND sections.id = section_id
+         AND subjects.id = subject_id AND (sections.is_archived OR subjects.is_archived)
      )
-     UPDATE sections SET is_archived = true WHERE organization_id = $1 AND id = $2`,
-    [organizationId, id],
-  );
-}
-
-/** Clearing teacher_id ends the rights that the subject gave its teacher. */
-export async function archiveSubject(
-  database: Database,
-  { organizationId, id }: SchoolRecordKey,
-): Promise<void> {
-  await executeStatement(
-    database,
-    `WITH deleted_slots AS (
-       DELETE FROM schedule_slots WHERE organization_id = $1 AND subject_id = $2
-     )
-     UPDATE subjects SET is_archived = true, teacher_id = NULL WHERE organization_id = $1 AND id = $2`,
-    [organizationId, id],
+     UPDATE subjects SET teacher_id = NULL WHERE organization_id = $1 AND is_archived`,
+    [organizationId],
   );
 }

@@ -2,8 +2,8 @@ import { SCHOOL_PATHS, schoolClassSchema, sectionSchema, subjectSchema } from '@
 import type { Router } from 'express';
 import { requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
-import { archiveSubject, upsertSection, upsertSubject } from './classQueries';
-import { closeClass, closeSection, saveClass } from './classService';
+import { upsertSection, upsertSubject } from './classQueries';
+import { closeClass, closeSection, closeSubject, saveClass } from './classService';
 import { requireAdminRecordKey } from './requireAdminRecordKey';
 import { runWithSchoolLock } from './runWithSchoolLock';
 
@@ -46,7 +46,8 @@ export function registerClassRoutes(router: Router, context: ServerContext): voi
   });
 
   router.delete(SCHOOL_PATHS.subject, async (request, response) => {
-    await archiveSubject(pool, await requireAdminRecordKey(context, request));
+    const key = await requireAdminRecordKey(context, request);
+    await runWithSchoolLock(pool, key, client => closeSubject(client, key));
     response.sendStatus(204);
   });
 }

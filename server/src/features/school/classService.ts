@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
 import {
-  archiveClass,
-  archiveSection,
+  archiveRecord,
+  archiveSectionsAndSubjects,
+  detachArchivedRecords,
   findOpenSection,
   listOpenSectionsByClass,
   upsertClass,
@@ -35,7 +36,9 @@ export async function closeClass(client: PoolClient, key: SchoolRecordKey): Prom
   if (sections.some(section => section.studentCount > 0)) {
     throw new ConflictError('STUDENTS_STILL_ENROLLED', { classId: key.id });
   }
-  await archiveClass(client, key);
+  await archiveRecord(client, 'classes', key);
+  await archiveSectionsAndSubjects(client, key.organizationId, key.id);
+  await detachArchivedRecords(client, key.organizationId);
 }
 
 export async function closeSection(client: PoolClient, key: SchoolRecordKey): Promise<void> {
@@ -43,5 +46,11 @@ export async function closeSection(client: PoolClient, key: SchoolRecordKey): Pr
   if (section && section.studentCount > 0) {
     throw new ConflictError('STUDENTS_STILL_ENROLLED', { sectionId: key.id });
   }
-  await archiveSection(client, key);
+  await archiveRecord(client, 'sections', key);
+  await detachArchivedRecords(client, key.organizationId);
+}
+
+export async function closeSubject(client: PoolClient, key: SchoolRecordKey): Promise<void> {
+  await archiveRecord(client, 'subjects', key);
+  await detachArchivedRecords(client, key.organizationId);
 }
