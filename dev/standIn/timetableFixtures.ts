@@ -19,7 +19,9 @@ import type { StandInServer } from './standInServer';
 
 /** Each line holds one row's cells, separated by commas. */
 export function buildSpreadsheet(lines: string[]): Spreadsheet {
-  const rows = lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split(',') }));
+  const rows = lines
+    .map(line => line.split(','))
+    .map((cells, index) => ({ rowNumber: index + 1, cells, cellCount: cells.length }));
   return { fileName: 'times.csv', sheets: [{ name: '', rows }] };
 }
 

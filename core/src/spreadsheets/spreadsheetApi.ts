@@ -14,6 +14,8 @@ export interface SpreadsheetRow {
   rowNumber: number;
   /** Trimmed, without trailing empty cells. A workbook's dates are `YYYY-MM-DD` and its times `HH:mm`. */
   cells: string[];
+  /** Includes the trailing empty cells. */
+  cellCount: number;
 }
 
 export interface Worksheet {

@@ -3,7 +3,9 @@ import { detectRosterDateOrder, parseRoster } from './parseRoster';
 import { detectRosterLayout } from './rosterColumns';
 
 function toRows(lines) {
-  return lines.map((line, index) => ({ rowNumber: index + 1, cells: line.split(';') }));
+  return lines
+    .map(line => line.split(';'))
+    .map((cells, index) => ({ rowNumber: index + 1, cells, cellCount: cells.length }));
 }
 
 function parseLines(...lines) {
@@ -57,6 +59,7 @@ it('detects no date order when both fit', () => {
 it.each([
   ['07700 900101', '07700 900101'],
   ['="07700900101"', '07700900101'],
+  ['7700900101.0', '7700900101'],
   ['N/A', ''],
 ])('keeps the phone cell %s as the text "%s"', (cell, expectedPhone) => {
   expect(parseLines('name;phone', `Sara;${cell}`).entries[0].emergencyPhone).toBe(expectedPhone);
@@ -86,6 +89,8 @@ it.each([
   ['Sara;31/02/2016;', 'invalidDate', '31/02/2016'],
   ['Sara;01/02/2030;', 'futureBirthDate', '01/02/2030'],
   ['Sara;;4.477E+11', 'invalidPhone', '4.477E+11'],
+  ['#REF!;;', 'formulaError', '#REF!'],
+  ['Ali;Sara;;07700900101', 'surplusCell', '07700900101'],
   [';01/02/2016;', 'missingStudentName', ''],
   ['Total;;', 'missingStudentName', ''],
 ])('leaves out the row "%s" with %s', (line, messageKey, value) => {
@@ -93,6 +98,14 @@ it.each([
     entries: [],
     problems: [{ rowNumber: 2, messageKey, value }],
   });
+});
+
+it('ignores a column with a blank header', () => {
+  expect(parseLines('name;', 'Sara;Paid').entries).toMatchObject([{ name: 'Sara' }]);
+});
+
+it('reads the class "1.0" as "1"', () => {
+  expect(parseLines('name;class', 'Sara;1.0').entries[0].classLabel).toBe('1');
 });
 
 it('leaves out a row that repeats a name and a date of birth', () => {

@@ -14,7 +14,11 @@ import { rosterEntrySchema, type RosterEntry } from './rosterImportSchemas';
 import type { GuardianRelation } from './studentApi';
 import { rejectFutureBirthDate, type GuardianInput } from './studentSchemas';
 
-const EMPTY_CELL_PATTERN = /^(?:[-–—?]+|#?n\/a|na|none|null|nil|unknown|لا يوجد)$/i;
+const EMPTY_CELL_PATTERN = /^(?:[-–—?]+|#?n\/a|n\.?a\.?|nan|no|none|null|nil|unknown|لا|لا يوجد)$/i;
+/** #REF!, #DIV/0! or #NAME?, in any language of the spreadsheet program. */
+const FORMULA_ERROR_PATTERN = /^#\S+[!?]$/;
+/** Some exports write class 1 as 1.0, and a phone number likewise. */
+const WHOLE_DECIMAL_PATTERN = /^(\d+)\.00?$/;
 const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?|المجموع|الإجمالي)(?![\p{L}])/iu;
 /** Spreadsheets mark a number as text with '0770… or ="0770…". */
 const TEXT_MARKER_PATTERN = /^'|^="|"$/g;
@@ -52,6 +56,7 @@ function createCellReader({ cells }: SpreadsheetRow, { fields }: RosterLayout): 
     const text = removeInvisibleCharacters(cells[fields.indexOf(field)] ?? '')
       .replace(/\s+/g, ' ')
       .trim()
+      .replace(WHOLE_DECIMAL_PATTERN, '$1')
       .normalize();
     // "Na" and "Nil" are also names.
     const isNamePart = field === 'firstName' || field === 'lastName';
@@ -100,6 +105,22 @@ function readGuardians(readCell: CellReader): GuardianInput[] {
     .filter(guardian => guardian.name !== '');
 }
 
+function findUnreadableCell(
+  { cells }: SpreadsheetRow,
+  { fields }: RosterLayout,
+  headerRow: SpreadsheetRow | undefined,
+): Pick<RosterProblem, 'value' | 'messageKey'> | undefined {
+  const errorCell = cells.find((cell, index) => fields[index] && FORMULA_ERROR_PATTERN.test(cell));
+  if (errorCell) {
+    return { value: errorCell, messageKey: 'formulaError' };
+  }
+  // An unquoted comma splits one value and shifts those after it past the last header.
+  const surplusCell =
+    headerRow &&
+    cells.find((cell, index) => cell && index >= headerRow.cellCount && !fields[index]);
+  return surplusCell ? { value: surplusCell, messageKey: 'surplusCell' } : undefined;
+}
+
 /** The rows below the header, without repeats of it. */
 export function listRosterRows(rows: SpreadsheetRow[], layout: RosterLayout): SpreadsheetRow[] {
   const headerText = rows[layout.headerRowCount - 1]?.cells.join();
@@ -131,6 +152,11 @@ export function parseRoster(
     const name = readName(readCell);
     const dateText = readCell('dateOfBirth');
     const problem = { rowNumber: row.rowNumber, studentName: name, value: '' };
+    const unreadableCell = findUnreadableCell(row, layout, rows[layout.headerRowCount - 1]);
+    if (unreadableCell) {
+      roster.problems.push({ ...problem, ...unreadableCell });
+      continue;
+    }
     if (!/\p{L}/u.test(name) || TOTAL_ROW_PATTERN.test(name)) {
       roster.problems.push({ ...problem, messageKey: 'missingStudentName' });
       continue;

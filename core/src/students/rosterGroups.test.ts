@@ -12,9 +12,16 @@ it('groups labels that differ only in case', () => {
   expect(groupRosterEntries(entries)).toHaveLength(1);
 });
 
+it('keeps "Year 1/2" apart from "Year 12"', () => {
+  const entries = ['Year 1/2', 'Year 12'].map(classLabel => ({ classLabel, sectionLabel: '' }));
+
+  expect(groupRosterEntries(entries)).toHaveLength(2);
+});
+
 it.each([
   ['hifz 1', 'B', SECTIONS[1]],
   ['HIFZ 1B', '', SECTIONS[1]],
+  ['Hifz ١', 'B', SECTIONS[1]],
   ['nazirah', '', SECTIONS[2]],
   ['hifz 1', 'C', { className: 'Hifz 1', sectionName: 'C' }],
   ['Qaida', '', { className: 'Qaida', sectionName: 'Section A' }],

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../locale/normalizeSearchText';
+import { toLatinDigits } from '../locale/toLatinDigits';
 import type { SectionName } from '../school/schoolApi';
 import { schoolRecordNameSchema } from '../school/schoolSchemas';
 import type { LabelledRosterEntry } from './parseRoster';
@@ -12,9 +13,11 @@ export interface RosterGroup {
   entries: RosterEntry[];
 }
 
-/** Gives "Hifz 1 · Section A", "hifz1 a" and "HIFZ 1A" the same key. */
+/** Gives "Hifz 1 · Section A" and "HIFZ 1A" the same key, but not "Year 1/2" and "Year 12". */
 function toLabelKey(...labels: string[]): string {
-  return normalizeSearchText(labels.join(' ')).replace(/section|الشعبة|[\s·]/g, '');
+  return normalizeSearchText(toLatinDigits(labels.join(' ')))
+    .replace(/\d+/g, number => `(${number})`)
+    .replace(/section|الشعبة|[\s·]/g, '');
 }
 
 export function groupRosterEntries(entries: LabelledRosterEntry[]): RosterGroup[] {

@@ -14,7 +14,11 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
 function toSpreadsheetRow(rawCells: string[], rowIndex: number): SpreadsheetRow {
   const cells = rawCells.map(cell => removeInvisibleCharacters(cell).trim());
-  return { rowNumber: rowIndex + 1, cells: cells.slice(0, cells.findLastIndex(Boolean) + 1) };
+  return {
+    rowNumber: rowIndex + 1,
+    cells: cells.slice(0, cells.findLastIndex(Boolean) + 1),
+    cellCount: cells.length,
+  };
 }
 
 function createSpreadsheet(fileName: string, grids: CellGrid[]): Spreadsheet {

@@ -78,7 +78,7 @@ it('reads an uploaded file into rows', async () => {
 
   expect(body).toEqual({
     fileName: 'أوقات.csv',
-    sheets: [{ name: '', rows: [{ rowNumber: 1, cells: ['a', 'b'] }] }],
+    sheets: [{ name: '', rows: [{ rowNumber: 1, cells: ['a', 'b'], cellCount: 2 }] }],
   });
 });
 
