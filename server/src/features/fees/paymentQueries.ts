@@ -10,6 +10,7 @@ import {
   queryRows,
   type Database,
 } from '../../database/queries';
+import { toSearchPatterns } from '../../database/toSearchPatterns';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -35,11 +36,17 @@ export function listPayments(
     database,
     `${SELECT_PAYMENTS}
      WHERE payments.organization_id = $1
-       AND (strpos(search_name, $2) > 0 OR receipt_number::text = ltrim($2, '0'))
-       AND ($3::date IS NULL OR (paid_on, receipt_number) < ($3, $4))
+       AND (search_name LIKE ALL($2) OR receipt_number::text = ltrim($3, '0'))
+       AND ($4::date IS NULL OR (paid_on, receipt_number) < ($4, $5))
      ORDER BY paid_on DESC, receipt_number DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [organizationId, normalizeSearchText(query), beforeSortKey?.[0], beforeSortKey?.[1]],
+    [
+      organizationId,
+      toSearchPatterns(query),
+      normalizeSearchText(query),
+      beforeSortKey?.[0],
+      beforeSortKey?.[1],
+    ],
   );
 }
 

@@ -16,6 +16,7 @@ import {
   queryRows,
   type Database,
 } from '../../database/queries';
+import { toSearchPatterns } from '../../database/toSearchPatterns';
 import { PAGE_SIZE } from '../../http/pagination';
 import type { UpsertResult } from '../school/setupQueries';
 
@@ -32,9 +33,6 @@ export function listItems(
   { query = '', categoryId, locationId }: CatalogueFilter,
   afterItemId: string | undefined,
 ): Promise<LibraryItem[]> {
-  const likePatterns = normalizeSearchText(query)
-    .split(' ')
-    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   return queryRows(
     database,
     `${SELECT_SCHOOL_ITEMS}
@@ -46,7 +44,7 @@ export function listItems(
        ))
      ORDER BY search_text, id
      LIMIT ${PAGE_SIZE + 1}`,
-    [organizationId, likePatterns, categoryId, locationId, afterItemId],
+    [organizationId, toSearchPatterns(query), categoryId, locationId, afterItemId],
   );
 }
 

@@ -1,5 +1,4 @@
 import {
-  normalizeSearchText,
   type CalendarDate,
   type LibraryLoan,
   type LoanFilter,
@@ -13,6 +12,7 @@ import {
   queryRows,
   type Database,
 } from '../../database/queries';
+import { toSearchPatterns } from '../../database/toSearchPatterns';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -27,7 +27,7 @@ const SELECT_SCHOOL_LOANS = `
   JOIN students ON students.id = student_id
   WHERE loans.organization_id = $1`;
 
-/** `query` is part of the student's name, the title or the author. */
+/** `query` searches the student's name, the title and the author. */
 export function listOpenLoans(
   database: Database,
   { organizationId, today }: OrganizationAccess,
@@ -38,18 +38,11 @@ export function listOpenLoans(
     database,
     `${SELECT_SCHOOL_LOANS} AND closed_on IS NULL
        AND ($2 = 'open' OR due_date < $3)
-       AND (strpos(search_name, $4) > 0 OR strpos(search_text, $4) > 0)
+       AND search_name || ' ' || search_text LIKE ALL($4)
        AND ($5::date IS NULL OR (due_date, loans.id) > ($5, $6))
      ORDER BY due_date, loans.id
      LIMIT ${PAGE_SIZE + 1}`,
-    [
-      organizationId,
-      status,
-      today,
-      normalizeSearchText(query),
-      afterSortKey?.[0],
-      afterSortKey?.[1],
-    ],
+    [organizationId, status, today, toSearchPatterns(query), afterSortKey?.[0], afterSortKey?.[1]],
   );
 }
 

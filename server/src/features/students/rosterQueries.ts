@@ -1,5 +1,4 @@
 import {
-  normalizeSearchText,
   type FamilyRole,
   type LinkedStudent,
   type RosterStudent,
@@ -7,6 +6,7 @@ import {
   type StudentSummary,
 } from '@riwaq/core';
 import { queryRows, type Database } from '../../database/queries';
+import { toSearchPatterns } from '../../database/toSearchPatterns';
 import { PAGE_SIZE } from '../../http/pagination';
 import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
 
@@ -45,7 +45,7 @@ export function listStudents(
     database,
     `SELECT ${STUDENT_SUMMARY_COLUMNS} FROM ${STUDENT_SUMMARY_TABLES}
      WHERE students.organization_id = $1
-       AND strpos(search_name, $2) > 0
+       AND search_name LIKE ALL($2)
        AND ($3::text IS NULL OR status = $3)
        AND ($4::uuid IS NULL OR section_id = $4)
        AND ($5::uuid[] IS NULL OR section_id = ANY($5))
@@ -54,7 +54,7 @@ export function listStudents(
      LIMIT ${PAGE_SIZE + 1}`,
     [
       organizationId,
-      normalizeSearchText(query),
+      toSearchPatterns(query),
       status,
       sectionId,
       permittedSectionIds,

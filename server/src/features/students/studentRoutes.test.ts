@@ -87,6 +87,14 @@ describe('students', () => {
     expect(body.items).toMatchObject([{ name: 'أحمد علي' }]);
   });
 
+  it('finds a student by first and last name without the middle name', async () => {
+    await putStudent({ name: 'Sara Noor Ali' });
+
+    const { body } = await school.admin.get(`${school.path}/students`, { query: 'sara ali' });
+
+    expect(body.items).toMatchObject([{ name: 'Sara Noor Ali' }]);
+  });
+
   it('continues the list after a cursor', async () => {
     await createStudents(server, school, 30, { name: 'Muhammad Ali' });
     const { nextCursor: cursor } = (await school.admin.get(`${school.path}/students`)).body;
