@@ -8,6 +8,36 @@ import {
   type SectionName,
 } from '@riwaq/core';
 import type { PersonalMessage } from '../messages/outgoingMessage';
+import type { SchoolAdminMessage } from '../school/sendSchoolAdminMessage';
+
+/** The push names no child. */
+export function createSubmissionMessage({
+  organizationId,
+  organizationName,
+  applicantName,
+  studentName,
+  programName,
+}: ReceivedApplication): SchoolAdminMessage {
+  return {
+    organizationId,
+    type: 'application',
+    texts: {
+      en: {
+        subject: `New application for ${studentName}`,
+        body: `${applicantName} has applied for a place for ${studentName} in ${programName}.`,
+      },
+      ar: {
+        subject: `طلب التحاق جديد: ${studentName}`,
+        body: `وصل طلب من ${applicantName} لالتحاق ${studentName} ببرنامج ${programName}.`,
+      },
+    },
+    pushTexts: {
+      en: { subject: organizationName, body: 'There is a new application to review.' },
+      ar: { subject: organizationName, body: 'طلب التحاق جديد بانتظار المراجعة.' },
+    },
+    linkPath: `/portal/${organizationId}/applications`,
+  };
+}
 
 export function createAcceptanceTexts(
   { studentName, organizationName }: ReceivedApplication,

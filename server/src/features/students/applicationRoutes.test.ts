@@ -59,6 +59,23 @@ it('lists the application to the admin', async () => {
   expect(body).toMatchObject({ submittedCount: 1, items: [{ applicantName: 'Amina Rahman' }] });
 });
 
+it('emails the admin once, however often the application is edited', async () => {
+  await applicant.put(applicationPath, buildApplication({ note: 'He reads well.' }));
+  await server.runQueuedJobs();
+
+  expect(server.listEmails(school.admin.email)).toMatchObject([
+    { subject: 'New application for Ilyas Rahman' },
+  ]);
+});
+
+it('names no child in the push to the admin', async () => {
+  await server.runQueuedJobs();
+
+  expect(server.listPushes(school.admin.id)).toMatchObject([
+    { body: 'There is a new application to review.' },
+  ]);
+});
+
 it('reports a future date of birth as a field error', async () => {
   const { body } = await applicant.put(
     applicationPath,
@@ -105,6 +122,22 @@ it('lets only the applicant withdraw it', async () => {
   await applicant.delete(applicationPath);
 
   expect(await listOwnApplications()).toEqual([]);
+});
+
+it('lets the applicant withdraw a rejected application', async () => {
+  await rejectApplication();
+
+  await applicant.delete(applicationPath);
+
+  expect(await listOwnApplications()).toEqual([]);
+});
+
+it('refuses to withdraw an accepted application', async () => {
+  await acceptApplication();
+
+  const { body } = await applicant.delete(applicationPath);
+
+  expect(body.error.code).toBe('APPLICATION_ALREADY_DECIDED');
 });
 
 it('creates one linked student when accepted twice', async () => {

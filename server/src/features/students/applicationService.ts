@@ -11,11 +11,13 @@ import { isConstraintViolation } from '../../database/databaseErrors';
 import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
 import { sendMessage } from '../messages/sendMessage';
 import { insertMembership } from '../organizations/membershipQueries';
+import { sendSchoolAdminMessage } from '../school/sendSchoolAdminMessage';
 import { listPublicPrograms } from '../school/setupQueries';
 import {
   createAcceptanceTexts,
   createDecisionMessage,
   createRejectionTexts,
+  createSubmissionMessage,
 } from './applicationMessages';
 import {
   deleteApplication,
@@ -30,19 +32,13 @@ import { insertStudentLink } from './studentAccountQueries';
 
 // Each function expects the client of runWithSchoolLock.
 
-/** Undefined unless the application is the applicant's own. Throws once it has been decided. */
-async function findEditableApplication(
+/** Undefined unless the application is the applicant's own. */
+async function findOwnApplication(
   client: PoolClient,
   key: ApplicationKey,
 ): Promise<ReceivedApplication | undefined> {
   const application = await findApplication(client, key.organizationId, key.applicationId);
-  if (application?.applicantId !== key.applicantId) {
-    return undefined;
-  }
-  if (application.status !== 'submitted') {
-    throw new ConflictError('APPLICATION_ALREADY_DECIDED');
-  }
-  return application;
+  return application?.applicantId === key.applicantId ? application : undefined;
 }
 
 export async function submitApplication(
@@ -51,7 +47,10 @@ export async function submitApplication(
   input: ApplicationInput,
   now: Date,
 ): Promise<void> {
-  const existingApplication = await findEditableApplication(client, key);
+  const existingApplication = await findOwnApplication(client, key);
+  if (existingApplication && existingApplication.status !== 'submitted') {
+    throw new ConflictError('APPLICATION_ALREADY_DECIDED');
+  }
   const programs = await listPublicPrograms(client, key.organizationId);
   const isOpen = programs.some(
     program => program.id === input.programId && program.isAcceptingApplications,
@@ -66,11 +65,20 @@ export async function submitApplication(
       ? new ConflictError('APPLICATION_ALREADY_SUBMITTED')
       : error;
   }
+  if (!existingApplication) {
+    const application = requireFound(await findOwnApplication(client, key), 'application');
+    await sendSchoolAdminMessage(client, createSubmissionMessage(application), now);
+  }
 }
 
+/** A rejected application can be withdrawn too, because the school could still accept it. */
 export async function withdrawApplication(client: PoolClient, key: ApplicationKey): Promise<void> {
-  if (await findEditableApplication(client, key)) {
-    await deleteApplication(client, key.applicationId);
+  const application = await findOwnApplication(client, key);
+  if (application?.status === 'accepted') {
+    throw new ConflictError('APPLICATION_ALREADY_DECIDED');
+  }
+  if (application) {
+    await deleteApplication(client, application.id);
   }
 }
 

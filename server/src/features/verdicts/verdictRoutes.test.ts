@@ -63,6 +63,21 @@ describe('a submitted verdict', () => {
     expect(body.items).toMatchObject([{ text: TEXT, status: 'pending' }]);
   });
 
+  it('notifies the admin once, however often it is edited while pending', async () => {
+    await school.student.put(getVerdictPath(), { text: 'A second home.' });
+    await server.runQueuedJobs();
+
+    expect(server.listPushes(school.admin.id)).toMatchObject([{ title: 'A verdict to review' }]);
+  });
+
+  it('notifies the admin again when it is edited after a decision', async () => {
+    await decideVerdict('rejected');
+    await school.student.put(getVerdictPath(), { text: 'A second home.' });
+    await server.runQueuedJobs();
+
+    expect(server.listPushes(school.admin.id)).toHaveLength(2);
+  });
+
   it('is not public while it is pending', async () => {
     expect(await listPublicVerdicts()).toEqual([]);
   });

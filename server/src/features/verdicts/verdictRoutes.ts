@@ -19,7 +19,8 @@ import type { ServerContext } from '../../serverContext';
 import { requireReadableStudent } from '../school/requireReadableStudent';
 import { requireSchoolAdmin } from '../school/schoolAuthorization';
 import { decideVerdict } from './decideVerdict';
-import { deleteVerdict, findVerdict, listVerdicts, upsertVerdict } from './verdictQueries';
+import { submitVerdict } from './submitVerdict';
+import { deleteVerdict, findVerdict, listVerdicts } from './verdictQueries';
 
 function getSortKey({ submittedAt, studentId }: PublicVerdict): string[] {
   return [submittedAt, studentId];
@@ -59,7 +60,9 @@ export function registerVerdictRoutes(router: Router, context: ServerContext): v
       throw new ForbiddenError('ALUMNI_ONLY');
     }
     const { text } = verdictSchema.parse(request.body);
-    await upsertVerdict(pool, access, student.id, text, clock.getNow());
+    await runInTransaction(pool, client =>
+      submitVerdict(client, access, student, text, clock.getNow()),
+    );
     response.sendStatus(204);
   });
 

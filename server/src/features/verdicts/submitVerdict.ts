@@ -1,0 +1,43 @@
+import type { RosterStudent } from '@riwaq/core';
+import type { PoolClient } from 'pg';
+import type { OrganizationAccess } from '../../http/authorization';
+import { sendSchoolAdminMessage, type SchoolAdminMessage } from '../school/sendSchoolAdminMessage';
+import { lockVerdict, upsertVerdict } from './verdictQueries';
+
+function createReviewMessage(organizationId: string, studentName: string): SchoolAdminMessage {
+  return {
+    organizationId,
+    type: 'verdict',
+    texts: {
+      en: {
+        subject: 'A verdict to review',
+        body: `${studentName} has written about their time at the school. It appears on your public page once you approve it.`,
+      },
+      ar: {
+        subject: 'رأي خريج بانتظار المراجعة',
+        body: `وصل رأي من ${studentName} عن الدراسة في المدرسة. يظهر على صفحتكم العامة بعد موافقتكم عليه.`,
+      },
+    },
+    pushTexts: {
+      en: { subject: 'A verdict to review', body: 'A graduate has written about your school.' },
+      ar: { subject: 'رأي خريج بانتظار المراجعة', body: 'كتب أحد الخريجين رأيه في مدرستكم.' },
+    },
+    linkPath: `/portal/${organizationId}/verdicts`,
+  };
+}
+
+/** Tells the admins when the verdict enters their queue, so not about an edit while it is pending. */
+export async function submitVerdict(
+  client: PoolClient,
+  access: OrganizationAccess,
+  student: RosterStudent,
+  text: string,
+  now: Date,
+): Promise<void> {
+  const { organizationId } = access;
+  const storedVerdict = await lockVerdict(client, organizationId, student.id);
+  await upsertVerdict(client, access, student.id, text, now);
+  if (storedVerdict?.status !== 'pending' && storedVerdict?.text !== text) {
+    await sendSchoolAdminMessage(client, createReviewMessage(organizationId, student.name), now);
+  }
+}
