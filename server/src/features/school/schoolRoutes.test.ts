@@ -99,6 +99,16 @@ describe('classes', () => {
     ]);
   });
 
+  it('sorts the numbers in class names by value', async () => {
+    for (const name of ['Hifz 10', 'Hifz 9']) {
+      await putRecord('classes', { name, programId: null, capacity: 20 });
+    }
+
+    const { classes } = await getStructure();
+
+    expect(classes.map(({ name }) => name)).toEqual(['Hifz 1', 'Hifz 9', 'Hifz 10']);
+  });
+
   it('refuses a capacity below the fullest section', async () => {
     await createStudent(server, school);
 
