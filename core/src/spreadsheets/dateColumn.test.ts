@@ -14,6 +14,8 @@ it.each([
   '04-mrt-27',
   '4 مارس 2027',
   '46450',
+  '4 Mar 2027 (25 Ramadan 1448)',
+  '25 Ramadan / 4 March 2027',
 ])('reads %s as 4 March 2027', cell => {
   expect(parseDateCell(cell, 'dayFirst')).toBe('2027-03-04');
 });

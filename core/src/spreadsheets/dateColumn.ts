@@ -24,6 +24,9 @@ export const REFERENCE_LEAP_YEAR = 2000;
 const SERIAL_DATE_EPOCH = '1899-12-30';
 const MAX_TWO_DIGIT_YEAR_AFTER_2000 = 69;
 const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}.*$/;
+/** "24 Dec / 14 Rajab" must not become 24 December 2014. */
+const HIJRI_DATE_PATTERN =
+  /\b\d{1,2}(st|nd|rd|th)? ?(muh|saf|rab[ie]|jum[aā]d|raj|sha|ram|dh[ui]|zul|محرم|صفر|ربيع|جماد|رجب|شعبان|رمضان|شوال|ذ[وي])[^\d/(),]*(14\d\d)?/i;
 /** "1-10 Jan" must not become 1 January 2010. */
 const DAY_RANGE_PATTERN = /(^|\s)\d{1,2} ?(-|–|to) ?\d{1,2}(\s|$)/;
 /** "03 sty 27" must not become 27 March. */
@@ -62,7 +65,7 @@ function arrangeNumbers(numbers: number[], order: DateOrder): DateCellParts | nu
 
 /** Reads `8/1/27`, `2027-01-08`, `20270108`, `Fri 8th Jan`, `04-mrt` or a spreadsheet serial number. */
 export function parseDateCellParts(cell: string, order: DateOrder): DateCellParts | null {
-  const text = toLatinDigits(cell).replace(TIME_SUFFIX_PATTERN, '');
+  const text = toLatinDigits(cell).replace(TIME_SUFFIX_PATTERN, '').replace(HIJRI_DATE_PATTERN, '');
   if (/^\d{5}(\.0+)?$/.test(text)) {
     return getDateParts(addCalendarDays(SERIAL_DATE_EPOCH, Number(text)));
   }

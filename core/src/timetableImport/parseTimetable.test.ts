@@ -293,3 +293,32 @@ describe('problems', () => {
     expect(problems).toMatchObject([{ kind: 'unusualTime', rowNumber: 3 }]);
   });
 });
+
+describe('blank iqamah cells', () => {
+  function parseIqamahCells(cells, answers) {
+    const lines = cells.map((cell, index) => `2027-01-0${index + 1},${TIMES},${cell}`);
+    return parseLines([`Date,${HEADERS},Isha Iqamah`, ...lines], answers);
+  }
+
+  const listIqamahs = parsed => parsed.days.map(({ day }) => day.isha.iqamah);
+
+  it('repeat the time above them in a mostly blank column', () => {
+    const parsed = parseIqamahCells(['7:30', '', '7:45', '']);
+
+    expect(listIqamahs(parsed)).toEqual(['19:30', '19:30', '19:45', '19:45']);
+  });
+
+  it('raise a question in a mostly blank column', () => {
+    expect(parseIqamahCells(['7:30', '', '']).questions).toEqual(['blankIqamahs']);
+  });
+
+  it('stay blank when the answer is skip', () => {
+    const parsed = parseIqamahCells(['7:30', '', ''], { blankIqamahs: 'skip' });
+
+    expect(listIqamahs(parsed)).toEqual(['19:30', null, null]);
+  });
+
+  it('stay blank in a mostly filled column', () => {
+    expect(listIqamahs(parseIqamahCells(['7:30', '', '7:30']))).toEqual(['19:30', null, '19:30']);
+  });
+});

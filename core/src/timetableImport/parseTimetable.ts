@@ -11,6 +11,7 @@ import {
   listWeekdayWarnings,
   type DatedRow,
 } from './sequenceWarnings';
+import { fillColumnsDown, listSparseIqamahIndexes } from './sparseIqamahs';
 import { getFieldCell, isTrueForMost, listColumns } from './tableColumns';
 import type {
   ImportedDay,
@@ -157,15 +158,18 @@ export function parseTimetable(
   if (!dates) {
     return { ...result, status: 'unansweredQuestion', questions, answers };
   }
+  const sparseIndexes = listSparseIqamahIndexes(table.rows, mapping);
+  const { blankIqamahs = 'repeat' } = answers;
+  const rows = blankIqamahs === 'repeat' ? fillColumnsDown(table.rows, sparseIndexes) : table.rows;
   const { days, problems } = readDays(
-    table.rows.map((row, index) => ({ ...row, date: dates[index] ?? null })),
+    rows.map((row, index) => ({ ...row, date: dates[index] ?? null })),
     mapping,
   );
   return {
     ...result,
     status: 'read',
-    questions,
-    answers,
+    questions: sparseIndexes.length > 0 ? [...questions, 'blankIqamahs'] : questions,
+    answers: { ...answers, blankIqamahs },
     days,
     problems: [...blockProblems, ...problems],
   };

@@ -25,12 +25,16 @@ export type TimetableColumnField = (typeof TIMETABLE_COLUMN_FIELDS)[number];
 /** The field of each column, or null for a column that is not imported. */
 export type TimetableMapping = (TimetableColumnField | null)[];
 
-/** What a file may leave unsaid about its dates. `year` and `month` are those of its first row. */
+/** `repeat` reads a blank cell as the iqamah above it, and `skip` leaves it to the iqamah rule. */
+export const BLANK_IQAMAH_READINGS = ['repeat', 'skip'] as const;
+
+/** What a file may leave unsaid. `year` and `month` are those of its first row. */
 export interface TimetableAnswers {
   year?: number;
   month?: number;
   startDate?: CalendarDate;
   dateOrder?: DateOrder;
+  blankIqamahs?: (typeof BLANK_IQAMAH_READINGS)[number];
 }
 export type TimetableQuestion = keyof TimetableAnswers;
 

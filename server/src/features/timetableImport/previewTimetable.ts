@@ -24,6 +24,7 @@ const OPTION_NAMES: Record<TimetableQuestion, string> = {
   month: '--month',
   startDate: '--start-date',
   dateOrder: '--date-order',
+  blankIqamahs: '--blank-iqamahs',
 };
 
 const STATUS_MESSAGES = {
@@ -76,10 +77,10 @@ function formatProblem({ kind, rowNumber, date, field, value }: TimetableRowProb
 function listWarnings(parsed: ParsedTimetable, givenAnswers: TimetableAnswers): string[] {
   const warnings = parsed.questions
     .filter(question => givenAnswers[question] === undefined)
-    .map(
-      question =>
-        `The dates are ambiguous; assumed ${OPTION_NAMES[question]} ${parsed.answers[question]}`,
-    );
+    .map(question => {
+      const subject = question === 'blankIqamahs' ? 'blank iqamah cells' : 'dates';
+      return `The ${subject} are ambiguous; assumed ${OPTION_NAMES[question]} ${parsed.answers[question]}`;
+    });
   if (parsed.isMappingInferred) {
     warnings.push('The prayer columns were inferred from their times; check `columns`');
   }

@@ -1,4 +1,5 @@
 import {
+  BLANK_IQAMAH_READINGS,
   calendarDateSchema,
   DATE_ORDERS,
   MAX_SPREADSHEET_BYTE_COUNT,
@@ -62,6 +63,11 @@ export const previewTimetableCommand = new Command('preview-timetable')
     createOptionParser(calendarDateSchema, 'a date as YYYY-MM-DD'),
   )
   .addOption(new Option('--date-order <order>', 'how to read 03/04/27').choices(DATE_ORDERS))
+  .addOption(
+    new Option('--blank-iqamahs <reading>', 'how to read a mostly blank iqamah column').choices(
+      BLANK_IQAMAH_READINGS,
+    ),
+  )
   .option(
     '--mapping <json>',
     'corrections by header or column number, as in {"Fajr":"fajr.iqamah","4":null}',

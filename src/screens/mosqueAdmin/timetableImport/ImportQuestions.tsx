@@ -1,4 +1,5 @@
 import {
+  BLANK_IQAMAH_READINGS,
   calendarDateSchema,
   createCalendarDate,
   getDateParts,
@@ -9,6 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { FieldLayout } from '../../../components/forms/FieldLayout';
 import { InputFrame } from '../../../components/forms/InputFrame';
 import { SelectInput } from '../../../components/forms/SelectInput';
@@ -92,6 +94,19 @@ export function ImportQuestions({
             options={[...years].map(value => ({ value, label: String(value) }))}
             value={answers.year}
             onChange={selectedYear => onAnswer({ year: selectedYear })}
+          />
+        </FieldLayout>
+      )}
+      {questions.includes('blankIqamahs') && (
+        <FieldLayout label={t('timetableImport.questions.blankIqamahs')}>
+          <ChipGroup
+            accessibilityLabel={t('timetableImport.questions.blankIqamahs')}
+            options={BLANK_IQAMAH_READINGS.map(value => ({
+              value,
+              label: t(`timetableImport.blankIqamahs.${value}`),
+            }))}
+            value={answers.blankIqamahs}
+            onChange={blankIqamahs => onAnswer({ blankIqamahs })}
           />
         </FieldLayout>
       )}
