@@ -27,12 +27,13 @@ export function useUnloadGuard(hasUnsavedChanges: boolean): void {
 }
 
 /** Asks before the current screen is removed while `hasUnsavedChanges` is true. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   useUnloadGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

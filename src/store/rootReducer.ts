@@ -11,6 +11,7 @@ import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { tasbihSlice } from './tasbihSlice';
+import { timetableDraftsSlice } from './timetableDraftsSlice';
 import { writeQueueSlice } from './writeQueue/writeQueueSlice';
 
 /** Stored on the device. Changing a stored field needs an entry in storageMigrations.ts. */
@@ -23,6 +24,7 @@ export const PERSISTED_REDUCERS = {
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
   tasbih: tasbihSlice.reducer,
+  timetableDrafts: timetableDraftsSlice.reducer,
 };
 
 const combinedReducer = combineReducers({

@@ -1,4 +1,5 @@
 export * from './dayProblems';
+export * from './formatTimeText';
 export * from './gridEditing';
 export * from './iqamahConflicts';
 export * from './parseTimeText';

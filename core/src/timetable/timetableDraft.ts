@@ -19,7 +19,7 @@ import {
 } from './timeFields';
 import type { PrayerDayChanges } from './timetableApi';
 
-interface DraftDay {
+export interface DraftDay {
   /** Null returns the date to calculated times. */
   enteredDay: EnteredPrayerDay | null;
   changedFields: DayTimeField[];

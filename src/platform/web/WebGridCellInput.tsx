@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useUnloadGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { GridCellInputProps, GridCommand } from '../gridCellInput';
 
 function findKeyCommand(
@@ -62,6 +63,7 @@ export function WebGridCellInput({
   const inputRef = useRef<HTMLInputElement>(null);
   const [typedText, setTypedText] = useState<string | null>(null);
   const isTyping = typedText !== null;
+  useUnloadGuard(isTyping);
 
   useLayoutEffect(() => {
     if (isActive) {

@@ -13,6 +13,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { EMPTY_TIME_MARK, findCellTint } from './dayAppearance';
+import { useFormatFieldTime } from './useFormatFieldTime';
 
 /** Five columns of times fit a phone only up to this text scale. */
 const MAX_FONT_SCALE = 1.2;
@@ -51,6 +52,7 @@ export function CompactDayHeader(): ReactNode {
 export function CompactDayRow({ times, marks, trailing }: CompactDayRowProps): ReactNode {
   const { colors } = useAppTheme();
   const { formatDate } = useFormatters();
+  const formatFieldTime = useFormatFieldTime();
 
   function getMarkStyle(field: PrayerTimeField): TextStyle | undefined {
     const tint = marks && findCellTint(marks, field);
@@ -86,7 +88,7 @@ export function CompactDayRow({ times, marks, trailing }: CompactDayRowProps): R
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={[styles.time, getMarkStyle(`${prayer}.${kind}`)]}
             >
-              {times[prayer][kind] ?? EMPTY_TIME_MARK}
+              {formatFieldTime(times[prayer][kind], `${prayer}.${kind}`) || EMPTY_TIME_MARK}
             </AppText>
           ))}
         </Column>
@@ -99,7 +101,8 @@ export function CompactDayRow({ times, marks, trailing }: CompactDayRowProps): R
 const styles = StyleSheet.create({
   row: { paddingStart: 4, paddingEnd: 8, paddingVertical: 9 },
   date: { width: 44 },
-  prayerName: { flex: 1 },
+  // The margin lets "Maghrib" use its neighbours' spare width on a narrow phone.
+  prayerName: { flex: 1, marginHorizontal: -4 },
   trailing: { width: 16 },
   time: { paddingHorizontal: 2, borderRadius: 5, overflow: 'hidden' },
 });

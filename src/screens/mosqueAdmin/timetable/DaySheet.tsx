@@ -18,6 +18,7 @@ import { FormSheet } from '../../../components/forms/FormSheet';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { DayTimeFields } from './DayTimeFields';
+import { useFormatFieldTime } from './useFormatFieldTime';
 
 const REPEAT_PERIODS = ['day', 'week', 'month'] as const;
 
@@ -39,6 +40,7 @@ export function DaySheet({
 }: DaySheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const formatFieldTime = useFormatFieldTime();
   const [repeatPeriod, setRepeatPeriod] = useState<(typeof REPEAT_PERIODS)[number]>('day');
   const endDates = {
     day: date,
@@ -50,10 +52,10 @@ export function DaySheet({
     schema: typedDaySchema,
     defaultValues: {
       date,
-      sunrise: times.sunrise ?? '',
+      sunrise: formatFieldTime(times.sunrise, 'sunrise'),
       ...mapPrayers(prayer => ({
-        adhan: times[prayer].adhan ?? '',
-        iqamah: times[prayer].iqamah ?? '',
+        adhan: formatFieldTime(times[prayer].adhan, `${prayer}.adhan`),
+        iqamah: formatFieldTime(times[prayer].iqamah, `${prayer}.iqamah`),
       })),
     },
     async onSubmit(editedTimes) {

@@ -19,20 +19,23 @@ import { PRAYER_ICONS } from '../../../constants/icons';
 import type { AppForm } from '../../../hooks/useAppForm';
 import { EMPTY_TIME_MARK } from './dayAppearance';
 import { describeTimeField } from './timetableTexts';
+import { useFormatFieldTime } from './useFormatFieldTime';
 
 interface TimeTextFieldProps {
   form: AppForm<TypedDay>;
   name: DayTimeField;
-  placeholder: string | null;
+  placeholder: string;
 }
 
 function TimeTextField({ form, name, placeholder }: TimeTextFieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
+  const formatFieldTime = useFormatFieldTime();
   const [isFocused, setIsFocused] = useState(false);
 
   function finishTyping(): void {
     setIsFocused(false);
-    field.onChange(parseTimeText(field.value, getDailyTimeName(name)) ?? field.value);
+    const time = parseTimeText(field.value, getDailyTimeName(name));
+    field.onChange(formatFieldTime(time, name) || field.value);
   }
 
   return (
@@ -42,7 +45,7 @@ function TimeTextField({ form, name, placeholder }: TimeTextFieldProps): ReactNo
           ref={field.ref}
           aria-label={describeTimeField(name)}
           value={field.value}
-          placeholder={placeholder ?? EMPTY_TIME_MARK}
+          placeholder={placeholder || EMPTY_TIME_MARK}
           inputMode="numeric"
           selectTextOnFocus
           maxFontSizeMultiplier={1.4}
@@ -70,6 +73,7 @@ interface DayTimeFieldsProps {
 
 export function DayTimeFields({ form, fallbackTimes }: DayTimeFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const formatFieldTime = useFormatFieldTime();
   return (
     <Column gap={8}>
       <Row>
@@ -96,7 +100,11 @@ export function DayTimeFields({ form, fallbackTimes }: DayTimeFieldsProps): Reac
           </Row>
           {name === 'sunrise' ? (
             <>
-              <TimeTextField form={form} name={name} placeholder={fallbackTimes.sunrise} />
+              <TimeTextField
+                form={form}
+                name={name}
+                placeholder={formatFieldTime(fallbackTimes.sunrise, name)}
+              />
               <Column isExpanded />
             </>
           ) : (
@@ -109,7 +117,7 @@ export function DayTimeFields({ form, fallbackTimes }: DayTimeFieldsProps): Reac
               <TimeTextField
                 form={form}
                 name={`${name}.iqamah`}
-                placeholder={fallbackTimes[name].iqamah}
+                placeholder={formatFieldTime(fallbackTimes[name].iqamah, `${name}.iqamah`)}
               />
             </>
           )}

@@ -14,6 +14,7 @@ import { useAppTheme, useStyles } from '../../../hooks/useAppTheme';
 import { useAppServices } from '../../../platform/appServices';
 import { EMPTY_TIME_MARK, findCellTint } from './dayAppearance';
 import { describeTimeField } from './timetableTexts';
+import { useFormatFieldTime } from './useFormatFieldTime';
 import type { GridControls } from './useGridControls';
 
 interface GridCellProps {
@@ -36,6 +37,7 @@ export function GridCell({
   const { GridCellInput } = useAppServices();
   const { colors, fonts } = useAppTheme();
   const styles = useStyles(createStyles);
+  const formatFieldTime = useFormatFieldTime();
   const { activePosition, range } = grid;
   const isAdhan = splitTimeField(field)[1] === 'adhan';
   const isChanged = day.changedFields.includes(field);
@@ -52,7 +54,7 @@ export function GridCell({
       style={[styles.cell, isAdhan && styles.divided, tint && { backgroundColor: colors[tint] }]}
     >
       <GridCellInput
-        value={getDayTime(day.displayedTimes, field) ?? ''}
+        value={formatFieldTime(getDayTime(day.displayedTimes, field), field)}
         placeholder={EMPTY_TIME_MARK}
         accessibilityLabel={isChanged ? t('timetable.grid.changedCell', { label }) : label}
         textStyle={{

@@ -11,15 +11,17 @@ import { addTimetableRoutes } from '../../../../dev/standIn/timetableFixtures';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
 import { pressText } from '../../../../dev/testing/app/formActions';
 
+const EDITOR_PATH = `/portal/${SEED_MOSQUE_ID}/prayer-times`;
 const ISHA_RULE = { prayer: 'isha', startDate: '2027-01-01', kind: 'fixed', time: '19:30' };
 
-async function openScreen(pathSuffix, timetableOverrides) {
+async function openScreen(pathSuffix, timetableOverrides, timeFormat = '24h') {
   const app = createTestApp({
     user: buildUser({ memberships: [buildMembership('mosque_admin')] }),
     organizations: [buildOrganization({ timetable: buildTimetable(timetableOverrides) })],
   });
+  app.services.locale.getTimeFormat = () => timeFormat;
   addTimetableRoutes(app.server);
-  await app.openPath(`/portal/${SEED_MOSQUE_ID}/prayer-times${pathSuffix}`);
+  await app.openPath(EDITOR_PATH + pathSuffix);
   return app;
 }
 
@@ -44,6 +46,31 @@ describe('editor', () => {
     expect((await getSavedBody(app, 'days')).enteredDays).toMatchObject([
       { date: '2027-01-08', fajr: { adhan: '05:10' }, dhuhr: { adhan: '12:08' } },
     ]);
+  });
+
+  it('shows times on a 12-hour clock', async () => {
+    await openScreen(
+      '',
+      { enteredDays: [buildEnteredDay('2027-01-08', { isha: ['19:30'] })] },
+      '12h',
+    );
+
+    await openFriday();
+
+    expect(screen.getByLabelText('Isha adhan')).toHaveDisplayValue('7:30');
+  });
+
+  it('keeps an unpublished change through a restart', async () => {
+    const app = await openScreen('');
+    await openFriday();
+    fireEvent.changeText(screen.getByLabelText('Fajr adhan'), '510');
+    await pressText('Done');
+    await screen.findByText('Publish 1 change');
+    screen.unmount();
+
+    await app.openPath(EDITOR_PATH);
+
+    expect(await screen.findByText('05:10')).toBeOnTheScreen();
   });
 
   it('repeats a change for seven days', async () => {
@@ -129,6 +156,17 @@ describe('rules', () => {
     await pressText('Save');
 
     expect((await getSavedBody(app, 'jumuahSchedule')).times).toEqual(['12:30', '13:15']);
+  });
+
+  it('refuses Jumu’ah times that would overwrite those with the same start date', async () => {
+    await openScreen('/rules', {
+      jumuahSchedules: [{ startDate: '2027-01-07', endDate: null, times: ['12:30'] }],
+    });
+    fireEvent.press(await screen.findByLabelText('Add Jumu’ah times'));
+
+    await pressText('Save');
+
+    expect(await screen.findByText(/^Other Jumu’ah times start on this date/)).toBeOnTheScreen();
   });
 
   it('fills in the name and date of Eid', async () => {

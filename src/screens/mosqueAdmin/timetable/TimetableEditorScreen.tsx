@@ -40,10 +40,10 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
   const adminQuery = useAdminTimetable(organizationId);
   const monthQuery = useMonthTimetable(organizationId, today, monthDate);
   const coverageText = useCoverageText(organizationId, timeZone, today);
-  const draftControls = useTimetableDraft();
+  const draftControls = useTimetableDraft(organizationId);
   const { draft, removeDays } = draftControls;
   const changeCount = countDraftChanges(draft);
-  useUnsavedChangesGuard(changeCount > 0);
+  useUnsavedChangesGuard(changeCount > 0, () => removeDays(draft));
 
   async function publishDraft(): Promise<void> {
     const changes = toPrayerDayChanges(draft);
@@ -130,6 +130,6 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
 
 export function TimetableEditorScreen({ route }: RouteScreenProps<'TimetableEditor'>): ReactNode {
   const { organizationId } = route.params;
-  // The key keeps one mosque's draft from being published to another.
+  // The key keeps one mosque's undo history out of another's draft.
   return <TimetableEditor key={organizationId} organizationId={organizationId} />;
 }

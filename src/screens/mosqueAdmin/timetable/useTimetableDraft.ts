@@ -1,5 +1,9 @@
 import type { TimetableDraft } from '@riwaq/core';
-import { useState } from 'react';
+import { useMemo, useRef } from 'react';
+import { useStore } from 'react-redux';
+import type { RootState } from '../../../store/rootReducer';
+import { useAppSelector } from '../../../store/storeHooks';
+import { timetableDraftChanged } from '../../../store/timetableDraftsSlice';
 
 export interface DraftControls {
   draft: TimetableDraft;
@@ -9,20 +13,36 @@ export interface DraftControls {
   removeDays: (finishedDraft: TimetableDraft) => void;
 }
 
-const EMPTY_DRAFT: TimetableDraft = new Map();
+/** The draft is stored on the device. Its undo history lasts while the editor is open. */
+export function useTimetableDraft(organizationId: string): DraftControls {
+  const store = useStore<RootState>();
+  const entries = useAppSelector(
+    state => state.timetableDrafts.entriesByOrganizationId[organizationId],
+  );
+  const undoHistory = useRef<TimetableDraft[]>([]);
 
-export function useTimetableDraft(): DraftControls {
-  const [history, setHistory] = useState<TimetableDraft[]>([]);
+  /** One key press can update the draft twice before the next render. */
+  function getLatestDraft(): TimetableDraft {
+    return new Map(store.getState().timetableDrafts.entriesByOrganizationId[organizationId]);
+  }
+
+  function saveDraft(draft: TimetableDraft): void {
+    store.dispatch(timetableDraftChanged({ organizationId, entries: [...draft] }));
+  }
+
   return {
-    draft: history.at(-1) ?? EMPTY_DRAFT,
-    updateDraft: getNextDraft =>
-      setHistory(drafts => [...drafts, getNextDraft(drafts.at(-1) ?? EMPTY_DRAFT)]),
-    undoLastUpdate: () => setHistory(drafts => drafts.slice(0, -1)),
-    removeDays: finishedDraft =>
-      setHistory(drafts => [
-        new Map(
-          [...(drafts.at(-1) ?? [])].filter(([date, day]) => finishedDraft.get(date) !== day),
-        ),
-      ]),
+    draft: useMemo(() => new Map(entries), [entries]),
+    updateDraft(getNextDraft) {
+      const draft = getLatestDraft();
+      undoHistory.current.push(draft);
+      saveDraft(getNextDraft(draft));
+    },
+    undoLastUpdate: () => saveDraft(undoHistory.current.pop() ?? getLatestDraft()),
+    removeDays(finishedDraft) {
+      undoHistory.current = [];
+      saveDraft(
+        new Map([...getLatestDraft()].filter(([date, day]) => finishedDraft.get(date) !== day)),
+      );
+    },
   };
 }

@@ -1,4 +1,9 @@
-import { jumuahScheduleSchema, MAX_JUMUAH_SESSION_COUNT, type JumuahSchedule } from '@riwaq/core';
+import {
+  getUpcomingJumuah,
+  jumuahScheduleSchema,
+  MAX_JUMUAH_SESSION_COUNT,
+  type JumuahSchedule,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
@@ -18,15 +23,28 @@ interface JumuahSheetProps {
 }
 
 export function JumuahSheet({
-  admin: { organizationId, today },
+  admin: { organizationId, timetable, today },
   schedule,
   onClose,
 }: JumuahSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
+  const otherStartDates = timetable.jumuahSchedules
+    .map(({ startDate }) => startDate)
+    .filter(startDate => startDate !== schedule?.startDate);
+  // A new schedule supersedes the current one, so it starts with the current sessions.
+  const { times: currentTimes } = getUpcomingJumuah(timetable.jumuahSchedules, today);
   const form = useAppForm({
-    schema: jumuahScheduleSchema,
-    defaultValues: schedule ?? { startDate: today, endDate: null, times: [''] },
+    // The start date is a schedule's key, so a repeated one would overwrite another schedule.
+    schema: jumuahScheduleSchema.refine(({ startDate }) => !otherStartDates.includes(startDate), {
+      error: 'repeatedJumuahStart',
+      path: ['startDate'],
+    }),
+    defaultValues: schedule ?? {
+      startDate: today,
+      endDate: null,
+      times: currentTimes.length > 0 ? currentTimes : [''],
+    },
     async onSubmit(values) {
       await sendWrite(
         writeJumuahSchedule(organizationId, (schedule ?? values).startDate, values),
