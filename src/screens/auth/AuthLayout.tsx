@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/artwork/Logo';
 import { SkyBackground } from '../../components/artwork/SkyBackground';
 import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollArea } from '../../components/layout/ScrollArea';
@@ -27,6 +28,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const goBack = useGoBack();
+  const canGoBack = useNavigation().canGoBack();
   // SignIn is a guest's first screen, from which Back leaves the app.
   useAndroidBack(useRoute().name === 'SignIn' ? undefined : goBack);
 
@@ -36,6 +38,14 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
         <View style={isWide ? styles.wideHero : [styles.hero, { paddingTop: insets.top + 32 }]}>
           <SkyBackground period="dawn" maxSkylineScale={isWide ? 2.4 : 1} />
           <Row gap={12}>
+            {canGoBack && (
+              <IconButton
+                variant="onSky"
+                icon="chevron-left"
+                label={t('common.back')}
+                onPress={goBack}
+              />
+            )}
             <Logo size={44} />
             <AppText variant="title" color="onSky">
               {t('common.appName')}

@@ -17,6 +17,14 @@ it('opens the next path after signing in', async () => {
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });
 
+it('returns a guest to the page that led to sign-in', async () => {
+  await createTestApp({ isGuest: true }).openPath('/sign-in?next=/tools');
+
+  fireEvent.press(await screen.findByText('Continue as guest'));
+
+  expect(await screen.findByText('Qibla')).toBeOnTheScreen();
+});
+
 it('shows an invalid email beside its field', async () => {
   await createTestApp({ isGuest: true }).openPath('/');
 

@@ -33,7 +33,9 @@ export function SignInScreen({ route }: RouteScreenProps<'SignIn'>): ReactNode {
 
   function continueAsGuest(): void {
     dispatch(guestModeChosen());
-    leaveAuthScreens('/mosques');
+    // After an expired session, `next` is a page that may need the account.
+    const previousPath = hasExpired ? undefined : route.params?.next;
+    leaveAuthScreens(previousPath ?? '/mosques');
   }
 
   return (

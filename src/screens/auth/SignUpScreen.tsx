@@ -6,6 +6,7 @@ import { EmailField } from '../../components/forms/EmailField';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { Column } from '../../components/layout/Flex';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
@@ -56,7 +57,10 @@ export function SignUpScreen({ route }: RouteScreenProps<'SignUp'>): ReactNode {
         enterKeyHint="go"
       />
       <SubmitButton form={form} submitLabel={t('auth.signUp')} />
-      <TextButton label={t('auth.haveAccount')} to={{ screen: 'SignIn', params: route.params }} />
+      <Column gap={0}>
+        <TextButton label={t('auth.haveAccount')} to={{ screen: 'SignIn', params: route.params }} />
+        <TextButton color="secondary" label={t('auth.privacyLink')} to={{ screen: 'Privacy' }} />
+      </Column>
     </AuthLayout>
   );
 }
