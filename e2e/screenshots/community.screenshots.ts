@@ -127,7 +127,7 @@ test('moderation', async ({ page }) => {
   await page.getByRole('tab', { name: 'Planned' }).click();
   await captureWithText(page, 'community/ideas-planned-operator', 'home screen widget');
 
-  await page.goto('/operator/reported-posts');
+  await page.goto('/operator?view=report');
   await captureWithText(page, 'community/safety-queue', '2 reports');
   await clickButton(page, 'Remove post');
   await clickButton(page, 'Remove');

@@ -98,10 +98,9 @@ export const ROUTE_SAMPLES: Record<RouteName, RouteSample> = {
   ClaimOrganization: { path: `/claim/${UNCLAIMED_MOSQUE_ID}`, logins: MEMBER },
   Apply: { path: `/schools/${SEED_SCHOOL_ID}/apply`, logins: MEMBER },
   OwnApplications: { path: '/applications', logins: MEMBER },
-  Operator: { path: '/operator', logins: OPERATOR },
-  ModerationQueue: { path: '/operator/reported-posts', logins: OPERATOR },
+  Operator: { path: '/operator?view=report', logins: OPERATOR },
 
-  Portal: { path: '/portal', logins: PORTAL_LOGINS, variesByLogin: true },
+  Portal: { path: '/portal', logins: [...PORTAL_LOGINS, ...OPERATOR], variesByLogin: true },
   TimetableEditor: { path: `${MOSQUE}/prayer-times`, logins: MOSQUE_ADMIN },
   TimetableRules: { path: `${MOSQUE}/prayer-times/rules`, logins: MOSQUE_ADMIN },
   TimetableImport: { path: `${MOSQUE}/prayer-times/import`, logins: MOSQUE_ADMIN },

@@ -2,7 +2,7 @@ import type { Membership } from '@riwaq/core';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../constants/icons';
 import type { Tone } from '../constants/theme';
-import { useActiveMembership } from '../hooks/useCurrentUser';
+import { useCurrentUser } from '../hooks/useCurrentUser';
 import { STACK_ROUTES, TAB_ROUTES, type NamedRoute } from './routeRegistry';
 import {
   PORTAL_MENU_GROUPS,
@@ -39,7 +39,8 @@ const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }> = {
 
 export function useTabItems(): NavigationItem[] {
   const { t } = useTranslation();
-  const hasRole = useActiveMembership() !== undefined;
+  const user = useCurrentUser();
+  const hasRole = user !== undefined && (user.memberships.length > 0 || user.isOperator);
   return TAB_ROUTES.filter(route => hasRole || route.name !== 'Portal').map(route => ({
     ...TAB_ICONS[route.name as TabName],
     route,

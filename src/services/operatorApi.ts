@@ -3,12 +3,12 @@ import {
   OPERATOR_PATHS,
   type ListingDecision,
   type ListingRequest,
-  type ListingRequestCounts,
   type ListingRequestKind,
   type ListingStatus,
   type ListingStatusChange,
   type OrganizationListing,
   type Page,
+  type ReviewCounts,
 } from '@riwaq/core';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
@@ -16,57 +16,59 @@ type ListingFilter = { query: string; listingStatus?: ListingStatus };
 
 const LISTING_TAGS = ['Listing', 'Organization', 'CurrentUser'];
 
-const operatorApi = baseApi.enhanceEndpoints({ addTagTypes: LISTING_TAGS }).injectEndpoints({
-  endpoints: build => ({
-    getListingRequestCounts: build.query<ListingRequestCounts, void>({
-      query: () => OPERATOR_PATHS.requestCounts,
-      providesTags: ['Listing'],
-    }),
-    listPendingListingRequests: build.infiniteQuery<
-      Page<ListingRequest>,
-      ListingRequestKind,
-      string
-    >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: kind, pageParam: cursor }) => ({
-        url: OPERATOR_PATHS.requests,
-        params: { kind, cursor },
+const operatorApi = baseApi
+  .enhanceEndpoints({ addTagTypes: [...LISTING_TAGS, 'ReportedPost'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      getReviewCounts: build.query<ReviewCounts, void>({
+        query: () => OPERATOR_PATHS.requestCounts,
+        providesTags: ['Listing', 'ReportedPost'],
       }),
-      providesTags: ['Listing'],
-    }),
-    decideListingRequest: build.mutation<void, ListingDecision & { requestId: string }>({
-      query: ({ requestId, ...data }) => ({
-        method: 'PUT',
-        url: buildPath(OPERATOR_PATHS.decision, { requestId }),
-        data,
+      listPendingListingRequests: build.infiniteQuery<
+        Page<ListingRequest>,
+        ListingRequestKind,
+        string
+      >({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg: kind, pageParam: cursor }) => ({
+          url: OPERATOR_PATHS.requests,
+          params: { kind, cursor },
+        }),
+        providesTags: ['Listing'],
       }),
-      invalidatesTags: LISTING_TAGS,
-    }),
-    searchOrganizationListings: build.infiniteQuery<
-      Page<OrganizationListing>,
-      ListingFilter,
-      string
-    >({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: filter, pageParam: cursor }) => ({
-        url: OPERATOR_PATHS.listings,
-        params: { ...filter, cursor },
+      decideListingRequest: build.mutation<void, ListingDecision & { requestId: string }>({
+        query: ({ requestId, ...data }) => ({
+          method: 'PUT',
+          url: buildPath(OPERATOR_PATHS.decision, { requestId }),
+          data,
+        }),
+        invalidatesTags: LISTING_TAGS,
       }),
-      providesTags: ['Listing'],
-    }),
-    changeListingStatus: build.mutation<void, ListingStatusChange & { organizationId: string }>({
-      query: ({ organizationId, ...data }) => ({
-        method: 'PUT',
-        url: buildPath(OPERATOR_PATHS.listingStatus, { organizationId }),
-        data,
+      searchOrganizationListings: build.infiniteQuery<
+        Page<OrganizationListing>,
+        ListingFilter,
+        string
+      >({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg: filter, pageParam: cursor }) => ({
+          url: OPERATOR_PATHS.listings,
+          params: { ...filter, cursor },
+        }),
+        providesTags: ['Listing'],
       }),
-      invalidatesTags: LISTING_TAGS,
+      changeListingStatus: build.mutation<void, ListingStatusChange & { organizationId: string }>({
+        query: ({ organizationId, ...data }) => ({
+          method: 'PUT',
+          url: buildPath(OPERATOR_PATHS.listingStatus, { organizationId }),
+          data,
+        }),
+        invalidatesTags: LISTING_TAGS,
+      }),
     }),
-  }),
-});
+  });
 
 export const {
-  useGetListingRequestCountsQuery,
+  useGetReviewCountsQuery,
   useListPendingListingRequestsInfiniteQuery,
   useDecideListingRequestMutation,
   useSearchOrganizationListingsInfiniteQuery,

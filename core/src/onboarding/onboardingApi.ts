@@ -22,7 +22,11 @@ export const MAX_UNAPPROVED_REQUEST_COUNT = 5;
 export const LISTING_REQUEST_KINDS = ['registration', 'claim'] as const;
 export type ListingRequestKind = (typeof LISTING_REQUEST_KINDS)[number];
 export type ListingRequestStatus = 'pending' | 'approved' | 'rejected';
-export type ListingRequestCounts = Record<ListingRequestKind, number>;
+
+/** What waits for an operator: listing requests of each kind, and reported posts. */
+export const REVIEW_QUEUES = ['registration', 'claim', 'report'] as const;
+export type ReviewQueue = (typeof REVIEW_QUEUES)[number];
+export type ReviewCounts = Record<ReviewQueue, number>;
 
 /** All that an operator can read of an organization. */
 export interface OrganizationListing extends Coordinates {

@@ -25,3 +25,18 @@ export async function enqueueJob<Payload>(
     JOB_PRIORITIES[job.priority ?? 'normal'],
   ]);
 }
+
+/** Runs `job` after `delayMinutes`. Further calls while it waits add no second run. */
+export async function enqueueThrottledJob(
+  database: Database,
+  job: Job,
+  delayMinutes: number,
+): Promise<void> {
+  // graphile-worker compares run_at with the database's clock.
+  await executeStatement(
+    database,
+    `SELECT graphile_worker.add_job($1, run_at => now() + make_interval(mins => $2),
+                                    job_key => $1, job_key_mode => 'preserve_run_at')`,
+    [job.name, delayMinutes],
+  );
+}

@@ -2,7 +2,6 @@ import type { RouteTable } from '../routeTypes';
 
 export type ModerationRouteParams = {
   BlockedUsers: undefined;
-  ModerationQueue: undefined;
 };
 
 export const MODERATION_ROUTES: RouteTable<ModerationRouteParams> = {
@@ -13,13 +12,5 @@ export const MODERATION_ROUTES: RouteTable<ModerationRouteParams> = {
     tab: null,
     loadScreen: async () =>
       (await import('../../screens/moderation/BlockedUsersScreen')).BlockedUsersScreen,
-  },
-  ModerationQueue: {
-    path: 'operator/reported-posts',
-    titleKey: 'moderation.queue.title',
-    access: 'operator',
-    tab: null,
-    loadScreen: async () =>
-      (await import('../../screens/moderation/ModerationQueueScreen')).ModerationQueueScreen,
   },
 };

@@ -1,7 +1,8 @@
 import type { RouteTable } from '../routeTypes';
 
 export type ShellRouteParams = {
-  Portal: undefined;
+  /** `view` is an operator's open queue. */
+  Portal: { view?: string } | undefined;
   UnsentChanges: undefined;
   NotFound: undefined;
 };

@@ -101,7 +101,6 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
               isCompact
               isExpanded
               variant="secondary"
-              icon="check"
               label={t('moderation.queue.keep')}
               isDisabled={isWaiting}
               onPress={() => sendWrite(dismissReports(post), t('moderation.queue.kept'))}
@@ -110,7 +109,6 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
               isCompact
               isExpanded
               variant="danger"
-              icon="trash-can-outline"
               label={t('moderation.queue.remove')}
               isDisabled={isWaiting}
               onPress={requestRemoval}

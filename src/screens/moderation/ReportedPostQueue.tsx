@@ -1,35 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { useListReportedPostsInfiniteQuery } from '../../services/moderationApi';
 import { ReportedPostCard } from './ReportedPostCard';
 
-export function ModerationQueueScreen(): ReactNode {
+export function ReportedPostQueue(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen
-      isScrollable={false}
-      title={t('moderation.queue.title')}
-      subtitle={t('moderation.queue.subtitle')}
-    >
-      <PagedList
-        query={useListReportedPostsInfiniteQuery()}
-        appearance="cards"
-        placeholder={<LoadingPlaceholder shape="cards" />}
-        getKey={post => `${post.postType}/${post.postId}`}
-        renderItem={post => <ReportedPostCard post={post} />}
-        emptyState={
-          <EmptyState
-            icon="shield-check-outline"
-            tone="success"
-            title={t('moderation.queue.emptyTitle')}
-            message={t('moderation.queue.emptyMessage')}
-          />
-        }
-      />
-    </Screen>
+    <PagedList
+      query={useListReportedPostsInfiniteQuery()}
+      appearance="cards"
+      placeholder={<LoadingPlaceholder shape="cards" />}
+      getKey={post => `${post.postType}/${post.postId}`}
+      renderItem={post => <ReportedPostCard post={post} />}
+      emptyState={
+        <EmptyState
+          icon="shield-check-outline"
+          tone="success"
+          title={t('moderation.queue.emptyTitle')}
+          message={t('moderation.queue.emptyMessage')}
+        />
+      }
+    />
   );
 }

@@ -69,7 +69,7 @@ it('lets an operator remove a reported post', async () => {
     'DELETE',
     MODERATION_PATHS.post,
   ]);
-  await openPath('/operator/reported-posts');
+  await openPath('/operator?view=report');
 
   fireEvent.press(await screen.findByText('Remove post'));
   fireEvent.press(await screen.findByText('Remove'));

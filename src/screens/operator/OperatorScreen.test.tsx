@@ -19,6 +19,11 @@ async function openAsOperator(path) {
     items: [buildOrganizationListing()],
     nextCursor: null,
   }));
+  server.addRoute('GET', OPERATOR_PATHS.requestCounts, () => ({
+    registration: 1,
+    claim: 0,
+    report: 3,
+  }));
   server.addRoute('PUT', OPERATOR_PATHS.decision, () => undefined);
   server.addRoute('PUT', OPERATOR_PATHS.listingStatus, () => undefined);
   await openPath(path);
@@ -29,6 +34,12 @@ it('is not allowed for other users', async () => {
   await createTestApp().openPath('/operator');
 
   expect(await screen.findByText('Not allowed for your role')).toBeOnTheScreen();
+});
+
+it('counts the reported posts in the Portal tab', async () => {
+  await openAsOperator('/portal');
+
+  expect(await screen.findByText('3 waiting')).toBeOnTheScreen();
 });
 
 it('approves a registration after confirmation', async () => {

@@ -1,52 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useGetListingRequestCountsQuery } from '../../services/operatorApi';
+import { useGetReviewCountsQuery } from '../../services/operatorApi';
+import { ReportedPostQueue } from '../moderation/ReportedPostQueue';
 import { ListingTable } from './ListingTable';
+import { OPERATOR_VIEWS, OperatorTabs, type OperatorView } from './OperatorTabs';
 import { RequestQueue } from './RequestQueue';
 
-const OPERATOR_VIEWS = ['registration', 'claim', 'listings'] as const;
+function renderView(view: OperatorView): ReactNode {
+  switch (view) {
+    case 'listings':
+      return <ListingTable />;
+    case 'report':
+      return <ReportedPostQueue />;
+    default:
+      return <RequestQueue key={view} kind={view} />;
+  }
+}
 
-export function OperatorScreen({ route }: RouteScreenProps<'Operator'>): ReactNode {
+/** Also the Portal tab of an operator who has no role in an organization. */
+export function OperatorScreen({ route }: RouteScreenProps<'Operator' | 'Portal'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
-  const { data: requestCounts } = useGetListingRequestCountsQuery();
+  const { data: counts } = useGetReviewCountsQuery();
   const view = OPERATOR_VIEWS.find(name => name === route.params?.view) ?? 'registration';
-
-  const options = OPERATOR_VIEWS.map(value => {
-    const label = t(`onboarding.operator.views.${value}`);
-    const requestCount = value === 'listings' ? 0 : requestCounts?.[value];
-    return { value, label: requestCount ? `${label} (${requestCount})` : label };
-  });
 
   return (
     <Screen
       title={t('onboarding.operator.title')}
       subtitle={t('onboarding.operator.subtitle')}
       isScrollable={false}
-      actions={[
-        {
-          icon: 'flag-outline',
-          label: t('moderation.queue.title'),
-          to: { screen: 'ModerationQueue' },
-        },
-      ]}
+      actions={[{ icon: 'lightbulb-outline', label: t('ideas.title'), to: { screen: 'Ideas' } }]}
       toolbar={
-        <View style={{ maxWidth: 420 }}>
-          <SegmentedControl
-            accessibilityLabel={t('onboarding.operator.title')}
-            options={options}
-            value={view}
-            onChange={nextView => setParams({ view: nextView })}
-          />
-        </View>
+        <OperatorTabs
+          counts={counts}
+          value={view}
+          onChange={nextView => setParams({ view: nextView })}
+        />
       }
     >
-      {view === 'listings' ? <ListingTable /> : <RequestQueue key={view} kind={view} />}
+      {renderView(view)}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -64,6 +65,14 @@ export function RequestDetails({ request }: { request: ListingRequest }): ReactN
           leading={<Avatar name={applicant.name} />}
           title={applicant.name}
           subtitle={joinDetails(request.applicantTitle, applicant.email)}
+          actions={
+            <IconButton
+              variant="tinted"
+              icon="email-outline"
+              label={t('onboarding.operator.emailApplicant', { name: applicant.name })}
+              onPress={() => Linking.openURL(`mailto:${applicant.email}`)}
+            />
+          }
         />
         <AppText selectable style={{ padding: 16 }}>
           {request.evidence}

@@ -3,8 +3,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
-import { useActiveMembership } from '../../hooks/useCurrentUser';
+import { useActiveMembership, useCurrentUser } from '../../hooks/useCurrentUser';
+import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { MosqueOverview } from '../mosqueAdmin/overview/MosqueOverview';
+import { OperatorScreen } from '../operator/OperatorScreen';
 import { SchoolAdminHome } from '../school/admin/SchoolAdminHome';
 import { FamilyHome } from '../school/family/FamilyHome';
 import { TeacherHome } from '../school/teacher/TeacherHome';
@@ -18,10 +20,14 @@ const PORTAL_HOMES: Record<Role, ComponentType<PortalHomeProps>> = {
   student: FamilyHome,
 };
 
-export function PortalScreen(): ReactNode {
+export function PortalScreen({ route }: RouteScreenProps<'Portal'>): ReactNode {
   const { t } = useTranslation();
   const membership = useActiveMembership();
+  const isOperator = useCurrentUser()?.isOperator;
 
+  if (!membership && isOperator) {
+    return <OperatorScreen route={route} />;
+  }
   if (!membership) {
     return (
       <Screen title={t('navigation.portal')}>

@@ -8,22 +8,21 @@ import {
 import type { Router } from 'express';
 import { runInTransaction } from '../../database/queries';
 import { requireOperator, requireUser } from '../../http/authorization';
-import { requireFound } from '../../http/httpErrors';
 import { createPage } from '../../http/pagination';
 import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import { deleteBlock, listBlockedUsers } from './blockQueries';
-import { blockUser, removePost } from './moderationService';
-import { dismissReports, findPost, listReportedPosts, upsertReport } from './postQueries';
+import { blockUser, removePost, reportPost } from './moderationService';
+import { dismissReports, listReportedPosts } from './postQueries';
 
 export function registerModerationRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
 
   router.put(MODERATION_PATHS.report, async (request, response) => {
     const { userId } = await requireUser(context, request);
-    const report = postReportSchema.parse(request.body);
-    const post = requireFound(await findPost(pool, postParamsSchema.parse(request.params)), 'post');
-    await upsertReport(pool, post, { ...report, reporterId: userId }, clock.getNow());
+    const postKey = postParamsSchema.parse(request.params);
+    const report = { ...postReportSchema.parse(request.body), reporterId: userId };
+    await runInTransaction(pool, client => reportPost(client, postKey, report, clock.getNow()));
     response.sendStatus(204);
   });
 

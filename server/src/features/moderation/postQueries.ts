@@ -19,6 +19,10 @@ export interface Post extends AuthoredPost {
   text: string;
 }
 
+export interface NewReport extends PostReportInput {
+  reporterId: string;
+}
+
 export function findPost(
   database: Database,
   { postType, postId }: PostKey,
@@ -58,14 +62,14 @@ export function countPostsSince(
   );
 }
 
-/** A repeated report changes nothing, unless the author has edited the text in between. */
+/** A repeated report changes nothing and returns 0, unless the post was edited in between. */
 export async function upsertReport(
   database: Database,
   post: Post,
-  report: PostReportInput & { reporterId: string },
+  report: NewReport,
   now: Date,
-): Promise<void> {
-  await executeStatement(
+): Promise<number> {
+  return executeStatement(
     database,
     `INSERT INTO post_reports (post_type, post_id, reporter_id, reason, note, reported_text, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7)

@@ -2,7 +2,6 @@ import {
   ADMIN_ROLES,
   type ListingDecision,
   type ListingRequest,
-  type ListingRequestCounts,
   type ListingRequestInput,
   type ListingRequestKind,
 } from '@riwaq/core';
@@ -117,15 +116,6 @@ export function listPendingRequests(
      ORDER BY submitted_at, id
      LIMIT ${PAGE_SIZE + 1}`,
     [kind, ...after],
-  );
-}
-
-export function countPendingRequests(database: Database): Promise<ListingRequestCounts> {
-  return queryRow(
-    database,
-    `SELECT count(*) FILTER (WHERE kind = 'registration') AS registration,
-            count(*) FILTER (WHERE kind = 'claim') AS claim
-     FROM listing_requests WHERE status = 'pending'`,
   );
 }
 

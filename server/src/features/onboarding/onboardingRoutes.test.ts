@@ -4,6 +4,7 @@ import {
   createOrganization,
   createUser,
 } from '../../../../dev/testing/server/builders';
+import { createIdea } from '../../../../dev/testing/server/communityBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
 import { grantOperator } from './grantOperatorCommand';
 
@@ -268,6 +269,51 @@ describe('an operator', () => {
     const { status } = await (await createOperator()).get(`/organizations/${id}/team/members`);
 
     expect(status).toBe(403);
+  });
+});
+
+describe('the review email', () => {
+  let operator;
+
+  beforeEach(async () => {
+    await server.pool.query('TRUNCATE listing_requests, post_reports');
+    await runDelayedJobs();
+    operator = await createOperator();
+  });
+
+  async function runDelayedJobs() {
+    await server.pool.query(
+      'SELECT graphile_worker.reschedule_jobs(array_agg(id), now()) FROM graphile_worker.jobs',
+    );
+    await server.runQueuedJobs();
+  }
+
+  it('covers a registration and a claim at once', async () => {
+    await registerMosque();
+    await claimMosque();
+
+    await runDelayedJobs();
+
+    expect(server.listEmails(operator.email)).toMatchObject([
+      { text: expect.stringContaining('Registrations: 1\nClaims: 1') },
+    ]);
+  });
+
+  it('links to the reported posts after a report', async () => {
+    const { id } = await createIdea(server);
+    await (await createUser(server)).put(`/me/reports/idea/${id}`, { reason: 'spam', note: '' });
+
+    await runDelayedJobs();
+
+    expect(server.listEmails(operator.email)[0].text).toContain('/operator?view=report');
+  });
+
+  it('is not sent once the request is decided', async () => {
+    await decideRequest((await registerMosque()).applicant, APPROVAL);
+
+    await runDelayedJobs();
+
+    expect(server.listEmails(operator.email)).toEqual([]);
   });
 });
 

@@ -19,6 +19,7 @@ import {
   upsertListingRequest,
   type RequestSubmission,
 } from './listingRequestQueries';
+import { notifyOperators } from './notifyOperators';
 
 async function submitListingRequest(
   client: PoolClient,
@@ -31,6 +32,7 @@ async function submitListingRequest(
   if ((await countUnapprovedRequests(client, submission.applicantId)) > limit) {
     throw new ConflictError('LISTING_REQUEST_LIMIT_REACHED', { limit });
   }
+  await notifyOperators(client);
 }
 
 async function lockPendingOrganization(client: PoolClient, organizationId: string): Promise<void> {

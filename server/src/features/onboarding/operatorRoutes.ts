@@ -17,7 +17,8 @@ import { createPage, decodeCursor } from '../../http/pagination';
 import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import { searchListings } from './listingQueries';
-import { countPendingRequests, listPendingRequests } from './listingRequestQueries';
+import { listPendingRequests } from './listingRequestQueries';
+import { countPendingReviews } from './operatorQueries';
 import { changeListingStatus, decideListingRequest } from './operatorService';
 
 const listingSortKeySchema = z.tuple([createTextSchema(500), idSchema]);
@@ -27,7 +28,7 @@ export function registerOperatorRoutes(router: Router, context: ServerContext): 
 
   router.get(OPERATOR_PATHS.requestCounts, async (request, response) => {
     await requireOperator(context, request);
-    response.json(await countPendingRequests(pool));
+    response.json(await countPendingReviews(pool));
   });
 
   router.get(OPERATOR_PATHS.requests, async (request, response) => {
