@@ -1,6 +1,6 @@
 import { createCalculatedTimetable, isTravelling, type PrayerTimetable } from '@riwaq/core';
 import { useMemo } from 'react';
-import { useAppSelector } from '../store/storeHooks';
+import { useCalculationSettings } from './useCalculationSettings';
 import { useHomeMosque } from './useCurrentUser';
 import { usePosition } from './usePosition';
 
@@ -8,7 +8,7 @@ import { usePosition } from './usePosition';
 export function useTravelTimetable(): PrayerTimetable | undefined {
   const position = usePosition();
   const homeMosque = useHomeMosque();
-  const calculation = useAppSelector(state => state.settings.calculation);
+  const calculation = useCalculationSettings();
 
   return useMemo(() => {
     if (!position || (homeMosque && !isTravelling(position, homeMosque))) {

@@ -8,8 +8,8 @@ export interface Settings {
   colorTheme: ColorThemeName;
   language: 'system' | Language;
   timeFormat: 'system' | TimeFormat;
-  /** For the current location. A mosque's times use the mosque's own settings. */
-  calculation: CalculationSettings;
+  /** Null until the user chooses. Read it through useCalculationSettings. */
+  calculation: CalculationSettings | null;
 }
 
 const initialState: Settings = {
@@ -17,7 +17,7 @@ const initialState: Settings = {
   colorTheme: DEFAULT_COLOR_THEME,
   language: 'system',
   timeFormat: 'system',
-  calculation: { method: 'MuslimWorldLeague', asrSchool: 'standard' },
+  calculation: null,
 };
 
 export const settingsSlice = createSlice({

@@ -52,12 +52,16 @@ function hasIqamahMoved(prayer: Prayer, previousDay: PrayerDay, day: PrayerDay):
   return iqamahMinutes !== 0 && !followsAdhan;
 }
 
-/** Changes in the three days after `today`. An iqamah that drifts with its adhan is not one. */
-export function listIqamahChanges(timetable: PrayerTimetable, today: CalendarDate): IqamahChange[] {
+/** Changes in the `dayCount` days after `date`. An iqamah that drifts with its adhan is not one. */
+export function listIqamahChanges(
+  timetable: PrayerTimetable,
+  date: CalendarDate,
+  dayCount = NOTICE_DAY_COUNT,
+): IqamahChange[] {
   const changes: IqamahChange[] = [];
-  let previousDay = resolvePrayerDay(timetable, today);
-  for (let dayOffset = 1; dayOffset <= NOTICE_DAY_COUNT; dayOffset += 1) {
-    const day = resolvePrayerDay(timetable, addCalendarDays(today, dayOffset));
+  let previousDay = resolvePrayerDay(timetable, date);
+  for (let dayOffset = 1; dayOffset <= dayCount; dayOffset += 1) {
+    const day = resolvePrayerDay(timetable, addCalendarDays(date, dayOffset));
     for (const prayer of PRAYERS) {
       const { iqamah } = day[prayer];
       if (

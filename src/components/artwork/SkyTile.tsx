@@ -6,7 +6,8 @@ import { buildImageUrl } from '../../utils/buildImageUrl';
 import { pickByHash } from '../../utils/pickByHash';
 import { SkyDrawing } from './SkyDrawing';
 
-const ARCH_PATH =
+/** In a 64 by 72 view box. */
+export const ARCH_PATH =
   'M0 60V34C0 16 20 10 32 0C44 10 64 16 64 34V60a12 12 0 0 1-12 12H12A12 12 0 0 1 0 60z';
 
 /** An organization's picture: a sky, which the photo `imageId` covers once it has loaded. */

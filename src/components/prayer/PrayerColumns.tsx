@@ -11,7 +11,7 @@ import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
-import { getPrayerProgress } from './getPrayerProgress';
+import { getDisplayedPrayer } from './getDisplayedPrayer';
 
 const PROGRESS_COLORS = { past: 'secondary', next: 'onPrimary', later: 'text' } as const;
 
@@ -29,13 +29,9 @@ function PrayerColumn({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isCompact = useIsCompact();
-  const { day, now } = schedule;
-  const sessions = prayer === 'dhuhr' ? day.jumuahSessions : [];
-  const jumuah = sessions.find(session => session.instant > now) ?? sessions[0];
-  const iqamah = jumuah ?? day[prayer].iqamah;
-  const name = jumuah ? 'jumuah' : prayer;
-
-  const progress = isProminent ? getPrayerProgress(schedule, prayer) : 'later';
+  const displayedPrayer = getDisplayedPrayer(schedule, prayer);
+  const { name, adhan, iqamah, isEstimated } = displayedPrayer;
+  const progress = isProminent ? displayedPrayer.progress : 'later';
   const color = PROGRESS_COLORS[progress];
   const detailColor = progress === 'next' ? color : 'secondary';
 
@@ -58,8 +54,8 @@ function PrayerColumn({
         isDayPeriodHidden={isCompact}
         weight="bold"
         color={color}
-        time={day[prayer].adhan?.time}
-        isEstimated={day.estimatedTimes.includes(prayer)}
+        time={adhan?.time}
+        isEstimated={isEstimated}
       />
       {iqamah && (
         <TimeText

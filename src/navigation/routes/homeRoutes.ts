@@ -20,7 +20,7 @@ export const HOME_ROUTES: RouteTable<HomeRouteParams> = {
     access: 'public',
     tab: 'Mosques',
     loadScreen: async () =>
-      (await import('../../screens/prayerTimes/PrayerMonthScreen')).PrayerMonthScreen,
+      (await import('../../screens/prayerTimes/month/PrayerMonthScreen')).PrayerMonthScreen,
   },
   PrayerTimes: {
     path: 'prayer-times',

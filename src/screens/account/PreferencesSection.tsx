@@ -5,9 +5,10 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/layout/Section';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
+import { useCalculationSettings } from '../../hooks/useCalculationSettings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { settingsChanged } from '../../store/settingsSlice';
-import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
+import { useAppDispatch } from '../../store/storeHooks';
 import { joinDetails } from '../../utils/joinDetails';
 import { PrayerSettingsSheet } from '../prayerTimes/PrayerSettingsSheet';
 
@@ -15,7 +16,7 @@ export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { language, timeFormat } = useFormatters();
-  const method = useAppSelector(state => state.settings.calculation.method);
+  const { method } = useCalculationSettings();
   const [openSheet, setOpenSheet] = useState<'language' | 'prayer' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 

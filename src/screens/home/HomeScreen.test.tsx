@@ -1,12 +1,40 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { SEED_MOSQUE_ID, SEED_POSITION } from '../../../dev/seed/seedIds';
 import { createHomeMosqueApp } from '../../../dev/testing/app/createHomeMosqueApp';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
+import { pressText } from '../../../dev/testing/app/formActions';
 
 it('leads to the finder when there is no home mosque', async () => {
   await createTestApp().openPath('/');
 
   expect(await screen.findByRole('link', { name: 'Find my mosque' })).toBeOnTheScreen();
+});
+
+it('offers a followed mosque as the home mosque', async () => {
+  await createTestApp({ followedIds: [SEED_MOSQUE_ID] }).openPath('/');
+
+  await pressText('Set as home');
+
+  expect(await screen.findByText('Masjid an-Noor is now your home mosque')).toBeOnTheScreen();
+});
+
+it('counts down to a calculated time before any mosque is followed', async () => {
+  const app = createTestApp();
+  app.services.location.setResult({ status: 'found', coordinates: SEED_POSITION });
+
+  await app.openPath('/');
+
+  expect(await screen.findByText('Asr in')).toBeOnTheScreen();
+});
+
+it('shows tomorrow’s times after the Isha iqamah', async () => {
+  const app = createHomeMosqueApp();
+  app.services.clock.setTime('2027-01-07T20:00Z');
+
+  await app.openPath('/');
+
+  expect(await screen.findByText('05:10')).toBeOnTheScreen();
 });
 
 it('counts down to the next adhan', async () => {

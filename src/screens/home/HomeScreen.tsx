@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollArea } from '../../components/layout/ScrollArea';
@@ -10,24 +9,37 @@ import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
-import { useCurrentUser, useHomeMosque } from '../../hooks/useCurrentUser';
+import {
+  useCurrentUser,
+  useFollowedOrganizations,
+  useHomeMosque,
+} from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
-import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
+import { usePrayerSchedule, type PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
 import { FastingTimes } from './FastingTimes';
 import { HomeBody } from './HomeBody';
 import { HomeHero } from './HomeHero';
+import { HomeMosquePrompt } from './HomeMosquePrompt';
 import { NextPrayerCountdown } from './NextPrayerCountdown';
 import { SourceSwitcher, type SourceSwitcherProps } from './SourceSwitcher';
 import { TodayPrayersCard, TodayPrayersStrip } from './TodayPrayers';
+import { TravelNotice } from './TravelNotice';
 import { useTimetableSources } from './useTimetableSources';
 
+/** Once today's last prayer has passed, the day shown is the one that the countdown runs to. */
+function advanceToNextCall(schedule: PrayerSchedule): PrayerSchedule {
+  const { nextCall, today } = schedule;
+  return nextCall && nextCall.day.date > today ? { ...schedule, day: nextCall.day } : schedule;
+}
+
 function PrayerHome({ source, onSelect }: SourceSwitcherProps): ReactNode {
-  const { t } = useTranslation();
   const isWide = useIsWide();
-  const schedule = usePrayerSchedule(source.timetable);
-  const isAwayFromHome = useTravelTimetable() !== undefined;
+  const schedule = advanceToNextCall(usePrayerSchedule(source.timetable));
+  const homeMosque = useHomeMosque();
+  const sourceMosque = useFollowedOrganizations().find(({ id }) => id === source.value);
+  const travelTimetable = useTravelTimetable();
 
   return (
     <>
@@ -39,16 +51,13 @@ function PrayerHome({ source, onSelect }: SourceSwitcherProps): ReactNode {
       </HomeHero>
       {!isWide && <TodayPrayersStrip source={source} schedule={schedule} />}
       <HomeBody>
-        {isAwayFromHome && source.value !== null && (
-          <Notice
-            icon="navigation-variant-outline"
-            message={t('home.travel.message')}
-            action={{ label: t('home.travel.action'), onPress: () => onSelect(null) }}
-          />
+        {!homeMosque && <HomeMosquePrompt followedMosque={sourceMosque} />}
+        {homeMosque && sourceMosque && travelTimetable && (
+          <TravelNotice travelTimetable={travelTimetable} onShowLocalTimes={() => onSelect(null)} />
         )}
+        <TimetableNotices timetable={source.timetable} />
         <FastingTimes timetable={source.timetable} schedule={schedule} />
         {isWide && <TodayPrayersCard source={source} schedule={schedule} />}
-        <TimetableNotices timetable={source.timetable} />
       </HomeBody>
     </>
   );
@@ -91,7 +100,6 @@ function WelcomeHome(): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const followsQuery = useGetFollowedOrganizationsQuery();
-  const homeMosque = useHomeMosque();
   const sources = useTimetableSources();
   const [selectedValue, setSelectedValue] = useState<string | null>();
   const source = sources.find(({ value }) => value === selectedValue) ?? sources[0];
@@ -115,11 +123,7 @@ export function HomeScreen(): ReactNode {
   return (
     <ScreenFrame title={t('home.title')} hasDarkHeader>
       <ScrollArea onRefresh={followsQuery.refetch}>
-        {homeMosque && source ? (
-          <PrayerHome source={source} onSelect={setSelectedValue} />
-        ) : (
-          <WelcomeHome />
-        )}
+        {source ? <PrayerHome source={source} onSelect={setSelectedValue} /> : <WelcomeHome />}
       </ScrollArea>
     </ScreenFrame>
   );

@@ -3,50 +3,71 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { Divider } from '../../components/common/Divider';
+import { Icon } from '../../components/common/Icon';
 import { TextButton } from '../../components/common/TextButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { DaySessionRows } from '../../components/prayer/DaySessionRows';
+import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { FLOATING_SHADOW, GUTTER } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
-import { PrayerColumns } from '../../components/prayer/PrayerColumns';
+import { joinDetails } from '../../utils/joinDetails';
 import { PrayerDayTable } from '../prayerTimes/PrayerDayTable';
 import type { TimetableSource } from './useTimetableSources';
 
 interface TodayPrayersProps {
   source: TimetableSource;
+  /** Its `day` is today or tomorrow. */
   schedule: PrayerSchedule;
 }
 
 /** The phone's card, which overlaps the hero. */
 export function TodayPrayersStrip({ source, schedule }: TodayPrayersProps): ReactNode {
-  const { day } = schedule;
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { day, today } = schedule;
   return (
     <Card padding={4} gap={4} to={{ screen: 'PrayerTimes' }} style={styles.strip}>
       <PrayerColumns isProminent schedule={schedule} />
-      {day.source === 'calculated' && (
-        <Row justify="center" style={styles.stripFooter}>
-          <PrayerSourceLabel source={day.source} />
-        </Row>
-      )}
-      {day.jumuahSessions.length + day.specialPrayers.length > 0 && (
-        <Column gap={8} style={styles.stripFooter}>
+      <Column gap={8} style={styles.stripFooter}>
+        {day.jumuahSessions.length + day.specialPrayers.length > 0 && (
           <DaySessionRows timetable={source.timetable} day={day} />
-        </Column>
-      )}
+        )}
+        <Divider />
+        <Row isWrapping>
+          <AppText variant="caption" color="secondary" style={styles.growing}>
+            {joinDetails(
+              day.date > today && t('common.tomorrow'),
+              t('home.sunriseTime', { time: formatTime(day.sunrise.time) }),
+            )}
+          </AppText>
+          <Row gap={2}>
+            {day.source === 'calculated' ? (
+              <PrayerSourceLabel source={day.source} />
+            ) : (
+              <AppText variant="caption" weight="bold" color="primary">
+                {t('home.allTimes')}
+              </AppText>
+            )}
+            <Icon name="chevron-right" size={18} color="primary" />
+          </Row>
+        </Row>
+      </Column>
     </Card>
   );
 }
 
 export function TodayPrayersCard({ source, schedule }: TodayPrayersProps): ReactNode {
   const { t } = useTranslation();
-  const { day } = schedule;
+  const { day, today } = schedule;
   return (
     <Card padding={20} style={styles.card}>
       <Row gap={12} isWrapping style={styles.cardHeader}>
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.cardTitle}>
-          {t('home.todaysPrayers')}
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.growing}>
+          {day.date > today ? t('home.tomorrowsPrayers') : t('home.todaysPrayers')}
         </AppText>
         <PrayerSourceLabel source={day.source} />
         <TextButton label={t('home.allTimes')} to={{ screen: 'PrayerTimes' }} />
@@ -57,20 +78,17 @@ export function TodayPrayersCard({ source, schedule }: TodayPrayersProps): React
           />
         )}
       </Row>
-      <PrayerDayTable schedule={schedule} />
+      <PrayerDayTable schedule={schedule} hasReminderButtons={source.isReminderSource} />
       <DaySessionRows timetable={source.timetable} day={day} />
-      <TimetableFootnote
-        timetable={source.timetable}
-        hasEstimates={day.estimatedTimes.length > 0}
-      />
+      <TimetableFootnote timetable={source.timetable} days={[day]} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { marginTop: -30, marginHorizontal: GUTTER, padding: 6, boxShadow: FLOATING_SHADOW },
-  stripFooter: { paddingHorizontal: 8, paddingBottom: 4 },
+  stripFooter: { paddingHorizontal: 8, paddingTop: 2, paddingBottom: 4 },
   card: { paddingTop: 8 },
   cardHeader: { rowGap: 0 },
-  cardTitle: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
 });

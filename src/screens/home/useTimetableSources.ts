@@ -8,6 +8,7 @@ import type { Option } from '../../types/option';
 /** `value` is a mosque's id, or null for the current location. */
 export interface TimetableSource extends Option<string | null> {
   timetable: PrayerTimetable;
+  isReminderSource: boolean;
 }
 
 /** What Home can show: the home mosque first, then other mosques and the travel location. */
@@ -22,6 +23,7 @@ export function useTimetableSources(): TimetableSource[] {
     description: mosque === homeMosque ? t('prayer.homeMosque') : t('prayer.following'),
     icon: 'mosque',
     timetable: mosque.timetable,
+    isReminderSource: mosque === homeMosque && !travelTimetable,
   }));
   if (travelTimetable) {
     sources.push({
@@ -30,6 +32,7 @@ export function useTimetableSources(): TimetableSource[] {
       description: t('prayer.calculated'),
       icon: 'navigation-variant-outline',
       timetable: travelTimetable,
+      isReminderSource: true,
     });
   }
   return sources;

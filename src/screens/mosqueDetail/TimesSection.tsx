@@ -32,7 +32,6 @@ export function TimesSection({
             <AppText variant="caption" color="secondary">
               {joinDetails(
                 hasIqamah ? t('finder.detail.adhanAndIqamah') : t('prayer.adhan'),
-                day.source === 'calculated' && t(`prayer.methods.${timetable.calculation.method}`),
                 timeZoneNote,
               )}
             </AppText>
@@ -43,7 +42,7 @@ export function TimesSection({
         <DaySessionRows timetable={timetable} day={day} />
         <Row style={{ marginTop: -8 }}>
           <Column isExpanded>
-            <TimetableFootnote timetable={timetable} hasEstimates={day.estimatedTimes.length > 0} />
+            <TimetableFootnote timetable={timetable} days={[day]} />
           </Column>
           <TextButton
             label={t('finder.detail.month')}

@@ -12,7 +12,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { TimetableCard } from './TimetableCard';
 import { usePositionName } from './usePositionName';
 
-/** The home mosque's times within 50 km of it, and calculated times beyond. */
+/** Refers to the home mosque's times within 50 km of it, and shows calculated times beyond. */
 export function CurrentLocationCard({ date }: { date?: CalendarDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -22,16 +22,12 @@ export function CurrentLocationCard({ date }: { date?: CalendarDate }): ReactNod
   const travelTimetable = useTravelTimetable();
   const [isChangingLocation, setIsChangingLocation] = useState(false);
 
-  const timetable = travelTimetable ?? homeMosque?.timetable;
   const distanceText =
     position &&
     homeMosque &&
     t('prayer.distanceAway', {
       distance: formatDistance(calculateDistanceKm(position, homeMosque)),
     });
-  const subtitle = travelTimetable
-    ? joinDetails(positionName, distanceText)
-    : t('prayer.nearHome', { name: homeMosque?.name });
   const headerProps = {
     title: t('prayer.currentLocation'),
     icon: 'navigation-variant-outline',
@@ -41,17 +37,24 @@ export function CurrentLocationCard({ date }: { date?: CalendarDate }): ReactNod
 
   return (
     <>
-      {position && timetable ? (
+      {travelTimetable ? (
         <TimetableCard
           {...headerProps}
-          subtitle={subtitle}
-          timetable={timetable}
+          isExpanded
+          subtitle={joinDetails(positionName, distanceText)}
+          timetable={travelTimetable}
           date={date}
-          isExpanded={!homeMosque}
         />
       ) : (
         <RowGroup>
-          <ListRow {...headerProps} subtitle={t('prayer.locationInvitation')} />
+          <ListRow
+            {...headerProps}
+            subtitle={
+              position
+                ? t('prayer.nearHome', { name: homeMosque?.name })
+                : t('prayer.locationInvitation')
+            }
+          />
         </RowGroup>
       )}
       {isChangingLocation && <ChangeLocationSheet onClose={() => setIsChangingLocation(false)} />}

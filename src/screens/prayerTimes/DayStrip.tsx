@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AnimatedPressable } from '../../components/animations/AnimatedPressable';
 import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
 import { Row } from '../../components/layout/Flex';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import { RADII, type AppTheme } from '../../constants/theme';
@@ -11,69 +12,111 @@ import { useStyles } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 
-interface DayStripProps {
-  range: DateRange;
+const PAGE_DAY_COUNT = 8;
+
+interface DaySelectionProps {
   selectedDate: CalendarDate;
   onSelect: (date: CalendarDate) => void;
 }
 
-export function DayStrip({ range, selectedDate, onSelect }: DayStripProps): ReactNode {
+function DayOptions({
+  dates,
+  selectedDate,
+  onSelect,
+}: DaySelectionProps & { dates: CalendarDate[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
 
   return (
-    <HorizontalScroll>
-      <Row
-        role="radiogroup"
-        aria-label={t('prayer.date')}
-        gap={4}
-        isWrapping={isWide}
-        isExpanded={isWide}
-      >
-        {listDates(range).map(date => {
-          const isSelected = date === selectedDate;
-          return (
-            <AnimatedPressable
-              key={date}
-              role="radio"
-              aria-checked={isSelected}
-              aria-label={formatDate(date, 'weekdayDayMonth')}
-              onPress={() => onSelect(date)}
-              style={[styles.day, isWide && styles.wideDay, isSelected && styles.selectedDay]}
+    <Row role="radiogroup" aria-label={t('prayer.date')} gap={4} isExpanded={isWide}>
+      {dates.map(date => {
+        const isSelected = date === selectedDate;
+        return (
+          <AnimatedPressable
+            key={date}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={formatDate(date, 'weekdayDayMonth')}
+            onPress={() => onSelect(date)}
+            style={[styles.day, isSelected && styles.selectedDay]}
+          >
+            <AppText
+              variant="label"
+              weight="semibold"
+              color={isSelected ? 'onPrimary' : 'secondary'}
             >
-              <AppText
-                variant="label"
-                weight="semibold"
-                color={isSelected ? 'onPrimary' : 'secondary'}
-              >
-                {formatDate(date, 'weekdayShort')}
-              </AppText>
-              <AppText variant="heading" color={isSelected ? 'onPrimary' : 'text'}>
-                {getDateParts(date).day}
-              </AppText>
-            </AnimatedPressable>
-          );
-        })}
-      </Row>
-    </HorizontalScroll>
+              {formatDate(date, 'weekdayShort')}
+            </AppText>
+            <AppText
+              variant={isWide ? 'body' : 'heading'}
+              weight="bold"
+              color={isSelected ? 'onPrimary' : 'text'}
+            >
+              {isWide ? formatDate(date, 'dayMonthShort') : getDateParts(date).day}
+            </AppText>
+          </AnimatedPressable>
+        );
+      })}
+    </Row>
+  );
+}
+
+/** Scrolls on a phone. When wide, it shows the page of days that holds `selectedDate`. */
+export function DayStrip({
+  range,
+  ...selectionProps
+}: DaySelectionProps & { range: DateRange }): ReactNode {
+  const { t } = useTranslation();
+  const { selectedDate, onSelect } = selectionProps;
+  const dates = listDates(range);
+
+  if (!useIsWide()) {
+    return (
+      <HorizontalScroll>
+        <DayOptions {...selectionProps} dates={dates} />
+      </HorizontalScroll>
+    );
+  }
+  const startIndex = Math.floor(dates.indexOf(selectedDate) / PAGE_DAY_COUNT) * PAGE_DAY_COUNT;
+  const endIndex = startIndex + PAGE_DAY_COUNT;
+  const previousPageDate = dates[startIndex - PAGE_DAY_COUNT];
+  const nextPageDate = dates[endIndex];
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.previous')}
+        isDisabled={!previousPageDate}
+        onPress={() => previousPageDate && onSelect(previousPageDate)}
+      />
+      <DayOptions {...selectionProps} dates={dates.slice(startIndex, endIndex)} />
+      <IconButton
+        icon="chevron-right"
+        label={t('common.next')}
+        isDisabled={!nextPageDate}
+        onPress={() => nextPageDate && onSelect(nextPageDate)}
+      />
+    </Row>
   );
 }
 
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     day: {
+      flexGrow: 1,
+      flexShrink: 1,
       minWidth: 46,
       alignItems: 'center',
-      padding: 5,
+      paddingHorizontal: 2,
+      paddingVertical: 5,
       borderRadius: RADII.tile,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
       outlineOffset: -2,
     },
-    wideDay: { minWidth: 61 },
     selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
   });
 }

@@ -1,45 +1,35 @@
-import { DAILY_TIMES, MILLISECONDS_PER_MINUTE, type DailyTime } from '@riwaq/core';
+import { DAILY_TIMES, PRAYERS, type DailyTime } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/layout/Flex';
+import { getDisplayedPrayer } from '../../components/prayer/getDisplayedPrayer';
 import { TimeText } from '../../components/prayer/TimeText';
 import { PRAYER_ICONS } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { ReminderButton } from '../reminders/ReminderButton';
-import { getPrayerProgress } from '../../components/prayer/getPrayerProgress';
+import { RemainingTime } from './RemainingTime';
 
-const PROGRESS_COLORS = { past: 'secondary', next: 'primary', later: 'text' } as const;
+export const PROGRESS_COLORS = { past: 'secondary', next: 'primary', later: 'text' } as const;
 
-function RemainingTime({ now, target }: { now: Date; target: Date }): ReactNode {
-  const { t } = useTranslation();
-  const totalMinutes = Math.ceil((target.getTime() - now.getTime()) / MILLISECONDS_PER_MINUTE);
-  const parts = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
-  return (
-    <AppText variant="caption" color="primary">
-      {parts.hours > 0 ? t('prayer.inHours', parts) : t('prayer.inMinutes', parts)}
-    </AppText>
-  );
+interface PrayerDayTableProps {
+  schedule: PrayerSchedule;
+  hasReminderButtons?: boolean;
 }
 
 function PrayerRow({
   schedule,
-  name,
+  dailyTime,
   hasIqamahColumn,
-}: {
-  schedule: PrayerSchedule;
-  name: DailyTime;
-  hasIqamahColumn: boolean;
-}): ReactNode {
+  hasReminderButtons,
+}: PrayerDayTableProps & { dailyTime: DailyTime; hasIqamahColumn: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { day, nextCall, now } = schedule;
-  const { adhan, iqamah } = name === 'sunrise' ? { adhan: day.sunrise, iqamah: null } : day[name];
-  const progress = getPrayerProgress(schedule, name);
+  const { name, adhan, iqamah, isEstimated, progress } = getDisplayedPrayer(schedule, dailyTime);
   const color = PROGRESS_COLORS[progress];
 
   return (
@@ -50,14 +40,10 @@ function PrayerRow({
           <AppText weight="bold" color={color}>
             {t(`prayer.names.${name}`)}
           </AppText>
-          {progress === 'next' && nextCall && <RemainingTime now={now} target={nextCall.instant} />}
+          {progress === 'next' && <RemainingTime schedule={schedule} />}
         </Row>
         <View style={styles.timeCell}>
-          <TimeText
-            color={color}
-            time={adhan?.time}
-            isEstimated={day.estimatedTimes.includes(name)}
-          />
+          <TimeText color={color} time={adhan?.time} isEstimated={isEstimated} />
         </View>
         {hasIqamahColumn && (
           <View style={styles.timeCell}>
@@ -65,17 +51,20 @@ function PrayerRow({
           </View>
         )}
       </Row>
-      <View style={styles.reminderCell}>
-        {name !== 'sunrise' && <ReminderButton prayer={name} />}
+      <View style={hasReminderButtons ? styles.reminderCell : styles.endCell}>
+        {hasReminderButtons && dailyTime !== 'sunrise' && <ReminderButton prayer={dailyTime} />}
       </View>
     </Row>
   );
 }
 
-export function PrayerDayTable({ schedule }: { schedule: PrayerSchedule }): ReactNode {
+export function PrayerDayTable({
+  schedule,
+  hasReminderButtons = false,
+}: PrayerDayTableProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const hasIqamahColumn = DAILY_TIMES.some(name => name !== 'sunrise' && schedule.day[name].iqamah);
+  const hasIqamahColumn = PRAYERS.some(prayer => getDisplayedPrayer(schedule, prayer).iqamah);
   const columnTitles = hasIqamahColumn
     ? [t('prayer.adhan'), t('prayer.iqamah')]
     : [t('prayer.adhan')];
@@ -90,9 +79,16 @@ export function PrayerDayTable({ schedule }: { schedule: PrayerSchedule }): Reac
             </AppText>
           </View>
         ))}
+        <View style={hasReminderButtons ? styles.reminderCell : styles.endCell} />
       </Row>
-      {DAILY_TIMES.map(name => (
-        <PrayerRow key={name} schedule={schedule} name={name} hasIqamahColumn={hasIqamahColumn} />
+      {DAILY_TIMES.map(dailyTime => (
+        <PrayerRow
+          key={dailyTime}
+          schedule={schedule}
+          dailyTime={dailyTime}
+          hasIqamahColumn={hasIqamahColumn}
+          hasReminderButtons={hasReminderButtons}
+        />
       ))}
     </Column>
   );
@@ -101,11 +97,12 @@ export function PrayerDayTable({ schedule }: { schedule: PrayerSchedule }): Reac
 function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     table: { marginHorizontal: -10 },
-    header: { paddingEnd: MIN_TOUCH_SIZE, paddingBottom: 2 },
+    header: { paddingBottom: 2 },
     row: { minHeight: 46, paddingStart: 10, borderRadius: RADII.tile },
     nextRow: { backgroundColor: colors.primaryTint },
     name: { marginStart: 10, columnGap: 6, rowGap: 0 },
     timeCell: { minWidth: 64, paddingStart: 8, alignItems: 'flex-end' },
     reminderCell: { width: MIN_TOUCH_SIZE },
+    endCell: { width: 10 },
   });
 }

@@ -11,15 +11,16 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { FieldLayout } from '../../components/forms/FieldLayout';
 import { SelectInput } from '../../components/forms/SelectInput';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useCalculationSettings } from '../../hooks/useCalculationSettings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { settingsChanged } from '../../store/settingsSlice';
-import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
+import { useAppDispatch } from '../../store/storeHooks';
 
 export function PrayerSettingsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { timeFormat } = useFormatters();
-  const calculation = useAppSelector(state => state.settings.calculation);
+  const calculation = useCalculationSettings();
 
   function changeCalculation(changes: Partial<CalculationSettings>): void {
     dispatch(settingsChanged({ calculation: { ...calculation, ...changes } }));

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { buildEnteredDay } from '../../../dev/standIn/prayerFixtures';
 import { createHomeMosqueApp } from '../../../dev/testing/app/createHomeMosqueApp';
 
 const POSITION_49_KM_NORTH = { latitude: 51.948, longitude: -0.1278 };
 const POSITION_100_KM_NORTH = { latitude: 52.407, longitude: -0.1278 };
 
-async function openPrayerTimes(coordinates) {
-  const app = createHomeMosqueApp();
+async function openPrayerTimes(coordinates, timetableOverrides) {
+  const app = createHomeMosqueApp(timetableOverrides);
   app.services.location.setResult(coordinates ? { status: 'found', coordinates } : null);
   await app.openPath('/prayer-times');
   await screen.findByText('Home mosque');
@@ -34,13 +35,32 @@ describe('times', () => {
   it('gives the current location the home mosque’s times within 50 km', async () => {
     await openPrayerTimes(POSITION_49_KM_NORTH);
 
-    expect((await findCard('Current location')).getByText('Set by mosque')).toBeOnTheScreen();
+    expect(await screen.findByText(/You’re near Masjid an-Noor/)).toBeOnTheScreen();
   });
 
   it('labels the current location "Calculated" 100 km away', async () => {
     await openPrayerTimes(POSITION_100_KM_NORTH);
 
     expect((await findCard('Current location')).getByText('Calculated')).toBeOnTheScreen();
+  });
+
+  it('calculates with the home mosque’s method and asr school by default', async () => {
+    await openPrayerTimes(POSITION_100_KM_NORTH, {
+      calculation: { method: 'Karachi', asrSchool: 'hanafi' },
+    });
+
+    expect((await findCard('Current location')).getByText('Karachi, Hanafi Asr')).toBeOnTheScreen();
+  });
+
+  it('shows no Dhuhr iqamah on a Friday with Jumu’ah', async () => {
+    await openPrayerTimes(undefined, {
+      enteredDays: [buildEnteredDay('2027-01-08', { dhuhr: ['12:20', '12:45'] })],
+      jumuahSchedules: [{ startDate: '2027-01-01', endDate: null, times: ['13:15'] }],
+    });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Friday 8 January' }));
+
+    expect(screen.getByLabelText('Masjid an-Noor')).toHaveTextContent(/Jumu’ah12:2013:15/);
   });
 
   it('switches to a 12-hour clock', async () => {
@@ -51,13 +71,36 @@ describe('times', () => {
 
     expect(await screen.findByText('7:30 pm')).toBeOnTheScreen();
   });
+});
 
-  it('opens the month', async () => {
+describe('month', () => {
+  async function openMonthOffline() {
+    const { services } = await openPrayerTimes();
+    act(() => services.connectivity.setConnected(false));
+    fireEvent.press(screen.getByRole('link', { name: 'Month' }));
+  }
+
+  it('opens from the prayer times', async () => {
     await openPrayerTimes();
 
     fireEvent.press(screen.getByRole('link', { name: 'Month' }));
 
-    expect(await screen.findByText('Fri 1')).toBeOnTheScreen();
+    expect(await screen.findByText('Fri 8')).toBeOnTheScreen();
+  });
+
+  it('shows a stored entered time offline', async () => {
+    await openMonthOffline();
+
+    expect(await screen.findByText('05:10')).toBeOnTheScreen();
+  });
+
+  it('ends at the last stored day offline', async () => {
+    await openMonthOffline();
+
+    fireEvent.press(await screen.findByLabelText('Next'));
+
+    expect(await screen.findByText('Sat 6')).toBeOnTheScreen();
+    expect(screen.queryByText('Sun 7')).toBeNull();
   });
 });
 

@@ -1,7 +1,6 @@
 import { addCalendarDays, CACHED_DAY_COUNT, type CalendarDate } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import type { HeaderAction } from '../../components/layout/ScreenHeader';
@@ -14,6 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
+import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
 import { joinDetails } from '../../utils/joinDetails';
 import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
 import { CurrentLocationCard } from './CurrentLocationCard';
@@ -22,27 +22,33 @@ import { FindMosquesRow } from './FindMosquesRow';
 import { MosqueTimesCard } from './MosqueTimesCard';
 import { PrayerSettingsSheet } from './PrayerSettingsSheet';
 
-/** Without a `date`, each card shows today at its own location. */
+/**
+ * The times that apply where the user is, which reminders follow, come first and in full. Without a
+ * `date`, each card shows today at its own location.
+ */
 function TimetableCards({ date }: { date?: CalendarDate }): ReactNode {
   const homeMosque = useHomeMosque();
-  const otherMosques = useFollowedMosques().filter(mosque => mosque !== homeMosque);
   const isAwayFromHome = useTravelTimetable() !== undefined;
+  const localMosque = isAwayFromHome ? undefined : homeMosque;
+  const otherMosques = useFollowedMosques().filter(mosque => mosque !== localMosque);
 
   return (
-    <Grid wideColumnCount={2}>
-      <Column>
-        {isAwayFromHome && <CurrentLocationCard date={date} />}
-        {homeMosque && <TimetableNotices timetable={homeMosque.timetable} />}
-        {homeMosque && <MosqueTimesCard isExpanded mosque={homeMosque} date={date} />}
-      </Column>
-      <Column>
-        {!isAwayFromHome && <CurrentLocationCard date={date} />}
+    <>
+      {isAwayFromHome && <CurrentLocationCard date={date} />}
+      {localMosque && (
+        <>
+          <TimetableNotices timetable={localMosque.timetable} />
+          <MosqueTimesCard isExpanded mosque={localMosque} date={date} />
+        </>
+      )}
+      <Grid wideColumnCount={2}>
         {otherMosques.map(mosque => (
           <MosqueTimesCard key={mosque.id} mosque={mosque} date={date} />
         ))}
+        {!isAwayFromHome && <CurrentLocationCard date={date} />}
         <FindMosquesRow />
-      </Column>
-    </Grid>
+      </Grid>
+    </>
   );
 }
 
@@ -52,7 +58,7 @@ export function PrayerTimesScreen(): ReactNode {
   const followsQuery = useGetFollowedOrganizationsQuery();
   const [firstMosque] = useFollowedMosques();
   const timetable = useTravelTimetable() ?? firstMosque?.timetable;
-  const today = useToday(timetable?.timeZone ?? 'UTC');
+  const today = useToday(timetable?.timeZone ?? DEVICE_TIME_ZONE);
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const [isEditingSettings, setIsEditingSettings] = useState(false);
   const futureDate = chosenDate && chosenDate > today ? chosenDate : undefined;

@@ -7,14 +7,16 @@ import { IconTile } from '../../components/common/IconTile';
 import { Row } from '../../components/layout/Flex';
 import { TextBlock } from '../../components/layout/TextBlock';
 import { DaySessionRows } from '../../components/prayer/DaySessionRows';
+import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, type Tone } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
-import { PrayerColumns } from '../../components/prayer/PrayerColumns';
 import { PrayerDayTable } from './PrayerDayTable';
+import { PrayerDayTiles } from './PrayerDayTiles';
 
 interface TimetableCardProps extends PressAction {
   title: string;
@@ -24,7 +26,7 @@ interface TimetableCardProps extends PressAction {
   timetable: PrayerTimetable;
   /** Defaults to today at the timetable's location. */
   date?: CalendarDate;
-  /** A row per prayer, with reminders, instead of five columns. */
+  /** Adds sunrise, the time to the next prayer and the reminder buttons. */
   isExpanded?: boolean;
 }
 
@@ -38,6 +40,7 @@ export function TimetableCard({
   isExpanded = false,
   ...headerAction
 }: TimetableCardProps): ReactNode {
+  const isWide = useIsWide();
   const schedule = usePrayerSchedule(timetable, date);
   const { day } = schedule;
 
@@ -54,9 +57,11 @@ export function TimetableCard({
           </TextBlock>
         </Row>
       </AnimatedPressable>
-      {isExpanded ? <PrayerDayTable schedule={schedule} /> : <PrayerColumns schedule={schedule} />}
+      {!isExpanded && <PrayerColumns schedule={schedule} />}
+      {isExpanded && isWide && <PrayerDayTiles schedule={schedule} />}
+      {isExpanded && !isWide && <PrayerDayTable hasReminderButtons schedule={schedule} />}
       <DaySessionRows timetable={timetable} day={day} />
-      <TimetableFootnote timetable={timetable} hasEstimates={day.estimatedTimes.length > 0} />
+      <TimetableFootnote timetable={timetable} days={[day]} />
     </Card>
   );
 }

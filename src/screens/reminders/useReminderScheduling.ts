@@ -1,11 +1,4 @@
-import {
-  addCalendarDays,
-  CACHED_DAY_COUNT,
-  getZonedDate,
-  planPrayerReminders,
-  type PlannedReminder,
-  type PrayerCall,
-} from '@riwaq/core';
+import { planPrayerReminders, type PlannedReminder, type PrayerCall } from '@riwaq/core';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -17,6 +10,7 @@ import type { ScheduledReminder } from '../../platform/reminderScheduler';
 import { currentUserApi } from '../../services/currentUserApi';
 import { reminderPermissionChanged, selectHasReminders } from '../../store/remindersSlice';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
+import { getStoredDateRange } from '../prayerTimes/getStoredDateRange';
 
 /** The notification library refuses an instant that passes while it is being scheduled. */
 const SCHEDULING_MARGIN_MS = 2000;
@@ -62,10 +56,7 @@ export function useReminderScheduling(): void {
       const { name, timetable } = source;
       const now = new Date(clock.getNow().getTime() + SCHEDULING_MARGIN_MS);
       const coverageStart = fetchedAt && !travelTimetable ? new Date(fetchedAt) : now;
-      const endDate = addCalendarDays(
-        getZonedDate(coverageStart, timetable.timeZone),
-        CACHED_DAY_COUNT,
-      );
+      const { endDate } = getStoredDateRange(coverageStart, timetable.timeZone);
       return planPrayerReminders({ timetable, settings, now, endDate }).map(reminder =>
         addReminderText(reminder, name, formatters),
       );

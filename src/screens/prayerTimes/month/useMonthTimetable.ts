@@ -1,0 +1,42 @@
+import { getEarlierDate, getLaterDate, type DateRange, type PrayerTimetable } from '@riwaq/core';
+import type { QueryState } from '../../../components/states/QueryView';
+import { currentUserApi } from '../../../services/currentUserApi';
+import { useGetPrayerTimetableQuery } from '../../../services/organizationsApi';
+import { selectIsOffline } from '../../../store/connectionSlice';
+import { useAppSelector } from '../../../store/storeHooks';
+import { getStoredDateRange } from '../getStoredDateRange';
+
+/** The range is the part of the month for which `timetable` holds the entered rows. */
+export interface MonthTimetable extends DateRange {
+  timetable: PrayerTimetable;
+}
+
+function useStoredMonthTimetable(
+  organizationId: string,
+  month: DateRange,
+): MonthTimetable | undefined {
+  const { data: follows } = currentUserApi.endpoints.getFollowedOrganizations.useQueryState();
+  const timetable = follows?.items.find(({ id }) => id === organizationId)?.timetable;
+  if (!follows || !timetable) {
+    return undefined;
+  }
+  const storedRange = getStoredDateRange(new Date(follows.fetchedAt), timetable.timeZone);
+  const startDate = getLaterDate(month.startDate, storedRange.startDate);
+  const endDate = getEarlierDate(month.endDate, storedRange.endDate);
+  return startDate <= endDate ? { timetable, startDate, endDate } : undefined;
+}
+
+/** The whole `month`, or its days that are stored on the device when the server is unavailable. */
+export function useMonthTimetable(
+  organizationId: string,
+  month: DateRange,
+): QueryState<MonthTimetable> {
+  const query = useGetPrayerTimetableQuery({ organizationId, ...month });
+  const storedTimetable = useStoredMonthTimetable(organizationId, month);
+  const isOffline = useAppSelector(selectIsOffline);
+
+  if (query.currentData) {
+    return { ...query, currentData: { timetable: query.currentData, ...month } };
+  }
+  return { ...query, currentData: isOffline || query.error ? storedTimetable : undefined };
+}
