@@ -8,6 +8,7 @@ import {
   INTL_LOCALES,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
+  toLatinNumerals,
   type CalendarDate,
   type Clock,
   type DateStyle,
@@ -86,7 +87,7 @@ function createFormatters(language: Language, timeFormat: TimeFormat, clock: Clo
       formatElapsedMinutes(
         (clock.getNow().getTime() - Date.parse(instant)) / MILLISECONDS_PER_MINUTE,
       ),
-    formatNumber: value => NUMBER_FORMATS[language].format(value),
+    formatNumber: value => toLatinNumerals(NUMBER_FORMATS[language].format(value)),
     formatDistance: distanceKm =>
       t('common.kilometres', {
         distance:

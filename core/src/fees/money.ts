@@ -1,5 +1,5 @@
 import { INTL_LOCALES, type Language } from '../locale/language';
-import { toLatinDigits } from '../locale/toLatinDigits';
+import { toLatinDigits, toLatinNumerals } from '../locale/toLatinDigits';
 
 /** An integer count of a currency's smallest unit: 3000 is £30, ¥3,000 or 3 Kuwaiti dinars. */
 export type MinorUnits = number;
@@ -48,7 +48,7 @@ function formatInLanguage(amount: MinorUnits, currency: string, language: Langua
     });
     numberFormatCache.set(cacheKey, numberFormat);
   }
-  return numberFormat.format(toMajorUnits(amount, currency));
+  return toLatinNumerals(numberFormat.format(toMajorUnits(amount, currency)));
 }
 
 /** "£30" or "£30.50" */

@@ -5,9 +5,14 @@ import {
   formatShortDateRange,
   formatWallClockTime,
 } from './formatDates';
+import { toLatinNumerals } from './toLatinDigits';
 
 it('formats a date in Arabic with Latin digits', () => {
   expect(formatCalendarDate('2027-01-07', 'dayMonth', 'ar')).toBe('7 يناير');
+});
+
+it('converts the Arabic-Indic digits and separators that Hermes formats on iOS', () => {
+  expect(toLatinNumerals('١٬٢٨٤٫٥٠ ر.س.')).toBe('1,284.50 ر.س.');
 });
 
 it('moves the Hijri date by offsetDays', () => {

@@ -2,6 +2,7 @@ import type { CalendarDate, DateRange } from '../time/calendarDate';
 import { toHijriDate } from '../time/hijriDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { INTL_LOCALES, type Language } from './language';
+import { toLatinNumerals } from './toLatinDigits';
 
 export const TIME_FORMATS = ['24h', '12h'] as const;
 
@@ -85,7 +86,7 @@ export function formatCalendarDate(
     });
     dateFormatCache.set(cacheKey, dateFormat);
   }
-  return dateFormat.format(new Date(date));
+  return toLatinNumerals(dateFormat.format(new Date(date)));
 }
 
 /** "7 Jan – 29 Jan", or one date for a range of one day. */
