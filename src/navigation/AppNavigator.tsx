@@ -81,7 +81,11 @@ export function AppNavigator(): ReactNode {
       onStateChange={handleStateChange}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isWide ? 'none' : 'default',
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
         layout={({ children }) => (
           <Row isExpanded align="stretch" gap={0}>
             {isWide && focusedRoute && !findRoute(focusedRoute.name)?.isSidebarHidden && (

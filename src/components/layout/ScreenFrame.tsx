@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, WIDE_GUTTER, type AppTheme } from '../../constants/theme';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
@@ -10,6 +10,7 @@ import { OverlayStateContext } from '../overlays/overlayState';
 import { Column, Row } from './Flex';
 import { ScrollEndPaddingContext } from './ScrollArea';
 import { StatusBarScrim } from './StatusBarScrim';
+import { useStatusBarStyle } from './useStatusBarStyle';
 
 export interface ScreenFrameProps {
   /** Also the browser tab's title. */
@@ -30,7 +31,6 @@ export function ScreenFrame({
   const styles = useStyles(createStyles);
   const { isDark } = useAppTheme();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   // The screen behind a sheet does not move for the sheet's keyboard.
@@ -41,17 +41,13 @@ export function ScreenFrame({
   const cutoutInset = Math.max(insets.left, insets.right);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useStatusBarStyle(isDark || (hasDarkHeader && !isWide) ? 'light' : 'dark');
 
   return (
     <KeyboardAvoidingView
       behavior={hasOpenSheet ? undefined : 'padding'}
       style={[styles.screen, { paddingHorizontal: cutoutInset }]}
     >
-      {isFocused && (
-        <StatusBar
-          barStyle={isDark || (hasDarkHeader && !isWide) ? 'light-content' : 'dark-content'}
-        />
-      )}
       <ScrollEndPaddingContext value={24 + (footer ? 0 : bottomInset)}>
         <Column isExpanded gap={0}>
           <StatusBarScrim isEnabled={hasDarkHeader && !isWide}>{children}</StatusBarScrim>

@@ -44,6 +44,13 @@ it('counts down to the next adhan', async () => {
   expect(screen.getByText('0:43:00')).toBeOnTheScreen();
 });
 
+it('lightens the status bar over the sky', async () => {
+  await createHomeMosqueApp().openPath('/');
+  await screen.findByText('Asr in');
+
+  expect(screen.UNSAFE_queryAllByProps({ statusBarStyle: 'light' })).not.toHaveLength(0);
+});
+
 it('counts down to the iqamah after resuming past the adhan', async () => {
   const app = createHomeMosqueApp();
   AppState.addEventListener.mockClear();
