@@ -11,24 +11,32 @@ export interface LocationProvider {
   requestPosition(): Promise<LocationResult>;
 }
 
+interface PositionOptions {
+  timeout: number;
+  enableHighAccuracy?: boolean;
+}
+
 /** The part of the W3C Geolocation API that both the browser and the phone library implement. */
 interface GeolocationApi {
   getCurrentPosition(
     onSuccess: (position: { coords: Coordinates }) => void,
     onError: (error: { code: number }) => void,
-    options: { timeout: number; maximumAge: number },
+    options: PositionOptions & { maximumAge: number },
   ): void;
 }
 
 const PERMISSION_DENIED_CODE = 1;
 
-export function readCurrentPosition(geolocation: GeolocationApi): Promise<LocationResult> {
+export function readCurrentPosition(
+  geolocation: GeolocationApi,
+  options: PositionOptions = { timeout: 10_000 },
+): Promise<LocationResult> {
   return new Promise(resolve => {
     geolocation.getCurrentPosition(
       ({ coords: { latitude, longitude } }) =>
         resolve({ status: 'found', coordinates: { latitude, longitude } }),
       ({ code }) => resolve({ status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable' }),
-      { timeout: 10_000, maximumAge: 60_000 },
+      { ...options, maximumAge: 60_000 },
     );
   });
 }

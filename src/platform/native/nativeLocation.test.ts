@@ -11,6 +11,10 @@ jest.mock('@react-native-community/geolocation', () => ({
   ),
 }));
 
+function reportTimeout(_onSuccess, onError) {
+  onError({ code: 3 });
+}
+
 it('asks for foreground location only', async () => {
   await nativeLocation.requestPosition();
 
@@ -43,10 +47,18 @@ it.each([
   expect(await nativeLocation.requestPosition()).toEqual({ status: 'denied' });
 });
 
-it('reports unavailable after a timeout', async () => {
-  Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) =>
-    onError({ code: 3 }),
-  );
+it('asks GPS when the network gives no position', async () => {
+  Geolocation.getCurrentPosition.mockImplementationOnce(reportTimeout);
+
+  await nativeLocation.requestPosition();
+
+  expect(Geolocation.getCurrentPosition.mock.lastCall[2].enableHighAccuracy).toBe(true);
+});
+
+it('reports unavailable when GPS also times out', async () => {
+  Geolocation.getCurrentPosition
+    .mockImplementationOnce(reportTimeout)
+    .mockImplementationOnce(reportTimeout);
 
   expect(await nativeLocation.requestPosition()).toEqual({ status: 'unavailable' });
 });
