@@ -58,6 +58,19 @@ it('stacks system modals on Android only', async () => {
 });
 
 if (Platform.OS === 'ios') {
+  it('presents one system modal when two sheets open together', async () => {
+    render(
+      <View>
+        <TestSheet title="Class" />
+        <TestSheet title="Status" />
+      </View>,
+    );
+
+    await advanceTime(FRAME_DURATION_MS);
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
   it('presents a sheet only after the one that it replaces has faded', async () => {
     render(<TestSheet key="actions" title="Actions" />, { wrapper: View });
     await advanceTime(FRAME_DURATION_MS);

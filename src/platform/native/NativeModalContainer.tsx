@@ -69,13 +69,25 @@ export function NativeModalContainer(props: ModalContainerProps): ReactNode {
   useLayoutEffect(() => {
     // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
     Keyboard.dismiss();
-    waitForModalDismissal().then(() => setPresentation(choosePresentation()));
-  }, []);
 
-  useLayoutEffect(
-    () => (presentation === 'system' ? registerSystemModal() : undefined),
-    [presentation],
-  );
+    let isMounted = true;
+    let unregisterModal: (() => void) | undefined;
+    waitForModalDismissal().then(() => {
+      if (!isMounted) {
+        return;
+      }
+      const chosenPresentation = choosePresentation();
+      // Registered before the render, because another modal may have waited for the same dismissal.
+      if (chosenPresentation === 'system') {
+        unregisterModal = registerSystemModal();
+      }
+      setPresentation(chosenPresentation);
+    });
+    return () => {
+      isMounted = false;
+      unregisterModal?.();
+    };
+  }, []);
 
   if (presentation === 'overlay') {
     return (
