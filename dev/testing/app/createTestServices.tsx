@@ -16,6 +16,7 @@ import {
   type FakeReminderScheduler,
 } from '../../standIn/fakeReminderScheduler';
 import type { StandInServer } from '../../standIn/standInServer';
+import { TestModalContainer } from './TestModalContainer';
 
 export interface TestServices extends AppServices {
   billing: FakeBilling;
@@ -76,7 +77,7 @@ export function createTestServices(server: StandInServer): TestServices {
     ),
     MediaEmbed: ({ url, title }) => <View aria-label={title} testID={url} />,
     GridCellInput: NativeGridCellInput,
-    ModalContainer: ({ children }) => <View>{children}</View>,
+    ModalContainer: TestModalContainer,
     StreetMap: null,
   };
 }

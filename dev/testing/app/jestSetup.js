@@ -9,3 +9,5 @@ jest.mock(
 );
 
 beforeAll(() => require('../../../src/i18n/i18n').loadCompleteCatalogue());
+
+afterEach(() => expect(require('./phoneFaultLog').drainPhoneFaults()).toEqual([]));

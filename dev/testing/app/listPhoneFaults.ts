@@ -1,3 +1,5 @@
+export const MODAL_TEST_ID = 'modal';
+
 /** A host component, as `screen.toJSON()` describes it. */
 interface HostNode {
   type: string;
@@ -19,6 +21,10 @@ function isVerticalScrollView({ type, props }: HostNode): boolean {
   return type === 'RCTScrollView' && !props.horizontal;
 }
 
+function isDismissingKeyboardOnTap({ type, props }: HostNode): boolean {
+  return type === 'RCTScrollView' && props.keyboardShouldPersistTaps !== 'handled';
+}
+
 function findFault(node: HostNode | string, ancestors: HostNode[]): string | undefined {
   if (typeof node === 'string') {
     return ancestors.at(-1)?.type === 'Text' ? undefined : 'Text outside <Text>';
@@ -29,6 +35,9 @@ function findFault(node: HostNode | string, ancestors: HostNode[]): string | und
   if (isVerticalScrollView(node) && ancestors.some(isVerticalScrollView)) {
     return 'A vertical list or scroll view inside another';
   }
+  if (node.type === 'TextInput' && ancestors.some(isDismissingKeyboardOnTap)) {
+    return 'An input in a scroll view whose first tap only closes the keyboard';
+  }
   return undefined;
 }
 
@@ -38,7 +47,10 @@ export function listPhoneFaults(node: HostNode | string, ancestors: HostNode[] =
   if (fault) {
     return [`${fault}: ${getText(node).slice(0, 60)}`];
   }
-  return typeof node === 'string'
-    ? []
-    : (node.children ?? []).flatMap(child => listPhoneFaults(child, [...ancestors, node]));
+  if (typeof node === 'string') {
+    return [];
+  }
+  // A phone draws a modal outside the views that contain it.
+  const childAncestors = node.props.testID === MODAL_TEST_ID ? [node] : [...ancestors, node];
+  return (node.children ?? []).flatMap(child => listPhoneFaults(child, childAncestors));
 }
