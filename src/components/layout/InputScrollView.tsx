@@ -11,6 +11,9 @@ import {
 /** Leaves room for the label above an input and for the error below it. */
 const INPUT_MARGIN = 36;
 
+/** An iPhone's keyboard has no key that closes it. */
+export const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
+
 interface InputScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
   onOffsetChange?: (offset: number) => void;
 }
@@ -50,8 +53,7 @@ export function InputScrollView({ onOffsetChange, ...props }: InputScrollViewPro
         innerViewRef: contentRef as RefObject<View>,
         onLayout: revealFocusedInput,
       })}
-      // The number pads of iOS have no key that closes them.
-      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
     />
   );
 }

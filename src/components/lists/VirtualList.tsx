@@ -3,6 +3,7 @@ import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { KEYBOARD_DISMISS_MODE } from '../layout/InputScrollView';
 import { ScrollArea, ScrollEndPaddingContext, useRefreshControl } from '../layout/ScrollArea';
 
 /** An item counts as visible when it is wholly in view or covers this much of the viewport. */
@@ -94,6 +95,7 @@ export function VirtualList<Item>({
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       initialScrollIndex={initialIndex}
       onLoad={correctInitialOffset}
       // Scrolling back from initialIndex would jump each time an item is first measured.

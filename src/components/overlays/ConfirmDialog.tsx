@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useAppServices } from '../../platform/appServices';
 import { AppText } from '../common/AppText';
@@ -24,15 +25,17 @@ export function ConfirmDialog({
       accessibilityLabel={title}
       onRequestClose={() => onDecide(false)}
     >
-      <Card
-        padding={24}
-        gap={8}
-        style={{ alignSelf: 'center', width: '90%', maxWidth: 420, borderRadius: RADII.sheet }}
-      >
-        <AppText role="heading" aria-level={2} variant="subtitle">
-          {title}
-        </AppText>
-        <AppText color="secondary">{message}</AppText>
+      <Card padding={24} gap={8} style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.text}
+        >
+          <AppText role="heading" aria-level={2} variant="subtitle">
+            {title}
+          </AppText>
+          <AppText color="secondary">{message}</AppText>
+        </ScrollView>
         <Row isWrapping style={{ marginTop: 12 }}>
           <Button
             isExpanded
@@ -51,3 +54,15 @@ export function ConfirmDialog({
     </ModalContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    borderRadius: RADII.sheet,
+  },
+  scroll: { flexGrow: 0 },
+  text: { gap: 8 },
+});

@@ -19,7 +19,13 @@ export function OverlayHost(): ReactNode {
   }
   return (
     <>
-      {state.snackbar && <Snackbar {...state.snackbar} onDismiss={state.dismissSnackbar} />}
+      {state.snackbar && (
+        <Snackbar
+          {...state.snackbar}
+          isOverSheet={state.hasOpenSheet}
+          onDismiss={state.dismissSnackbar}
+        />
+      )}
       {state.confirmation && <ConfirmDialog {...state.confirmation} />}
     </>
   );

@@ -13,14 +13,24 @@ import { Row } from '../layout/Flex';
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 84;
 
+interface SnackbarProps extends SnackbarOptions {
+  /** Moves it to the top, where it covers no field and the keyboard cannot cover it. */
+  isOverSheet: boolean;
+  onDismiss: () => void;
+}
+
 export function Snackbar({
   message,
   isError,
   action,
+  isOverSheet,
   onDismiss,
-}: SnackbarOptions & { onDismiss: () => void }): ReactNode {
+}: SnackbarProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const position = isOverSheet
+    ? { top: insets.top + 4 }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   function runAction(): unknown {
     onDismiss();
@@ -28,7 +38,7 @@ export function Snackbar({
   }
 
   return (
-    <EntranceTransition style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <EntranceTransition style={[styles.anchor, position]}>
       <Row role="alert" gap={12} style={[styles.snackbar, !action && styles.transparentToTouch]}>
         <Icon
           name={isError ? 'alert-circle' : 'check-circle'}
