@@ -3,6 +3,7 @@ import {
   calculateAttendanceRate,
   countAttendanceStatuses,
   findMostSevereStatus,
+  formatAttendanceRate,
   listUnsavedEntries,
 } from './attendanceRules';
 
@@ -15,6 +16,10 @@ describe('calculateAttendanceRate', () => {
   ])('gives %j the rate %s', (statuses, expectedRate) => {
     expect(calculateAttendanceRate(countAttendanceStatuses(statuses))).toBe(expectedRate);
   });
+});
+
+it('does not round one absence in 300 records up to 100%', () => {
+  expect(formatAttendanceRate(299 / 300)).toBe('99%');
 });
 
 it('represents a date by its absence rather than by its other statuses', () => {

@@ -27,8 +27,13 @@ export function calculateAttendanceRate({
   return recordCount === 0 ? null : (present + late) / recordCount;
 }
 
+/** A whole number from 0 to 100. Only a rate without any absence rounds to 100. */
+export function toAttendancePercentage(rate: number): number {
+  return rate < 1 ? Math.min(99, Math.round(rate * 100)) : 100;
+}
+
 export function formatAttendanceRate(rate: number | null): string {
-  return rate === null ? '–' : `${Math.round(rate * 100)}%`;
+  return rate === null ? '–' : `${toAttendancePercentage(rate)}%`;
 }
 
 /** The status that represents a date on which a student is in several registers. */

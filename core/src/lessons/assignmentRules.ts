@@ -1,26 +1,27 @@
+import type { TeachingSchool } from '../attendance/teachingSchool';
+import { isSectionMeetingDate } from '../attendance/teachingSchoolRules';
 import { sumScores, toHundredths } from '../exams/scoreArithmetic';
-import { findHoliday } from '../school/schoolRules';
 import {
   addCalendarDays,
   getDateParts,
   getEarlierDate,
   getLaterDate,
   getMonthRange,
-  getWeekday,
   listDates,
   type CalendarDate,
-  type DateRange,
 } from '../time/calendarDate';
-import type {
-  Assignment,
-  AssignmentSummary,
-  AssignmentWithResults,
-  MarkingSheet,
-  PreviousResult,
+import {
+  BEHAVIOURS,
+  type Assignment,
+  type AssignmentSummary,
+  type AssignmentWithResults,
+  type Behaviour,
+  type MarkingSheet,
+  type PreviousResult,
 } from './assignmentApi';
 import { getNextPassage, type Passage } from './passageRules';
 
-const TEACHING_DAY_SEARCH_LIMIT = 120;
+const MEETING_DATE_SEARCH_DAY_COUNT = 120;
 
 interface AssignmentScoreInput {
   fullMarks: number;
@@ -28,12 +29,7 @@ interface AssignmentScoreInput {
   deductPerMistake: number;
 }
 
-export interface TeachingCalendar {
-  teachingWeekdays: readonly number[];
-  holidays: readonly DateRange[];
-}
-
-type AssignmentSchedule = Pick<Assignment, 'cycle' | 'dueDate'>;
+type AssignmentSchedule = Pick<Assignment, 'sectionId' | 'cycle' | 'dueDate'>;
 
 export function calculateAssignmentScore({
   fullMarks,
@@ -41,6 +37,20 @@ export function calculateAssignmentScore({
   deductPerMistake,
 }: AssignmentScoreInput): number {
   return Math.max(0, toHundredths(fullMarks) - mistakeCount * toHundredths(deductPerMistake)) / 100;
+}
+
+/** The step of BEHAVIOURS that is nearest to the mean of `counts`. Undefined when all are 0. */
+export function calculateAverageBehaviour(
+  counts: Partial<Record<Behaviour, number>>,
+): Behaviour | undefined {
+  let resultCount = 0;
+  let indexSum = 0;
+  BEHAVIOURS.forEach((behaviour, index) => {
+    const count = counts[behaviour] ?? 0;
+    resultCount += count;
+    indexSum += count * index;
+  });
+  return resultCount === 0 ? undefined : BEHAVIOURS[Math.round(indexSum / resultCount)];
 }
 
 function addCycle({ cycle, dueDate }: AssignmentSchedule): CalendarDate {
@@ -52,19 +62,18 @@ function addCycle({ cycle, dueDate }: AssignmentSchedule): CalendarDate {
   return getEarlierDate(date, nextMonth.endDate);
 }
 
-/** The first teaching day that is at least one cycle after `dueDate`, and not before `today`. */
+/** The section's first meeting date at least one cycle after `dueDate`, and not before `today`. */
 export function getNextDueDate(
   schedule: AssignmentSchedule,
-  { teachingWeekdays, holidays }: TeachingCalendar,
+  school: TeachingSchool,
   today: CalendarDate,
 ): CalendarDate {
-  const cycleDate = addCycle(schedule);
-  const startDate = getLaterDate(cycleDate, today);
-  const endDate = addCalendarDays(startDate, TEACHING_DAY_SEARCH_LIMIT);
-  const teachingDate = listDates({ startDate, endDate }).find(
-    date => teachingWeekdays.includes(getWeekday(date)) && !findHoliday(holidays, date),
+  const startDate = getLaterDate(addCycle(schedule), today);
+  const endDate = addCalendarDays(startDate, MEETING_DATE_SEARCH_DAY_COUNT);
+  const meetingDate = listDates({ startDate, endDate }).find(date =>
+    isSectionMeetingDate(school, schedule.sectionId, date),
   );
-  return teachingDate ?? startDate;
+  return meetingDate ?? startDate;
 }
 
 /** A student who last recited their own passage continues from it. */
@@ -83,6 +92,15 @@ export function summarizeMarkingSheet({
     markedCount: results.length,
     totalScore: sumScores(results.map(result => result.score)),
   };
+}
+
+/** After its due date, a partly marked assignment is finished: absent students have no result. */
+export function isAwaitingMarking(
+  { dueDate, markedCount, studentCount }: AssignmentSummary,
+  today: CalendarDate,
+): boolean {
+  const isDue = dueDate === today || (dueDate < today && markedCount === 0);
+  return isDue && markedCount < studentCount;
 }
 
 /** For an assignment that is set offline: the previous results that the stored `sheets` hold. */

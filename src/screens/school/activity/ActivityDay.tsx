@@ -7,33 +7,15 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { RADII, type AppTheme } from '../../../constants/theme';
 import { useStyles } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import type { DateGroup } from '../shared/groupByDate';
 import { ActivityRow } from './ActivityRow';
-
-export interface DatedActivity {
-  date: CalendarDate;
-  entries: ActivityEntry[];
-}
-
-/** Keeps the order of `entries`, which are sorted by date. */
-export function groupActivityByDate(entries: readonly ActivityEntry[]): DatedActivity[] {
-  const days: DatedActivity[] = [];
-  for (const entry of entries) {
-    const lastDay = days.at(-1);
-    if (lastDay?.date === entry.date) {
-      lastDay.entries.push(entry);
-    } else {
-      days.push({ date: entry.date, entries: [entry] });
-    }
-  }
-  return days;
-}
 
 /** One date of the timeline. Its line joins that of the next date when no gap separates them. */
 export function ActivityDay({
   date,
-  entries,
+  items,
   today,
-}: DatedActivity & { today: CalendarDate }): ReactNode {
+}: DateGroup<ActivityEntry> & { today: CalendarDate }): ReactNode {
   const { formatRelativeDate } = useFormatters();
   const styles = useStyles(createStyles);
   const isThisYear = getDateParts(date).year === getDateParts(today).year;
@@ -49,7 +31,7 @@ export function ActivityDay({
           {formatRelativeDate(date, today, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear')}
         </AppText>
         <RowGroup>
-          {entries.map(({ sortKey, activity }) => (
+          {items.map(({ sortKey, activity }) => (
             <ActivityRow key={sortKey} activity={activity} />
           ))}
         </RowGroup>

@@ -1,5 +1,4 @@
 import {
-  findMostSevereStatus,
   formatPassage,
   formatSectionName,
   type AttendanceActivity,
@@ -13,8 +12,8 @@ import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
 import type { IconName } from '../../../constants/icons';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { joinDetails } from '../../../utils/joinDetails';
 import { STATUS_TONES } from '../attendance/attendanceAppearance';
+import { summarizeDayRecords } from '../attendance/summarizeDayRecords';
 import { KIND_APPEARANCES } from '../lessons/assignmentAppearance';
 import { ENROLMENT_CHANGE_APPEARANCES } from '../shared/enrolmentAppearance';
 import { formatScore } from '../shared/formatScore';
@@ -36,16 +35,13 @@ function Score({ ratio }: { ratio: ScoreRatio }): ReactNode {
 
 function AttendanceRow({ records }: AttendanceActivity): ReactNode {
   const { t } = useTranslation();
-  const status = findMostSevereStatus(records.map(record => record.status)) ?? 'present';
-  const registerNames = records
-    .filter(record => record.status === status)
-    .map(record => record.subjectName ?? t('attendance.dailyRegister'));
+  const { status, registersText } = summarizeDayRecords(records);
   return (
     <ListRow
       icon={ATTENDANCE_ICONS[status]}
       tone={STATUS_TONES[status]}
       title={t(`attendance.statuses.${status}`)}
-      subtitle={joinDetails(...registerNames)}
+      subtitle={registersText}
     />
   );
 }

@@ -8,8 +8,9 @@ import { QueryView } from '../../../components/states/QueryView';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useListStudentActivityInfiniteQuery } from '../../../services/dashboardApi';
 import type { StudentKey } from '../../../services/studentRecordsApi';
+import { groupByDate } from '../shared/groupByDate';
 import { useSchoolToday } from '../shared/useSchoolToday';
-import { ActivityDay, groupActivityByDate } from './ActivityDay';
+import { ActivityDay } from './ActivityDay';
 import { ActivityFilter, type ActivityFilterValue } from './ActivityFilter';
 
 /** A student's whole timeline, filtered by kind. Scrolls by itself. */
@@ -21,7 +22,7 @@ export function ActivityTimeline({ organizationId, studentId }: StudentKey): Rea
   const kind = filterValue === 'all' ? undefined : filterValue;
   const query = useListStudentActivityInfiniteQuery({ organizationId, studentId, kind });
   const { items, ...pagingProps } = usePagingProps(query);
-  const days = useMemo(() => groupActivityByDate(items), [items]);
+  const days = useMemo(() => groupByDate(items, entry => entry.date), [items]);
 
   const emptyState = (
     <EmptyState

@@ -8,8 +8,9 @@ import { QueryView } from '../../../components/states/QueryView';
 import type { Destination } from '../../../navigation/routeTypes';
 import { useListStudentActivityInfiniteQuery } from '../../../services/dashboardApi';
 import type { StudentKey } from '../../../services/studentRecordsApi';
+import { groupByDate } from '../shared/groupByDate';
 import { useSchoolToday } from '../shared/useSchoolToday';
-import { ActivityDay, groupActivityByDate } from './ActivityDay';
+import { ActivityDay } from './ActivityDay';
 
 interface RecentActivitySectionProps extends StudentKey {
   entryCount: number;
@@ -45,7 +46,7 @@ export function RecentActivitySection({
             </RowGroup>
           ) : (
             <Column gap={0}>
-              {groupActivityByDate(entries).map(day => (
+              {groupByDate(entries, entry => entry.date).map(day => (
                 <ActivityDay key={day.date} {...day} today={today} />
               ))}
             </Column>

@@ -1,9 +1,4 @@
-import {
-  calculateAttendanceRate,
-  countAttendanceStatuses,
-  formatAttendanceRate,
-  type AttendanceStatus,
-} from '@riwaq/core';
+import { calculateAttendanceRate, formatAttendanceRate, type AttendanceCounts } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
@@ -14,14 +9,14 @@ import { getRateTone } from './attendanceAppearance';
 import { AttendanceCountTiles } from './AttendanceCountTiles';
 
 interface AttendanceRateCardProps {
-  /** The period that `statuses` cover. */
+  /** The period that `counts` cover. */
   title: string;
-  statuses: AttendanceStatus[];
+  counts: AttendanceCounts;
 }
 
-export function AttendanceRateCard({ title, statuses }: AttendanceRateCardProps): ReactNode {
+export function AttendanceRateCard({ title, counts }: AttendanceRateCardProps): ReactNode {
   const { t } = useTranslation();
-  const counts = countAttendanceStatuses(statuses);
+  const hasRecords = Object.values(counts).some(count => count > 0);
   const rate = calculateAttendanceRate(counts);
   return (
     <Card>
@@ -29,7 +24,7 @@ export function AttendanceRateCard({ title, statuses }: AttendanceRateCardProps)
         <Column isExpanded gap={0}>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="caption" color="secondary">
-            {t(statuses.length === 0 ? 'attendance.noRegisters' : 'attendance.rateHint')}
+            {t(hasRecords ? 'attendance.rateHint' : 'attendance.noRegisters')}
           </AppText>
         </Column>
         <AppText variant="title" isNumeric>

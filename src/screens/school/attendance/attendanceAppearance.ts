@@ -1,6 +1,7 @@
 import {
   formatCalendarDate,
   formatSectionName,
+  toAttendancePercentage,
   type AttendanceStatus,
   type Language,
   type NamedRegister,
@@ -8,8 +9,8 @@ import {
 import type { Tone } from '../../../constants/theme';
 import { joinDetails } from '../../../utils/joinDetails';
 
-const GOOD_RATE = 0.9;
-const FAIR_RATE = 0.8;
+const GOOD_PERCENTAGE = 90;
+const FAIR_PERCENTAGE = 80;
 
 export const STATUS_TONES: Record<AttendanceStatus, Tone> = {
   present: 'success',
@@ -22,10 +23,11 @@ export function getRateTone(rate: number | null): Tone {
   if (rate === null) {
     return 'neutral';
   }
-  if (rate >= GOOD_RATE) {
+  const percentage = toAttendancePercentage(rate);
+  if (percentage >= GOOD_PERCENTAGE) {
     return 'success';
   }
-  return rate >= FAIR_RATE ? 'warning' : 'danger';
+  return percentage >= FAIR_PERCENTAGE ? 'warning' : 'danger';
 }
 
 /** "Hifz 2 · Section A · Tajwid · Thu 7 January" */

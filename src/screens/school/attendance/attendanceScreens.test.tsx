@@ -3,8 +3,12 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createSeedId } from '../../../../dev/seed/seedIds';
 import {
   buildAttendanceSheet,
+  buildDelegation,
+  buildTeachingSchool,
+  SUBSTITUTE_FIXTURE,
   TODAY_REGISTER_KEY,
 } from '../../../../dev/standIn/attendanceFixtures';
+import { addLessonRoutes } from '../../../../dev/standIn/lessonFixtures';
 import { STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
 import {
@@ -65,6 +69,39 @@ async function reconnectAndListSaves({ services, server }, expectedCount) {
   return listSaves();
 }
 
+describe('the teacher’s home', () => {
+  it('fetches the rosters again when they predate the role', async () => {
+    const { server, openPath } = createTeacherApp();
+    const listSchools = jest.fn(() => [buildTeachingSchool()]).mockReturnValueOnce([]);
+    server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, listSchools);
+
+    await openPath('/portal');
+
+    expect(await screen.findByText('Take the register')).toBeOnTheScreen();
+  });
+
+  it('names the substitute of a teacher who is on leave', async () => {
+    const { server, openPath } = createTeacherApp();
+    server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, () => [
+      buildTeachingSchool({ substitutions: [buildDelegation()] }),
+    ]);
+
+    await openPath('/portal');
+
+    expect(await screen.findByText('Hafsa Noor is covering your classes.')).toBeOnTheScreen();
+  });
+
+  it('leads to the marking of today’s assignment', async () => {
+    const { server, openPath } = createTeacherApp();
+    addLessonRoutes(server);
+    await openPath('/portal');
+
+    fireEvent.press(await screen.findByText('2 to mark'));
+
+    expect(await screen.findByText('Save and next')).toBeOnTheScreen();
+  });
+});
+
 describe('the sheet', () => {
   it('opens from Home and saves everyone else as present', async () => {
     const { server, openPath } = createTeacherApp();
@@ -121,6 +158,20 @@ describe('the sheet', () => {
     fireEvent.press(await screen.findByLabelText('Tuesday 5 January'));
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('disables the dates outside a substitute’s delegation', async () => {
+    const { server, openPath } = createTeacherApp();
+    server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, () => [
+      buildTeachingSchool({ userId: SUBSTITUTE_FIXTURE.id, substitutions: [buildDelegation()] }),
+    ]);
+    await openPath(SHEET_PATH);
+    await screen.findByText('Save attendance');
+
+    fireEvent.press(screen.getByLabelText('Change date or subject'));
+
+    expect(await screen.findByLabelText('Tuesday 5 January')).toBeDisabled();
+    expect(screen.getByLabelText('Wednesday 6 January')).toBeEnabled();
   });
 
   it('can be taken again after it is deleted', async () => {
@@ -234,6 +285,21 @@ describe('history', () => {
     fireEvent.press(await screen.findByText('50%'));
 
     expect(await screen.findByLabelText(/Tuesday 5 January.*Absent/)).toBeOnTheScreen();
+  });
+
+  it('lists a date once when the child missed several of its registers', async () => {
+    const { server, openPath } = createSchoolTestApp('parent');
+    server.addRoute('GET', ATTENDANCE_PATHS.studentAttendance, () => ({
+      records: [null, 'Tajwid'].map(subjectName => ({
+        date: '2027-01-05',
+        subjectName,
+        status: 'absent',
+      })),
+    }));
+
+    await openPath(`${SCHOOL_PORTAL_PATH}/child-attendance`);
+
+    expect(await screen.findByText('Daily register · Tajwid')).toBeOnTheScreen();
   });
 
   it('shows a parent the calendar of the chosen child', async () => {

@@ -43,13 +43,11 @@ export function ChildOverview({ organizationId, student }: LinkedStudentProps): 
           </RowGroup>
         )}
       </Column>
-      {isWide && (
-        <RecentActivitySection
-          {...studentKey}
-          entryCount={8}
-          to={{ screen: 'FamilyActivity', params: { organizationId } }}
-        />
-      )}
+      <RecentActivitySection
+        {...studentKey}
+        entryCount={isWide ? 8 : 3}
+        to={{ screen: 'FamilyActivity', params: { organizationId } }}
+      />
     </Grid>
   );
 }

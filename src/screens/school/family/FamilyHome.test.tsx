@@ -108,6 +108,17 @@ it('shows a student their next lessons', async () => {
   expect(await screen.findByText('Tomorrow, 17:00')).toBeOnTheScreen();
 });
 
+it('leaves a lesson that has ended out of the next lessons', async () => {
+  const app = createFamilyApp('student');
+  app.server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => ({
+    slots: [buildScheduleSlot({ weekday: 4, startTime: '06:00', endTime: '07:00' })],
+    substitutions: [],
+  }));
+  await app.openPath('/portal');
+
+  expect(await screen.findByText(/14 January, 06:00/)).toBeOnTheScreen();
+});
+
 it('shows a student no attendance, fees, interviews or verdict', async () => {
   await createFamilyApp('student').openPath('/portal');
 

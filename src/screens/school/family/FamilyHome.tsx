@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
+import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
 import { SelectedChildView } from '../shared/SelectedChildView';
 import { useSelectedChild } from '../shared/useSelectedChild';
@@ -23,7 +24,10 @@ export function FamilyHome({ membership }: PortalHomeProps): ReactNode {
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={refreshRecords}
     >
-      <SelectedChildView organizationId={organizationId}>
+      <SelectedChildView
+        organizationId={organizationId}
+        placeholder={<BlocksPlaceholder heights={[70, 160, 250]} />}
+      >
         {child => <ChildOverview organizationId={organizationId} student={child} />}
       </SelectedChildView>
     </PortalHomeLayout>

@@ -1,45 +1,24 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import {
   calculateAttendanceRate,
   countAttendanceStatuses,
-  findCurrentTerm,
   formatAttendanceRate,
   formatPercentage,
-  getMonthRange,
 } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../components/common/StatisticTile';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../components/states/LoadingPlaceholder';
 import { useGetStudentLessonSummaryQuery } from '../../../services/assignmentsApi';
-import { useGetStudentAttendanceQuery } from '../../../services/attendanceApi';
-import { useGetSchoolQuery } from '../../../services/schoolApi';
 import type { StudentKey } from '../../../services/studentRecordsApi';
+import { useTermAttendance } from '../attendance/student/useTermAttendance';
+import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { useSchoolToday } from '../shared/useSchoolToday';
 
-function TilePlaceholder(): ReactNode {
-  return (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={70} />
-    </LoadingPlaceholder>
-  );
-}
-
-/** The rate in the current term, or in the current month when the school has no terms. */
 export function AttendanceRateTile({ organizationId, studentId }: StudentKey): ReactNode {
   const { t } = useTranslation();
   const today = useSchoolToday(organizationId);
-  const schoolQuery = useGetSchoolQuery(organizationId);
-  const terms = schoolQuery.currentData?.terms;
-  const { startDate, endDate } = findCurrentTerm(terms ?? [], today) ?? getMonthRange(today);
-  const { currentData, isError } = useGetStudentAttendanceQuery(
-    terms ? { organizationId, studentId, startDate, endDate } : skipToken,
-  );
-  if (!currentData && !isError && !schoolQuery.isError) {
-    return <TilePlaceholder />;
+  const { currentData, error } = useTermAttendance({ organizationId, studentId }, today);
+  if (!currentData && !error) {
+    return <BlocksPlaceholder heights={[70]} />;
   }
   const statuses = currentData?.records.map(record => record.status) ?? [];
   return (
@@ -57,7 +36,7 @@ export function AssignmentAverageTile(studentKey: StudentKey): ReactNode {
   const { t } = useTranslation();
   const { currentData, isError } = useGetStudentLessonSummaryQuery(studentKey);
   if (!currentData && !isError) {
-    return <TilePlaceholder />;
+    return <BlocksPlaceholder heights={[70]} />;
   }
   return (
     <StatisticTile

@@ -1,3 +1,4 @@
+import { formatSectionName } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
 import type { StudentKey } from '../../../services/studentRecordsApi';
@@ -19,7 +20,7 @@ export function ChildScreen({ organizationId, title, children }: ChildScreenProp
   return (
     <Screen
       title={title}
-      subtitle={student && joinDetails(student.name, student.className)}
+      subtitle={student && joinDetails(student.name, formatSectionName(student))}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       isScrollable={false}
     >

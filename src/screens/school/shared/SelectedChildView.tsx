@@ -2,20 +2,27 @@ import type { LinkedStudent } from '@riwaq/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useSelectedChild } from './useSelectedChild';
 
 interface SelectedChildViewProps {
   organizationId: string;
+  /** Shown while the list of children loads. */
+  placeholder?: ReactNode;
   children: (student: LinkedStudent) => ReactNode;
 }
 
 /** Remounts its content for each child, so one child's state never shows under another. */
-export function SelectedChildView({ organizationId, children }: SelectedChildViewProps): ReactNode {
+export function SelectedChildView({
+  organizationId,
+  placeholder = <LoadingPlaceholder shape="cards" />,
+  children,
+}: SelectedChildViewProps): ReactNode {
   const { t } = useTranslation();
   const { query, student } = useSelectedChild(organizationId);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={placeholder}>
       {() =>
         student ? (
           <Fragment key={student.id}>{children(student)}</Fragment>

@@ -1,6 +1,14 @@
-import { formatSectionName, type CalendarDate, type TeachingClass } from '@riwaq/core';
+import {
+  findHoliday,
+  formatSectionName,
+  isDateInRange,
+  listTeachingClasses,
+  type Substitution,
+  type TeachingClass,
+  type TeachingSchool,
+} from '@riwaq/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BrandGradient } from '../../../components/artwork/BrandGradient';
 import { AppText } from '../../../components/common/AppText';
@@ -8,50 +16,77 @@ import { Button } from '../../../components/common/Button';
 import { Column, Row } from '../../../components/layout/Flex';
 import { RADII } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useNow';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useRegisterProgress } from '../attendance/today/useRegisterProgress';
 import { toSheetDestination } from '../attendance/toSheetDestination';
 
-interface NextRegisterCardProps {
-  today: CalendarDate;
-  holidayName: string | undefined;
-  classes: TeachingClass[];
+interface Headline {
+  title: string;
+  message: string;
+}
+
+function describeDay(
+  school: TeachingSchool,
+  registerCount: number,
+  nextClass: TeachingClass | undefined,
+): Headline {
+  if (nextClass) {
+    return {
+      title: formatSectionName(nextClass),
+      message: joinDetails(
+        nextClass.slot?.subjectName ?? t('attendance.dailyRegister'),
+        t('attendance.notTaken'),
+      ),
+    };
+  }
+  if (school.sections.length === 0) {
+    return { title: t('attendance.today.welcome'), message: t('attendance.noSectionsForTeacher') };
+  }
+  const state = registerCount > 0 ? 'allTaken' : 'noClasses';
+  return {
+    title: t(`attendance.today.${state}.title`),
+    message: t(`attendance.today.${state}.message`),
+  };
+}
+
+function describeLeave({ substituteName }: Substitution): Headline {
+  return {
+    title: t('attendance.today.onLeave.title'),
+    message: t('attendance.today.onLeave.message', { name: substituteName }),
+  };
 }
 
 /** Leads to the first of today's registers that has not been taken. */
-export function NextRegisterCard({
-  today,
-  holidayName,
-  classes,
-}: NextRegisterCardProps): ReactNode {
-  const { t } = useTranslation();
+export function NextRegisterCard({ school }: { school: TeachingSchool }): ReactNode {
   const { formatDate } = useFormatters();
   const getProgress = useRegisterProgress();
-  const nextClass = classes.find(
-    ({ canRecord, registerKey }) => canRecord && getProgress(registerKey) === 'due',
+  const today = useToday(school.timeZone);
+  const classes = listTeachingClasses(school, today).filter(({ canRecord }) => canRecord);
+  const nextClass = classes.find(({ registerKey }) => getProgress(registerKey) === 'due');
+  const leave = school.substitutions.find(
+    item => item.absentTeacherId === school.userId && isDateInRange(today, item),
   );
-  const idleState = classes.length > 0 ? 'allTaken' : 'noClasses';
+  const { title, message } = leave
+    ? describeLeave(leave)
+    : describeDay(school, classes.length, nextClass);
 
   return (
     <Row gap={16} isWrapping style={styles.card}>
       <BrandGradient />
       <Column gap={2} style={styles.texts}>
         <AppText variant="caption" weight="bold" color="gold">
-          {joinDetails(formatDate(today, 'weekdayDayMonth'), holidayName)}
+          {joinDetails(
+            formatDate(today, 'weekdayDayMonth'),
+            findHoliday(school.holidays, today)?.name,
+          )}
         </AppText>
         <AppText variant="title" color="onSky">
-          {nextClass ? formatSectionName(nextClass) : t(`attendance.today.${idleState}.title`)}
+          {title}
         </AppText>
-        <AppText color="onSky">
-          {nextClass
-            ? joinDetails(
-                nextClass.slot?.subjectName ?? t('attendance.dailyRegister'),
-                t('attendance.notTaken'),
-              )
-            : t(`attendance.today.${idleState}.message`)}
-        </AppText>
+        <AppText color="onSky">{message}</AppText>
       </Column>
-      {nextClass && (
+      {nextClass && !leave && (
         <Button
           variant="secondary"
           icon="clipboard-check-outline"

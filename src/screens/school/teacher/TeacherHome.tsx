@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
+import { Grid } from '../../../components/layout/Grid';
 import { QueryView } from '../../../components/states/QueryView';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
-import { PortalShortcuts } from '../../portal/PortalShortcuts';
 import { ConflictNotice } from '../attendance/ConflictNotice';
 import { OwnClassesSection } from '../dashboard/OwnClassesSection';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
+import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { useTeachingSchool } from '../shared/useTeachingSchool';
+import { NextRegisterCard } from './NextRegisterCard';
+import { ShortcutStrip } from './ShortcutStrip';
+import { TeacherTasksSection } from './TeacherTasksSection';
 import { TeachingDay } from './TeachingDay';
 
 export function TeacherHome({ membership }: PortalHomeProps): ReactNode {
@@ -16,10 +20,16 @@ export function TeacherHome({ membership }: PortalHomeProps): ReactNode {
   return (
     <PortalHomeLayout membership={membership} hasShortcuts={false} onRefresh={refreshRecords}>
       <ConflictNotice />
-      <QueryView query={query} isCompact>
-        {school => <TeachingDay school={school} />}
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[170]} />} isCompact>
+        {school => <NextRegisterCard school={school} />}
       </QueryView>
-      {!isWide && <PortalShortcuts membership={membership} />}
+      {!isWide && <ShortcutStrip membership={membership} />}
+      {query.currentData && (
+        <Grid wideColumnCount={2} gap={16}>
+          <TeacherTasksSection school={query.currentData} />
+          <TeachingDay school={query.currentData} />
+        </Grid>
+      )}
       <OwnClassesSection organizationId={membership.organizationId} />
     </PortalHomeLayout>
   );

@@ -1,59 +1,54 @@
-import {
-  addCalendarDays,
-  findHoliday,
-  listDates,
-  listTeachingClasses,
-  type TeachingSchool,
-} from '@riwaq/core';
+import { addCalendarDays, listDates, listTeachingClasses, type TeachingSchool } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Grid } from '../../../components/layout/Grid';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { useToday } from '../../../hooks/useNow';
 import { TeachingClassList } from '../attendance/today/TeachingClassList';
-import { NextRegisterCard } from './NextRegisterCard';
 
 const LOOKAHEAD_DAY_COUNT = 60;
 
+/** Today's classes, or else those of the next date that has any. */
 export function TeachingDay({ school }: { school: TeachingSchool }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
-  const isWide = useIsWide();
   const today = useToday(school.timeZone);
   const params = { organizationId: school.organizationId };
-  const classes = listTeachingClasses(school, today);
-  const nextDate = listDates({
-    startDate: addCalendarDays(today, 1),
+  const date = listDates({
+    startDate: today,
     endDate: addCalendarDays(today, LOOKAHEAD_DAY_COUNT),
-  }).find(date => listTeachingClasses(school, date).length > 0);
+  }).find(candidate => listTeachingClasses(school, candidate).length > 0);
 
+  if (!date) {
+    return (
+      <Section title={t('schedule.title')}>
+        <RowGroup>
+          <ListRow
+            icon="calendar-clock-outline"
+            tone="neutral"
+            title={t('schedule.noLessons')}
+            subtitle={t('schedule.empty.message')}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  const isToday = date === today;
   return (
-    <>
-      <NextRegisterCard
-        today={today}
-        holidayName={findHoliday(school.holidays, today)?.name}
-        classes={classes}
-      />
-      <Grid wideColumnCount={2} gap={16}>
-        {classes.length > 0 && (
-          <Section
-            title={t('attendance.today.title')}
-            action={{ label: t('attendance.allRegisters'), to: { screen: 'Attendance', params } }}
-          >
-            <TeachingClassList classes={classes} />
-          </Section>
-        )}
-        {nextDate !== undefined && (isWide || classes.length === 0) && (
-          <Section
-            title={formatRelativeDate(nextDate, today, 'weekdayDayMonth')}
-            action={{ label: t('schedule.title'), to: { screen: 'Schedule', params } }}
-          >
-            <TeachingClassList isUpcoming classes={listTeachingClasses(school, nextDate)} />
-          </Section>
-        )}
-      </Grid>
-    </>
+    <Section
+      title={
+        isToday ? t('attendance.today.title') : formatRelativeDate(date, today, 'weekdayDayMonth')
+      }
+      action={
+        isToday
+          ? { label: t('attendance.allRegisters'), to: { screen: 'Attendance', params } }
+          : { label: t('schedule.title'), to: { screen: 'Schedule', params } }
+      }
+    >
+      <TeachingClassList isUpcoming={!isToday} classes={listTeachingClasses(school, date)} />
+    </Section>
   );
 }

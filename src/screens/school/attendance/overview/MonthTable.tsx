@@ -1,4 +1,9 @@
-import { getMonthRange, type RegisterKey, type SectionAttendanceRow } from '@riwaq/core';
+import {
+  countAttendanceStatuses,
+  getMonthRange,
+  type RegisterKey,
+  type SectionAttendanceRow,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../../components/layout/Flex';
@@ -38,9 +43,11 @@ export function MonthTable({ registerKey }: { registerKey: RegisterKey }): React
           <Column>
             <AttendanceRateCard
               title={t('attendance.registerCount', { count: dates.length })}
-              statuses={rows.flatMap(row => Object.values(row.statusByDate))}
+              counts={countAttendanceStatuses(rows.flatMap(row => Object.values(row.statusByDate)))}
             />
-            {isWide && <MonthDateHeader registerKey={registerKey} dates={dates} />}
+            {isWide && dates.length > 0 && (
+              <MonthDateHeader registerKey={registerKey} dates={dates} />
+            )}
           </Column>
         }
         emptyState={

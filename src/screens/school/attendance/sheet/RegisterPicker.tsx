@@ -1,4 +1,5 @@
 import {
+  canReadRegister,
   getDateParts,
   getTeachingRights,
   isSectionMeetingDate,
@@ -34,9 +35,18 @@ export function RegisterPicker({ registerKey, onSelect }: RegisterPickerProps): 
   const section = school?.sections.find(({ id }) => id === registerKey.sectionId);
   const [monthDate, setMonthDate] = useState(registerKey.date);
 
+  /** False on the dates outside a substitute's delegation. */
+  function canReadDate(date: CalendarDate): boolean {
+    return (
+      !school ||
+      !section ||
+      canReadRegister(getTeachingRights(school, section, date), registerKey.subjectId)
+    );
+  }
+
   function renderDay(date: CalendarDate): ReactNode {
     const isSelected = date === registerKey.date;
-    const isFuture = date > today;
+    const isDisabled = date > today || !canReadDate(date);
     const isMeetingDate =
       school !== undefined && isSectionMeetingDate(school, registerKey.sectionId, date);
     const unselectedColor = isMeetingDate ? 'primary' : 'secondary';
@@ -45,13 +55,13 @@ export function RegisterPicker({ registerKey, onSelect }: RegisterPickerProps): 
         role="radio"
         aria-checked={isSelected}
         aria-label={formatDate(date, 'weekdayDayMonth')}
-        disabled={isFuture}
+        disabled={isDisabled}
         onPress={() => onSelect({ ...registerKey, date })}
         style={[
           styles.day,
           isMeetingDate && styles.meetingDay,
           isSelected && styles.selectedDay,
-          isFuture && styles.futureDay,
+          isDisabled && styles.disabledDay,
         ]}
       >
         <AppText weight="bold" color={isSelected ? 'onPrimary' : unselectedColor} isNumeric>
@@ -93,6 +103,6 @@ function createStyles({ colors }: AppTheme) {
     },
     meetingDay: { backgroundColor: colors.primaryTint },
     selectedDay: { backgroundColor: colors.primary },
-    futureDay: { opacity: 0.4 },
+    disabledDay: { opacity: 0.4 },
   });
 }

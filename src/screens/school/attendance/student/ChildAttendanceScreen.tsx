@@ -10,7 +10,7 @@ import { ChildSwitcher } from '../../shared/ChildSwitcher';
 import { SelectedChildView } from '../../shared/SelectedChildView';
 import { useSelectedChild } from '../../shared/useSelectedChild';
 import { useDateParam } from '../useDateParam';
-import { StudentAttendanceView } from './StudentAttendanceView';
+import { ATTENDANCE_PLACEHOLDER, StudentAttendanceView } from './StudentAttendanceView';
 
 export function ChildAttendanceScreen({ route }: RouteScreenProps<'ChildAttendance'>): ReactNode {
   const { organizationId } = route.params;
@@ -26,7 +26,7 @@ export function ChildAttendanceScreen({ route }: RouteScreenProps<'ChildAttendan
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={() => dispatch(attendanceApi.util.invalidateTags(['Attendance']))}
     >
-      <SelectedChildView organizationId={organizationId}>
+      <SelectedChildView organizationId={organizationId} placeholder={ATTENDANCE_PLACEHOLDER}>
         {({ id }) => (
           <StudentAttendanceView organizationId={organizationId} studentId={id} date={date} />
         )}

@@ -1,43 +1,24 @@
-import { findCurrentTerm, getMonthRange, type CalendarDate, type Term } from '@riwaq/core';
+import { countAttendanceStatuses } from '@riwaq/core';
 import type { ReactNode } from 'react';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../../components/states/LoadingPlaceholder';
-import { QueryView } from '../../../../components/states/QueryView';
-import { useFormatters } from '../../../../hooks/useFormatters';
-import type { OrganizationParams } from '../../../../navigation/routeTypes';
-import { useGetStudentAttendanceQuery } from '../../../../services/attendanceApi';
+import { useTranslation } from 'react-i18next';
+import { QueryView, type QueryState } from '../../../../components/states/QueryView';
+import { joinDetails } from '../../../../utils/joinDetails';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { AttendanceRateCard } from '../AttendanceRateCard';
+import type { TermAttendance } from './useTermAttendance';
 
-interface TermRateCardProps extends OrganizationParams {
-  studentId: string;
-  terms: Term[];
-  date: CalendarDate;
-}
-
-/** The student's rate in the term of `date`, or in its month when the school has no terms. */
-export function TermRateCard({
-  organizationId,
-  studentId,
-  terms,
-  date,
-}: TermRateCardProps): ReactNode {
-  const { formatDate } = useFormatters();
-  const { name, startDate, endDate } = findCurrentTerm(terms, date) ?? {
-    name: formatDate(date, 'monthYear'),
-    ...getMonthRange(date),
-  };
-  const query = useGetStudentAttendanceQuery({ organizationId, studentId, startDate, endDate });
-  const placeholder = (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={164} />
-    </LoadingPlaceholder>
-  );
+export function TermRateCard({ query }: { query: QueryState<TermAttendance> }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <QueryView query={query} placeholder={placeholder} isCompact>
-      {({ records }) => (
-        <AttendanceRateCard title={name} statuses={records.map(record => record.status)} />
+    <QueryView query={query} placeholder={<BlocksPlaceholder heights={[164]} />} isCompact>
+      {({ periodName, records }) => (
+        <AttendanceRateCard
+          title={joinDetails(
+            periodName,
+            records.length > 0 && t('attendance.registerCount', { count: records.length }),
+          )}
+          counts={countAttendanceStatuses(records.map(record => record.status))}
+        />
       )}
     </QueryView>
   );

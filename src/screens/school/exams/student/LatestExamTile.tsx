@@ -2,23 +2,16 @@ import { calculateScoreTotal, findGrade, formatPercentage } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../../components/common/StatisticTile';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../../components/states/LoadingPlaceholder';
 import { useGetStudentMarksQuery } from '../../../../services/examsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 
 /** For the family's home: the overall grade of the latest exam, linked to the marks page. */
 export function LatestExamTile(studentKey: StudentKey): ReactNode {
   const { t } = useTranslation();
   const { currentData, isError } = useGetStudentMarksQuery(studentKey);
   if (!currentData && !isError) {
-    return (
-      <LoadingPlaceholder>
-        <PlaceholderBlock height={70} />
-      </LoadingPlaceholder>
-    );
+    return <BlocksPlaceholder heights={[70]} />;
   }
   const { exams = [], grades = [] } = currentData ?? {};
   const [exam] = exams;

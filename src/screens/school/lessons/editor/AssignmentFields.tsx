@@ -5,7 +5,7 @@ import {
   type AssignmentInput,
   type TeachingSection,
 } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
@@ -33,6 +33,21 @@ export function AssignmentFields({
   const { t } = useTranslation();
   const [kind, sectionId] = useWatch({ control: form.control, name: ['kind', 'sectionId'] });
   const subjects = sections.find(section => section.id === sectionId)?.subjects ?? [];
+  const { subscribe, setValue } = form;
+
+  // A subject belongs to one class, so choosing a section clears it.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, type }) {
+          if (type === 'change' && name === 'sectionId') {
+            setValue('subjectId', '');
+          }
+        },
+      }),
+    [subscribe, setValue],
+  );
 
   return (
     <>

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { NoAssignedStudentsState } from '../NoAssignedStudentsState';
 import { useMarkingSheet } from '../useMarkingSheet';
 import { MarkingLayout } from './MarkingLayout';
@@ -26,16 +23,10 @@ export function MarkingScreen({ route }: RouteScreenProps<'Marking'>): ReactNode
       />
     );
   }
-  const placeholder = (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={128} />
-      <PlaceholderBlock height={280} />
-      <PlaceholderBlock height={48} />
-    </LoadingPlaceholder>
-  );
+
   return (
     <Screen title={t('lessons.marking.title')}>
-      <QueryView query={query} placeholder={placeholder}>
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[128, 280, 48]} />}>
         {() => <NoAssignedStudentsState />}
       </QueryView>
     </Screen>

@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: 62,
+    paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.card,

@@ -27,7 +27,7 @@ function JuzCell({ juz }: { juz: JuzProgress }): ReactNode {
       <View
         style={[
           styles.fill,
-          !isComplete && styles.partialFill,
+          markedAyahCount > 0 && !isComplete && styles.partialFill,
           { height: `${(markedAyahCount / ayahCount) * 100}%` },
         ]}
       />
@@ -77,6 +77,6 @@ function createStyles({ colors }: AppTheme) {
       backgroundColor: colors.muted,
     },
     fill: { position: 'absolute', start: 0, end: 0, bottom: 0, backgroundColor: colors.primary },
-    partialFill: { opacity: 0.35 },
+    partialFill: { minHeight: 5, opacity: 0.35 },
   });
 }

@@ -1,4 +1,4 @@
-import { BEHAVIOURS, formatPercentage, type Behaviour } from '@riwaq/core';
+import { calculateAverageBehaviour, formatPercentage } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../../components/common/StatisticTile';
@@ -7,17 +7,14 @@ import { useGetStudentLessonSummaryQuery } from '../../../../services/assignment
 import type { StudentKey } from '../../../../services/studentRecordsApi';
 import { BEHAVIOUR_APPEARANCES } from '../assignmentAppearance';
 
-/** A student's average and most frequent behaviour. Renders nothing before their first result. */
+/** A student's average score and behaviour. Renders nothing before their first result. */
 export function LessonStatistics(studentKey: StudentKey): ReactNode {
   const { t } = useTranslation();
   const summary = useGetStudentLessonSummaryQuery(studentKey).currentData;
-  if (!summary?.total) {
+  const behaviour = calculateAverageBehaviour(summary?.behaviourCounts ?? {});
+  if (!summary?.total || !behaviour) {
     return null;
   }
-  const getCount = (behaviour: Behaviour): number => summary.behaviourCounts[behaviour] ?? 0;
-  const usualBehaviour = BEHAVIOURS.reduce((usual, other) =>
-    getCount(other) > getCount(usual) ? other : usual,
-  );
   return (
     <Grid columnCount={2}>
       <StatisticTile
@@ -26,8 +23,8 @@ export function LessonStatistics(studentKey: StudentKey): ReactNode {
         label={t('exams.average')}
       />
       <StatisticTile
-        {...BEHAVIOUR_APPEARANCES[usualBehaviour]}
-        value={t(`lessons.behaviours.${usualBehaviour}`)}
+        {...BEHAVIOUR_APPEARANCES[behaviour]}
+        value={t(`lessons.behaviours.${behaviour}`)}
         label={t('lessons.behaviour')}
       />
     </Grid>

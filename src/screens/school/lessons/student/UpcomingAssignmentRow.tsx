@@ -27,7 +27,7 @@ export function UpcomingAssignmentRow({ assignment }: { assignment: Assignment }
       subtitle={joinDetails(describeCycle(assignment), dueText)}
       trailing={
         passage && (
-          <AppText weight="bold" color="primary">
+          <AppText variant="caption" weight="bold" color="primary">
             {t('lessons.read')}
           </AppText>
         )

@@ -1,4 +1,3 @@
-import type { StudentAttendanceRecord } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTile } from '../../../../components/common/DateTile';
@@ -7,25 +6,27 @@ import { RowGroup } from '../../../../components/common/RowGroup';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { Section } from '../../../../components/layout/Section';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { groupByDate } from '../../shared/groupByDate';
 import { STATUS_TONES } from '../attendanceAppearance';
+import { summarizeDayRecords } from '../summarizeDayRecords';
+import type { TermAttendance } from './useTermAttendance';
 
-export function MonthExceptions({ records }: { records: StudentAttendanceRecord[] }): ReactNode {
+/** One row for each date with a status other than present, latest first. */
+export function TermExceptions({ records }: TermAttendance): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const exceptions = records.filter(record => record.status !== 'present').reverse();
+  const days = groupByDate(records, record => record.date)
+    .map(({ date, items }) => ({ date, ...summarizeDayRecords(items) }))
+    .filter(day => day.status !== 'present')
+    .reverse();
 
+  if (records.length === 0) {
+    return null;
+  }
   return (
     <Section title={t('attendance.exceptions.title')}>
       <RowGroup>
-        {records.length === 0 && (
-          <ListRow
-            icon="calendar-blank-outline"
-            tone="neutral"
-            title={t('attendance.emptyMonth.title')}
-            subtitle={t('attendance.emptyMonth.message')}
-          />
-        )}
-        {records.length > 0 && exceptions.length === 0 && (
+        {days.length === 0 && (
           <ListRow
             icon="check-all"
             tone="success"
@@ -33,12 +34,12 @@ export function MonthExceptions({ records }: { records: StudentAttendanceRecord[
             subtitle={t('attendance.exceptions.noneMessage')}
           />
         )}
-        {exceptions.map(({ date, subjectId, subjectName, status }) => (
+        {days.map(({ date, status, registersText }) => (
           <ListRow
-            key={`${date} ${subjectId}`}
+            key={date}
             leading={<DateTile date={date} tone={STATUS_TONES[status]} />}
             title={formatDate(date, 'weekday')}
-            subtitle={subjectName ?? t('attendance.dailyRegister')}
+            subtitle={registersText}
             trailing={
               <StatusLabel label={t(`attendance.statuses.${status}`)} tone={STATUS_TONES[status]} />
             }
