@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useEvent } from '../useEventQueries';
@@ -15,7 +16,9 @@ export function EditEventScreen({ route }: RouteScreenProps<'EditEvent'>): React
   }
   return (
     <Screen isNarrow title={t('events.form.editTitle')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="fields" count={5} />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,10 +8,12 @@ import {
 } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
+import { Column, Row } from '../../../components/layout/Flex';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useMembership } from '../../../hooks/useCurrentUser';
 import { useWrite } from '../../../hooks/useWrite';
@@ -19,8 +21,13 @@ import { useGoBack } from '../../../navigation/useAppNavigation';
 import { useAppServices } from '../../../platform/appServices';
 import { saveEvent } from '../../../services/eventAdminApi';
 import { generateId } from '../../../utils/generateId';
+import { EventPreview } from './EventPreview';
 import { EventScheduleFields } from './EventScheduleFields';
 import { EventVenueFields } from './EventVenueFields';
+
+const PREVIEW_WIDTH = 360;
+/** A narrower window would clip the time fields beside the preview. */
+const PREVIEW_MIN_WINDOW_WIDTH = 1280;
 
 const BLANK_VALUES: EventFormValues = {
   title: '',
@@ -60,6 +67,7 @@ export function EventForm({ organizationId, event }: EventFormProps): ReactNode 
   const { t } = useTranslation();
   const { clock } = useAppServices();
   const { organizationName, listingStatus, timeZone } = useMembership(organizationId);
+  const hasPreview = useWindowDimensions().width >= PREVIEW_MIN_WINDOW_WIDTH;
   const goBack = useGoBack();
   const sendWrite = useWrite();
   const [eventId] = useState(() =>
@@ -77,32 +85,61 @@ export function EventForm({ organizationId, event }: EventFormProps): ReactNode 
     },
   });
 
+  const deliveryNotice = (
+    <Notice
+      icon="bell-outline"
+      message={
+        listingStatus === 'listed' ? t(`events.form.${mode}Notice`) : t('events.manage.notListed')
+      }
+    />
+  );
+
   return (
     <FormScreen
       form={form}
+      isNarrow={!hasPreview}
       title={t(`events.form.${mode}Title`)}
       subtitle={organizationName}
       submitLabel={t(`events.form.${mode}Submit`)}
     >
-      {isEditing && event?.isWeekly && (
-        <SelectField
-          form={form}
-          name="scope"
-          appearance="chips"
-          label={t('events.form.scope')}
-          options={EVENT_SCOPES.map(value => ({ value, label: t(`events.form.scopes.${value}`) }))}
-        />
-      )}
-      <TextField form={form} name="title" label={t('events.form.title')} />
-      <EventScheduleFields form={form} timeZone={timeZone} canRepeat={!isEditing} />
-      <EventVenueFields form={form} organizationId={organizationId} />
-      <TextField multiline form={form} name="description" label={t('events.form.description')} />
-      <Notice
-        icon="bell-outline"
-        message={
-          listingStatus === 'listed' ? t(`events.form.${mode}Notice`) : t('events.manage.notListed')
-        }
-      />
+      <Row align="flex-start" gap={32}>
+        <Column isExpanded>
+          {isEditing && event?.isWeekly && (
+            <SelectField
+              form={form}
+              name="scope"
+              appearance="chips"
+              label={t('events.form.scope')}
+              options={EVENT_SCOPES.map(value => ({
+                value,
+                label: t(`events.form.scopes.${value}`),
+              }))}
+            />
+          )}
+          <TextField
+            form={form}
+            name="title"
+            label={t('events.form.title')}
+            placeholder={t('events.form.titlePlaceholder')}
+          />
+          <EventScheduleFields form={form} timeZone={timeZone} canRepeat={!isEditing} />
+          <EventVenueFields form={form} organizationId={organizationId} />
+          <TextField
+            multiline
+            form={form}
+            name="description"
+            label={t('events.form.description')}
+            placeholder={t('events.form.descriptionPlaceholder')}
+          />
+          {!hasPreview && deliveryNotice}
+        </Column>
+        {hasPreview && (
+          <Column style={{ width: PREVIEW_WIDTH }}>
+            <EventPreview form={form} organizationName={organizationName} />
+            {deliveryNotice}
+          </Column>
+        )}
+      </Row>
     </FormScreen>
   );
 }

@@ -1,10 +1,13 @@
 import { getTimeZoneCity, type EventFormValues } from '@riwaq/core';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { SwitchRow } from '../../../components/common/SwitchRow';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
-import { SwitchField } from '../../../components/forms/SwitchField';
 import { Grid } from '../../../components/layout/Grid';
+import { Section } from '../../../components/layout/Section';
 import type { AppForm } from '../../../hooks/useAppForm';
 
 interface EventScheduleFieldsProps {
@@ -19,54 +22,72 @@ export function EventScheduleFields({
   canRepeat,
 }: EventScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const isWeekly = useWatch({ control: form.control, name: 'isWeekly' });
+  const { field: weeklyField } = useController({ control: form.control, name: 'isWeekly' });
+  const [hasEndDate, setHasEndDate] = useState(form.getValues('endDate') !== null);
+
+  function changeHasEndDate(nextHasEndDate: boolean): void {
+    setHasEndDate(nextHasEndDate);
+    form.setValue('endDate', null, { shouldDirty: true });
+  }
 
   return (
-    <>
-      <Grid columnCount={2} wideColumnCount={4}>
+    <Section title={t('events.manage.when')}>
+      <Grid wideColumnCount={2}>
         <DateTimeField
           form={form}
           name="startDate"
           mode="date"
           label={t('events.form.startDate')}
         />
-        <DateTimeField
-          form={form}
-          name="startTime"
-          mode="time"
-          label={t('events.form.startTime')}
-        />
-        <DateTimeField
-          form={form}
-          name="endDate"
-          mode="date"
-          label={t('events.form.endDate')}
-          hint={t('events.form.endDateHint')}
-        />
-        <DateTimeField
-          form={form}
-          name="endTime"
-          mode="time"
-          label={t('events.form.endTime')}
-          hint={t('events.localTime', { city: getTimeZoneCity(timeZone) })}
-        />
+        <Grid columnCount={2}>
+          <DateTimeField
+            form={form}
+            name="startTime"
+            mode="time"
+            label={t('events.form.startTime')}
+            hint={t('events.localTime', { city: getTimeZoneCity(timeZone) })}
+          />
+          <DateTimeField form={form} name="endTime" mode="time" label={t('events.form.endTime')} />
+        </Grid>
       </Grid>
-      {canRepeat && (
-        <SwitchField
-          form={form}
-          name="isWeekly"
-          label={t('events.form.isWeekly')}
-          hint={t('events.form.isWeeklyHint')}
+      <RowGroup>
+        <SwitchRow
+          icon="calendar-range-outline"
+          title={t('events.form.hasEndDate')}
+          value={hasEndDate}
+          onChange={changeHasEndDate}
         />
-      )}
-      {isWeekly && (
-        <DateTimeField
-          form={form}
-          name="repeatUntilDate"
-          mode="date"
-          label={t('events.form.repeatUntilDate')}
-        />
-      )}
-    </>
+        {hasEndDate && (
+          <View style={styles.nestedField}>
+            <DateTimeField
+              form={form}
+              name="endDate"
+              mode="date"
+              label={t('events.form.endDate')}
+            />
+          </View>
+        )}
+        {canRepeat && (
+          <SwitchRow
+            icon="calendar-sync-outline"
+            title={t('events.form.isWeekly')}
+            value={weeklyField.value}
+            onChange={weeklyField.onChange}
+          />
+        )}
+        {weeklyField.value && (
+          <View style={styles.nestedField}>
+            <DateTimeField
+              form={form}
+              name="repeatUntilDate"
+              mode="date"
+              label={t('events.form.repeatUntilDate')}
+            />
+          </View>
+        )}
+      </RowGroup>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({ nestedField: { padding: 14 } });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
+import { Section } from '../../../components/layout/Section';
 import { PositionPicker } from '../../../components/map/PositionPicker';
 import type { AppForm } from '../../../hooks/useAppForm';
 import { organizationsApi } from '../../../services/organizationsApi';
@@ -30,9 +31,10 @@ export function EventVenueFields({ form, organizationId }: EventVenueFieldsProps
   }
 
   return (
-    <>
+    <Section title={t('events.manage.where')}>
       <RowGroup>
         <SwitchRow
+          icon="map-marker-plus-outline"
           title={t('events.form.isOffSite')}
           subtitle={t('events.form.isOffSiteHint')}
           value={position.value !== null}
@@ -45,6 +47,6 @@ export function EventVenueFields({ form, organizationId }: EventVenueFieldsProps
         label={position.value ? t('events.form.venue') : t('events.form.room')}
       />
       {position.value && <PositionPicker value={position.value} onChange={position.onChange} />}
-    </>
+    </Section>
   );
 }

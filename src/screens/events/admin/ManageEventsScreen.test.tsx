@@ -33,7 +33,20 @@ it('explains an end time that is not after the start', async () => {
 
   fireEvent.press(screen.getByText('Publish event'));
 
-  expect(await screen.findByText('Choose a later time, or set an end date.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Choose a later time, or a later day to end on.'),
+  ).toBeOnTheScreen();
+});
+
+it('drops the end date when the event no longer ends on a later day', async () => {
+  const event = buildEvent({ startsAt: '2027-01-08T19:00:00Z', endsAt: '2027-01-09T21:00:00Z' });
+  const server = await openPortalPage(`/${event.id}/edit`, event);
+
+  fireEvent(await screen.findByLabelText('Ends on a later day'), 'valueChange', false);
+  fireEvent.press(screen.getByText('Save changes'));
+
+  await screen.findByText('Event updated');
+  expect(server.listRequests('PUT', EVENT_PATHS.managedEvent)[0].body.endDate).toBeNull();
 });
 
 it('edits the rest of a series', async () => {
