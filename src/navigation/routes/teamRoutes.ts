@@ -18,7 +18,7 @@ export const TEAM_ROUTES: RouteTable<TeamRouteParams> = {
   JoinOrganization: {
     path: 'join',
     titleKey: 'team.join.title',
-    access: 'signedIn',
+    access: 'public',
     tab: null,
     loadScreen: async () =>
       (await import('../../screens/onboarding/JoinOrganizationScreen')).JoinOrganizationScreen,

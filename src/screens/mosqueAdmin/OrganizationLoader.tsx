@@ -2,7 +2,6 @@ import type { OrganizationDetail } from '@riwaq/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ErrorState } from '../../components/states/ErrorState';
-import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { useGetOrganizationQuery } from '../../services/organizationsApi';
 
 export interface OrganizationEditorProps {
@@ -12,6 +11,7 @@ export interface OrganizationEditorProps {
 interface OrganizationLoaderProps {
   organizationId: string;
   title: string;
+  placeholder: ReactNode;
   /** Renders a whole screen. */
   children: (organization: OrganizationDetail) => ReactNode;
 }
@@ -20,6 +20,7 @@ interface OrganizationLoaderProps {
 export function OrganizationLoader({
   organizationId,
   title,
+  placeholder,
   children,
 }: OrganizationLoaderProps): ReactNode {
   const { currentData, error, refetch } = useGetOrganizationQuery(organizationId);
@@ -35,11 +36,7 @@ export function OrganizationLoader({
   }
   return (
     <Screen title={title}>
-      {hasRefetched && error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <LoadingPlaceholder shape="cards" />
-      )}
+      {hasRefetched && error ? <ErrorState error={error} onRetry={refetch} /> : placeholder}
     </Screen>
   );
 }

@@ -9,9 +9,10 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { describeError } from '../../i18n/describeError';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useOpenSignIn } from '../../navigation/useAppNavigation';
 import { isTransientError, toApiError } from '../../services/apiError';
 import {
   useGetReceivedInvitationQuery,
@@ -61,12 +62,32 @@ function InvitationCodeForm({ onFound }: { onFound: (code: string) => void }): R
   );
 }
 
+function GuestInvitation(): ReactNode {
+  const { t } = useTranslation();
+  const openSignIn = useOpenSignIn();
+  return (
+    <Screen title={t('team.join.invitation')}>
+      <EmptyState
+        icon="email-open-outline"
+        title={t('team.join.guest.title')}
+        message={t('team.join.guest.message')}
+        action={{ label: t('auth.createAccount'), onPress: () => openSignIn('SignUp') }}
+        secondaryAction={{ label: t('auth.signIn'), onPress: () => openSignIn() }}
+      />
+    </Screen>
+  );
+}
+
 export function JoinOrganizationScreen({ route }: RouteScreenProps<'JoinOrganization'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
+  const isSignedIn = useIsSignedIn();
   const code = route.params?.code;
-  const query = useGetReceivedInvitationQuery(code || skipToken);
+  const query = useGetReceivedInvitationQuery(isSignedIn && code ? code : skipToken);
 
+  if (!isSignedIn) {
+    return <GuestInvitation />;
+  }
   if (!code) {
     return <InvitationCodeForm onFound={foundCode => setParams({ code: foundCode })} />;
   }

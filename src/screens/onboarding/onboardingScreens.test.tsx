@@ -170,3 +170,9 @@ describe('joining', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('tells a guest how to accept an invitation', async () => {
+  await createTestApp({ isGuest: true }).openPath('/join?code=ABCDE23456');
+
+  expect(await screen.findByText('You need an account to accept')).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { saveFacilities } from '../../../services/profileApi';
 import { generateId } from '../../../utils/generateId';
 import { OrganizationLoader, type OrganizationEditorProps } from '../OrganizationLoader';
+import { TileGridPlaceholder } from '../TileGridPlaceholder';
 import { CustomFacilitySheet } from './CustomFacilitySheet';
 import { FacilityTile } from './FacilityTile';
 
@@ -93,6 +94,7 @@ export function FacilitiesEditorScreen({ route }: RouteScreenProps<'EditFaciliti
     <OrganizationLoader
       organizationId={route.params.organizationId}
       title={t('profile.facilities.title')}
+      placeholder={<TileGridPlaceholder tileCount={STANDARD_CHOICES.length} tileHeight={95} />}
     >
       {organization => <FacilitiesForm organization={organization} />}
     </OrganizationLoader>

@@ -18,6 +18,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { useAppForm, type AppForm } from '../../../hooks/useAppForm';
 import { useWrite } from '../../../hooks/useWrite';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
@@ -122,6 +123,7 @@ export function MediaLinksEditorScreen({ route }: RouteScreenProps<'EditMediaLin
     <OrganizationLoader
       organizationId={route.params.organizationId}
       title={t('profile.media.title')}
+      placeholder={<LoadingPlaceholder shape="cards" count={2} />}
     >
       {organization => <MediaLinksForm organization={organization} />}
     </OrganizationLoader>

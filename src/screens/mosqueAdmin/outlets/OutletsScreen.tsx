@@ -5,6 +5,7 @@ import { Column } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
@@ -58,7 +59,9 @@ export function OutletsScreen({ route }: RouteScreenProps<'Outlets'>): ReactNode
   const query = useGetOrganizationQuery(route.params.organizationId);
   return (
     <Screen title={t('outlets.title')} subtitle={t('outlets.subtitle')} onRefresh={query.refetch}>
-      <QueryView query={query}>{organization => <Outlets organization={organization} />}</QueryView>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={4} />}>
+        {organization => <Outlets organization={organization} />}
+      </QueryView>
     </Screen>
   );
 }

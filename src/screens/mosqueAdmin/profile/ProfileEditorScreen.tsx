@@ -2,17 +2,17 @@ import { organizationProfileSchema } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { FieldLayout } from '../../../components/forms/FieldLayout';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Grid } from '../../../components/layout/Grid';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useWrite } from '../../../hooks/useWrite';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { saveOrganizationProfile } from '../../../services/profileApi';
+import { NameAndAddressFields } from '../../onboarding/NameAndAddressFields';
 import { PositionField } from '../../onboarding/PositionField';
-import { TimeZoneRow } from '../../onboarding/TimeZoneRow';
+import { TimeZoneField } from '../../onboarding/TimeZoneField';
 import { OrganizationLoader, type OrganizationEditorProps } from '../OrganizationLoader';
 import { MarkdownField } from './MarkdownField';
 
@@ -42,22 +42,8 @@ function ProfileForm({ organization }: OrganizationEditorProps): ReactNode {
       title={t('profile.title')}
       subtitle={t('profile.subtitle')}
     >
+      <NameAndAddressFields form={form} nextFieldName="phone" />
       <Grid wideColumnCount={2} gap={16}>
-        <TextField
-          form={form}
-          name="name"
-          label={t('profile.name')}
-          autoCapitalize="words"
-          nextFieldName="address"
-        />
-        <TextField
-          form={form}
-          name="address"
-          icon="map-marker-outline"
-          label={t('profile.address')}
-          placeholder={t('profile.addressPlaceholder')}
-          nextFieldName="phone"
-        />
         <TextField
           form={form}
           name="phone"
@@ -89,11 +75,11 @@ function ProfileForm({ organization }: OrganizationEditorProps): ReactNode {
           label={t('profile.position')}
           onTimeZoneSuggested={timeZoneField.onChange}
         />
-        <FieldLayout label={t('onboarding.timeZone.label')} hint={t('profile.timeZoneHint')}>
-          <RowGroup>
-            <TimeZoneRow timeZone={timeZoneField.value} onChange={timeZoneField.onChange} />
-          </RowGroup>
-        </FieldLayout>
+        <TimeZoneField
+          timeZone={timeZoneField.value}
+          hint={t('profile.timeZoneHint')}
+          onChange={timeZoneField.onChange}
+        />
       </Grid>
     </FormScreen>
   );
@@ -102,7 +88,11 @@ function ProfileForm({ organization }: OrganizationEditorProps): ReactNode {
 export function ProfileEditorScreen({ route }: RouteScreenProps<'EditOrganization'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <OrganizationLoader organizationId={route.params.organizationId} title={t('profile.title')}>
+    <OrganizationLoader
+      organizationId={route.params.organizationId}
+      title={t('profile.title')}
+      placeholder={<LoadingPlaceholder shape="fields" count={6} />}
+    >
       {organization => <ProfileForm organization={organization} />}
     </OrganizationLoader>
   );

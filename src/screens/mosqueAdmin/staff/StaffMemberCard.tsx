@@ -5,8 +5,10 @@ import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { IconButton } from '../../../components/common/IconButton';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Column, Row } from '../../../components/layout/Flex';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useSnackbar } from '../../../hooks/useOverlays';
 import { useAppServices } from '../../../platform/appServices';
 import { useUploadStaffPhotoMutation } from '../../../services/profileApi';
@@ -28,6 +30,7 @@ export function StaffMemberCard({
 }: StaffMemberCardProps): ReactNode {
   const { t } = useTranslation();
   const { filePicker } = useAppServices();
+  const isCompact = useIsCompact();
   const showSnackbar = useSnackbar();
   const [uploadPhoto, { isLoading: isUploading }] = useUploadStaffPhotoMutation();
   const [uploadFraction, setUploadFraction] = useState(0);
@@ -47,6 +50,12 @@ export function StaffMemberCard({
       showSnackbar({ message: t('profile.staff.photoSaved') });
     }
   }
+
+  const photoAction = {
+    icon: 'camera-outline',
+    label: imageId ? t('profile.staff.changePhoto') : t('profile.staff.addPhoto'),
+    onPress: choosePhoto,
+  } as const;
 
   return (
     <Card accessibilityLabel={name} style={{ flexGrow: 1 }}>
@@ -79,13 +88,11 @@ export function StaffMemberCard({
             accessibilityLabel={t('profile.staff.edit', { name })}
             onPress={onEdit}
           />
-          <Button
-            isCompact
-            variant="secondary"
-            icon="camera-outline"
-            label={imageId ? t('profile.staff.changePhoto') : t('profile.staff.addPhoto')}
-            onPress={choosePhoto}
-          />
+          {isCompact ? (
+            <IconButton {...photoAction} />
+          ) : (
+            <Button isCompact variant="secondary" {...photoAction} />
+          )}
         </Row>
         {children}
       </Row>
