@@ -1,5 +1,7 @@
 import {
+  EVENT_PATHS,
   FINDER_PATHS,
+  MESSAGE_PATHS,
   ONBOARDING_PATHS,
   PROFILE_PATHS,
   TEAM_PATHS,
@@ -78,7 +80,13 @@ export function buildReceivedInvitation(
 
 /** Answers the reads of the onboarding, team and overview screens with no data. */
 export function addEmptyPortalRoutes(server: StandInServer): void {
-  for (const path of [FINDER_PATHS.search, TEAM_PATHS.members, TEAM_PATHS.invitations]) {
+  for (const path of [
+    FINDER_PATHS.search,
+    TEAM_PATHS.members,
+    TEAM_PATHS.invitations,
+    EVENT_PATHS.managedList,
+    MESSAGE_PATHS.notices,
+  ]) {
     server.addRoute('GET', path, () => ({ items: [], nextCursor: null }));
   }
   server.addRoute('GET', ONBOARDING_PATHS.ownRequests, () => []);

@@ -9,12 +9,15 @@ import { Column } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { useFittingColumnCount } from '../../hooks/useFittingColumnCount';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsWide } from '../../hooks/useIsWide';
 
 export const OPERATOR_VIEWS = [...REVIEW_QUEUES, 'listings'] as const;
 export type OperatorView = (typeof OPERATOR_VIEWS)[number];
+
+/** Fits the longest label, "Registrations". */
+const MIN_TAB_WIDTH = 93;
 
 const VIEW_TILES = {
   registration: { icon: 'home-plus-outline', tone: 'primary' },
@@ -35,7 +38,7 @@ export function OperatorTabs({ counts, value, onChange }: OperatorTabsProps): Re
   const { formatNumber } = useFormatters();
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
-  const isCompact = useIsCompact();
+  const isCompact = useFittingColumnCount(MIN_TAB_WIDTH, 4) < 4;
 
   function renderStatus(view: OperatorView): ReactNode {
     const count = view === 'listings' ? undefined : counts?.[view];

@@ -11,14 +11,27 @@ interface ShortcutGridProps {
   items: NavigationItem[];
   /** The default fits the longest label, "Recognitions". */
   minColumnWidth?: number;
+  /** Up to five tiles a row, without their cards. */
+  isDense?: boolean;
 }
 
-export function ShortcutGrid({ items, minColumnWidth = 93 }: ShortcutGridProps): ReactNode {
-  const columnCount = useFittingColumnCount(minColumnWidth, 4);
+export function ShortcutGrid({
+  items,
+  minColumnWidth = 93,
+  isDense = false,
+}: ShortcutGridProps): ReactNode {
+  const columnCount = useFittingColumnCount(minColumnWidth, isDense ? 5 : 4);
   return (
-    <Grid columnCount={columnCount} wideColumnCount={8} gap={8}>
+    <Grid columnCount={columnCount} wideColumnCount={8} gap={isDense ? 4 : 8}>
       {items.map(({ route, label, icon, tone, destination }) => (
-        <ShortcutTile key={route.name} label={label} icon={icon} tone={tone} to={destination} />
+        <ShortcutTile
+          key={route.name}
+          label={label}
+          icon={icon}
+          tone={tone}
+          hasCard={!isDense}
+          to={destination}
+        />
       ))}
     </Grid>
   );

@@ -5,11 +5,11 @@ import { Notice } from '../../../components/common/Notice';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { FileDropArea } from '../../../components/forms/FileDropArea';
 import { Screen } from '../../../components/layout/Screen';
-import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useAppServices } from '../../../platform/appServices';
 import { useGetOrganizationQuery } from '../../../services/organizationsApi';
+import { TileGridPlaceholder } from '../TileGridPlaceholder';
 import { GalleryPhotoGrid } from './GalleryPhotoGrid';
 import { GalleryUploadRow } from './GalleryUploadRow';
 import { useGalleryUploads } from './useGalleryUploads';
@@ -29,7 +29,7 @@ export function GalleryEditorScreen({ route }: RouteScreenProps<'EditGallery'>):
       subtitle={query.currentData && t('profile.gallery.subtitle', { number: photoCount, limit })}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView query={query} placeholder={<TileGridPlaceholder tileCount={8} tileHeight={200} />}>
         {organization => (
           <>
             {photoCount < limit ? (

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../../hooks/useOverlays';
+import { useUnloadGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { PickedFile } from '../../../platform/filePicker';
 import { toApiError, type ApiError } from '../../../services/apiError';
 import { useUploadGalleryPhotoMutation } from '../../../services/profileApi';
@@ -31,6 +32,7 @@ export function useGalleryUploads(organizationId: string): GalleryUploads {
   const [uploads, setUploads] = useState<GalleryUpload[]>([]);
   // One upload at a time keeps the photos in the order in which they were chosen.
   const [mutex] = useState(() => new Mutex());
+  useUnloadGuard(uploads.some(upload => !upload.error));
 
   function updateUpload(uploadId: string, changes: Partial<GalleryUpload>): void {
     setUploads(current =>
@@ -54,6 +56,8 @@ export function useGalleryUploads(organizationId: string): GalleryUploads {
       showSnackbar({ message: t('profile.gallery.added', { name: file.name }) });
     } catch (error) {
       updateUpload(id, { error: toApiError(error) });
+      // An upload continues after its screen has closed, when its row can no longer show the error.
+      showSnackbar({ message: t('profile.gallery.failed', { name: file.name }), isError: true });
     }
   }
 

@@ -1,43 +1,79 @@
-import { listRemainingSetupSteps, type OrganizationDetail, type PortalOverview } from '@riwaq/core';
+import { listRemainingSetupSteps } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntranceTransition } from '../../../components/animations/EntranceTransition';
 import { Column } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
-import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+} from '../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { usePortalItems } from '../../../navigation/navigationItems';
 import { useGetCurrentUserQuery } from '../../../services/currentUserApi';
 import { useGetOrganizationQuery } from '../../../services/organizationsApi';
 import { useGetPortalOverviewQuery } from '../../../services/profileApi';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
+import { ShortcutGrid } from '../../portal/PortalShortcuts';
+import { LatestNoticesSection } from './LatestNoticesSection';
+import { NextEventsSection } from './NextEventsSection';
 import { OverviewFigures } from './OverviewFigures';
+import { PendingTasksSection } from './PendingTasksSection';
 import { SetupChecklist } from './SetupChecklist';
 import { TodayTimesCard } from './TodayTimesCard';
+import type { OverviewProps } from './useEnteredDayCount';
 
 function OverviewContent({
+  membership,
   mosque,
   overview,
-}: {
-  mosque: OrganizationDetail;
-  overview: PortalOverview;
-}): ReactNode {
-  const remainingSteps = listRemainingSetupSteps(mosque, overview);
-  const checklist = (
-    <SetupChecklist key="checklist" organizationId={mosque.id} remainingSteps={remainingSteps} />
-  );
-  const summary = (
-    <Column key="summary">
-      <TodayTimesCard mosque={mosque} />
-      <OverviewFigures mosque={mosque} overview={overview} />
-    </Column>
-  );
+}: PortalHomeProps & OverviewProps): ReactNode {
+  const isWide = useIsWide();
+  const portalItems = usePortalItems(membership);
   // A mosque that has never had times of its own starts with the checklist.
   const isNew = mosque.timetable.updatedAt === null;
+  const checklist = (
+    <SetupChecklist
+      organizationId={mosque.id}
+      remainingSteps={listRemainingSetupSteps(mosque, overview)}
+    />
+  );
 
   return (
     <EntranceTransition>
-      <Grid wideColumnCount={2}>{isNew ? [checklist, summary] : [summary, checklist]}</Grid>
+      <Grid wideColumnCount={2} gap={isWide ? 20 : 12}>
+        <Column>
+          {isNew && checklist}
+          <TodayTimesCard mosque={mosque} />
+          {!isWide && <ShortcutGrid isDense items={portalItems} minColumnWidth={74} />}
+          <PendingTasksSection mosque={mosque} overview={overview} />
+          {!isNew && checklist}
+        </Column>
+        <Column>
+          <OverviewFigures mosque={mosque} overview={overview} />
+          <NextEventsSection organizationId={mosque.id} />
+          <LatestNoticesSection membership={membership} />
+        </Column>
+      </Grid>
     </EntranceTransition>
+  );
+}
+
+function OverviewPlaceholder(): ReactNode {
+  return (
+    <LoadingPlaceholder>
+      <Grid wideColumnCount={2}>
+        <PlaceholderBlock height={310} />
+        <Column>
+          <Grid columnCount={2}>
+            <PlaceholderBlock height={72} />
+            <PlaceholderBlock height={72} />
+          </Grid>
+          <PlaceholderBlock height={226} />
+        </Column>
+      </Grid>
+    </LoadingPlaceholder>
   );
 }
 
@@ -53,6 +89,8 @@ export function MosqueOverview({ membership }: PortalHomeProps): ReactNode {
   return (
     <PortalHomeLayout
       membership={membership}
+      // The menu stays reachable while the overview is loading or has failed.
+      hasShortcuts={query.currentData === undefined}
       actions={[
         {
           icon: 'eye-outline',
@@ -62,8 +100,10 @@ export function MosqueOverview({ membership }: PortalHomeProps): ReactNode {
       ]}
       onRefresh={() => Promise.all([query.refetch(), refetchUser()])}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
-        {([mosque, overview]) => <OverviewContent mosque={mosque} overview={overview} />}
+      <QueryView isCompact query={query} placeholder={<OverviewPlaceholder />}>
+        {([mosque, overview]) => (
+          <OverviewContent membership={membership} mosque={mosque} overview={overview} />
+        )}
       </QueryView>
     </PortalHomeLayout>
   );

@@ -8,7 +8,6 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { StatusLabel } from '../../../components/common/StatusLabel';
 import { TextButton } from '../../../components/common/TextButton';
 import { Column, Row } from '../../../components/layout/Flex';
-import { useIsWide } from '../../../hooks/useIsWide';
 
 const COLLAPSED_STEP_COUNT = 3;
 
@@ -30,14 +29,13 @@ interface SetupChecklistProps {
 
 export function SetupChecklist({ organizationId, remainingSteps }: SetupChecklistProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const [isExpanded, setIsExpanded] = useState(false);
   const total = MOSQUE_SETUP_STEPS.length;
   const completedCount = total - remainingSteps.length;
-  const isComplete = remainingSteps.length === 0;
-  const title = isComplete ? t('profile.setup.complete') : t('profile.setup.title');
-  const visibleSteps =
-    isWide || isExpanded ? MOSQUE_SETUP_STEPS : remainingSteps.slice(0, COLLAPSED_STEP_COUNT);
+  const title = t('profile.setup.title');
+  const visibleSteps = isExpanded
+    ? MOSQUE_SETUP_STEPS
+    : remainingSteps.slice(0, COLLAPSED_STEP_COUNT);
 
   function renderStep(step: MosqueSetupStep): ReactNode {
     const { icon, screen } = STEP_LINKS[step];
@@ -63,6 +61,9 @@ export function SetupChecklist({ organizationId, remainingSteps }: SetupChecklis
     );
   }
 
+  if (remainingSteps.length === 0) {
+    return null;
+  }
   return (
     <RowGroup>
       <Column style={{ padding: 16 }}>
@@ -74,20 +75,14 @@ export function SetupChecklist({ organizationId, remainingSteps }: SetupChecklis
             {t('profile.setup.progress', { number: completedCount, total })}
           </AppText>
         </Row>
-        <ProgressBar
-          fraction={completedCount / total}
-          tone={isComplete ? 'success' : 'primary'}
-          accessibilityLabel={title}
-        />
+        <ProgressBar fraction={completedCount / total} accessibilityLabel={title} />
       </Column>
       {visibleSteps.map(renderStep)}
-      {!isWide && (
-        <TextButton
-          label={isExpanded ? t('profile.setup.showFewer') : t('profile.setup.showAll')}
-          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
+      <TextButton
+        label={isExpanded ? t('profile.setup.showFewer') : t('profile.setup.showAll')}
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
     </RowGroup>
   );
 }

@@ -137,7 +137,7 @@ describe('rules', () => {
   it('removes a rule', async () => {
     const app = await openScreen('/rules', { iqamahRules: [ISHA_RULE] });
 
-    await pressText('Isha · Fixed 19:30');
+    await pressText('Isha');
     await pressText('Remove');
 
     await screen.findByText('Removed');

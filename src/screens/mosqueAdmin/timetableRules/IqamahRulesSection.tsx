@@ -1,5 +1,7 @@
 import {
+  fillIqamahsFromRules,
   findIqamahConflictDate,
+  getPublishedDay,
   isIqamahRuleCurrent,
   PRAYERS,
   type IqamahRule,
@@ -19,80 +21,81 @@ import { describeIqamahRule } from '../timetable/timetableTexts';
 import type { AdminTimetable } from '../timetable/useAdminTimetable';
 import { IqamahRuleSheet } from './IqamahRuleSheet';
 
-interface PrayerRulesProps {
+interface IqamahRuleRowProps {
   admin: AdminTimetable;
   prayer: Prayer;
+  /** Undefined for a prayer without a rule. */
+  rule: IqamahRule | undefined;
+  /** A prayer's first row has its icon and the button that adds a rule. */
+  isFirst: boolean;
   onOpen: (rule?: IqamahRule) => void;
 }
 
-function PrayerRules({ admin, prayer, onOpen }: PrayerRulesProps): ReactNode {
+function IqamahRuleRow({ admin, prayer, rule, isFirst, onOpen }: IqamahRuleRowProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { iqamahRules } = admin.timetable;
+  const { timetable, today, upcomingDays } = admin;
   const prayerName = t(`prayer.names.${prayer}`);
-  const rules = iqamahRules.filter(
-    rule => rule.prayer === prayer && isIqamahRuleCurrent(rule, iqamahRules, admin.today),
-  );
-  const addButton = (
-    <IconButton
-      variant="tinted"
-      icon="plus"
-      label={t('timetable.iqamah.add', { prayer: prayerName })}
-      onPress={onOpen}
-    />
-  );
+  const conflictDate = rule && findIqamahConflictDate(rule, timetable.iqamahRules, upcomingDays);
+  const { iqamah } = fillIqamahsFromRules(getPublishedDay(timetable, today), timetable.iqamahRules)[
+    prayer
+  ];
+  const isScheduled = rule !== undefined && rule.startDate > today;
+  const detail = isScheduled
+    ? t('timetable.rules.from', { date: formatters.formatDate(rule.startDate, 'dayMonthYear') })
+    : iqamah && t('timetable.iqamah.today', { time: formatters.formatTime(iqamah) });
 
   return (
-    <RowGroup>
-      {rules.length === 0 && (
-        <ListRow
-          icon={PRAYER_ICONS[prayer]}
-          tone="neutral"
-          title={prayerName}
-          subtitle={t('timetable.iqamah.none')}
-          onPress={onOpen}
-          actions={addButton}
-        />
-      )}
-      {rules.map((rule, index) => {
-        const conflictDate = findIqamahConflictDate(rule, iqamahRules, admin.upcomingDays);
-        return (
-          <ListRow
-            key={rule.startDate}
-            icon={index === 0 ? PRAYER_ICONS[prayer] : 'calendar-clock-outline'}
-            tone={rule.startDate > admin.today ? 'neutral' : 'primary'}
-            title={joinDetails(prayerName, describeIqamahRule(rule, formatters))}
-            subtitle={t('timetable.rules.from', {
-              date: formatters.formatDate(rule.startDate, 'dayMonthYear'),
-            })}
-            onPress={() => onOpen(rule)}
-            actions={index === 0 && addButton}
-          >
-            {conflictDate ? (
-              <AppText variant="label" color="warning">
-                {t('timetable.iqamah.shortConflict', { date: formatters.formatDate(conflictDate) })}
-              </AppText>
-            ) : null}
-          </ListRow>
-        );
-      })}
-    </RowGroup>
+    <ListRow
+      icon={isFirst ? PRAYER_ICONS[prayer] : 'calendar-clock-outline'}
+      tone={rule && !isScheduled ? 'primary' : 'neutral'}
+      title={prayerName}
+      subtitle={joinDetails(describeIqamahRule(rule, formatters), detail)}
+      onPress={() => onOpen(rule)}
+      actions={
+        isFirst && (
+          <IconButton
+            variant={rule ? 'plain' : 'tinted'}
+            icon={rule ? 'calendar-plus-outline' : 'plus'}
+            label={t('timetable.iqamah.add', { prayer: prayerName })}
+            onPress={() => onOpen()}
+          />
+        )
+      }
+    >
+      {conflictDate ? (
+        <AppText variant="label" color="warning">
+          {t('timetable.iqamah.shortConflict', { date: formatters.formatDate(conflictDate) })}
+        </AppText>
+      ) : null}
+    </ListRow>
   );
 }
 
 export function IqamahRulesSection({ admin }: { admin: AdminTimetable }): ReactNode {
   const { t } = useTranslation();
   const [openRule, setOpenRule] = useState<{ prayer: Prayer; rule?: IqamahRule } | null>(null);
+  const { iqamahRules } = admin.timetable;
+
+  function renderPrayerRows(prayer: Prayer): ReactNode[] {
+    const rules = iqamahRules.filter(
+      rule => rule.prayer === prayer && isIqamahRuleCurrent(rule, iqamahRules, admin.today),
+    );
+    return (rules.length > 0 ? rules : [undefined]).map((rule, index) => (
+      <IqamahRuleRow
+        key={prayer + index}
+        admin={admin}
+        prayer={prayer}
+        rule={rule}
+        isFirst={index === 0}
+        onOpen={openedRule => setOpenRule({ prayer, rule: openedRule })}
+      />
+    ));
+  }
+
   return (
     <Section title={t('timetable.iqamah.title')}>
-      {PRAYERS.map(prayer => (
-        <PrayerRules
-          key={prayer}
-          admin={admin}
-          prayer={prayer}
-          onOpen={rule => setOpenRule({ prayer, rule })}
-        />
-      ))}
+      <RowGroup>{PRAYERS.flatMap(renderPrayerRows)}</RowGroup>
       <AppText variant="caption" color="secondary">
         {t('timetable.iqamah.explanation')}
       </AppText>
