@@ -13,6 +13,12 @@ it.each([
   expect(body[0]).toMatchObject(expected);
 });
 
+it('finds and names a city in Arabic', async () => {
+  const { body } = await server.guest.get('/cities', { query: 'صنعاء', language: 'ar' });
+
+  expect(body[0]).toMatchObject({ name: 'صنعاء', countryName: 'اليمن' });
+});
+
 it('names the city around a position, not its district', async () => {
   const { body } = await server.guest.get('/cities/nearest', { latitude: 51.52, longitude: -0.07 });
 

@@ -22,10 +22,10 @@ function getCountryName({ record }: IndexedCity, language: Language): string {
 }
 
 function toCity(city: IndexedCity, language: Language): City {
-  const { record, latitude, longitude } = city;
+  const { record, arabicName, latitude, longitude } = city;
   return {
     id: record.cityId,
-    name: record.name,
+    name: language === 'ar' && arabicName ? arabicName : record.name,
     regionCode: record.country === 'US' ? record.adminCode : null,
     countryCode: record.country,
     countryName: getCountryName(city, language),
