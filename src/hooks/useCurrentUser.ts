@@ -1,10 +1,24 @@
-import type { CurrentUser, Membership, OrganizationSummary, Role } from '@riwaq/core';
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  translateUnnamedMosque,
+  type CurrentUser,
+  type Language,
+  type Membership,
+  type OrganizationSummary,
+  type Role,
+} from '@riwaq/core';
 import { currentUserApi } from '../services/currentUserApi';
+import type { RootState } from '../store/rootReducer';
 import { useAppSelector } from '../store/storeHooks';
+import { useLanguage } from './useLanguage';
 
 const selectCurrentUser = currentUserApi.endpoints.getCurrentUser.select();
 const selectFollows = currentUserApi.endpoints.getFollowedOrganizations.select();
-const NO_ORGANIZATIONS: OrganizationSummary[] = [];
+const selectFollowedOrganizations = createSelector(
+  (state: RootState) => selectFollows(state).data?.items,
+  (_state: RootState, language: Language) => language,
+  (items = [], language) => items.map(item => translateUnnamedMosque(item, language)),
+);
 
 export function useIsSignedIn(): boolean {
   return useAppSelector(state => state.session.userId !== null);
@@ -16,7 +30,8 @@ export function useCurrentUser(): CurrentUser | undefined {
 }
 
 export function useFollowedOrganizations(): OrganizationSummary[] {
-  return useAppSelector(state => selectFollows(state).data?.items ?? NO_ORGANIZATIONS);
+  const language = useLanguage();
+  return useAppSelector(state => selectFollowedOrganizations(state, language));
 }
 
 export function useHomeMosque(): OrganizationSummary | undefined {

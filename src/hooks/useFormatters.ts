@@ -6,6 +6,7 @@ import {
   getZonedDate,
   getZonedTime,
   INTL_LOCALES,
+  isolateText,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
   toLatinNumerals,
@@ -20,7 +21,6 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useAppServices } from '../platform/appServices';
 import { useAppSelector } from '../store/storeHooks';
-import { isolateText } from '../utils/isolateText';
 import { useLanguage } from './useLanguage';
 
 export interface Formatters {

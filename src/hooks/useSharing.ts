@@ -1,3 +1,4 @@
+import { removeInvisibleCharacters } from '@riwaq/core';
 import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../platform/appServices';
 import { useAppDispatch } from '../store/storeHooks';
@@ -48,7 +49,7 @@ export function useSharing(): SharingActions {
         }),
       );
       await sharing.shareFile({
-        name: `${name.replace(/[\\/:*?"<>|]/g, '-')}.${format}`,
+        name: `${removeInvisibleCharacters(name).replace(/[\\/:*?"<>|]/g, '-')}.${format}`,
         mimeType: MIME_TYPES[format],
         blob,
       });

@@ -1,6 +1,7 @@
-import type { Language } from '@riwaq/core';
+import { isolateForeignText, type Language } from '@riwaq/core';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { getLanguage } from '../hooks/useLanguage';
 import { STARTUP_CATALOGUE } from './en/startupCatalogue';
 
 let isCatalogueComplete = false;
@@ -30,14 +31,15 @@ i18next.use(initReactI18next).init({
   resources: { en: { translation: STARTUP_CATALOGUE } },
   parseMissingKeyHandler: replaceMissingText,
   react: { bindI18nStore: 'added' },
-  // React escapes text itself.
-  interpolation: { escapeValue: false },
+  // React escapes markup itself, so a value only needs its direction contained.
+  interpolation: { escape: value => isolateForeignText(value, getLanguage()) },
 });
 
 export async function applyLanguage(language: Language): Promise<void> {
   if (language === 'ar') {
-    const { ARABIC_CATALOGUE } = await import('./ar');
+    const { ARABIC_CATALOGUE, translateTimeZoneCity } = await import('./ar');
     i18next.addResourceBundle('ar', 'translation', ARABIC_CATALOGUE);
+    i18next.services.formatter?.add('timeZoneCity', translateTimeZoneCity);
   }
   await i18next.changeLanguage(language);
 }

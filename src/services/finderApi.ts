@@ -1,10 +1,12 @@
 import {
   FINDER_PATHS,
+  translateUnnamedMosque,
   type FinderCount,
   type FinderResult,
   type FinderSearch,
   type Page,
 } from '@riwaq/core';
+import { getLanguage } from '../hooks/useLanguage';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
 function toQueryParameters({ facilities, ...search }: FinderSearch): object {
@@ -18,6 +20,10 @@ const finderApi = baseApi.enhanceEndpoints({ addTagTypes: ['Organization'] }).in
       query: ({ queryArg, pageParam }) => ({
         url: FINDER_PATHS.search,
         params: { ...toQueryParameters(queryArg), cursor: pageParam },
+      }),
+      transformResponse: (page: Page<FinderResult>) => ({
+        ...page,
+        items: page.items.map(item => translateUnnamedMosque(item, getLanguage())),
       }),
       providesTags: ['Organization'],
     }),

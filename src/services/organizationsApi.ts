@@ -1,10 +1,12 @@
 import {
   buildPath,
   ORGANIZATION_PATHS,
+  translateUnnamedMosque,
   type DateRange,
   type OrganizationDetail,
   type PrayerTimetable,
 } from '@riwaq/core';
+import { getLanguage } from '../hooks/useLanguage';
 import { baseApi } from './baseApi';
 
 /** Any write to an organization's profile or prayer times invalidates `Organization`. */
@@ -14,6 +16,8 @@ export const organizationsApi = baseApi
     endpoints: build => ({
       getOrganization: build.query<OrganizationDetail, string>({
         query: organizationId => buildPath(ORGANIZATION_PATHS.detail, { organizationId }),
+        transformResponse: (organization: OrganizationDetail) =>
+          translateUnnamedMosque(organization, getLanguage()),
         providesTags: ['Organization'],
       }),
       getPrayerTimetable: build.query<PrayerTimetable, DateRange & { organizationId: string }>({

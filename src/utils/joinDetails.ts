@@ -1,13 +1,13 @@
-import { dir as getDirection } from 'i18next';
-import { isolateText } from './isolateText';
+import { DIRECTION_MARKS, isolateForeignText, isolateText } from '@riwaq/core';
+import { getLanguage } from '../hooks/useLanguage';
 
-const RIGHT_TO_LEFT_MARK = '\u200F';
-
-/** "0.6 km · Parking". Skips empty parts. In Arabic, a Latin part does not reverse the line. */
+/** "0.6 km · Parking". Skips empty parts, and keeps the rest in reading order in any script. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   const texts = parts.filter((part): part is string => Boolean(part));
-  if (getDirection() === 'ltr' || texts.length < 2) {
-    return texts.join(' · ');
+  if (texts.length < 2) {
+    return texts.join('');
   }
-  return RIGHT_TO_LEFT_MARK + texts.map(isolateText).join(' · ');
+  return getLanguage() === 'ar'
+    ? DIRECTION_MARKS.ar + texts.map(isolateText).join(' · ')
+    : texts.map(text => isolateForeignText(text, 'en')).join(' · ');
 }

@@ -1,3 +1,4 @@
+export * from './bidirectionalText';
 export * from './buildPhoneUrl';
 export * from './formatDates';
 export * from './language';

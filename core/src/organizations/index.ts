@@ -1,3 +1,4 @@
 export * from './organizationApi';
 export * from './organizationSchemas';
 export * from './organizationTypes';
+export * from './translateUnnamedMosque';

@@ -8,6 +8,8 @@ import { StoredImage } from './StoredImage';
 
 const AVATAR_TONES = ['primary', 'info', 'success', 'warning'] as const;
 const ON_SKY_COLORS = { foreground: 'onSky', background: 'onSkyTint' } as const;
+/** Includes the Arabic article, with which most family names start. */
+const WORD_SEPARATOR_PATTERN = /\s+(?:ال)?/;
 
 interface AvatarProps {
   name: string;
@@ -19,7 +21,7 @@ interface AvatarProps {
 function getInitials(name: string): string {
   const [firstInitial = '', ...otherInitials] = name
     .trim()
-    .split(/\s+/)
+    .split(WORD_SEPARATOR_PATTERN)
     .map(([initial]) => initial);
   // U+200C keeps two Arabic initials from joining into a word.
   return [firstInitial, ...otherInitials.slice(-1)].join('\u200C').toUpperCase();

@@ -11,7 +11,8 @@ const MaterialIcon = createIconSet(glyphMap, {
   fontFileName: 'MaterialDesignIcons.ttf',
 });
 
-const DIRECTIONAL_NAME_PATTERN = /^((chevron|arrow)-(left|right)|send-outline|undo|login|logout)$/;
+const DIRECTIONAL_NAME_PATTERN =
+  /^((chevron|arrow)-(left|right)|send-outline|undo|login|logout|format-quote-open|format-list-bulleted|open-in-new)$/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

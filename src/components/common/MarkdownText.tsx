@@ -1,5 +1,6 @@
+import { detectTextDirection } from '@riwaq/core';
 import { useMemo, type ReactNode } from 'react';
-import { Linking, Text, View, type TextStyle } from 'react-native';
+import { Linking, Platform, Text, View, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown, type MarkedStyles } from 'react-native-marked';
 import type { AppTheme } from '../../constants/theme';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
@@ -28,12 +29,14 @@ class SafeRenderer extends Renderer {
   }
 }
 
+/** Laid out in the direction of `markdown` itself, so that bullets and paragraphs agree. */
 export function MarkdownText({ markdown }: { markdown: string }): ReactNode {
   const { isDark } = useAppTheme();
   const styles = useStyles(createStyles);
   const renderer = useMemo(() => new SafeRenderer(), []);
+  const direction = detectTextDirection(markdown);
   return (
-    <View>
+    <View {...(Platform.OS === 'web' ? { dir: direction } : { style: { direction } })}>
       {useMarkdown(markdown, { renderer, styles, colorScheme: isDark ? 'dark' : 'light' })}
     </View>
   );

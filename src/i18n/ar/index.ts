@@ -32,6 +32,7 @@ import sync from './sync.json';
 import team from './team.json';
 import timetable from './timetable.json';
 import timetableImport from './timetableImport.json';
+import timeZoneCities from './timeZoneCities.json';
 import tools from './tools.json';
 import verdicts from './verdicts.json';
 
@@ -73,3 +74,10 @@ export const ARABIC_CATALOGUE = {
   tools,
   verdicts,
 };
+
+/** The exemplar cities of Unicode CLDR 48, keyed by the result of getTimeZoneCity. */
+const TIME_ZONE_CITIES: Record<string, string> = timeZoneCities;
+
+export function translateTimeZoneCity(city: string): string {
+  return TIME_ZONE_CITIES[city] ?? city;
+}

@@ -12,7 +12,7 @@ export function WebDateTimeInput({
   onBlur,
   onSubmit,
 }: DateTimeInputProps): ReactNode {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts, textAlignments } = useAppTheme();
   return (
     <input
       type={mode}
@@ -33,6 +33,7 @@ export function WebDateTimeInput({
         outline: 0,
         background: 'none',
         color: colors.text,
+        textAlign: textAlignments.start,
         font: `${TEXT_VARIANTS.body.fontSize}px ${fonts.medium}`,
       }}
     />

@@ -12,7 +12,7 @@ import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
 import { useSnackbar } from '../../hooks/useOverlays';
 import { useWrite } from '../../hooks/useWrite';
 import {
@@ -71,6 +71,7 @@ function FollowedCard({ organization }: { organization: OrganizationSummary }): 
 export function FollowingScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useGetFollowedOrganizationsQuery();
+  const organizations = useFollowedOrganizations();
   const findAction = {
     icon: 'magnify',
     label: t('account.following.find'),
@@ -80,10 +81,10 @@ export function FollowingScreen(): ReactNode {
   return (
     <Screen title={t('account.following.title')} actions={[findAction]} onRefresh={query.refetch}>
       <QueryView query={query}>
-        {({ items }) =>
-          items.length > 0 ? (
+        {() =>
+          organizations.length > 0 ? (
             <Grid wideColumnCount={2}>
-              {items.map(organization => (
+              {organizations.map(organization => (
                 <FollowedCard key={organization.id} organization={organization} />
               ))}
             </Grid>

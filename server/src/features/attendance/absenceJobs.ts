@@ -1,4 +1,4 @@
-import { formatCalendarDate, type CalendarDate } from '@riwaq/core';
+import { formatArabic, formatCalendarDate, formatEnglish, type CalendarDate } from '@riwaq/core';
 import { runInTransaction } from '../../database/queries';
 import type { Job } from '../../jobs/jobQueue';
 import type { PersonalMessage } from '../messages/outgoingMessage';
@@ -19,12 +19,12 @@ function createAbsenceMessage({
     type: 'absence',
     texts: {
       en: {
-        subject: `${studentName} was marked absent`,
-        body: `${studentName} was marked absent on ${formatCalendarDate(date, 'weekdayDayMonth', 'en')}. If you weren’t expecting this, please contact ${organizationName}.`,
+        subject: formatEnglish`${studentName} was marked absent`,
+        body: formatEnglish`${studentName} was marked absent on ${formatCalendarDate(date, 'weekdayDayMonth', 'en')}. If you weren’t expecting this, please contact ${organizationName}.`,
       },
       ar: {
-        subject: `تم تسجيل غياب ${studentName}`,
-        body: `تم تسجيل غياب ${studentName} يوم ${formatCalendarDate(date, 'weekdayDayMonth', 'ar')}. إن لم تكن على علم بذلك فيُرجى التواصل مع ${organizationName}.`,
+        subject: formatArabic`تم تسجيل غياب ${studentName}`,
+        body: formatArabic`تم تسجيل غياب ${studentName} يوم ${formatCalendarDate(date, 'weekdayDayMonth', 'ar')}. إن لم تكن على علم بذلك فيُرجى التواصل مع ${organizationName}.`,
       },
     },
     pushTexts: {

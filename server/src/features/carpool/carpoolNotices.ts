@@ -1,4 +1,10 @@
-import type { CarpoolDecision, CarpoolListing, Language } from '@riwaq/core';
+import {
+  formatArabic,
+  formatEnglish,
+  type CarpoolDecision,
+  type CarpoolListing,
+  type Language,
+} from '@riwaq/core';
 import { formatNoticeTime } from '../events/formatNoticeTime';
 import { sendMessage } from '../messages/sendMessage';
 import type { CarpoolTransaction } from './carpoolTransaction';
@@ -15,14 +21,38 @@ interface CarpoolNotice {
 }
 
 const SUBJECTS: Record<CarpoolNoticeKind, (name: string) => Record<Language, string>> = {
-  replied: name => ({ en: `${name} replied to your carpool`, ar: `رد جديد من ${name} على رحلتك` }),
-  accepted: name => ({ en: `${name} accepted your reply`, ar: `قُبل ردك على رحلة ${name}` }),
-  rejected: name => ({ en: `${name} declined your reply`, ar: `لم يُقبل ردك على رحلة ${name}` }),
-  withdrawn: name => ({ en: `${name} withdrew from your carpool`, ar: `سُحب رد ${name} على رحلتك` }),
-  full: name => ({ en: `${name}’s carpool is now full`, ar: `اكتملت رحلة ${name}` }),
-  closed: name => ({ en: `${name}’s carpool has closed`, ar: `أُغلقت رحلة ${name}` }),
-  changed: name => ({ en: `${name}’s carpool has changed`, ar: `تغيّرت تفاصيل رحلة ${name}` }),
-  removed: name => ({ en: `${name}’s carpool is cancelled`, ar: `أُلغيت رحلة ${name}` }),
+  replied: name => ({
+    en: formatEnglish`${name} replied to your carpool`,
+    ar: formatArabic`رد جديد من ${name} على رحلتك`,
+  }),
+  accepted: name => ({
+    en: formatEnglish`${name} accepted your reply`,
+    ar: formatArabic`قُبل ردك على رحلة ${name}`,
+  }),
+  rejected: name => ({
+    en: formatEnglish`${name} declined your reply`,
+    ar: formatArabic`لم يُقبل ردك على رحلة ${name}`,
+  }),
+  withdrawn: name => ({
+    en: formatEnglish`${name} withdrew from your carpool`,
+    ar: formatArabic`سُحب رد ${name} على رحلتك`,
+  }),
+  full: name => ({
+    en: formatEnglish`${name}’s carpool is now full`,
+    ar: formatArabic`اكتملت رحلة ${name}`,
+  }),
+  closed: name => ({
+    en: formatEnglish`${name}’s carpool has closed`,
+    ar: formatArabic`أُغلقت رحلة ${name}`,
+  }),
+  changed: name => ({
+    en: formatEnglish`${name}’s carpool has changed`,
+    ar: formatArabic`تغيّرت تفاصيل رحلة ${name}`,
+  }),
+  removed: name => ({
+    en: formatEnglish`${name}’s carpool is cancelled`,
+    ar: formatArabic`أُلغيت رحلة ${name}`,
+  }),
 };
 
 /** A notice holds no contact details: those are read from the listing while an offer is accepted. */
@@ -43,8 +73,14 @@ export async function sendCarpoolNotice(
       userIds,
       type: 'carpool',
       texts: {
-        en: { subject: subject.en, body: `From ${listing.origin} to ${destination}, ${time.en}.` },
-        ar: { subject: subject.ar, body: `من ${listing.origin} إلى ${destination}، ${time.ar}.` },
+        en: {
+          subject: subject.en,
+          body: formatEnglish`From ${listing.origin} to ${destination}, ${time.en}.`,
+        },
+        ar: {
+          subject: subject.ar,
+          body: formatArabic`من ${listing.origin} إلى ${destination}، ${time.ar}.`,
+        },
       },
       linkPath: kind === 'removed' ? '/carpool' : `/carpool/${listing.id}`,
     },

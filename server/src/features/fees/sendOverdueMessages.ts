@@ -1,6 +1,8 @@
 import {
+  formatArabic,
   formatBillingPeriod,
   formatCalendarDate,
+  formatEnglish,
   formatMoney,
   type FeeCharge,
   type MessageTexts,
@@ -21,12 +23,12 @@ function createOverdueTexts(
   const { studentName, feeName, balance, dueDate } = charge;
   return {
     en: {
-      subject: `A fee for ${studentName} is overdue`,
-      body: `${feeName} (${formatBillingPeriod(charge, 'en')}) was due on ${formatCalendarDate(dueDate, 'dayMonth', 'en')}, and ${formatMoney(balance, currency, 'en')} is still to pay. If you’ve already paid, or would like to talk about it, please contact ${organizationName}.`,
+      subject: formatEnglish`A fee for ${studentName} is overdue`,
+      body: formatEnglish`${feeName} (${formatBillingPeriod(charge, 'en')}) was due on ${formatCalendarDate(dueDate, 'dayMonth', 'en')}, and ${formatMoney(balance, currency, 'en')} is still to pay. If you’ve already paid, or would like to talk about it, please contact ${organizationName}.`,
     },
     ar: {
-      subject: `تأخر سداد رسوم ${studentName}`,
-      body: `حلّ موعد سداد ${feeName} (${formatBillingPeriod(charge, 'ar')}) في ${formatCalendarDate(dueDate, 'dayMonth', 'ar')}، والمتبقي ${formatMoney(balance, currency, 'ar')}. إن كنت قد سددت أو أردت التحدث في الأمر، فيُرجى التواصل مع ${organizationName}.`,
+      subject: formatArabic`تأخر سداد رسوم ${studentName}`,
+      body: formatArabic`حلّ موعد سداد ${feeName} (${formatBillingPeriod(charge, 'ar')}) في ${formatCalendarDate(dueDate, 'dayMonth', 'ar')}، والمتبقي ${formatMoney(balance, currency, 'ar')}. إن كنت قد سددت أو أردت التحدث في الأمر، فيُرجى التواصل مع ${organizationName}.`,
     },
   };
 }

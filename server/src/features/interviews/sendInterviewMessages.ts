@@ -1,4 +1,11 @@
-import { formatCalendarDate, type Interview, type Language, type MessageTexts } from '@riwaq/core';
+import {
+  formatArabic,
+  formatCalendarDate,
+  formatEnglish,
+  type Interview,
+  type Language,
+  type MessageTexts,
+} from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import type { PersonalMessage } from '../messages/outgoingMessage';
 import { sendPersonalMessages } from '../messages/sendMessage';
@@ -30,7 +37,7 @@ function createTexts(interview: Interview, event: InterviewEvent): MessageTexts 
     en: {
       subject: SUBJECTS[event].en,
       body: joinLines([
-        `Parent-teacher interview about ${studentName}, with ${teacherName}.`,
+        formatEnglish`Parent-teacher interview about ${studentName}, with ${teacherName}.`,
         formatStart(interview, 'en'),
         location,
         note,
@@ -40,7 +47,7 @@ function createTexts(interview: Interview, event: InterviewEvent): MessageTexts 
     ar: {
       subject: SUBJECTS[event].ar,
       body: joinLines([
-        `لقاء ولي الأمر بشأن ${studentName} مع ${teacherName}.`,
+        formatArabic`لقاء ولي الأمر بشأن ${studentName} مع ${teacherName}.`,
         formatStart(interview, 'ar'),
         location,
         note,

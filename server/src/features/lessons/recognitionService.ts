@@ -1,5 +1,7 @@
 import {
   FAMILY_ROLES,
+  formatArabic,
+  formatEnglish,
   type MessageTexts,
   type RecognitionInput,
   type RecognitionKey,
@@ -18,15 +20,14 @@ const PUSH_TEXTS: MessageTexts = {
 };
 
 function createTexts(studentName: string, { title, period, note }: RecognitionInput): MessageTexts {
-  const subject = `${studentName}: ${title}`;
   return {
     en: {
-      subject,
-      body: `Congratulations! ${studentName} has been awarded “${title}” for ${period}.\n\n${note}`.trim(),
+      subject: formatEnglish`${studentName}: ${title}`,
+      body: formatEnglish`Congratulations! ${studentName} has been awarded “${title}” for ${period}.\n\n${note}`.trim(),
     },
     ar: {
-      subject,
-      body: `مبارك! تم تكريم ${studentName} بلقب «${title}» عن ${period}.\n\n${note}`.trim(),
+      subject: formatArabic`${studentName}: ${title}`,
+      body: formatArabic`مبارك! تم تكريم ${studentName} بلقب «${title}» عن ${period}.\n\n${note}`.trim(),
     },
   };
 }

@@ -3,6 +3,7 @@ import {
   OUTLET_PAGE_PATHS,
   outletPageQuerySchema,
   outletParamsSchema,
+  translateUnnamedMosque,
   type OrganizationType,
   type OutletPageQuery,
 } from '@riwaq/core';
@@ -62,7 +63,11 @@ export function registerOutletPageRoutes(router: Router, context: ServerContext)
       const epochMinute = Math.floor(context.clock.getNow().getTime() / MILLISECONDS_PER_MINUTE);
       const document = await getCachedDocument(
         JSON.stringify([id, rowVersion, epochMinute, query]),
-        async () => render(await loadOutletContent(context, id), query),
+        async () => {
+          const content = await loadOutletContent(context, id);
+          const organization = translateUnnamedMosque(content.organization, query.language);
+          return render({ ...content, organization }, query);
+        },
       );
       sendCachedDocument(request, response.type(contentType), document);
     };

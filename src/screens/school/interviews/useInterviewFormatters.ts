@@ -1,4 +1,5 @@
 import type { CalendarDate, InterviewTime } from '@riwaq/core';
+import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useNow';
@@ -13,12 +14,13 @@ interface InterviewFormatters {
 }
 
 export function useInterviewFormatters(organizationId: string): InterviewFormatters {
+  const { t } = useTranslation();
   const { formatTime, formatInstant, formatRelativeDate } = useFormatters();
   const { timeZone } = useMembership(organizationId);
   const today = useToday(timeZone);
   return {
     formatTimeRange: ({ startTime, endTime }) =>
-      `${formatTime(startTime)} – ${formatTime(endTime)}`,
+      t('schedule.range', { start: formatTime(startTime), end: formatTime(endTime) }),
     formatStart: ({ startsAt }) => formatInstant(startsAt, timeZone),
     formatDay: date => formatRelativeDate(date, today, 'weekdayDayMonth'),
   };

@@ -18,7 +18,7 @@ export function VerdictCard({ verdict, children }: VerdictCardProps): ReactNode 
   const { studentName, graduationYear, text } = verdict;
   return (
     <Card accessibilityLabel={studentName}>
-      <Column gap={0}>
+      <Column gap={0} align="flex-start">
         <Icon name="format-quote-open" size={32} color="primary" />
         <AppText selectable variant="heading" weight="medium">
           {text}

@@ -9,6 +9,7 @@ import {
   listDates,
   OUTLET_TEXTS,
   resolvePrayerDay,
+  translateUnnamedMosque,
   type CongregationSummary,
   type DateRange,
   type OrganizationSummary,
@@ -84,7 +85,7 @@ export function renderMonthPdf({
   options,
 }: MonthPdfInput): Promise<Buffer> {
   const { language } = options;
-  const { name, address, timetable } = organization;
+  const { name, address, timetable } = translateUnnamedMosque(organization, language);
   const days = listDates(month).map(date => resolvePrayerDay(timetable, date));
   const congregations = listCongregationSummaries(days, language).slice(0, MAX_CONGREGATION_COUNT);
   const heading = `${OUTLET_TEXTS[language].prayerTimes} · ${formatCalendarDate(month.startDate, 'monthYear', language)}`;
