@@ -32,7 +32,10 @@ export function listStudentInvitations(
   );
 }
 
-/** Each guardian address, with its active children for whom it has no link or usable invitation. */
+/**
+ * Each guardian address, with the active children to whom it was never given access. Access that an
+ * admin removed or revoked counts as given, so that a bulk invitation cannot restore it.
+ */
 export function listUninvitedGuardians(
   database: Database,
   organizationId: string,
@@ -51,10 +54,14 @@ export function listUninvitedGuardians(
        SELECT email, student_id FROM student_links JOIN users ON users.id = user_id
        WHERE organization_id = $1
        EXCEPT
-       SELECT email, student_id FROM invitations JOIN invitation_students ON invitation_id = id
-       WHERE invitations.organization_id = $1
-         -- An accepted invitation with no link means that an admin removed the access.
-         AND (status = 'accepted' OR (status = 'open' AND expires_at > $2))
+       SELECT unnest(ARRAY[invitations.email, users.email]), student_id
+       FROM invitations
+       JOIN invitation_students ON invitation_id = invitations.id
+       LEFT JOIN users ON users.id = redeemer_id
+       WHERE invitations.organization_id = $1 AND (status <> 'open' OR expires_at > $2)
+       EXCEPT
+       SELECT email, student_id FROM applications JOIN users ON users.id = applicant_id
+       WHERE organization_id = $1 AND status = 'accepted'
      ) AS uninvited
      GROUP BY email`,
     [organizationId, now],

@@ -2,6 +2,7 @@ import type { StudentAccountKey, StudentInvitationInput } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import type { OrganizationAccess } from '../../http/authorization';
+import { revokeInvitationsToUser } from '../team/invitationQueries';
 import { createInvitations } from '../team/invitationService';
 import {
   deleteStudentLink,
@@ -41,6 +42,7 @@ export async function unlinkAccount(
   organizationId: string,
   key: StudentAccountKey,
 ): Promise<void> {
+  await revokeInvitationsToUser(client, organizationId, key);
   await deleteStudentLink(client, organizationId, key);
   await deleteUnlinkedMemberships(client, organizationId, [key.userId]);
 }

@@ -3,6 +3,7 @@ import type {
   InvitationInput,
   InvitationStatus,
   ReceivedInvitation,
+  Role,
 } from '@riwaq/core';
 import {
   executeStatement,
@@ -187,5 +188,23 @@ export async function revokeAdminInvitationsByInviter(
      WHERE organization_id = $1 AND inviter_id = $2 AND status = 'open'
        AND role IN ('mosque_admin', 'school_admin')`,
     [organizationId, inviterId],
+  );
+}
+
+/** With `studentId`, revokes only the invitations that would link the user to that student. */
+export async function revokeInvitationsToUser(
+  database: Database,
+  organizationId: string,
+  { userId, role, studentId }: { userId: string; role: Role; studentId?: string },
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE invitations SET status = 'revoked'
+     WHERE organization_id = $1 AND role = $3 AND status IN ('open', 'redeemed')
+       AND (redeemer_id = $2 OR email = (SELECT email FROM users WHERE id = $2))
+       AND ($4::uuid IS NULL OR id IN (
+         SELECT invitation_id FROM invitation_students WHERE student_id = $4
+       ))`,
+    [organizationId, userId, role, studentId],
   );
 }

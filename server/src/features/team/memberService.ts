@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { ConflictError } from '../../http/httpErrors';
 import { cancelInterviewsOfTeacher } from '../interviews/statusService';
 import { lockOrganization } from '../organizations/lockOrganization';
-import { revokeAdminInvitationsByInviter } from './invitationQueries';
+import { revokeAdminInvitationsByInviter, revokeInvitationsToUser } from './invitationQueries';
 import { deleteMembership, listAdminIds } from './memberQueries';
 
 export async function removeMemberRole(
@@ -16,6 +16,7 @@ export async function removeMemberRole(
   // Without the lock, two admins could remove each other at the same time.
   await lockOrganization(client, organizationId);
   const hadRole = await deleteMembership(client, organizationId, userId, role);
+  await revokeInvitationsToUser(client, organizationId, { userId, role });
   if (role === 'teacher') {
     await cancelInterviewsOfTeacher(client, organizationId, userId, now);
   }

@@ -85,6 +85,16 @@ describe('an emailed invitation', () => {
     expect(server.listEmails('once@example.org')).toHaveLength(1);
   });
 
+  it('is revoked when its recipient loses the role that another invitation gave', async () => {
+    const school = await createSchool();
+    const teacher = await createMember(server, school.id, 'teacher');
+    const unusedCode = await sendEmailedCode(school, teacher.email);
+
+    await school.admin.delete(`${school.teamPath}/members/${teacher.id}/teacher`);
+
+    expect((await redeemCode(teacher, unusedCode)).body.error?.code).toBe('INVITATION_REVOKED');
+  });
+
   it('does not restore a role that was removed', async () => {
     const school = await createSchool();
     const user = await createUser(server);
