@@ -51,10 +51,6 @@ export async function updateUserEmail(
   return rowCount > 0;
 }
 
-export async function deleteEmailTokens(database: Database, userId: string): Promise<void> {
-  await executeStatement(database, 'DELETE FROM email_tokens WHERE user_id = $1', [userId]);
-}
-
 /** Sorted, so that concurrent transactions lock the organizations in the same order. */
 export async function listAdministeredOrganizationIds(
   database: Database,

@@ -125,6 +125,19 @@ export function consumeEmailToken(
   );
 }
 
+/** Without `purpose`, deletes the user's tokens for every purpose. */
+export async function deleteEmailTokens(
+  database: Database,
+  userId: string,
+  purpose?: EmailTokenPurpose,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'DELETE FROM email_tokens WHERE user_id = $1 AND purpose = coalesce($2, purpose)',
+    [userId, purpose],
+  );
+}
+
 export async function deleteExpiredAuthRecords(database: Database, now: Date): Promise<void> {
   await executeStatement(database, 'DELETE FROM sessions WHERE expires_at <= $1', [now]);
   await executeStatement(database, 'DELETE FROM email_tokens WHERE expires_at <= $1', [now]);
