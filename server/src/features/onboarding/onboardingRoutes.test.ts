@@ -68,6 +68,14 @@ describe('a registration', () => {
     ]);
   });
 
+  it('is refused with a time zone that PostgreSQL does not know', async () => {
+    const applicant = await createUser(server);
+
+    await applicant
+      .put(`/registrations/${randomUUID()}`, { ...REGISTRATION, timeZone: 'US/Pacific-New' })
+      .expect(400);
+  });
+
   it('starts with the calculation method of its country', async () => {
     const { applicant, path } = await registerMosque();
 

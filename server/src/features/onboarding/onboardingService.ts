@@ -10,6 +10,7 @@ import { ConflictError, NotFoundError } from '../../http/httpErrors';
 import { lockUser } from '../auth/userQueries';
 import { getNearestCity } from '../cities/cityService';
 import { createSlug } from '../finder/createSlug';
+import { assertTimeZoneSupported } from '../organizations/assertTimeZoneSupported';
 import { insertMembership } from '../organizations/membershipQueries';
 import { listAdminIds } from '../team/memberQueries';
 import { deleteOrganization, insertPendingOrganization, lockListing } from './listingQueries';
@@ -50,6 +51,7 @@ export async function registerOrganization(
   if (isReplay) {
     return;
   }
+  await assertTimeZoneSupported(client, registration.timeZone);
   const { countryCode } = await getNearestCity(position, 'en');
   await insertPendingOrganization(client, {
     ...registration,

@@ -9,6 +9,7 @@ import type { Router } from 'express';
 import { runInTransaction } from '../../database/queries';
 import { requireRole } from '../../http/authorization';
 import type { ServerContext } from '../../serverContext';
+import { assertTimeZoneSupported } from '../organizations/assertTimeZoneSupported';
 import { lockOrganization } from '../organizations/lockOrganization';
 import {
   getPortalOverview,
@@ -27,7 +28,9 @@ export function registerProfileRoutes(router: Router, context: ServerContext): v
 
   router.put(PROFILE_PATHS.profile, async (request, response) => {
     const { organizationId } = await requireRole(context, request, ADMIN_ROLES);
-    await updateProfile(pool, organizationId, organizationProfileSchema.parse(request.body));
+    const profile = organizationProfileSchema.parse(request.body);
+    await assertTimeZoneSupported(pool, profile.timeZone);
+    await updateProfile(pool, organizationId, profile);
     response.sendStatus(204);
   });
 
