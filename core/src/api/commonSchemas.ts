@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { toLatinDigits } from '../locale/toLatinDigits';
 import { isValidTimeZone } from '../time/zonedTime';
 
-export const idSchema = z.uuid('required');
+/** In lower case, as PostgreSQL returns it, so that two ids compare correctly as strings. */
+export const idSchema = z.uuid('required').toLowerCase();
 
 /** The bounds are those of the Umm al-Qura table behind Hijri dates. */
 export const calendarDateSchema = z.iso

@@ -20,7 +20,7 @@ export const sectionAttendanceQuerySchema = dateRangeSchema.safeExtend({
 export type SectionAttendanceQuery = z.infer<typeof sectionAttendanceQuerySchema>;
 
 const attendanceEntrySchema = z.object({
-  studentId: idSchema.toLowerCase(),
+  studentId: idSchema,
   status: z.enum(ATTENDANCE_STATUSES),
   baseVersion: idSchema.nullable(),
 });

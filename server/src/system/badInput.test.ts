@@ -133,6 +133,20 @@ it.each([
   expect(response).toMatchObject({ status, body: { error: { code } } });
 });
 
+it('treats an id in capitals as the same id', async () => {
+  const { body } = await school.admin.put(`/me/blocks/${school.admin.id.toUpperCase()}`);
+
+  expect(body.error.code).toBe('CANNOT_BLOCK_SELF');
+});
+
+it('refuses a date range above 400 days', async () => {
+  const range = { startDate: '2027-01-01', endDate: '2028-02-05' };
+
+  const { body } = await school.admin.get(`${school.path}/prayer-timetable`, range);
+
+  expect(body.error.details.issues).toEqual([{ path: 'endDate', messageKey: 'rangeTooLong' }]);
+});
+
 it('refuses a path that is not valid percent-encoding', async () => {
   await server.guest.get('/events/%E0%A4%A').expect(400);
 });
