@@ -6,6 +6,7 @@ import { createServer } from 'node:http';
 import { promisify } from 'node:util';
 import { createServer as createViteServer } from 'vite';
 import { createApp } from '../../server/src/createApp';
+import { createLogger } from '../../server/src/createLogger';
 import { createSmtpMailer } from '../../server/src/email/mailer';
 import { exitWithError } from '../../server/src/exitWithError';
 import { startWorker } from '../../server/src/jobs/worker';
@@ -38,7 +39,7 @@ async function main(): Promise<void> {
   const { smtpUrl, inboxUrl } = await startMailCatcher();
   const context = createDevContext(DEV_DATABASE_URL, {
     clock: systemClock,
-    mailer: createSmtpMailer(smtpUrl, DEV_SENDER_ADDRESS),
+    mailer: createSmtpMailer(smtpUrl, DEV_SENDER_ADDRESS, createLogger('error')),
     publicUrl,
   });
   await startWorker(context);

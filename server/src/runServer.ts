@@ -61,7 +61,7 @@ export async function runServer(clock: Clock): Promise<void> {
     pool: createPool(settings.DATABASE_URL, logger, REQUEST_POOL_TIMEOUTS),
     clock,
     logger,
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.EMAIL_FROM),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.EMAIL_FROM, logger),
     pushGateway: null,
     publicUrl: settings.PUBLIC_URL,
     storeClients: createStoreClients(),

@@ -3,6 +3,7 @@ import express, { Router } from 'express';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from '../../../server/src/createApp';
+import { createLogger } from '../../../server/src/createLogger';
 import { closePool } from '../../../server/src/database/pool';
 import { createSmtpMailer } from '../../../server/src/email/mailer';
 import { findUserByEmail } from '../../../server/src/features/auth/userQueries';
@@ -28,7 +29,7 @@ async function serveOneTest(): Promise<void> {
   const clock = createFakeClock();
   const context = createDevContext(databaseUrl, {
     clock,
-    mailer: createSmtpMailer(catcher.smtpUrl, DEV_SENDER_ADDRESS),
+    mailer: createSmtpMailer(catcher.smtpUrl, DEV_SENDER_ADDRESS, createLogger('error')),
     publicUrl: `http://localhost:${port}`,
   });
 

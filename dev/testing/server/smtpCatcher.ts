@@ -13,6 +13,8 @@ export interface SmtpCatcher {
   emails: CaughtEmail[];
   /** Runs after each email is caught, before its sender gets the reply. */
   onEmail?: () => Promise<void>;
+  /** While set, every recipient is refused with this reply. */
+  recipientRefusal?: { responseCode: number; message: string };
   /** Listens on the same port each time. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -31,6 +33,9 @@ export async function createSmtpCatcher(): Promise<SmtpCatcher> {
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
+        onRcptTo(_address, _session, onDone) {
+          onDone(catcher.recipientRefusal && Object.assign(new Error(), catcher.recipientRefusal));
+        },
         onData(stream, { envelope }, onDone) {
           simpleParser(stream).then(async ({ subject = '', text = '' }) => {
             emails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));

@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import type { Logger } from 'pino';
 
 export interface Email {
   to: string;
@@ -16,13 +17,22 @@ export interface Mailer {
   close(): void;
 }
 
-/** A 5xx reply to AUTH or MAIL FROM is a fault in the settings, not in this email. */
-function isPermanentRejection(error: unknown): boolean {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+interface SmtpError {
+  command?: string;
+  response?: string;
+  responseCode?: number;
 }
 
-export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
+/** "530 Authentication required", or a policy status such as "554 5.7.1 Relay access denied". */
+const ACCESS_DENIED_PATTERN = /^(530|\d{3}[ -]5\.7\.)/;
+
+/** A 5xx reply that refuses the sender is a fault in the settings, not in this email. */
+function isPermanentRejection({ command, response = '', responseCode = 0 }: SmtpError): boolean {
+  const isRecipientRefused = command === 'RCPT TO' && !ACCESS_DENIED_PATTERN.test(response);
+  return responseCode >= 500 && (isRecipientRefused || command === 'DATA');
+}
+
+export function createSmtpMailer(smtpUrl: string, fromAddress: string, logger: Logger): Mailer {
   const pooledUrl = new URL(smtpUrl);
   pooledUrl.searchParams.set('pool', 'true');
   const transport = nodemailer.createTransport(pooledUrl.href);
@@ -33,7 +43,8 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
         await transport.sendMail({ ...email, from: { name: senderName, address: fromAddress } });
         return 'sent';
       } catch (error) {
-        if (isPermanentRejection(error)) {
+        if (isPermanentRejection(error as SmtpError)) {
+          logger.warn({ error }, 'Email rejected by the mail server');
           return 'rejected';
         }
         throw error;

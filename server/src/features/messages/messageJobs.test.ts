@@ -9,6 +9,7 @@ import {
 import { createFollower, sendTestMessage } from '../../../../dev/testing/server/messageBuilders';
 import { createSmtpCatcher } from '../../../../dev/testing/server/smtpCatcher';
 import { createTestClient, setUpTestServer } from '../../../../dev/testing/server/testServer';
+import { createLogger } from '../../createLogger';
 import { createSmtpMailer, type Mailer } from '../../email/mailer';
 import { createWorkerOptions } from '../../jobs/worker';
 import type { ServerContext } from '../../serverContext';
@@ -41,7 +42,7 @@ function createMailerSpy(sendEmail: Mailer['sendEmail'] = async () => 'sent') {
 
 async function startSmtpServer() {
   const catcher = await createSmtpCatcher();
-  const mailer = createSmtpMailer(catcher.smtpUrl, 'notices@riwaq.test');
+  const mailer = createSmtpMailer(catcher.smtpUrl, 'notices@riwaq.test', createLogger('error'));
   onTestFinished(() => catcher.stop());
   onTestFinished(() => mailer.close());
   await catcher.start();
