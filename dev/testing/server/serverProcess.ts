@@ -45,13 +45,8 @@ export function spawnServer(
   };
 }
 
-/** Starts the production API and worker in a child process, on a free loopback port. */
-export async function startServerProcess(
-  databaseUrl: string,
-  smtpUrl: string,
-  isoTime?: string,
-): Promise<ServerProcess> {
-  const settings = {
+export function createServerSettings(databaseUrl: string, smtpUrl: string): NodeJS.ProcessEnv {
+  return {
     DATABASE_URL: databaseUrl,
     PGAPPNAME: SERVER_APPLICATION_NAME,
     PUBLIC_URL: 'https://riwaq.test',
@@ -61,7 +56,15 @@ export async function startServerProcess(
     HOST: LOOPBACK_ADDRESS,
     PORT: '0',
   };
-  const child = spawnServer(settings, isoTime);
+}
+
+/** Starts the production API and worker in a child process, on a free loopback port. */
+export async function startServerProcess(
+  databaseUrl: string,
+  smtpUrl: string,
+  isoTime?: string,
+): Promise<ServerProcess> {
+  const child = spawnServer(createServerSettings(databaseUrl, smtpUrl), isoTime);
   const findPort = (): string | undefined => /"port":(\d+)\}/.exec(child.getOutput())?.[1];
   async function killProcess(): Promise<void> {
     child.sendSignal('SIGKILL');

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/testing/server/databaseFaults';
 import { createFollower, sendTestMessage } from '../../../dev/testing/server/messageBuilders';
 import {
+  createServerSettings,
   spawnServer,
   startServerProcess,
   waitUntil,
@@ -38,6 +39,18 @@ it('refuses to start without its secrets, and names them', async () => {
 
   expect(await child.exitCode).toBe(1);
   expect(child.getOutput()).toMatch(/DATABASE_URL \(not set\).*TOKEN_SECRET \(not set\).*SMTP_URL/);
+});
+
+it('refuses to start on a database that holds the dev seed', async () => {
+  await server.pool.query(`INSERT INTO production_blockers VALUES ('it holds test logins')`);
+  onTestFinished(() => server.pool.query('DELETE FROM production_blockers'));
+
+  const child = spawnServer(
+    createServerSettings(server.databaseUrl, (await createSmtpCatcher()).smtpUrl),
+  );
+
+  expect(await child.exitCode).toBe(1);
+  expect(child.getOutput()).toContain('cannot be used in production: it holds test logins');
 });
 
 it('finishes a keep-alive request in flight and exits after a repeated SIGTERM', async () => {

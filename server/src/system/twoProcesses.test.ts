@@ -163,6 +163,18 @@ describe('two API processes', () => {
     expect(await Promise.all([0, 1].map(getUpcomingTime))).toEqual(['05:10', '05:10']);
   });
 
+  it('log no value of a row that the database refuses', async () => {
+    await server.pool.query(`ALTER TABLE users ADD CONSTRAINT fault CHECK (name <> 'Sumayya')`);
+
+    await createClient(1)
+      .post('/auth/signup')
+      .send({ name: 'Sumayya', email: 'sumayya@example.org', password: 'correct-horse' })
+      .expect(500);
+
+    await waitUntil(() => processes[1].getOutput().includes('violates check constraint'));
+    expect(processes[1].getOutput()).not.toMatch(/sumayya|\$argon2/i);
+  });
+
   it('log no token, password, position or child’s name', async () => {
     const client = createClient(0);
     const password = 'correct-horse-battery';
