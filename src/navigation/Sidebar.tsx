@@ -1,3 +1,4 @@
+import { useLinkBuilder } from '@react-navigation/native';
 import type { Membership } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useActiveMembership, useIsSignedIn } from '../hooks/useCurrentUser';
 import { MembershipSwitcher } from '../screens/portal/MembershipSwitcher';
 import { usePortalGroups, useTabItems, type NavigationItem } from './navigationItems';
 import { findRoute, type NamedRoute } from './routeRegistry';
-import type { OrganizationParams } from './routeTypes';
+import { isTabName, type OrganizationParams } from './routeTypes';
 import { SidebarLink } from './SidebarLink';
 import { SidebarScrollView } from './SidebarScrollView';
 
@@ -85,8 +86,11 @@ function AccountLink(): ReactNode {
   );
 }
 
-function GuestLinks(): ReactNode {
+function GuestLinks({ focusedRoute: { name, params } }: { focusedRoute: FocusedRoute }): ReactNode {
   const { t } = useTranslation();
+  const { buildHref } = useLinkBuilder();
+  // From a tab, signing in leads to Home. From any other page, it returns to that page.
+  const signInParams = isTabName(name) ? undefined : { next: buildHref(name, params) };
   return (
     <Row>
       <Button
@@ -94,7 +98,7 @@ function GuestLinks(): ReactNode {
         variant="tinted"
         icon="login"
         label={t('auth.signIn')}
-        to={{ screen: 'SignIn' }}
+        to={{ screen: 'SignIn', params: signInParams }}
       />
       <IconButton icon="cog-outline" label={t('navigation.settings')} to={{ screen: 'Account' }} />
     </Row>
@@ -135,7 +139,7 @@ export function Sidebar({ focusedRoute }: { focusedRoute: FocusedRoute }): React
           );
         })}
       </SidebarScrollView>
-      {isSignedIn ? <AccountLink /> : <GuestLinks />}
+      {isSignedIn ? <AccountLink /> : <GuestLinks focusedRoute={focusedRoute} />}
     </View>
   );
 }

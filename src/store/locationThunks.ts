@@ -1,4 +1,4 @@
-import { calculateDistanceKm, type City } from '@riwaq/core';
+import { calculateDistanceKm } from '@riwaq/core';
 import type { LocationResult } from '../platform/locationProvider';
 import { positionChanged } from './locationSlice';
 import type { AppThunk } from './storeTypes';
@@ -34,13 +34,4 @@ export function refreshDevicePosition(): AppThunk {
       await dispatch(locateDevice());
     }
   };
-}
-
-export function chooseCity({
-  latitude,
-  longitude,
-  timeZone,
-  name,
-}: City): ReturnType<typeof positionChanged> {
-  return positionChanged({ latitude, longitude, timeZone, cityName: name });
 }

@@ -2,11 +2,11 @@ import { combineReducers, createAction, type UnknownAction } from '@reduxjs/tool
 import { baseApi } from '../services/baseApi';
 import { attendanceSlice } from './attendanceSlice';
 import { connectionSlice } from './connectionSlice';
+import { deferredActionSlice } from './deferredActionSlice';
 import { familySlice } from './familySlice';
 import { locationSlice } from './locationSlice';
 import { quranSlice } from './quranSlice';
 import { noticeDraftsSlice } from './noticeDraftsSlice';
-import { pendingFollowSlice } from './pendingFollowSlice';
 import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -31,8 +31,8 @@ const combinedReducer = combineReducers({
   ...PERSISTED_REDUCERS,
   api: baseApi.reducer,
   connection: connectionSlice.reducer,
+  deferredAction: deferredActionSlice.reducer,
   family: familySlice.reducer,
-  pendingFollow: pendingFollowSlice.reducer,
   writeQueue: writeQueueSlice.reducer,
 });
 

@@ -15,6 +15,9 @@ import { getDisplayedPrayer } from './getDisplayedPrayer';
 
 const PROGRESS_COLORS = { past: 'secondary', next: 'onPrimary', later: 'text' } as const;
 
+/** Five columns do not fit a phone at a larger size. PrayerDayTable shows the times larger. */
+const MAX_FONT_SCALE = 1.25;
+
 interface PrayerColumnsProps {
   schedule: PrayerSchedule;
   /** Adds icons and marks the next prayer. */
@@ -43,6 +46,7 @@ function PrayerColumn({
       style={[isProminent && styles.prominent, progress === 'next' && styles.next]}
     >
       <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         variant="caption"
         weight={isProminent ? 'semibold' : 'medium'}
         color={isProminent ? color : detailColor}
@@ -51,6 +55,7 @@ function PrayerColumn({
       </AppText>
       {isProminent && <Icon name={PRAYER_ICONS[name]} size={21} color={color} />}
       <TimeText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         isDayPeriodHidden={isCompact}
         weight="bold"
         color={color}
@@ -59,6 +64,7 @@ function PrayerColumn({
       />
       {iqamah && (
         <TimeText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           isDayPeriodHidden={isCompact}
           variant="caption"
           color={detailColor}

@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
 import { Section } from '../../components/layout/Section';
 import { COLOR_THEME_NAMES } from '../../constants/colorThemes';
+import { useFittingColumnCount } from '../../hooks/useFittingColumnCount';
 import { settingsChanged } from '../../store/settingsSlice';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 import { ColorThemeOption } from './ColorThemeOption';
@@ -15,6 +16,7 @@ export function AppearanceSection(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const colorScheme = useAppSelector(state => state.settings.colorScheme);
+  const columnCount = useFittingColumnCount(80, COLOR_THEME_NAMES.length);
   return (
     <Section title={t('account.appearance.title')}>
       <Card padding={12}>
@@ -27,7 +29,7 @@ export function AppearanceSection(): ReactNode {
           value={colorScheme}
           onChange={value => dispatch(settingsChanged({ colorScheme: value }))}
         />
-        <Grid columnCount={COLOR_THEME_NAMES.length} gap={4}>
+        <Grid columnCount={columnCount} gap={4}>
           {COLOR_THEME_NAMES.map(themeName => (
             <ColorThemeOption key={themeName} themeName={themeName} />
           ))}

@@ -11,15 +11,19 @@ import { AppText } from '../../components/common/AppText';
 import { Column } from '../../components/layout/Flex';
 import { RADII } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsWide } from '../../hooks/useIsWide';
 import { joinDetails } from '../../utils/joinDetails';
 
 /** The method shifts dawn and dusk by minutes, which is too little to matter for a picture. */
 const SKY_CALCULATION: CalculationSettings = { method: 'MuslimWorldLeague', asrSchool: 'standard' };
 
 /** The event's title on the sky of the hour at which it starts. */
-export function EventBanner({ event }: { event: CommunityEvent }): ReactNode {
-  const isWide = useIsWide();
+export function EventBanner({
+  event,
+  isLarge = false,
+}: {
+  event: CommunityEvent;
+  isLarge?: boolean;
+}): ReactNode {
   const { formatInstant } = useFormatters();
   const period = getSkyPeriod(
     createCalculatedTimetable(event, SKY_CALCULATION),
@@ -27,12 +31,18 @@ export function EventBanner({ event }: { event: CommunityEvent }): ReactNode {
   );
 
   return (
-    <Column gap={4} style={[styles.banner, isWide && styles.wideBanner]}>
-      <SkyBackground period={period} maxSkylineScale={isWide ? 0.8 : 0.62} />
-      <AppText variant="caption" weight="bold" color="onSky">
+    <Column gap={4} style={[styles.banner, isLarge && styles.largeBanner]}>
+      <SkyBackground period={period} maxSkylineScale={isLarge ? 1.3 : 0.62} />
+      <AppText variant={isLarge ? 'body' : 'caption'} weight="bold" color="onSky">
         {joinDetails(formatInstant(event.startsAt, event.timeZone), event.organizationName)}
       </AppText>
-      <AppText role="heading" aria-level={2} variant="title" color="onSky">
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="title"
+        color="onSky"
+        style={isLarge && styles.largeTitle}
+      >
         {event.title}
       </AppText>
     </Column>
@@ -41,5 +51,6 @@ export function EventBanner({ event }: { event: CommunityEvent }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { padding: 20, paddingBottom: 104, borderRadius: RADII.sheet, overflow: 'hidden' },
-  wideBanner: { padding: 24, paddingBottom: 120 },
+  largeBanner: { minHeight: 260, padding: 32, paddingEnd: 320 },
+  largeTitle: { fontSize: 36, lineHeight: 46 },
 });

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/common/Notice';
+import { Column } from '../../components/layout/Flex';
+import { Grid } from '../../components/layout/Grid';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { Section } from '../../components/layout/Section';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
@@ -16,7 +18,15 @@ import { EventFacts } from './EventFacts';
 import { EVENT_STATUS_TONES } from './EventStatusLabel';
 import { useEvent } from './useEventQueries';
 
-function EventContent({ event }: { event: CommunityEvent }): ReactNode {
+interface EventLayoutProps {
+  /** Puts the actions and facts beside the description. */
+  hasTwoColumns?: boolean;
+}
+
+function EventContent({
+  event,
+  hasTwoColumns,
+}: EventLayoutProps & { event: CommunityEvent }): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const now = useNow();
@@ -24,24 +34,33 @@ function EventContent({ event }: { event: CommunityEvent }): ReactNode {
 
   return (
     <>
-      <EventBanner event={event} />
+      <EventBanner event={event} isLarge={hasTwoColumns} />
       {status !== 'upcoming' && (
         <Notice tone={EVENT_STATUS_TONES[status]} message={t(`events.notices.${status}`)} />
       )}
-      <EventActions event={event} />
-      <EventFacts event={event} />
-      {event.description ? (
-        <Section title={t('events.about')}>
-          <AppText selectable>{event.description}</AppText>
-        </Section>
-      ) : null}
-      {isSignedIn && isEventActive(event, now) && <EventCarpoolsSection event={event} />}
+      <Grid columnCount={hasTwoColumns ? 2 : 1} gap={hasTwoColumns ? 24 : 12}>
+        <Column>
+          <EventActions event={event} />
+          <EventFacts event={event} />
+        </Column>
+        <Column>
+          {event.description ? (
+            <Section title={t('events.about')}>
+              <AppText selectable>{event.description}</AppText>
+            </Section>
+          ) : null}
+          {isSignedIn && isEventActive(event, now) && <EventCarpoolsSection event={event} />}
+        </Column>
+      </Grid>
     </>
   );
 }
 
 /** Scrolls by itself: it fills a screen on a phone and a pane when wide. */
-export function EventDetail({ eventId }: { eventId: string }): ReactNode {
+export function EventDetail({
+  eventId,
+  hasTwoColumns,
+}: EventLayoutProps & { eventId: string }): ReactNode {
   const query = useEvent(eventId);
   const placeholder = (
     <LoadingPlaceholder>
@@ -53,7 +72,7 @@ export function EventDetail({ eventId }: { eventId: string }): ReactNode {
   return (
     <ScrollArea onRefresh={query.refetch}>
       <QueryView query={query} placeholder={placeholder}>
-        {event => <EventContent event={event} />}
+        {event => <EventContent event={event} hasTwoColumns={hasTwoColumns} />}
       </QueryView>
     </ScrollArea>
   );

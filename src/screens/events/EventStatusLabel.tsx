@@ -15,7 +15,7 @@ export const EVENT_STATUS_TONES: Record<EventStatus, Tone> = {
 export function EventStatusLabel({ status }: { status: EventStatus }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row>
+    <Row style={{ marginVertical: 2 }}>
       <StatusLabel label={t(`events.statuses.${status}`)} tone={EVENT_STATUS_TONES[status]} />
     </Row>
   );

@@ -1,4 +1,4 @@
-import type { CommunityEvent } from '@riwaq/core';
+import { isEventActive, type CommunityEvent } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { usePagingProps } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useNow } from '../../hooks/useNow';
 import { useListBookmarkedEventsQuery } from '../../services/eventsApi';
 import { EventBanner } from './EventBanner';
 import { EventBrowser } from './EventBrowser';
@@ -20,11 +21,12 @@ import { useTodayEvents } from './useEventQueries';
 const LIST_NAMES = ['today', 'nearby', 'bookmarks'] as const;
 type ListName = (typeof LIST_NAMES)[number];
 
-/** The event with the most interest. */
+/** The event with the most interest that is neither cancelled nor over. */
 function FeaturedEvent({ events }: { events: readonly CommunityEvent[] }): ReactNode {
-  const [event] = [...events].sort(
-    (first, second) => second.interestedCount - first.interestedCount,
-  );
+  const now = useNow();
+  const [event] = events
+    .filter(candidate => isEventActive(candidate, now))
+    .sort((first, second) => second.interestedCount - first.interestedCount);
   return event ? (
     <AnimatedPressable
       pressedScale={0.98}

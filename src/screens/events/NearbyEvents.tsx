@@ -21,7 +21,9 @@ function NearbyEventList({ position }: { position: UserPosition }): ReactNode {
   const { t } = useTranslation();
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [isChangingLocation, setIsChangingLocation] = useState(false);
-  const query = useNearbyEvents(position, radiusKm);
+  const [searchCenter, setSearchCenter] = useState<UserPosition | null>(null);
+  const center = searchCenter ?? position;
+  const query = useNearbyEvents(center, radiusKm);
   const pagingProps = usePagingProps(query);
   const widerRadiusKm = FINDER_RADII_KM.find(distance => distance > radiusKm);
 
@@ -47,7 +49,7 @@ function NearbyEventList({ position }: { position: UserPosition }): ReactNode {
         <Chip
           role="button"
           icon="map-marker-outline"
-          label={position.cityName ?? t('events.nearby.myLocation')}
+          label={center.cityName ?? t('events.nearby.myLocation')}
           onPress={() => setIsChangingLocation(true)}
         />
         <FilterChip<number>
@@ -63,7 +65,12 @@ function NearbyEventList({ position }: { position: UserPosition }): ReactNode {
       <QueryView query={query}>
         {() => <EventBrowser {...pagingProps} emptyState={emptyState} />}
       </QueryView>
-      {isChangingLocation && <ChangeLocationSheet onClose={() => setIsChangingLocation(false)} />}
+      {isChangingLocation && (
+        <ChangeLocationSheet
+          onSearchCenterChange={setSearchCenter}
+          onClose={() => setIsChangingLocation(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import type { CommunityEvent, EventMarkKind } from '@riwaq/core';
-import { useIsSignedIn } from '../../hooks/useCurrentUser';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { useWrite } from '../../hooks/useWrite';
-import { useOpenSignIn } from '../../navigation/useAppNavigation';
 import { setEventMark } from '../../services/eventsApi';
 
-/** For a guest, the returned function opens sign-in instead. */
 export function useToggleEventMark(event: CommunityEvent, kind: EventMarkKind): () => unknown {
   const sendWrite = useWrite();
-  const isSignedIn = useIsSignedIn();
-  const openSignIn = useOpenSignIn();
   const isMarked = kind === 'bookmark' ? event.isBookmarked : event.isInterested;
-  return () => (isSignedIn ? sendWrite(setEventMark(event, kind, !isMarked)) : openSignIn());
+  // A guest may sign in to an account that already has the mark.
+  const addMark = useSignedInAction(`${kind}:${event.id}`, () =>
+    isMarked ? undefined : sendWrite(setEventMark(event, kind, true)),
+  );
+  return isMarked ? () => sendWrite(setEventMark(event, kind, false)) : addMark;
 }

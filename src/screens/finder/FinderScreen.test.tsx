@@ -16,6 +16,15 @@ const CALCULATED_MAGHRIB = {
   isCalculated: true,
 };
 
+const LEEDS = {
+  id: 1,
+  name: 'Leeds',
+  countryName: 'United Kingdom',
+  latitude: 53.8,
+  longitude: -1.55,
+  timeZone: 'Europe/London',
+};
+
 function createFinderApp(fixtures = { isGuest: true }) {
   const app = createTestApp(fixtures);
   const listResults = jest.fn(() => [buildFinderResult()]);
@@ -165,16 +174,7 @@ describe('location', () => {
   it.each(['denied', 'unavailable'])('comes from a city when it is %s', async status => {
     const app = createFinderApp();
     app.services.location.setResult({ status });
-    app.server.addRoute('GET', CITY_PATHS.search, () => [
-      {
-        id: 1,
-        name: 'Leeds',
-        countryName: 'United Kingdom',
-        latitude: 53.8,
-        longitude: -1.55,
-        timeZone: 'Europe/London',
-      },
-    ]);
+    app.server.addRoute('GET', CITY_PATHS.search, () => [LEEDS]);
     await app.openPath('/mosques');
     await pressUniqueControl('button', 'Use my location');
     await screen.findByText(/Choose a city instead/);
@@ -184,6 +184,19 @@ describe('location', () => {
     await pressUniqueControl('button', /Leeds/);
 
     await waitForSearch(app, { latitude: 53.8, longitude: -1.55 });
+  });
+
+  it('stays the device’s when another city is searched', async () => {
+    const app = createFinderApp();
+    app.server.addRoute('GET', CITY_PATHS.search, () => [LEEDS]);
+    await app.openPath('/mosques');
+
+    await pressUniqueControl('button', 'Change location');
+    fireEvent.changeText(screen.getByLabelText('Search for a city'), 'leeds');
+    await pressUniqueControl('button', /Leeds/);
+
+    await waitForSearch(app, { latitude: 53.8 });
+    expect(await app.services.storage.getItem('state.location')).toContain('"cityName":null');
   });
 });
 

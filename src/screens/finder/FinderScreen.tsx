@@ -22,7 +22,9 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [selectedId, setSelectedId] = useState<string>();
   const [detent, setDetent] = useState<SheetDetent>('half');
-  const { query, results, totalCount } = useFinderResults(position, filters);
+  const [searchCenter, setSearchCenter] = useState<UserPosition | null>(null);
+  const center = searchCenter ?? position;
+  const { query, results, totalCount } = useFinderResults(center, filters);
   const selectedResult = results.find(result => result.id === selectedId);
 
   function changeFilters(changes: Partial<FinderFilters>): void {
@@ -45,8 +47,8 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
 
   const filterProps = { filters, onChange: changeFilters };
   const layoutProps: FinderLayoutProps = {
-    toolbar: <FinderToolbar {...filterProps} />,
-    header: <ResultsHeader {...filterProps} totalCount={totalCount} cityName={position.cityName} />,
+    toolbar: <FinderToolbar {...filterProps} onSearchCenterChange={setSearchCenter} />,
+    header: <ResultsHeader {...filterProps} totalCount={totalCount} cityName={center.cityName} />,
     list: (
       <ResultList
         {...filterProps}
@@ -57,7 +59,7 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
     ),
     renderMap: insets => (
       <ResultsMap
-        center={position}
+        center={center}
         radiusKm={filters.radiusKm}
         insets={insets}
         results={results}

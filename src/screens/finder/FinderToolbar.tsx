@@ -11,10 +11,19 @@ import { ChangeLocationSheet } from '../../components/location/ChangeLocationShe
 import { SyncBanner } from '../../components/states/SyncBanner';
 import { FLOATING_SHADOW, RADII } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import type { UserPosition } from '../../store/locationSlice';
 import { countSheetFilters, type FinderFilterProps } from './finderFilters';
 import { FinderFilterSheet } from './FinderFilterSheet';
 
-export function FinderToolbar({ filters, onChange }: FinderFilterProps): ReactNode {
+interface FinderToolbarProps extends FinderFilterProps {
+  onSearchCenterChange: (center: UserPosition | null) => void;
+}
+
+export function FinderToolbar({
+  filters,
+  onChange,
+  onSearchCenterChange,
+}: FinderToolbarProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState<'filters' | 'location' | null>(null);
@@ -58,7 +67,9 @@ export function FinderToolbar({ filters, onChange }: FinderFilterProps): ReactNo
       {openSheet === 'filters' && (
         <FinderFilterSheet filters={filters} onChange={onChange} onClose={closeSheet} />
       )}
-      {openSheet === 'location' && <ChangeLocationSheet onClose={closeSheet} />}
+      {openSheet === 'location' && (
+        <ChangeLocationSheet onSearchCenterChange={onSearchCenterChange} onClose={closeSheet} />
+      )}
     </Column>
   );
 }

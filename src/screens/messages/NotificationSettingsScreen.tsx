@@ -6,6 +6,7 @@ import {
 } from '@riwaq/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SkyTile } from '../../components/artwork/SkyTile';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider } from '../../components/common/Divider';
@@ -14,6 +15,7 @@ import { Notice } from '../../components/common/Notice';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
@@ -24,6 +26,7 @@ import {
   setChannelEnabled,
   useGetNotificationPreferencesQuery,
 } from '../../services/notificationPreferencesApi';
+import { RemindersSection } from '../reminders/RemindersSection';
 import { PushPermissionNotice } from './PushPermissionNotice';
 
 interface PreferenceCardProps {
@@ -32,14 +35,13 @@ interface PreferenceCardProps {
 }
 
 function PreferenceCard({ preference, channels }: PreferenceCardProps): ReactNode {
-  const { organizationName, organizationType, mutedChannels } = preference;
+  const { organizationId, organizationName, organizationType, mutedChannels } = preference;
   const { t } = useTranslation();
   const sendWrite = useWrite();
   return (
     <Card padding={0} gap={0} accessibilityLabel={organizationName}>
       <ListRow
-        icon={`${organizationType}-outline`}
-        tone={organizationType === 'mosque' ? 'primary' : 'success'}
+        leading={<SkyTile organizationId={organizationId} width={36} />}
         title={organizationName}
         subtitle={t(`common.organizationTypes.${organizationType}`)}
       />
@@ -63,6 +65,7 @@ function PreferenceList({ items, isPushAvailable }: NotificationPreferences): Re
   if (items.length === 0) {
     return (
       <EmptyState
+        isCompact
         icon="bell-outline"
         title={t('messages.settings.empty.title')}
         message={t('messages.settings.empty.message')}
@@ -97,9 +100,12 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen title={t('messages.settings.title')} onRefresh={query.refetch}>
       <VerifyEmailNotice />
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
-        {preferences => <PreferenceList {...preferences} />}
-      </QueryView>
+      <RemindersSection />
+      <Section title={t('messages.settings.notices')}>
+        <QueryView isCompact query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+          {preferences => <PreferenceList {...preferences} />}
+        </QueryView>
+      </Section>
     </Screen>
   );
 }

@@ -5,19 +5,30 @@ import { Button } from '../../components/common/Button';
 import { Row } from '../../components/layout/Flex';
 import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
-import { unfollowOrganization } from '../../services/currentUserApi';
+import { useSignedInAction } from '../../hooks/useSignedInAction';
+import { useWrite } from '../../hooks/useWrite';
+import {
+  followOrganization,
+  setHomeMosque,
+  unfollowOrganization,
+} from '../../services/currentUserApi';
 import { openDirections } from '../../utils/openDirections';
-import { useFollowAction } from './useFollowAction';
 
 const BUTTON_LAYOUT = { isCompact: true, isExpanded: true };
 
 export function DetailActions({ organization }: { organization: OrganizationSummary }): ReactNode {
   const { t } = useTranslation();
   const sendConfirmedWrite = useConfirmedWrite();
-  const startFollowing = useFollowAction(organization);
+  const sendWrite = useWrite();
   const { id, name, type } = organization;
   const isHome = useCurrentUser()?.homeMosqueId === id;
   const isFollowed = useFollowedOrganizations().some(followed => followed.id === id);
+  const startFollowing = useSignedInAction(`follow:${id}`, () =>
+    sendWrite(followOrganization(organization), t('finder.detail.followed', { name })),
+  );
+  const setAsHome = useSignedInAction(`setHome:${id}`, () =>
+    sendWrite(setHomeMosque(organization), t('finder.detail.homeSet', { name })),
+  );
 
   function stopFollowing(): Promise<void> {
     return sendConfirmedWrite({
@@ -45,7 +56,7 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
           {...BUTTON_LAYOUT}
           icon="plus"
           label={t('finder.detail.follow')}
-          onPress={() => startFollowing({ isHome: false })}
+          onPress={startFollowing}
         />
       )}
       {isHome && (
@@ -63,7 +74,7 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
           variant="secondary"
           icon="home-outline"
           label={t('finder.detail.setHome')}
-          onPress={() => startFollowing({ isHome: true })}
+          onPress={setAsHome}
         />
       )}
       <Button

@@ -1,18 +1,9 @@
-import {
-  buildOutletPath,
-  calculateDistanceKm,
-  getSkyPeriod,
-  SKY_COLORS,
-  type OrganizationDetail,
-  type OrganizationSummary,
-} from '@riwaq/core';
+import { buildOutletPath, getSkyPeriod, SKY_COLORS } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SkyBackground } from '../../components/artwork/SkyBackground';
-import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
@@ -20,26 +11,19 @@ import { ScrollArea } from '../../components/layout/ScrollArea';
 import { SyncBanner } from '../../components/states/SyncBanner';
 import { GUTTER, RADII, WIDE_GUTTER, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
-import { usePosition } from '../../hooks/usePosition';
 import { useSharing } from '../../hooks/useSharing';
 import { useAndroidBack } from '../../navigation/useAndroidBack';
 import { useGoBack } from '../../navigation/useAppNavigation';
 import { useAppServices } from '../../platform/appServices';
-import { joinDetails } from '../../utils/joinDetails';
 import { DetailActions } from './DetailActions';
+import { DetailTitle, type OrganizationProps } from './DetailTitle';
 
 const SKY_HEIGHT = 168;
 
-interface OrganizationProps {
-  summary: OrganizationSummary;
-  /** Undefined while only the stored summary is available. */
-  detail: OrganizationDetail | undefined;
-}
-
-function DetailHero({ summary: { name, slug, timetable }, detail }: OrganizationProps): ReactNode {
+function DetailHero({ summary, detail }: OrganizationProps): ReactNode {
+  const { name, slug, timetable } = summary;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { serverUrl } = useAppServices();
@@ -60,10 +44,18 @@ function DetailHero({ summary: { name, slug, timetable }, detail }: Organization
       <Row
         align="flex-start"
         justify="space-between"
-        style={[styles.sky, !isWide && { height: SKY_HEIGHT + top, paddingTop: top + 12 }]}
+        gap={16}
+        style={
+          isWide ? styles.wideSky : [styles.sky, { height: SKY_HEIGHT + top, paddingTop: top + 12 }]
+        }
       >
-        <SkyBackground period={period} maxSkylineScale={0.8} />
+        <SkyBackground period={period} maxSkylineScale={isWide ? 1.2 : 0.8} />
         <IconButton variant="onSky" icon="chevron-left" label={t('common.back')} onPress={goBack} />
+        {isWide && (
+          <View style={styles.wideTitle}>
+            <DetailTitle isOnSky summary={summary} detail={detail} />
+          </View>
+        )}
         {detail?.listingStatus === 'listed' && (
           <IconButton
             variant="onSky"
@@ -79,49 +71,19 @@ function DetailHero({ summary: { name, slug, timetable }, detail }: Organization
   );
 }
 
-function DetailTitle({ summary, detail }: OrganizationProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-  const { formatDistance, formatNumber } = useFormatters();
-  const position = usePosition();
-  const followerCount = detail?.followerCount ?? 0;
-
-  return (
-    <Column gap={2} style={styles.shrinkable}>
-      <Row>
-        <AppText role="heading" variant="title" style={styles.shrinkable}>
-          {summary.name}
-        </AppText>
-        {detail?.isClaimed && detail.listingStatus === 'listed' && (
-          <View accessible role="img" aria-label={t('finder.detail.claimed')}>
-            <Icon name="check-decagram" color="primary" />
-          </View>
-        )}
-      </Row>
-      {summary.address ? (
-        <AppText variant="caption" color="secondary">
-          {summary.address}
-        </AppText>
-      ) : null}
-      <AppText variant="caption" color="secondary">
-        {joinDetails(
-          position && formatDistance(calculateDistanceKm(position, summary)),
-          followerCount > 0 &&
-            t('finder.detail.followers', {
-              count: followerCount,
-              total: formatNumber(followerCount),
-            }),
-        )}
-      </AppText>
-    </Column>
-  );
+interface DetailLayoutProps extends OrganizationProps {
+  onRefresh: () => unknown;
+  /** Shown only when wide, below the actions. */
+  sideContent: ReactNode;
+  children: ReactNode;
 }
 
 export function DetailLayout({
   onRefresh,
+  sideContent,
   children,
   ...organizationProps
-}: OrganizationProps & { onRefresh: () => unknown; children: ReactNode }): ReactNode {
+}: DetailLayoutProps): ReactNode {
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
   const { summary } = organizationProps;
@@ -130,13 +92,23 @@ export function DetailLayout({
     <ScreenFrame title={summary.name} hasDarkHeader>
       <ScrollArea onRefresh={onRefresh} contentStyle={isWide ? styles.widePage : styles.page}>
         <DetailHero {...organizationProps} />
-        <Column gap={isWide ? 20 : 12} style={!isWide && styles.body}>
-          <Column style={isWide && styles.wideHeading}>
-            <DetailTitle {...organizationProps} />
-            <DetailActions organization={summary} />
-          </Column>
+        <Column style={!isWide && styles.body}>
+          {!isWide && (
+            <>
+              <DetailTitle {...organizationProps} />
+              <DetailActions organization={summary} />
+            </>
+          )}
           <SyncBanner />
-          {children}
+          <Row align="flex-start" gap={24}>
+            <Column isExpanded>{children}</Column>
+            {isWide && (
+              <Column style={styles.sideColumn}>
+                <DetailActions organization={summary} />
+                {sideContent}
+              </Column>
+            )}
+          </Row>
         </Column>
       </ScrollArea>
     </ScreenFrame>
@@ -149,7 +121,10 @@ function createStyles({ colors }: AppTheme) {
     widePage: { gap: 20, paddingHorizontal: WIDE_GUTTER },
     hero: { paddingBottom: RADII.sheet },
     wideHero: { borderRadius: RADII.sheet, overflow: 'hidden' },
-    sky: { height: 200, padding: GUTTER },
+    sky: { paddingHorizontal: GUTTER },
+    wideSky: { minHeight: 220, padding: 24, paddingBottom: 80 },
+    // The end padding keeps the text clear of the sun and the minarets.
+    wideTitle: { flex: 1, paddingEnd: 200 },
     body: {
       marginTop: -RADII.sheet,
       paddingTop: 18,
@@ -158,7 +133,6 @@ function createStyles({ colors }: AppTheme) {
       borderTopEndRadius: RADII.sheet,
       backgroundColor: colors.background,
     },
-    wideHeading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    shrinkable: { flexShrink: 1 },
+    sideColumn: { width: '40%', minWidth: 300, maxWidth: 440 },
   });
 }

@@ -1,9 +1,7 @@
 import type { OrganizationDetail } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { Column, Row } from '../../components/layout/Flex';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OrganizationEventsSection } from '../events/OrganizationEventsSection';
@@ -27,7 +25,7 @@ interface DetailTabsProps {
   tabName: string | undefined;
 }
 
-/** When wide, the times and the overview stand beside the tabs instead of inside the first one. */
+/** When wide, the times and the facilities stand beside the tabs instead of inside the first one. */
 export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
@@ -57,17 +55,10 @@ export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNod
   ];
   const tabs = allTabs.filter(tab => tab.isAvailable);
   const activeTab = tabs.find(tab => tab.name === tabName) ?? tabs[0];
-  const overview = (
-    <>
-      <FacilitiesSection facilities={facilities} />
-      <GallerySection gallery={gallery} />
-      <ListingNotes organization={organization} />
-    </>
-  );
 
   return (
-    <Row align="flex-start" gap={24}>
-      <Column isExpanded>
+    <>
+      {tabs.length > 1 && (
         <SegmentedControl
           accessibilityLabel={t('finder.detail.sections')}
           options={tabs.map(({ name }) => ({
@@ -77,19 +68,15 @@ export function DetailTabs({ organization, tabName }: DetailTabsProps): ReactNod
           value={activeTab?.name}
           onChange={tab => setParams({ tab })}
         />
-        {activeTab?.content}
-        {!isWide && activeTab === tabs[0] && overview}
-      </Column>
-      {isWide && (
-        <Column style={styles.sideColumn}>
-          {isMosque && <TimesSection mosque={organization} />}
-          {overview}
-        </Column>
       )}
-    </Row>
+      {activeTab?.content}
+      {activeTab === tabs[0] && (
+        <>
+          {!isWide && <FacilitiesSection facilities={facilities} />}
+          <GallerySection gallery={gallery} />
+          <ListingNotes organization={organization} />
+        </>
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  sideColumn: { width: '40%', minWidth: 300, maxWidth: 440 },
-});

@@ -4,10 +4,12 @@ import { Screen } from '../../components/layout/Screen';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useFollowedOrganizations } from '../../hooks/useCurrentUser';
+import { useIsWide } from '../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useGetOrganizationQuery } from '../../services/organizationsApi';
 import { DetailLayout } from './DetailLayout';
 import { DetailTabs } from './DetailTabs';
+import { FacilitiesSection } from './FacilitiesSection';
 import { TimesSection } from './TimesSection';
 
 function DetailPlaceholder(): ReactNode {
@@ -24,6 +26,7 @@ function DetailPlaceholder(): ReactNode {
 
 export function MosqueDetailScreen({ route }: RouteScreenProps<'MosqueDetail'>): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { organizationId, tab } = route.params;
   const query = useGetOrganizationQuery(organizationId);
   const detail = query.currentData;
@@ -40,9 +43,21 @@ export function MosqueDetailScreen({ route }: RouteScreenProps<'MosqueDetail'>):
       </Screen>
     );
   }
+  const times = summary.type === 'mosque' && <TimesSection mosque={summary} />;
+  const sideContent = (
+    <>
+      {times}
+      {detail && <FacilitiesSection facilities={detail.facilities} />}
+    </>
+  );
   return (
-    <DetailLayout summary={summary} detail={detail} onRefresh={query.refetch}>
-      {!detail && summary.type === 'mosque' && <TimesSection mosque={summary} />}
+    <DetailLayout
+      summary={summary}
+      detail={detail}
+      onRefresh={query.refetch}
+      sideContent={sideContent}
+    >
+      {!detail && !isWide && times}
       <QueryView isCompact query={query}>
         {organization => <DetailTabs organization={organization} tabName={tab} />}
       </QueryView>

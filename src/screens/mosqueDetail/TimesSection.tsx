@@ -1,17 +1,19 @@
-import { PRAYERS, type OrganizationSummary } from '@riwaq/core';
+import type { OrganizationSummary } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { TextButton } from '../../components/common/TextButton';
 import { Column, Row } from '../../components/layout/Flex';
+import { TextBlock } from '../../components/layout/TextBlock';
 import { DaySessionRows } from '../../components/prayer/DaySessionRows';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
-import { PrayerColumns } from '../../components/prayer/PrayerColumns';
+import { PrayerDayTable } from '../prayerTimes/PrayerDayTable';
 
 export function TimesSection({
   mosque: { id, timetable },
@@ -21,24 +23,24 @@ export function TimesSection({
   const { t } = useTranslation();
   const schedule = usePrayerSchedule(timetable);
   const { day, timeZoneNote } = schedule;
-  const hasIqamah = PRAYERS.some(prayer => day[prayer].iqamah);
+  const { formatDate, formatHijriDate } = useFormatters();
 
   return (
     <>
       <Card accessibilityLabel={t('finder.detail.todaysTimes')} style={{ paddingBottom: 4 }}>
         <Row>
-          <Column isExpanded gap={0}>
+          <TextBlock trailing={<PrayerSourceLabel source={day.source} />}>
             <AppText weight="bold">{t('finder.detail.todaysTimes')}</AppText>
             <AppText variant="caption" color="secondary">
               {joinDetails(
-                hasIqamah ? t('finder.detail.adhanAndIqamah') : t('prayer.adhan'),
+                formatDate(day.date, 'dayMonthShort'),
+                formatHijriDate(day.date, timetable.hijriOffsetDays),
                 timeZoneNote,
               )}
             </AppText>
-          </Column>
-          <PrayerSourceLabel source={day.source} />
+          </TextBlock>
         </Row>
-        <PrayerColumns isProminent schedule={schedule} />
+        <PrayerDayTable schedule={schedule} />
         <DaySessionRows timetable={timetable} day={day} />
         <Row style={{ marginTop: -8 }}>
           <Column isExpanded>

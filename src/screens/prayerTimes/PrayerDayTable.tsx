@@ -1,61 +1,37 @@
 import { DAILY_TIMES, PRAYERS, type DailyTime } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/layout/Flex';
 import { getDisplayedPrayer } from '../../components/prayer/getDisplayedPrayer';
+import { PrayerArch } from '../../components/prayer/PrayerArch';
 import { TimeText } from '../../components/prayer/TimeText';
-import { PRAYER_ICONS } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { ReminderButton } from '../reminders/ReminderButton';
 import { RemainingTime } from './RemainingTime';
 
 export const PROGRESS_COLORS = { past: 'secondary', next: 'primary', later: 'text' } as const;
 
+/** At a larger size, two times would leave a phone no room for the prayer's name. */
+const MAX_FONT_SCALE = 1.4;
+const TIME_CELL_WIDTH = 64;
+
+function TimeCell({ children }: { children: ReactNode }): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <Column align="flex-end" style={{ minWidth: TIME_CELL_WIDTH * fontScale, marginStart: 2 }}>
+      {children}
+    </Column>
+  );
+}
+
 interface PrayerDayTableProps {
   schedule: PrayerSchedule;
   hasReminderButtons?: boolean;
-}
-
-function PrayerRow({
-  schedule,
-  dailyTime,
-  hasIqamahColumn,
-  hasReminderButtons,
-}: PrayerDayTableProps & { dailyTime: DailyTime; hasIqamahColumn: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-  const { name, adhan, iqamah, isEstimated, progress } = getDisplayedPrayer(schedule, dailyTime);
-  const color = PROGRESS_COLORS[progress];
-
-  return (
-    <Row gap={0} style={[styles.row, progress === 'next' && styles.nextRow]}>
-      <Row accessible isExpanded gap={0}>
-        <Icon name={PRAYER_ICONS[name]} size={21} color={color} />
-        <Row isExpanded isWrapping align="baseline" style={styles.name}>
-          <AppText weight="bold" color={color}>
-            {t(`prayer.names.${name}`)}
-          </AppText>
-          {progress === 'next' && <RemainingTime schedule={schedule} />}
-        </Row>
-        <View style={styles.timeCell}>
-          <TimeText color={color} time={adhan?.time} isEstimated={isEstimated} />
-        </View>
-        {hasIqamahColumn && (
-          <View style={styles.timeCell}>
-            {iqamah && <TimeText weight="bold" color={color} time={iqamah.time} />}
-          </View>
-        )}
-      </Row>
-      <View style={hasReminderButtons ? styles.reminderCell : styles.endCell}>
-        {hasReminderButtons && dailyTime !== 'sunrise' && <ReminderButton prayer={dailyTime} />}
-      </View>
-    </Row>
-  );
 }
 
 export function PrayerDayTable({
@@ -64,32 +40,57 @@ export function PrayerDayTable({
 }: PrayerDayTableProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompact();
   const hasIqamahColumn = PRAYERS.some(prayer => getDisplayedPrayer(schedule, prayer).iqamah);
   const columnTitles = hasIqamahColumn
     ? [t('prayer.adhan'), t('prayer.iqamah')]
     : [t('prayer.adhan')];
+  const endCellStyle = hasReminderButtons ? styles.reminderCell : styles.endCell;
+
+  function renderRow(dailyTime: DailyTime): ReactNode {
+    const { name, adhan, iqamah, isEstimated, progress } = getDisplayedPrayer(schedule, dailyTime);
+    const textProps = { color: PROGRESS_COLORS[progress], maxFontSizeMultiplier: MAX_FONT_SCALE };
+    return (
+      <Row key={dailyTime} gap={0} style={[styles.row, progress === 'next' && styles.nextRow]}>
+        <Row accessible isExpanded gap={0}>
+          <Row isExpanded gap={12}>
+            {!isCompact && <PrayerArch name={name} width={32} />}
+            <View style={styles.name}>
+              <AppText {...textProps} weight="bold">
+                {t(`prayer.names.${name}`)}
+              </AppText>
+              {progress === 'next' && <RemainingTime schedule={schedule} />}
+            </View>
+          </Row>
+          <TimeCell>
+            <TimeText {...textProps} time={adhan?.time} isEstimated={isEstimated} />
+          </TimeCell>
+          {hasIqamahColumn && (
+            <TimeCell>
+              {iqamah && <TimeText {...textProps} weight="bold" time={iqamah.time} />}
+            </TimeCell>
+          )}
+        </Row>
+        <View style={endCellStyle}>
+          {hasReminderButtons && dailyTime !== 'sunrise' && <ReminderButton prayer={dailyTime} />}
+        </View>
+      </Row>
+    );
+  }
 
   return (
     <Column gap={0} style={styles.table}>
       <Row gap={0} justify="flex-end" style={styles.header}>
         {columnTitles.map(title => (
-          <View key={title} style={styles.timeCell}>
-            <AppText variant="label" color="secondary">
+          <TimeCell key={title}>
+            <AppText variant="label" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title.toUpperCase()}
             </AppText>
-          </View>
+          </TimeCell>
         ))}
-        <View style={hasReminderButtons ? styles.reminderCell : styles.endCell} />
+        <View style={endCellStyle} />
       </Row>
-      {DAILY_TIMES.map(dailyTime => (
-        <PrayerRow
-          key={dailyTime}
-          schedule={schedule}
-          dailyTime={dailyTime}
-          hasIqamahColumn={hasIqamahColumn}
-          hasReminderButtons={hasReminderButtons}
-        />
-      ))}
+      {DAILY_TIMES.map(renderRow)}
     </Column>
   );
 }
@@ -100,8 +101,7 @@ function createStyles({ colors }: AppTheme) {
     header: { paddingBottom: 2 },
     row: { minHeight: 46, paddingStart: 10, borderRadius: RADII.tile },
     nextRow: { backgroundColor: colors.primaryTint },
-    name: { marginStart: 10, columnGap: 6, rowGap: 0 },
-    timeCell: { minWidth: 64, paddingStart: 8, alignItems: 'flex-end' },
+    name: { flex: 1, paddingVertical: 8 },
     reminderCell: { width: MIN_TOUCH_SIZE },
     endCell: { width: 10 },
   });

@@ -1,13 +1,12 @@
-import { DAILY_TIMES, type DailyTime, type SkyPeriod } from '@riwaq/core';
+import { DAILY_TIMES, type DailyTime } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SkyArch } from '../../components/artwork/SkyArch';
 import { AppText } from '../../components/common/AppText';
 import { Column, Row } from '../../components/layout/Flex';
 import { getDisplayedPrayer } from '../../components/prayer/getDisplayedPrayer';
+import { PrayerArch } from '../../components/prayer/PrayerArch';
 import { TimeText } from '../../components/prayer/TimeText';
-import { PRAYER_ICONS } from '../../constants/icons';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,15 +14,6 @@ import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { ReminderButton } from '../reminders/ReminderButton';
 import { PROGRESS_COLORS } from './PrayerDayTable';
 import { RemainingTime } from './RemainingTime';
-
-const SKY_PERIODS_BY_TIME: Record<DailyTime, SkyPeriod> = {
-  fajr: 'dawn',
-  sunrise: 'afternoon',
-  dhuhr: 'morning',
-  asr: 'afternoon',
-  maghrib: 'dusk',
-  isha: 'night',
-};
 
 function PrayerTile({
   schedule,
@@ -45,7 +35,7 @@ function PrayerTile({
       style={[styles.tile, progress === 'next' && styles.nextTile]}
     >
       <Column accessible align="center" gap={0}>
-        <SkyArch period={SKY_PERIODS_BY_TIME[dailyTime]} icon={PRAYER_ICONS[name]} />
+        <PrayerArch name={name} width={64} />
         <AppText weight="bold" color={color} style={styles.name}>
           {t(`prayer.names.${name}`)}
         </AppText>

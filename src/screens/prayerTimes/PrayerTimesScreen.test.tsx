@@ -126,6 +126,15 @@ describe('reminders', () => {
     );
   });
 
+  it('can be set from the notification settings', async () => {
+    await createHomeMosqueApp().openPath('/notification-settings');
+
+    fireEvent.press(await screen.findByText('Asr'));
+    fireEvent.press(await screen.findByText('Before the iqamah'));
+
+    expect(await screen.findByText('15 min before the iqamah', { hidden: true })).toBeOnTheScreen();
+  });
+
   it('follows travel mode', async () => {
     const { services } = await openPrayerTimes(POSITION_100_KM_NORTH);
 

@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Column } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
+import { useFittingColumnCount } from '../../hooks/useFittingColumnCount';
 import { useIsWide } from '../../hooks/useIsWide';
 import { usePosition } from '../../hooks/usePosition';
 import type { Destination } from '../../navigation/routeTypes';
@@ -49,10 +50,11 @@ export function ToolCards(): ReactNode {
   const position = usePosition();
   const counter = useAppSelector(state => getActiveCounter(state.tasbih));
   const bearing = position && roundBearing(calculateQiblaBearing(position));
+  const columnCount = useFittingColumnCount(100, 3);
   const size = isWide ? 140 : 76;
 
   return (
-    <Grid columnCount={3}>
+    <Grid columnCount={columnCount}>
       <ToolCard
         title={t('tools.quran.title')}
         caption={t('tools.quran.caption')}

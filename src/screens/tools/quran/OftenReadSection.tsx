@@ -6,6 +6,7 @@ import { Card } from '../../../components/common/Card';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
+import { useFittingColumnCount } from '../../../hooks/useFittingColumnCount';
 import { NumberBadge } from './NumberBadge';
 import { useQuranLabels } from './useQuranLabels';
 
@@ -15,9 +16,10 @@ const OFTEN_READ_SURAHS = [18, 36, 55, 67].map(getSurah);
 export function OftenReadSection(): ReactNode {
   const { t } = useTranslation();
   const { formatSurahName } = useQuranLabels();
+  const columnCount = useFittingColumnCount(170, 2);
   return (
     <Section title={t('tools.quran.oftenRead')}>
-      <Grid columnCount={2} wideColumnCount={4}>
+      <Grid columnCount={columnCount} wideColumnCount={4}>
         {OFTEN_READ_SURAHS.map(({ number, ayahCount }) => (
           <Card
             key={number}
