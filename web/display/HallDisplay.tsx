@@ -2,6 +2,7 @@ import {
   findCongregationPhase,
   MILLISECONDS_PER_MINUTE,
   OUTLET_TEXTS,
+  translateUnnamedMosque,
   type OutletOptions,
 } from '@riwaq/core';
 import type { ReactNode } from 'react';
@@ -31,7 +32,8 @@ export function HallDisplay({
     );
   }
 
-  const { content, isOffline } = state;
+  const { isOffline } = state;
+  const content = translateUnnamedMosque(state.content, options.language);
   const congregation = findCongregationPhase(content.timetable, now);
   return (
     <>

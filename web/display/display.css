@@ -67,6 +67,11 @@ header h1,
   -webkit-line-clamp: 2;
   overflow: hidden;
 }
+/* Arabic letters and their dots descend further, and the clamp would cut them off. */
+[dir='rtl'] header h1,
+.notice {
+  line-height: 1.6;
+}
 h1 {
   font-size: 3rem;
 }

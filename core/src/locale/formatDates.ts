@@ -64,6 +64,8 @@ const HIJRI_MONTH_NAMES: Record<Language, string[]> = {
   ],
 };
 
+const HIJRI_ERA_SUFFIXES: Record<Language, string> = { en: '', ar: '\u00A0هـ' };
+
 const DAY_PERIOD_NAMES: Record<Language, { am: string; pm: string }> = {
   en: { am: 'am', pm: 'pm' },
   ar: { am: 'ص', pm: 'م' },
@@ -114,7 +116,8 @@ export function formatHijriDate(
   offsetDays: number,
   language: Language,
 ): string {
-  return `${formatHijriDayMonth(date, offsetDays, language)} ${toHijriDate(date, offsetDays).year}`;
+  const { year } = toHijriDate(date, offsetDays);
+  return `${formatHijriDayMonth(date, offsetDays, language)} ${year}${HIJRI_ERA_SUFFIXES[language]}`;
 }
 
 export function formatWallClockTime(

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { listFontFamilies, toPrintableText } from './pdfFonts';
 import { useIsRightToLeft } from './pdfLanguage';
 
-export type PdfAlignment = 'start' | 'center' | 'end';
+/** `right` is for a column of figures, whose units line up on the right in either direction. */
+export type PdfAlignment = 'start' | 'center' | 'end' | 'right';
 
 interface PdfTextProps {
   /** One string, because the renderer orders bidirectional text within a single run only. */
@@ -19,8 +20,17 @@ interface PdfTextProps {
 }
 
 const STARTS_WITH_ARABIC_LETTER = /^\P{Letter}*\p{Script=Arabic}/u;
-const LEFT_TO_RIGHT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
-const RIGHT_TO_LEFT_ALIGNMENTS = { start: 'right', center: 'center', end: 'left' } as const;
+const LEFT_TO_RIGHT_ALIGNMENTS = {
+  start: 'left',
+  center: 'center',
+  end: 'right',
+  right: 'right',
+} as const;
+const RIGHT_TO_LEFT_ALIGNMENTS = {
+  ...LEFT_TO_RIGHT_ALIGNMENTS,
+  start: 'right',
+  end: 'left',
+} as const;
 
 /** Aligned by the page's direction, and ordered by the direction of its own first letter. */
 export function PdfText({

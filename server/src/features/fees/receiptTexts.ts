@@ -28,7 +28,7 @@ export const RECEIPT_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
   en: ENGLISH_TEXTS,
   ar: {
     title: 'إيصال',
-    received: 'استُلم مع الشكر',
+    received: 'تم الاستلام مع الشكر',
     reversed: 'أُلغيت هذه الدفعة في',
     student: 'الطالب',
     className: 'الصف',
@@ -36,7 +36,7 @@ export const RECEIPT_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     period: 'الفترة',
     method: 'طريقة الدفع',
     note: 'ملاحظة',
-    recorder: 'سجّلها',
+    recorder: 'المستلم',
     statement: 'حالة المطالبة في',
     charged: 'المبلغ المطلوب',
     paid: 'المدفوع حتى الآن',

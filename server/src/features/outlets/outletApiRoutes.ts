@@ -31,7 +31,7 @@ export function registerOutletApiRoutes(router: Router, context: ServerContext):
     const organization = await getOrganizationDetail(pool, id, month);
     const publicPageUrl =
       organization.listingStatus === 'listed'
-        ? publicUrl + buildOutletPath('publicPage', organization.slug)
+        ? publicUrl + buildOutletPath('publicPage', organization.slug, options)
         : null;
     const { renderMonthPdf } = await import('./pdf/renderMonthPdf');
     const pdf = await renderMonthPdf({ organization, month, publicPageUrl, options });

@@ -41,7 +41,7 @@ export const REPORT_TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     student: 'الطالب',
     students: 'الطلاب',
     section: 'الشعبة',
-    allSections: 'كل الشُّعب',
+    allSections: 'كل الشعب الدراسية',
     attendance: 'الحضور',
     attendanceStatuses: { present: 'حاضر', absent: 'غائب', late: 'متأخر', excused: 'بعذر' },
     allRegisters: 'الحضور في الكشف اليومي وكشوف المواد',

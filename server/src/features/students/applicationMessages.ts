@@ -1,5 +1,7 @@
 import {
+  formatArabic,
   formatCalendarDate,
+  formatEnglish,
   formatSectionName,
   type ApplicationAcceptance,
   type ApplicationDecision,
@@ -23,12 +25,12 @@ export function createSubmissionMessage({
     type: 'application',
     texts: {
       en: {
-        subject: `New application for ${studentName}`,
-        body: `${applicantName} has applied for a place for ${studentName} in ${programName}.`,
+        subject: formatEnglish`New application for ${studentName}`,
+        body: formatEnglish`${applicantName} has applied for a place for ${studentName} in ${programName}.`,
       },
       ar: {
-        subject: `طلب التحاق جديد: ${studentName}`,
-        body: `وصل طلب من ${applicantName} لالتحاق ${studentName} ببرنامج ${programName}.`,
+        subject: formatArabic`طلب التحاق جديد: ${studentName}`,
+        body: formatArabic`وصل طلب من ${applicantName} لالتحاق ${studentName} ببرنامج ${programName}.`,
       },
     },
     pushTexts: {
@@ -47,12 +49,12 @@ export function createAcceptanceTexts(
   const sectionName = formatSectionName(section);
   return {
     en: {
-      subject: `${studentName} has a place`,
-      body: `${organizationName} has accepted your application. ${studentName} joins ${sectionName} on ${formatCalendarDate(joinedOn, 'dayMonthYear', 'en')}.\n\n${note}`.trim(),
+      subject: formatEnglish`${studentName} has a place`,
+      body: formatEnglish`${organizationName} has accepted your application. ${studentName} joins ${sectionName} on ${formatCalendarDate(joinedOn, 'dayMonthYear', 'en')}.\n\n${note}`.trim(),
     },
     ar: {
-      subject: `تم قبول ${studentName}`,
-      body: `قُبل طلبك في ${organizationName}. تبدأ دراسة ${studentName} في ${sectionName} بتاريخ ${formatCalendarDate(joinedOn, 'dayMonthYear', 'ar')}.\n\n${note}`.trim(),
+      subject: formatArabic`تم قبول ${studentName}`,
+      body: formatArabic`قُبل طلبك في ${organizationName}. تبدأ دراسة ${studentName} في ${sectionName} بتاريخ ${formatCalendarDate(joinedOn, 'dayMonthYear', 'ar')}.\n\n${note}`.trim(),
     },
   };
 }
@@ -63,12 +65,12 @@ export function createRejectionTexts(
 ): MessageTexts {
   return {
     en: {
-      subject: `Your application for ${studentName}`,
-      body: `${organizationName} can’t offer ${studentName} a place in ${programName} at the moment.\n\n${note}`.trim(),
+      subject: formatEnglish`Your application for ${studentName}`,
+      body: formatEnglish`${organizationName} can’t offer ${studentName} a place in ${programName} at the moment.\n\n${note}`.trim(),
     },
     ar: {
-      subject: `طلب التحاق ${studentName}`,
-      body: `يتعذر على ${organizationName} قبول ${studentName} في ${programName} حاليًا.\n\n${note}`.trim(),
+      subject: formatArabic`طلب التحاق ${studentName}`,
+      body: formatArabic`يتعذر على ${organizationName} قبول ${studentName} في ${programName} حاليًا.\n\n${note}`.trim(),
     },
   };
 }

@@ -194,6 +194,10 @@ tr > :last-child {
 .month tr > :first-child {
   padding-inline-start: 10px;
 }
+/* Arabic weekday names have no short form. */
+[dir='rtl'] .month thead th:first-child {
+  width: 17%;
+}
 .month td b,
 .month th small {
   display: block;

@@ -120,7 +120,7 @@ export function renderMonthPdf({
         <View style={{ flex: 1, gap: 1 }}>
           {publicPageUrl && (
             <PdfText size={9} isBold maxLines={1}>
-              {publicPageUrl}
+              {publicPageUrl.replace(/\?.*/, '')}
             </PdfText>
           )}
           {listMonthNotes(timetable, days, language).map(note => (

@@ -21,12 +21,12 @@ export function ExamTables({ marks, grades }: ExamTablesProps): ReactNode {
   }
   const examNamesById = new Map(marks.map(mark => [mark.examId, mark.examName]));
   const figureColumns: PdfColumn<ReportCardMark>[] = [
-    { title: texts.mark, align: 'end', getText: mark => String(mark.score) },
-    { title: texts.outOf, align: 'end', getText: mark => String(mark.maxMarks) },
-    { title: texts.percentage, align: 'end', getText: formatPercentage },
+    { title: texts.mark, align: 'right', getText: mark => String(mark.score) },
+    { title: texts.outOf, align: 'right', getText: mark => String(mark.maxMarks) },
+    { title: texts.percentage, align: 'right', getText: formatPercentage },
     {
       title: texts.grade,
-      align: 'end',
+      align: 'right',
       isBold: true,
       getText: mark => createGradeCell(mark, grades).text,
     },

@@ -18,7 +18,7 @@ function listColumnGroups({ columns }: ReportTable): PdfColumn<ReportRow>[][] {
   const pdfColumns = columns.map(({ title, kind, flex }, index): PdfColumn<ReportRow> => ({
     title,
     flex,
-    align: kind === 'figure' ? 'end' : 'start',
+    align: kind === 'figure' ? 'right' : 'start',
     isBold: index === 0 || index === columns.length - 1,
     getText: row => row.cells[index]?.text ?? '',
   }));
