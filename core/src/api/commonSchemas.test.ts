@@ -12,6 +12,10 @@ describe('phoneSchema', () => {
     expect(phoneSchema.parse('+٩٦٦ ٥٠١٢٣٤٥٦٧')).toBe('+966 501234567');
   });
 
+  it('removes direction marks', () => {
+    expect(phoneSchema.parse('\u202A+966 501234567\u202C')).toBe('+966 501234567');
+  });
+
   it.each(['call me', '1234', '4.477E+11'])('refuses "%s"', phone => {
     expect(phoneSchema.safeParse(phone).success).toBe(false);
   });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { removeInvisibleCharacters } from '../locale/removeInvisibleCharacters';
 import { toLatinDigits } from '../locale/toLatinDigits';
 import { isValidTimeZone } from '../time/zonedTime';
 
@@ -44,7 +45,8 @@ const PHONE_PATTERN = /^(?=(\D*\d){5})[\d\s+().,/-]+$/;
 
 /** Stays text, so a leading zero or plus sign survives. May be empty. */
 export const phoneSchema = createTextSchema(40)
-  .transform(toLatinDigits)
+  // A number that is copied from a phone's contacts can carry direction marks.
+  .transform(text => toLatinDigits(removeInvisibleCharacters(text)))
   .refine(phone => phone === '' || PHONE_PATTERN.test(phone), 'invalidPhone');
 
 export const organizationParamsSchema = z.object({ organizationId: idSchema });

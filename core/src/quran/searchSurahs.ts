@@ -12,12 +12,11 @@ export function parseAyahReference(query: string): AyahReference | undefined {
 /** Gives the usual spellings of a name one form: "Surah Yaseen" and "Ya-Sin" become "yasin". */
 function normalizeSurahName(name: string): string {
   return normalizeSearchText(name)
-    .replace(/^(sura[ht]?|سورة) /, '')
+    .replace(/^(sura[ht]?|سوره) /, '')
     .replaceAll(' ', '')
     .replaceAll('e', 'i')
     .replaceAll('o', 'u')
     .replaceAll('iy', 'y')
-    .replaceAll('ة', 'ه')
     .replace(/([a-z])\1/g, '$1');
 }
 

@@ -2,16 +2,16 @@ import { normalizeSearchText } from '../locale/normalizeSearchText';
 
 /** One entry per month, spelled as normalizeSearchText returns it. */
 const MONTH_NAMES = [
-  'january januari januar janvier janner enero janeiro gennaio janar ocak يناير كانونالثاني جانفي جنوری',
-  'february februari februar fevrier febrero fevereiro febbraio shkurt subat فبراير شباط فيفري فروری',
+  'january januari januar janvier janner enero janeiro gennaio janar ocak يناير كانونالثاني جانفي جنوري',
+  'february februari februar fevrier febrero fevereiro febbraio shkurt subat فبراير شباط فيفري فروري',
   'march maart mrt mars marts marz mrz marzo marco mart maret mac مارس اذار مارچ',
-  'april avril abril aprile prill nisan ابريل نيسان افريل اپریل',
-  'may mei mai maj mayo maio maggio mayıs mayis مايو ماي ايار ميی',
+  'april avril abril aprile prill nisan ابريل نيسان افريل اپريل',
+  'may mei mai maj mayo maio maggio mayıs mayis مايو ماي ايار ميي',
   'june juni juin junio junho giugno qershor haziran يونيو حزيران جوان جون',
-  'july juli juillet julio julho julai luglio korrik temmuz يوليو يوليوز تموز جويلية جولايی',
+  'july juli juillet julio julho julai luglio korrik temmuz يوليو يوليوز تموز جويليه جولايي',
   'august augustus augusti aout agosto agustus agt agustos avgust ogos gusht اغسطس اب غشت اوت اگست',
   'september septembre septiembre setembro settembre septembar shtator eylul سبتمبر ايلول شتنبر ستمبر',
-  'october oktober octobre octubre outubro ottobre oktobar tetor ekim اكتوبر تشرينالاول اکتوبر',
+  'october oktober octobre octubre outubro ottobre oktobar tetor ekim اكتوبر تشرينالاول اكتوبر',
   'november novembre noviembre novembro novembar nentor kasım kasim نوفمبر تشرينالثاني نونبر نومبر',
   'december dezember desember disember decembre diciembre dezembro dicembre decembar dhjetor aralık aralik ديسمبر كانونالاول دجنبر دسمبر',
 ].map(names => names.split(' '));

@@ -14,7 +14,7 @@ const GUARDIAN_HEADERS = {
   guardian: { english: `${GUARDIAN}1?`, arabic: 'ولي(?:ال)?امر' },
   secondGuardian: { english: `(?:${GUARDIAN}2|second${GUARDIAN})`, arabic: 'وليالامرالثاني' },
   father: { english: 'fathers?', arabic: '(?:الاب|الوالد)' },
-  mother: { english: 'mothers?', arabic: '(?:الام|الوالدة)' },
+  mother: { english: 'mothers?', arabic: '(?:الام|الوالده)' },
 };
 
 export type GuardianColumnGroup = keyof typeof GUARDIAN_HEADERS;
@@ -46,21 +46,21 @@ const HEADER_RULES: HeaderRule[] = [
     field: 'name',
     pattern: `${STUDENT}(?:full)?name|nameof(?:the)?${STUDENT}|student|pupil|child`,
   },
-  { field: 'name', pattern: 'الاسم(?:الكامل)?|(?:اسم)?الطالبة?' },
+  { field: 'name', pattern: 'الاسم(?:الكامل)?|(?:اسم)?الطالبه?' },
   { field: 'firstName', pattern: `${STUDENT}(?:first|given|fore)(?:names?)?|الاسمالاول` },
   { field: 'middleName', pattern: `${STUDENT}middle(?:names?)?|الاسمالاوسط` },
-  { field: 'lastName', pattern: `${STUDENT}(?:last|family|sur)name|last|اسمالعايلة|اللقب` },
+  { field: 'lastName', pattern: `${STUDENT}(?:last|family|sur)name|last|اسمالعايله|اللقب` },
   {
     field: 'dateOfBirth',
-    pattern: `${STUDENT}(?:dateofbirth|birthdate|birthday|dob|born)[dmy]*|تاريخ(?:الميلاد|الولادة)`,
+    pattern: `${STUDENT}(?:dateofbirth|birthdate|birthday|dob|born)[dmy]*|تاريخ(?:الميلاد|الولاده)`,
   },
-  { field: 'className', pattern: 'class(?:name)?|الصف|الفصل|الحلقة' },
+  { field: 'className', pattern: 'class(?:name)?|الصف|الفصل|الحلقه' },
   {
     field: 'className',
-    pattern: 'grade|level|(?:year)?group|program(?:me)?|course|البرنامج|المستوى',
+    pattern: 'grade|level|(?:year)?group|program(?:me)?|course|البرنامج|المستوي',
   },
-  { field: 'sectionName', pattern: 'section(?:name)?|الشعبة' },
-  { field: 'medicalNote', pattern: '(?:medical|health|allerg).*|ملاحظاتطبية|الحالةالصحية' },
+  { field: 'sectionName', pattern: 'section(?:name)?|الشعبه' },
+  { field: 'medicalNote', pattern: '(?:medical|health|allerg).*|ملاحظاتطبيه|الحالهالصحيه' },
   { field: 'emergencyPhone', pattern: `emergency(?:${PHONE}|number)|${ARABIC_PHONE}الطواري` },
   ...GUARDIAN_COLUMN_GROUPS.flatMap((group): HeaderRule[] => {
     const { english, arabic } = GUARDIAN_HEADERS[group];
@@ -70,7 +70,7 @@ const HEADER_RULES: HeaderRule[] = [
       { field: `${group}Email`, pattern: `${english}${EMAIL}|${ARABIC_EMAIL}ل?${arabic}` },
     ];
   }),
-  { field: 'guardianRelation', pattern: `(?:${GUARDIAN})?relation(?:ship)?|صلةالقرابة` },
+  { field: 'guardianRelation', pattern: `(?:${GUARDIAN})?relation(?:ship)?|صلهالقرابه` },
   // A bare "Phone" or "Email" is the guardian's only in a table that names a guardian.
   { field: 'guardianPhone', pattern: `${PHONE}|${ARABIC_PHONE}`, requiredField: 'guardianName' },
   { field: 'guardianEmail', pattern: `${EMAIL}|${ARABIC_EMAIL}`, requiredField: 'guardianName' },

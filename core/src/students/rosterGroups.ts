@@ -17,7 +17,7 @@ export interface RosterGroup {
 function toLabelKey(...labels: string[]): string {
   return normalizeSearchText(toLatinDigits(labels.join(' ')))
     .replace(/\d+/g, number => `(${number})`)
-    .replace(/section|الشعبة|[\s·]/g, '');
+    .replace(/section|الشعبه|[\s·]/g, '');
 }
 
 export function groupRosterEntries(entries: LabelledRosterEntry[]): RosterGroup[] {

@@ -10,7 +10,7 @@ const TIME_NAME_PATTERNS: [HeaderTimeName, RegExp][] = [
     'sunrise',
     /^((sun)?rise|(s[hjy]?|s?ch)[ou]+e?r[oue]+[qk]|tulu|gunes|terbit|lindja|izlazak|sonnenauf|zonsop|sol[ou]pp?gang|lever|amanecer|شروق|طلوع)/,
   ],
-  ['dhuhr', /^((dh?|dz|zh?|th)[ou]+e?h+[aeou]*r|ogle|dreka|podne|ظ[هہ]ر)/],
+  ['dhuhr', /^((dh?|dz|zh?|th)[ou]+e?h+[aeou]*r|ogle|dreka|podne|ظهر)/],
   ['asr', /^(a+s+h?[aeo]?r|ikindi|عصر)/],
   ['maghrib', /^(ma[gq]h?[ae]?rh?[ie]+b|aksh?am|ifta+r|مغرب|افطار)/],
   ['isha', /^([ie]s?(sh|ch|sy|sj)a|yats|jaci|عشا)/],
@@ -36,7 +36,7 @@ const HEADER_WORD_PATTERNS = {
   hijri:
     /^(hijr|hicri|hegir|islamic|lunar|rama[dz]h?an|muharram|safar|rabi|jumad|rajab|shaban|shawwal|dhul|هجري|رمضان)/,
   ramadan: /^(rama[dz]h?an|رمضان)/,
-  date: /^(dat[aeou]|tari[hk]|tanggal|fecha|gregorian|تاريخ|تاریخ)/,
+  date: /^(dat[aeou]|tari[hk]|tanggal|fecha|gregorian|تاريخ)/,
   day: /^(day|dd?|dag|tag|jour|dia|gun|hari|dita|يوم)$/,
   month: /^(month|m[mo]?$|maand|mois|monat|manad|mes$|ay$|bulan|muaji|شهر)/,
 };

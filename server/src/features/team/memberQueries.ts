@@ -20,7 +20,7 @@ export function listTeamMembers(
      FROM memberships JOIN users ON users.id = user_id
      WHERE organization_id = $1
        AND ($2::text IS NULL OR role = $2)
-       AND ($3 = '' OR strpos(lower(unaccent(name || ' ' || email)), lower(unaccent($3))) > 0)
+       AND ($3 = '' OR strpos(to_search_text(name || ' ' || email), to_search_text($3)) > 0)
        AND ($4::text IS NULL OR (name, user_id, role) > ($4, $5, $6))
      ORDER BY name, user_id, role
      LIMIT ${PAGE_SIZE + 1}`,

@@ -100,6 +100,7 @@ function listAlternateNames(tags: Tags): string[] {
     .flatMap(key => tags[key] ?? []);
 }
 
+/** translateUnnamedMosque recognizes these labels. */
 function describeUnnamedMosque(tags: Tags, cityName: string | undefined): string {
   return tags['addr:street'] ? `Mosque on ${tags['addr:street']}` : `Mosque near ${cityName}`;
 }
@@ -121,8 +122,8 @@ export async function createMosqueListing(element: MapElement): Promise<MosqueLi
   const timeZone = getTimeZone(position);
   const city = await findLocalCity(position, timeZone);
   const alternateNames = listAlternateNames(tags);
-  const name =
-    tags.name ?? tags['name:en'] ?? alternateNames[0] ?? describeUnnamedMosque(tags, city?.name);
+  const taggedName = tags.name ?? tags['name:en'] ?? alternateNames[0];
+  const name = taggedName ?? describeUnnamedMosque(tags, city?.name);
   const website = getContact(tags, 'website');
   // Without an id, the position identifies the mosque in a later import.
   const openStreetMapId =
@@ -133,7 +134,7 @@ export async function createMosqueListing(element: MapElement): Promise<MosqueLi
     ...position,
     openStreetMapId,
     name,
-    alternateNames: alternateNames.join(' '),
+    alternateNames: taggedName ? alternateNames.join(' ') : 'مسجد',
     slug: createSlug(name, openStreetMapId.replace(/[/.]/g, '-')),
     address: formatAddress(tags, city?.name),
     phone: getContact(tags, 'phone'),
