@@ -182,6 +182,19 @@ describe('dates', () => {
       await substitute.put(getSheetPath(school, date), buildSave(school, 'present')).expect(status);
     },
   );
+
+  it.each([
+    ['2027-02-08', 200],
+    ['2027-02-09', 403],
+  ])('answers the substitute of 8 January on %s with %i', async (today, status) => {
+    const school = await createSchool(server);
+    const substitute = await createSubstitute(server, school, [school.classTeacher]);
+    server.clock.setTime(`${today}T12:00Z`);
+
+    await substitute
+      .put(getSheetPath(school, '2027-01-08'), buildSave(school, 'late'))
+      .expect(status);
+  });
 });
 
 describe('versions', () => {

@@ -1,4 +1,11 @@
-import type { CalendarDate, Role, SectionStaffing, StudentSummary } from '@riwaq/core';
+import {
+  countDaysBetween,
+  OFFLINE_REGISTER_DAY_COUNT,
+  type CalendarDate,
+  type Role,
+  type SectionStaffing,
+  type StudentSummary,
+} from '@riwaq/core';
 import { queryOptionalRow, queryRows, type Database } from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from '../students/studentSql';
@@ -8,7 +15,7 @@ export interface StaffingRow extends SectionStaffing {
   coveredTeacherIds: string[];
 }
 
-/** $1 is the organization, $2 the user and $3 the date. */
+/** $1 is the organization, $2 the user and $3 the date that a delegation must cover. */
 const STAFFING_SQL = `
   SELECT sections.id AS "sectionId", class_teacher_id AS "classTeacherId",
          to_json(ARRAY(
@@ -22,24 +29,31 @@ const STAFFING_SQL = `
   FROM sections
   WHERE sections.organization_id = $1`;
 
+/** A delegation covers no date older than a register that a device can still take offline. */
+function toStaffingValues(
+  { organizationId, userId, today }: OrganizationAccess,
+  date: CalendarDate,
+): unknown[] {
+  const isCoverable = countDaysBetween(date, today) <= OFFLINE_REGISTER_DAY_COUNT;
+  return [organizationId, userId, isCoverable ? date : null];
+}
+
 export function listSectionStaffing(
   database: Database,
-  { organizationId, userId }: OrganizationAccess,
+  access: OrganizationAccess,
   date: CalendarDate,
 ): Promise<StaffingRow[]> {
-  return queryRows(database, STAFFING_SQL, [organizationId, userId, date]);
+  return queryRows(database, STAFFING_SQL, toStaffingValues(access, date));
 }
 
 export function findSectionStaffing(
   database: Database,
-  { organizationId, userId }: OrganizationAccess,
+  access: OrganizationAccess,
   date: CalendarDate,
   sectionId: string,
 ): Promise<StaffingRow | undefined> {
   return queryOptionalRow(database, `${STAFFING_SQL} AND sections.id = $4`, [
-    organizationId,
-    userId,
-    date,
+    ...toStaffingValues(access, date),
     sectionId,
   ]);
 }
