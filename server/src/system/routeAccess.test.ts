@@ -2,11 +2,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ORGANIZATION_PATTERN } from '../../../dev/testing/server/apiRoutes';
 import { createUser } from '../../../dev/testing/server/builders';
-import {
-  measureRouteAccess,
-  renderApiDocument,
-  type RouteAccess,
-} from '../../../dev/testing/server/routeAccess';
+import { renderApiDocument } from '../../../dev/testing/server/renderApiDocument';
+import { measureRouteAccess, type RouteAccess } from '../../../dev/testing/server/routeAccess';
 import { setUpTestServer } from '../../../dev/testing/server/testServer';
 import { deleteUserSessions } from '../features/auth/tokenQueries';
 

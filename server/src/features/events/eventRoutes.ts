@@ -1,44 +1,28 @@
 import {
-  ADMIN_ROLES,
   EVENT_PATHS,
   eventMarkParamsSchema,
   eventParamsSchema,
-  eventSchema,
-  eventScopeSchema,
-  managedEventsQuerySchema,
   nearbyEventsQuerySchema,
   pageQuerySchema,
   todayEventsQuerySchema,
-  type CommunityEvent,
-  type Page,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import { runInTransaction } from '../../database/queries';
-import {
-  findPrincipal,
-  requireRole,
-  requireUser,
-  requireVisibleOrganization,
-} from '../../http/authorization';
+import { findPrincipal, requireUser, requireVisibleOrganization } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
-import { createPage, PAGE_SIZE } from '../../http/pagination';
+import { PAGE_SIZE } from '../../http/pagination';
 import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
+import { createEventPage } from './createEventPage';
 import {
   findVisibleEvent,
   listBookmarkedEvents,
-  listManagedEvents,
   listNearbyEvents,
   listTodayEvents,
   listUpcomingEvents,
 } from './eventListQueries';
-import { cancelEvent, removeEvent, saveEvent } from './eventService';
 import { deleteMark } from './markQueries';
 import { addMark } from './markService';
-
-function createEventPage(events: CommunityEvent[]): Page<CommunityEvent> {
-  return createPage(events, event => [event.startsAt, event.id]);
-}
 
 export function registerEventRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
@@ -91,53 +75,6 @@ export function registerEventRoutes(router: Router, context: ServerContext): voi
   router.delete(EVENT_PATHS.mark, async (request, response) => {
     const { userId } = await requireUser(context, request);
     await deleteMark(pool, { ...eventMarkParamsSchema.parse(request.params), userId });
-    response.sendStatus(204);
-  });
-}
-
-export function registerEventAdminRoutes(router: Router, context: ServerContext): void {
-  const { pool, clock } = context;
-
-  router.get(EVENT_PATHS.managedList, async (request, response) => {
-    const { organizationId, userId } = await requireRole(context, request, ADMIN_ROLES);
-    const { cursor, ...filter } = managedEventsQuerySchema.parse(request.query);
-    const events = await listManagedEvents(pool, {
-      ...filter,
-      organizationId,
-      viewerId: userId,
-      now: clock.getNow(),
-      after: decodeTimeCursor(cursor),
-    });
-    response.json(createEventPage(events));
-  });
-
-  router.put(EVENT_PATHS.managedEvent, async (request, response) => {
-    const access = await requireRole(context, request, ADMIN_ROLES);
-    const { eventId } = eventParamsSchema.parse(request.params);
-    const input = eventSchema.parse(request.body);
-    await runInTransaction(pool, client =>
-      saveEvent({ client, access, now: clock.getNow() }, eventId, input),
-    );
-    response.sendStatus(204);
-  });
-
-  router.put(EVENT_PATHS.cancellation, async (request, response) => {
-    const access = await requireRole(context, request, ADMIN_ROLES);
-    const { eventId } = eventParamsSchema.parse(request.params);
-    const { scope } = eventScopeSchema.parse(request.body ?? {});
-    await runInTransaction(pool, client =>
-      cancelEvent({ client, access, now: clock.getNow() }, eventId, scope),
-    );
-    response.sendStatus(204);
-  });
-
-  router.delete(EVENT_PATHS.managedEvent, async (request, response) => {
-    const access = await requireRole(context, request, ADMIN_ROLES);
-    const { eventId } = eventParamsSchema.parse(request.params);
-    const { scope } = eventScopeSchema.parse(request.query);
-    await runInTransaction(pool, client =>
-      removeEvent({ client, access, now: clock.getNow() }, eventId, scope),
-    );
     response.sendStatus(204);
   });
 }

@@ -1,5 +1,6 @@
 import type { ServerFeature } from '../serverFeature';
-import { registerEventAdminRoutes, registerEventRoutes } from './eventRoutes';
+import { registerEventAdminRoutes } from './eventAdminRoutes';
+import { registerEventRoutes } from './eventRoutes';
 
 export const eventsFeature: ServerFeature = {
   apiRoutes: [registerEventAdminRoutes, registerEventRoutes],
