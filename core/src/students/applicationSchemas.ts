@@ -3,7 +3,6 @@ import {
   calendarDateSchema,
   createTextSchema,
   idSchema,
-  instantSchema,
   pageQuerySchema,
   phoneSchema,
 } from '../api/commonSchemas';
@@ -45,5 +44,3 @@ export const applicationParamsSchema = z.object({ applicationId: idSchema });
 export const applicationListQuerySchema = pageQuerySchema.extend({
   status: z.enum(APPLICATION_STATUSES).default('submitted'),
 });
-
-export const applicationCursorSchema = z.tuple([instantSchema, idSchema]);

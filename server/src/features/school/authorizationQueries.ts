@@ -73,15 +73,3 @@ export function findStudentWithLinks(
     [organizationId, userId, today, studentId],
   );
 }
-
-export async function listSchoolAdminIds(
-  database: Database,
-  organizationId: string,
-): Promise<string[]> {
-  const admins = await queryRows<{ id: string }>(
-    database,
-    `SELECT user_id AS id FROM memberships WHERE organization_id = $1 AND role = 'school_admin'`,
-    [organizationId],
-  );
-  return admins.map(admin => admin.id);
-}

@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import type { PersonalMessage } from '../messages/outgoingMessage';
 import { sendMessage } from '../messages/sendMessage';
-import { listSchoolAdminIds } from './authorizationQueries';
+import { listAdminIds } from '../team/memberQueries';
 
 export interface SchoolAdminMessage extends Omit<PersonalMessage, 'userIds'> {
   organizationId: string;
@@ -12,6 +12,6 @@ export async function sendSchoolAdminMessage(
   message: SchoolAdminMessage,
   now: Date,
 ): Promise<void> {
-  const userIds = await listSchoolAdminIds(client, message.organizationId);
+  const userIds = await listAdminIds(client, message.organizationId);
   await sendMessage(client, { ...message, userIds }, now);
 }

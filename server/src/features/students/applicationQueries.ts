@@ -13,6 +13,7 @@ import {
   type Database,
 } from '../../database/queries';
 import { PAGE_SIZE } from '../../http/pagination';
+import type { TimeSortKey } from '../../http/timeCursor';
 
 export interface ApplicationKey {
   organizationId: string;
@@ -57,7 +58,7 @@ export function listApplications(
   database: Database,
   organizationId: string,
   status: ApplicationStatus,
-  afterSortKey: [submittedAt: string, id: string] | undefined,
+  afterSortKey: TimeSortKey,
 ): Promise<ReceivedApplication[]> {
   const [comparison, direction] = status === 'submitted' ? ['>', 'ASC'] : ['<', 'DESC'];
   return queryRows(
@@ -66,7 +67,7 @@ export function listApplications(
        AND ($3::timestamptz IS NULL OR (submitted_at, applications.id) ${comparison} ($3, $4))
      ORDER BY submitted_at ${direction}, applications.id ${direction}
      LIMIT ${PAGE_SIZE + 1}`,
-    [organizationId, status, afterSortKey?.[0], afterSortKey?.[1]],
+    [organizationId, status, ...afterSortKey],
   );
 }
 

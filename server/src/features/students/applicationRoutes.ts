@@ -1,6 +1,5 @@
 import {
   APPLICATION_PATHS,
-  applicationCursorSchema,
   applicationDecisionSchema,
   applicationListQuerySchema,
   applicationParamsSchema,
@@ -17,8 +16,9 @@ import {
   requireVerifiedUser,
   requireVisibleOrganization,
 } from '../../http/authorization';
-import { createPage, decodeCursor } from '../../http/pagination';
+import { createPage } from '../../http/pagination';
 import { createRateLimiter } from '../../http/rateLimiter';
+import { decodeTimeCursor } from '../../http/timeCursor';
 import type { ServerContext } from '../../serverContext';
 import { runWithBilling } from '../fees/billingService';
 import { runWithSchoolLock } from '../school/runWithSchoolLock';
@@ -66,7 +66,7 @@ export function registerApplicationRoutes(router: Router, context: ServerContext
     const { organizationId } = await requireSchoolAdmin(context, request);
     const { status, cursor } = applicationListQuerySchema.parse(request.query);
     const [applications, submittedCount] = await Promise.all([
-      listApplications(pool, organizationId, status, decodeCursor(cursor, applicationCursorSchema)),
+      listApplications(pool, organizationId, status, decodeTimeCursor(cursor)),
       countSubmittedApplications(pool, organizationId),
     ]);
     const page = createPage(applications, ({ submittedAt, id }) => [submittedAt, id]);
