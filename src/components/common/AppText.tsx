@@ -11,6 +11,14 @@ import { useStyles } from '../../hooks/useAppTheme';
 
 /** Arabic letters reach further above and below the line. */
 const ARABIC_LINE_HEIGHT_FACTOR = 1.15;
+const MAX_FONT_SCALE = 2;
+/** At MAX_FONT_SCALE, one word of these variants would be wider than a phone's header. */
+const LARGE_VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  subtitle: 1.7,
+};
+
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'], writingDirection: 'ltr' };
 
 export interface AppTextProps extends TextProps {
@@ -34,7 +42,7 @@ export function AppText({
   const styles = useStyles(createStyles);
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? 1.2 : 2}
+      maxFontSizeMultiplier={LARGE_VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         styles.variants[variant],

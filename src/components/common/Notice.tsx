@@ -4,6 +4,7 @@ import type { IconName } from '../../constants/icons';
 import { MIN_TOUCH_SIZE, RADII, TONE_COLORS, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Row } from '../layout/Flex';
+import { TextBlock } from '../layout/TextBlock';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -29,15 +30,16 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
         size={19}
         color={foreground}
       />
-      <AppText variant="caption" weight="semibold" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextButton {...action} color={foreground} />}
+      <TextBlock trailing={action && <TextButton {...action} color={foreground} />}>
+        <AppText variant="caption" weight="semibold" color={foreground} style={styles.message}>
+          {message}
+        </AppText>
+      </TextBlock>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12, borderRadius: RADII.tile },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { paddingVertical: 10 },
 });

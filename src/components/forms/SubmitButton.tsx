@@ -24,7 +24,7 @@ export function SubmitButton<Values extends FieldValues>({
   return (
     <Column style={{ flexGrow: 1, flexShrink: 1 }}>
       {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-      <Row gap={12}>
+      <Row gap={12} isWrapping>
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         <Button
           isExpanded

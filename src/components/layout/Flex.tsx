@@ -12,6 +12,9 @@ interface FlexProps extends ViewProps {
 
 const EXPANDED_STYLE = { flex: 1 };
 
+/** Yoga gives a row's only flexible child a flexBasis of 0, so on a phone the row would not wrap. */
+const SECOND_FLEXIBLE_CHILD_STYLE = { display: 'none', flexGrow: 1 } as const;
+
 export function Column({
   gap = 12,
   align,
@@ -37,6 +40,7 @@ export function Row({
   align = 'center',
   isWrapping = false,
   style,
+  children,
   ...props
 }: FlexProps & { isWrapping?: boolean }): ReactNode {
   return (
@@ -45,6 +49,9 @@ export function Row({
       gap={gap}
       align={align}
       style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
-    />
+    >
+      {children}
+      {isWrapping && <View style={SECOND_FLEXIBLE_CHILD_STYLE} />}
+    </Column>
   );
 }

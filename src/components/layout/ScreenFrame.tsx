@@ -61,7 +61,7 @@ export function ScreenFrame({
             { paddingBottom: Math.max(12, bottomInset) },
           ]}
         >
-          <Row gap={12} style={isWide && styles.wideButtons}>
+          <Row gap={12} isWrapping style={isWide && styles.wideButtons}>
             {footer}
           </Row>
         </Column>

@@ -3,6 +3,7 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { TextButton, type TextButtonProps } from '../common/TextButton';
 import { Column, Row } from './Flex';
+import { TextBlock } from './TextBlock';
 
 interface SectionProps {
   title: string;
@@ -14,10 +15,11 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column gap={0}>
       <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <AppText role="heading" aria-level={2} variant="heading" style={{ flex: 1 }}>
-          {title}
-        </AppText>
-        {action && <TextButton {...action} />}
+        <TextBlock trailing={action && <TextButton {...action} />}>
+          <AppText role="heading" aria-level={2} variant="heading">
+            {title}
+          </AppText>
+        </TextBlock>
       </Row>
       <Column>{children}</Column>
     </Column>

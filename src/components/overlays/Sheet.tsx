@@ -73,7 +73,7 @@ export function Sheet({
           </Column>
         )}
         {footer ? (
-          <Row gap={12} style={styles.footer}>
+          <Row gap={12} isWrapping style={styles.footer}>
             {footer}
           </Row>
         ) : null}

@@ -28,7 +28,7 @@ export function AttendanceCountTiles({ counts }: { counts: AttendanceCounts }): 
             <AppText variant="subtitle" weight="extrabold" color={foreground} isNumeric>
               {formatNumber(counts[status])}
             </AppText>
-            <AppText variant="label" color={foreground} align="center">
+            <AppText variant="label" color={foreground} align="center" maxFontSizeMultiplier={1.4}>
               {t(`attendance.statuses.${status}`)}
             </AppText>
           </View>

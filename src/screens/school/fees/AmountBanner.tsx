@@ -89,12 +89,13 @@ function createStyles({ colors }: AppTheme) {
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'space-between',
       paddingHorizontal: 12,
       paddingVertical: 8,
       borderRadius: RADII.tile,
       borderWidth: 1,
       borderColor: colors.onSkyTint,
     },
-    figureTexts: { flexGrow: 1, flexShrink: 1 },
+    figureTexts: { flexShrink: 1 },
   });
 }
