@@ -2,13 +2,14 @@ import { API_BASE_PATH } from '@riwaq/core';
 import { Router } from 'express';
 import { runOnce } from 'graphile-worker';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { Pool } from 'pg';
 import supertest, { type Test } from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createApp } from '../../../server/src/createApp';
 import { closePool } from '../../../server/src/database/pool';
 import type { Email, Mailer } from '../../../server/src/email/mailer';
+import { createHttpServer } from '../../../server/src/http/httpServer';
 import { createWorkerOptions } from '../../../server/src/jobs/worker';
 import { createDevContext, type DevContext } from '../../server/createDevContext';
 import { createTemporaryDatabase, dropDatabase } from '../../server/databaseAdministration';
@@ -61,7 +62,7 @@ async function startTestServer(): Promise<TestServer> {
   const clock = createFakeClock();
   const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
   const context = createDevContext(databaseUrl, { clock, mailer, publicUrl: 'https://riwaq.test' });
-  const httpServer = createServer(createApp(context, Router())).listen(0, LOOPBACK_ADDRESS);
+  const httpServer = createHttpServer(createApp(context, Router())).listen(0, LOOPBACK_ADDRESS);
   await once(httpServer, 'listening');
 
   return {
