@@ -1,5 +1,6 @@
 import type { AttendanceSave, AttendanceSheet, RegisterKey } from '@riwaq/core';
 import { executeStatement, queryRow, type Database } from '../../database/queries';
+import { sendAbsenceMessagesJob } from './absenceJobs';
 
 export type StoredSheet = Omit<AttendanceSheet, 'canRecord'>;
 
@@ -45,7 +46,8 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
 /**
  * Stores nothing on a holiday. Skips an entry whose student is not on the sheet, and one whose
  * record has changed to another status since `baseVersion`. Sorting makes concurrent saves lock
- * their rows in the same order.
+ * their rows in the same order. The same statement enqueues sendAbsenceMessagesJob, so that the job
+ * commits with the records without the round trips of a transaction.
  */
 export async function upsertAttendance(
   database: Database,
@@ -57,20 +59,24 @@ export async function upsertAttendance(
     `WITH entries AS (
        SELECT * FROM json_to_recordset($6) AS entry ("studentId" uuid, status text, "baseVersion" uuid)
        WHERE "studentId" IN (${SHEET_STUDENT_IDS_SQL}) AND (${HOLIDAY_NAME_SQL}) IS NULL
+     ), records AS (
+       INSERT INTO attendance AS stored
+         (organization_id, section_id, date, subject_id, student_id, status, versions)
+       SELECT $1, $2, $3, $4, "studentId", status, ARRAY[$5::uuid] FROM entries ORDER BY "studentId"
+       ON CONFLICT (student_id, date, subject_id) DO UPDATE
+       SET status = excluded.status,
+           versions = CASE WHEN stored.status = excluded.status
+                           THEN stored.versions || excluded.versions
+                           ELSE excluded.versions END
+       WHERE $5 <> ALL(stored.versions)
+         AND (stored.status = excluded.status
+              OR (SELECT "baseVersion" FROM entries WHERE "studentId" = stored.student_id)
+                 = ANY(stored.versions))
+       RETURNING student_id, status
      )
-     INSERT INTO attendance AS stored
-       (organization_id, section_id, date, subject_id, student_id, status, versions)
-     SELECT $1, $2, $3, $4, "studentId", status, ARRAY[$5::uuid] FROM entries ORDER BY "studentId"
-     ON CONFLICT (student_id, date, subject_id) DO UPDATE
-     SET status = excluded.status,
-         versions = CASE WHEN stored.status = excluded.status
-                         THEN stored.versions || excluded.versions
-                         ELSE excluded.versions END
-     WHERE $5 <> ALL(stored.versions)
-       AND (stored.status = excluded.status
-            OR (SELECT "baseVersion" FROM entries WHERE "studentId" = stored.student_id)
-               = ANY(stored.versions))`,
-    [...toKeyValues(key), version, JSON.stringify(entries)],
+     SELECT graphile_worker.add_job($7, json_build_object('studentIds', json_agg(student_id), 'date', $3))
+     FROM records WHERE status = 'absent' HAVING count(*) > 0`,
+    [...toKeyValues(key), version, JSON.stringify(entries), sendAbsenceMessagesJob.name],
   );
 }
 
