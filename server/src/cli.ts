@@ -1,23 +1,21 @@
 import { Command } from 'commander';
-import { migrateDatabase } from './database/migrateDatabase';
-import { runWithDatabase } from './database/runWithDatabase';
 import { exitWithError } from './exitWithError';
-import { importMosquesCommand } from './features/finder/import/importMosquesCommand';
-import { grantOperatorCommand } from './features/onboarding/grantOperatorCommand';
-import { previewTimetableCommand } from './features/timetableImport/previewTimetableCommand';
 
-const program = new Command('npm run admin --').description('Riwaq operator commands');
+// Loading a module takes longer than most commands run, so only the named command is imported.
+const COMMAND_IMPORTS: Record<string, () => Promise<{ command: Command }>> = {
+  migrate: () => import('./database/migrateCommand'),
+  'grant-operator': () => import('./features/onboarding/grantOperatorCommand'),
+  'import-mosques': () => import('./features/finder/import/importMosquesCommand'),
+  'preview-timetable': () => import('./features/timetableImport/previewTimetableCommand'),
+};
 
-program
-  .command('migrate')
-  .description('apply pending database migrations')
-  .action(async () => {
-    const migrationNames = await runWithDatabase(migrateDatabase);
-    console.log(`Applied migrations: ${migrationNames.join(', ') || 'none'}`);
-  });
+async function runProgram(commandName = ''): Promise<void> {
+  const program = new Command('npm run admin --').description('Riwaq operator commands');
+  const namedImport = COMMAND_IMPORTS[commandName];
+  for (const importCommand of namedImport ? [namedImport] : Object.values(COMMAND_IMPORTS)) {
+    program.addCommand((await importCommand()).command);
+  }
+  await program.parseAsync();
+}
 
-program.addCommand(grantOperatorCommand);
-program.addCommand(importMosquesCommand);
-program.addCommand(previewTimetableCommand);
-
-program.parseAsync().catch(exitWithError);
+runProgram(process.argv[2]).catch(exitWithError);

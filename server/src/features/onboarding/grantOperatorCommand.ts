@@ -13,7 +13,7 @@ export async function grantOperator(database: Database, email: string): Promise<
   }
 }
 
-export const grantOperatorCommand = new Command('grant-operator')
+export const command = new Command('grant-operator')
   .description('let an existing user review registrations and claims')
   .argument('<email>', 'the email of the user’s account')
   .action(async (email: string) => {

@@ -44,7 +44,7 @@ async function printPreview(
   console.log(JSON.stringify(previewTimetable(spreadsheet, answers, mapping), null, 2));
 }
 
-export const previewTimetableCommand = new Command('preview-timetable')
+export const command = new Command('preview-timetable')
   .description('print the days and warnings that importing a CSV or XLSX timetable would give')
   .argument('<file>')
   .option(

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { runWithDatabase } from '../../../database/runWithDatabase';
 import { importMosques } from './importService';
 
-export const importMosquesCommand = new Command('import-mosques')
+export const command = new Command('import-mosques')
   .description('add the mosques in an OpenStreetMap export as unclaimed listings')
   .argument('<file>', 'Overpass JSON or GeoJSON')
   .action(async (filePath: string) => {
