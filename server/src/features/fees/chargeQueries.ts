@@ -1,16 +1,11 @@
-import {
-  normalizeSearchText,
-  type CalendarDate,
-  type ChargeFilter,
-  type FeeCharge,
-  type FeeChargeDetail,
-} from '@riwaq/core';
+import type { CalendarDate, ChargeFilter, FeeCharge, FeeChargeDetail } from '@riwaq/core';
 import {
   executeStatement,
   queryOptionalRow,
   queryRows,
   type Database,
 } from '../../database/queries';
+import { toSearchPatterns } from '../../database/toSearchPatterns';
 import type { OrganizationAccess } from '../../http/authorization';
 import { PAGE_SIZE } from '../../http/pagination';
 
@@ -44,7 +39,7 @@ const CHARGE_JOINS = `
 export function listCharges(
   database: Database,
   { organizationId, today }: SchoolDate,
-  { query = '', status, classId }: ChargeFilter,
+  { query, status, classId }: ChargeFilter,
   afterSortKey: [dueDate: CalendarDate, searchName: string, id: string] | undefined,
 ): Promise<FeeCharge[]> {
   const [afterDueDate, afterSearchName, afterId] = afterSortKey ?? [];
@@ -56,8 +51,8 @@ export function listCharges(
                 (SELECT search_name FROM students WHERE id = student_id) AS search_name
          FROM fee_charges WHERE organization_id = $1
        ) AS charges
-       WHERE ($3 = '' OR student_id IN (
-           SELECT id FROM students WHERE organization_id = $1 AND strpos(search_name, $3) > 0
+       WHERE ($3::text[] IS NULL OR student_id IN (
+           SELECT id FROM students WHERE organization_id = $1 AND search_name LIKE ALL($3)
          ))
          AND ($4::text IS NULL OR ${CHARGE_STATUS} = $4)
          AND ($5::uuid IS NULL OR fee_id IN (
@@ -80,7 +75,7 @@ export function listCharges(
     [
       organizationId,
       today,
-      normalizeSearchText(query),
+      query ? toSearchPatterns(query) : undefined,
       status,
       classId,
       afterDueDate,
