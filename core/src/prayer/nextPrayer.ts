@@ -29,7 +29,7 @@ export function listPrayerCalls(day: PrayerDay): PrayerCall[] {
     for (const kind of ['adhan', 'iqamah'] as const) {
       const scheduledTime = day[prayer][kind];
       if (scheduledTime) {
-        calls.push({ ...scheduledTime, prayer, kind, day });
+        calls.push({ time: scheduledTime.time, instant: scheduledTime.instant, prayer, kind, day });
       }
     }
   }

@@ -90,10 +90,11 @@ export async function searchByIqamah(
   const matches = await listMatches(context.pool, search);
   const prayers = await context.loadUpcomingPrayers(matches.filter(match => match.isClaimed));
   const rankedMatches = matches
-    .map(match => ({ ...match, sortKey: getIqamahSortKey(match, prayers.get(match.id)) }))
+    .map(match => ({ match, sortKey: getIqamahSortKey(match, prayers.get(match.id)) }))
     .filter(({ sortKey }) => !previousKey || compareSortKeys(sortKey, previousKey) > 0)
     .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey));
 
-  const { items, nextCursor } = createPage(rankedMatches, match => match.sortKey);
-  return { items: await createResults(context, search, items), nextCursor };
+  const { items, nextCursor } = createPage(rankedMatches, ({ sortKey }) => sortKey);
+  const pageMatches = items.map(({ match }) => match);
+  return { items: await createResults(context, search, pageMatches), nextCursor };
 }

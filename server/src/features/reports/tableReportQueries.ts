@@ -39,7 +39,10 @@ export function getRegisterNames(
   );
 }
 
-/** A student has a row for each section that they were in during the range, even after leaving. */
+/**
+ * A student has a row for each section that they were in during the range, even after leaving.
+ * Records are grouped one section at a time, because a whole school's would be sorted on disk.
+ */
 export function listAttendanceTotals(
   database: Database,
   sectionIds: string[],
@@ -47,22 +50,22 @@ export function listAttendanceTotals(
 ): Promise<StudentAttendanceTotal[]> {
   return queryRows(
     database,
-    `WITH totals AS (
-       SELECT student_id, section_id, ${ATTENDANCE_COUNTS_JSON} AS counts
-       FROM (
-         SELECT student_id, section_id, status FROM attendance
-         WHERE section_id = ANY($1) AND date BETWEEN $2 AND $3 AND subject_id IS NOT DISTINCT FROM $4
-         UNION ALL
-         SELECT student_id, section_id, NULL FROM enrolments
-         WHERE section_id = ANY($1) AND period && daterange($2, $3, '[]')
-       ) AS attendance
-       GROUP BY student_id, section_id
-     )
-     SELECT students.id, students.name, classes.name AS "className", sections.name AS "sectionName", counts
-     FROM totals
-     JOIN students ON students.id = student_id
-     JOIN sections ON sections.id = totals.section_id
+    `SELECT students.id, students.name, classes.name AS "className", sections.name AS "sectionName", counts
+     FROM sections
      JOIN classes ON classes.id = class_id
+     CROSS JOIN LATERAL (
+       SELECT student_id, ${ATTENDANCE_COUNTS_JSON} AS counts
+       FROM (
+         SELECT student_id, status FROM attendance
+         WHERE section_id = sections.id AND date BETWEEN $2 AND $3 AND subject_id IS NOT DISTINCT FROM $4
+         UNION ALL
+         SELECT student_id, NULL FROM enrolments
+         WHERE section_id = sections.id AND period && daterange($2, $3, '[]')
+       ) AS attendance
+       GROUP BY student_id
+     ) AS totals
+     JOIN students ON students.id = student_id
+     WHERE sections.id = ANY($1)
      ORDER BY classes.name, sections.name, search_name, students.id`,
     [sectionIds, startDate, endDate, subjectId],
   );
