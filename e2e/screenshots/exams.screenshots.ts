@@ -9,7 +9,7 @@ const PHONE_ONLY = { viewportNames: ['phone'] };
 
 test('exam list', async ({ page, server }) => {
   await signIn(page, 'schoolAdmin', `${PORTAL_PATH}/exams`);
-  await expect(getVisibleText(page, 'From 90%')).toBeVisible();
+  await expect(getVisibleText(page, '90%+')).toBeVisible();
   await captureScreen(page, 'exams/list');
   await captureSheet(page, 'Add an exam', 'exams/exam-sheet');
   await captureSheet(page, 'Edit grade scale', 'exams/grade-scale-sheet');

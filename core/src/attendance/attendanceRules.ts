@@ -1,10 +1,11 @@
-import type {
-  AttendanceConflict,
-  AttendanceCounts,
-  AttendanceEntry,
-  AttendanceSave,
-  AttendanceSheetRow,
-  AttendanceStatus,
+import {
+  ATTENDANCE_STATUSES,
+  type AttendanceConflict,
+  type AttendanceCounts,
+  type AttendanceEntry,
+  type AttendanceSave,
+  type AttendanceSheetRow,
+  type AttendanceStatus,
 } from './attendanceApi';
 
 const STATUSES_BY_SEVERITY: AttendanceStatus[] = ['absent', 'late', 'excused', 'present'];
@@ -15,6 +16,16 @@ export function countAttendanceStatuses(statuses: readonly AttendanceStatus[]): 
     counts[status] += 1;
   }
   return counts;
+}
+
+export function sumAttendanceCounts(registerCounts: readonly AttendanceCounts[]): AttendanceCounts {
+  const totals = { present: 0, absent: 0, late: 0, excused: 0 };
+  for (const counts of registerCounts) {
+    for (const status of ATTENDANCE_STATUSES) {
+      totals[status] += counts[status];
+    }
+  }
+  return totals;
 }
 
 /** From 0 to 1. Excused records do not count, and the rate is null when no record does. */

@@ -46,6 +46,8 @@ export interface TermSchedule {
   substitutions: Substitution[];
 }
 
+export const EMPTY_SCHEDULE: TermSchedule = { slots: [], substitutions: [] };
+
 export interface ScheduleCopyResult {
   copiedCount: number;
   /** Slots left out because they overlap one that the target term already has. */

@@ -1,11 +1,11 @@
 import {
+  EMPTY_SCHEDULE,
   SCHEDULE_PATHS,
   scheduleCopySchema,
   scheduleParamsSchema,
   scheduleSlotSchema,
   SCHOOL_ROLES,
   studentParamsSchema,
-  type TermSchedule,
 } from '@riwaq/core';
 import type { Router } from 'express';
 import type { ServerContext } from '../../serverContext';
@@ -19,8 +19,6 @@ import {
 } from '../school/schoolAuthorization';
 import { filterScheduleBySection, getTermSchedule, saveSlot } from './scheduleService';
 import { copySlots, deleteSlot } from './slotQueries';
-
-const EMPTY_SCHEDULE: TermSchedule = { slots: [], substitutions: [] };
 
 export function registerScheduleRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;

@@ -2,18 +2,16 @@ import { ACTIVITY_KINDS, STUDENT_ATTENDANCE_ROLES, type ActivityKind } from '@ri
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipGroup } from '../../../components/common/ChipGroup';
+import { FilterChip } from '../../../components/common/FilterChip';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
-import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
+import { Row } from '../../../components/layout/Flex';
 import type { IconName } from '../../../constants/icons';
 import { useHasRole } from '../../../hooks/useCurrentUser';
 import { useIsWide } from '../../../hooks/useIsWide';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
 
-export type ActivityFilterValue = ActivityKind | 'all';
-
-const FILTER_ICONS: Record<ActivityFilterValue, IconName> = {
+const KIND_ICONS: Record<ActivityKind | 'all', IconName> = {
   all: 'timeline-clock-outline',
   attendance: 'calendar-check-outline',
   result: 'book-open-page-variant-outline',
@@ -23,11 +21,12 @@ const FILTER_ICONS: Record<ActivityFilterValue, IconName> = {
 };
 
 interface ActivityFilterProps extends OrganizationParams {
-  value: ActivityFilterValue;
-  onChange: (value: ActivityFilterValue) => void;
+  /** Null shows every kind. */
+  value: ActivityKind | null;
+  onChange: (value: ActivityKind | null) => void;
 }
 
-/** Chips on a phone, and a side panel when wide. */
+/** A chip on a phone, and a side panel when wide. */
 export function ActivityFilter({
   organizationId,
   value,
@@ -36,20 +35,24 @@ export function ActivityFilter({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const canReadAttendance = useHasRole(organizationId, STUDENT_ATTENDANCE_ROLES);
-  const options = (['all', ...ACTIVITY_KINDS] as const)
+  const options = [null, ...ACTIVITY_KINDS]
     .filter(kind => kind !== 'attendance' || canReadAttendance)
-    .map(kind => ({ value: kind, label: t(`dashboard.activity.kinds.${kind}`) }));
+    .map(kind => ({
+      value: kind,
+      label: t(`dashboard.activity.kinds.${kind ?? 'all'}`),
+      icon: KIND_ICONS[kind ?? 'all'],
+    }));
 
   if (!isWide) {
     return (
-      <HorizontalScroll>
-        <ChipGroup
-          accessibilityLabel={t('dashboard.activity.filter')}
+      <Row>
+        <FilterChip
+          label={t('dashboard.activity.filter')}
           options={options}
           value={value}
           onChange={onChange}
         />
-      </HorizontalScroll>
+      </Row>
     );
   }
   return (
@@ -57,8 +60,8 @@ export function ActivityFilter({
       <RowGroup>
         {options.map(option => (
           <ListRow
-            key={option.value}
-            icon={FILTER_ICONS[option.value]}
+            key={option.label}
+            icon={option.icon}
             title={option.label}
             selection={{ role: 'radio', isChecked: option.value === value }}
             onPress={() => onChange(option.value)}

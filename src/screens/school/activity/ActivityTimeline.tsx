@@ -1,3 +1,4 @@
+import type { ActivityKind } from '@riwaq/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Flex';
@@ -11,15 +12,15 @@ import type { StudentKey } from '../../../services/studentRecordsApi';
 import { groupByDate } from '../shared/groupByDate';
 import { useSchoolToday } from '../shared/useSchoolToday';
 import { ActivityDay } from './ActivityDay';
-import { ActivityFilter, type ActivityFilterValue } from './ActivityFilter';
+import { ActivityFilter } from './ActivityFilter';
 
 /** A student's whole timeline, filtered by kind. Scrolls by itself. */
 export function ActivityTimeline({ organizationId, studentId }: StudentKey): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const today = useSchoolToday(organizationId);
-  const [filterValue, setFilterValue] = useState<ActivityFilterValue>('all');
-  const kind = filterValue === 'all' ? undefined : filterValue;
+  const [filterValue, setFilterValue] = useState<ActivityKind | null>(null);
+  const kind = filterValue ?? undefined;
   const query = useListStudentActivityInfiniteQuery({ organizationId, studentId, kind });
   const { items, ...pagingProps } = usePagingProps(query);
   const days = useMemo(() => groupByDate(items, entry => entry.date), [items]);
@@ -30,7 +31,7 @@ export function ActivityTimeline({ organizationId, studentId }: StudentKey): Rea
       title={t('dashboard.activity.emptyTitle')}
       message={t(kind ? 'dashboard.activity.noneOfKind' : 'dashboard.activity.emptyMessage')}
       action={
-        kind && { label: t('dashboard.activity.showAll'), onPress: () => setFilterValue('all') }
+        kind && { label: t('dashboard.activity.showAll'), onPress: () => setFilterValue(null) }
       }
     />
   );

@@ -37,6 +37,7 @@ it('shows a teacher every kind of entry below one date heading', async () => {
 it('filters a child’s timeline by kind', async () => {
   await createActivityApp('parent').openPath(FAMILY_PATH);
 
+  await pressControl('Kind of activity');
   await pressControl('Exam marks', 'radio');
 
   expect(await screen.findByText('45 / 50')).toBeOnTheScreen();
@@ -46,6 +47,7 @@ it('filters a child’s timeline by kind', async () => {
 it('offers a student no attendance filter', async () => {
   await createActivityApp('student').openPath(FAMILY_PATH);
 
+  await pressControl('Kind of activity');
   await screen.findByRole('radio', { name: 'Exam marks' });
 
   expect(screen.queryByRole('radio', { name: 'Attendance' })).toBeNull();

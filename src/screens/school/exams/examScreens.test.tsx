@@ -104,6 +104,14 @@ describe('exams', () => {
     expect(await screen.findByText('Another grade has this already.')).toBeOnTheScreen();
   });
 
+  it('leads from the latest exam to a paper that has blanks', async () => {
+    await openPortalPage('teacher', 'exams');
+
+    fireEvent.press(await screen.findByText('Tajwid · Hifz 1 · Section A'));
+
+    expect(await screen.findByLabelText('Mark for Bilal Osman')).toBeOnTheScreen();
+  });
+
   it('shows how much of each subject is entered', async () => {
     await openPortalPage('teacher', EXAM_PATH);
 

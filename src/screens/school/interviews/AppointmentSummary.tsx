@@ -24,7 +24,7 @@ export function AppointmentSummary({
       <Column isExpanded gap={0}>
         <Row isWrapping gap={4} justify="space-between">
           <AppText variant="heading">{formatTimeRange(appointment)}</AppText>
-          {'status' in appointment && <InterviewStatusLabel status={appointment.status} />}
+          {'status' in appointment && <InterviewStatusLabel interview={appointment} />}
         </Row>
         <AppText variant="caption" color="secondary">
           {joinDetails(formatDay(appointment.date), appointment.location)}

@@ -10,6 +10,7 @@ import { confirmInterview } from '../../../services/interviewsApi';
 import { AppointmentSummary } from './AppointmentSummary';
 import { TeacherSummary } from './TeacherSummary';
 import { useCancelInterview } from './useCancelInterview';
+import { useIsInterviewWaiting } from './useQueuedInterviewWrites';
 
 interface FamilyInterviewCardProps {
   interview: Interview;
@@ -21,6 +22,7 @@ export function FamilyInterviewCard({ interview, student }: FamilyInterviewCardP
   const sendWrite = useWrite();
   const requestCancellation = useCancelInterview(interview);
   const { organizationId, teacherId, teacherName, note } = interview;
+  const isWaiting = useIsInterviewWaiting(interview);
   const isProposed = interview.status === 'proposed';
 
   return (
@@ -40,6 +42,7 @@ export function FamilyInterviewCard({ interview, student }: FamilyInterviewCardP
           isExpanded
           variant="secondary"
           label={isProposed ? t('interviews.confirm.decline') : t('interviews.cancel.action')}
+          isDisabled={isWaiting}
           onPress={requestCancellation}
         />
         {isProposed && (
@@ -47,6 +50,7 @@ export function FamilyInterviewCard({ interview, student }: FamilyInterviewCardP
             isCompact
             isExpanded
             label={t('interviews.confirm.action')}
+            isDisabled={isWaiting}
             onPress={() => sendWrite(confirmInterview(interview), t('interviews.confirm.done'))}
           />
         )}

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { formatSectionName } from '@riwaq/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
@@ -8,6 +9,7 @@ import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useGetStudentAgendaQuery } from '../../../services/interviewsApi';
 import { childSelected } from '../../../store/familySlice';
 import { useAppDispatch } from '../../../store/storeHooks';
+import { joinDetails } from '../../../utils/joinDetails';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
 import { SelectedChildView } from '../shared/SelectedChildView';
 import { useSelectedChild } from '../shared/useSelectedChild';
@@ -17,7 +19,8 @@ export function FamilyInterviewsScreen({ route }: RouteScreenProps<'FamilyInterv
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { organizationId, studentId: linkedStudentId } = route.params;
-  const studentId = useSelectedChild(organizationId).student?.id;
+  const selectedStudent = useSelectedChild(organizationId).student;
+  const studentId = selectedStudent?.id;
   const query = useGetStudentAgendaQuery(studentId ? { organizationId, studentId } : skipToken);
 
   useEffect(() => {
@@ -29,6 +32,9 @@ export function FamilyInterviewsScreen({ route }: RouteScreenProps<'FamilyInterv
   return (
     <Screen
       title={t('interviews.title')}
+      subtitle={
+        selectedStudent && joinDetails(selectedStudent.name, formatSectionName(selectedStudent))
+      }
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={studentId ? query.refetch : undefined}
     >

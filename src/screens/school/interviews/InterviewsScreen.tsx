@@ -6,9 +6,11 @@ import { FilterChip } from '../../../components/common/FilterChip';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { Column, Row } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
+import type { HeaderAction } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
 import { useCurrentUser, useHasRole } from '../../../hooks/useCurrentUser';
+import { useIsWide } from '../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import type { AgendaKey } from '../../../services/interviewsApi';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
@@ -30,6 +32,7 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
   const { t } = useTranslation();
   const { organizationId } = route.params;
   const isAdmin = useHasRole(organizationId, ['school_admin']);
+  const isWide = useIsWide();
   const schoolQuery = useGetSchoolQuery(organizationId);
   const [teacherId, setTeacherId] = useState(useCurrentUser()?.id);
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('agenda');
@@ -39,6 +42,20 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
   const teacher = teachers.find(({ id }) => id === teacherId) ?? teachers[0];
   const InterviewList = listName === 'agenda' ? TeacherAgenda : InterviewHistory;
   const closeSheet = (): void => setSheet(null);
+
+  const actions: HeaderAction[] = [
+    {
+      icon: 'calendar-edit-outline',
+      label: t('interviews.propose.action'),
+      onPress: () => setSheet({ name: 'proposal' }),
+    },
+    {
+      icon: 'plus',
+      label: t('interviews.publish.action'),
+      isPrimary: true,
+      onPress: () => setSheet({ name: 'slots' }),
+    },
+  ];
 
   function renderContent(agendaKey: AgendaKey): ReactNode {
     return (
@@ -68,6 +85,7 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
     <Screen
       title={t('interviews.title')}
       isScrollable={false}
+      actions={teacher && isWide ? actions : []}
       toolbar={
         teacher && (
           <Row isWrapping>
@@ -79,7 +97,7 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
                 onChange={setTeacherId}
               />
             )}
-            <Column isExpanded style={{ minWidth: 180 }}>
+            <Column isExpanded style={{ minWidth: 180, maxWidth: isWide ? 340 : undefined }}>
               <SegmentedControl
                 accessibilityLabel={t('interviews.title')}
                 options={LIST_NAMES.map(value => ({
@@ -94,21 +112,17 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
         )
       }
       footer={
-        teacher && (
-          <>
-            <Button
-              isExpanded
-              variant="secondary"
-              label={t('interviews.propose.action')}
-              onPress={() => setSheet({ name: 'proposal' })}
-            />
-            <Button
-              isExpanded
-              label={t('interviews.publish.action')}
-              onPress={() => setSheet({ name: 'slots' })}
-            />
-          </>
-        )
+        teacher &&
+        !isWide &&
+        actions.map(({ label, isPrimary, onPress }) => (
+          <Button
+            key={label}
+            isExpanded
+            variant={isPrimary ? 'primary' : 'secondary'}
+            label={label}
+            onPress={onPress}
+          />
+        ))
       }
     >
       <QueryView query={schoolQuery}>

@@ -36,7 +36,7 @@ export function NextInterviewRow({ organizationId, studentId }: NextInterviewRow
       <ListRow
         {...rowProps}
         subtitle={formatStart(nextInterview)}
-        trailing={<InterviewStatusLabel status={nextInterview.status} />}
+        trailing={<InterviewStatusLabel interview={nextInterview} />}
       />
     );
   }

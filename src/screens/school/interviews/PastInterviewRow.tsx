@@ -18,7 +18,7 @@ export function PastInterviewRow({ interview, title, onPress }: PastInterviewRow
       title={title}
       subtitle={formatTimeRange(interview)}
       leading={<DateTile date={interview.date} tone="neutral" />}
-      trailing={<InterviewStatusLabel status={interview.status} />}
+      trailing={<InterviewStatusLabel interview={interview} />}
       onPress={onPress}
     />
   );

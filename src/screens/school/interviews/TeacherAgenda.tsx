@@ -18,6 +18,7 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGetTeacherAgendaQuery, type AgendaKey } from '../../../services/interviewsApi';
+import { joinDetails } from '../../../utils/joinDetails';
 import { FreeSlotsCard } from './FreeSlotsCard';
 import { InterviewStatusLabel } from './InterviewStatusLabel';
 import { useInterviewFormatters } from './useInterviewFormatters';
@@ -54,7 +55,10 @@ function AgendaRow({
   return (
     <ListRow
       title={interview.studentName}
-      subtitle={interview.parentName ?? formatSectionName(interview)}
+      subtitle={joinDetails(
+        interview.parentName ?? formatSectionName(interview),
+        interview.location,
+      )}
       leading={
         <Column gap={2} align="center" style={{ minWidth: 48 }}>
           <AppText isNumeric weight="extrabold" color="primary">
@@ -65,9 +69,15 @@ function AgendaRow({
           </AppText>
         </Column>
       }
-      trailing={<InterviewStatusLabel status={interview.status} />}
+      trailing={<InterviewStatusLabel interview={interview} />}
       onPress={onPress}
-    />
+    >
+      {interview.note !== '' && (
+        <AppText variant="caption" numberOfLines={2}>
+          {interview.note}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
 
@@ -79,7 +89,7 @@ export function TeacherAgenda({ agendaKey, onSelect }: TeacherAgendaProps): Reac
   function renderDay({ date, interviews, freeSlots }: AgendaDay): ReactNode {
     return (
       <Section title={formatDay(date)}>
-        <Grid wideColumnCount={interviews.length > 0 && freeSlots.length > 0 ? 2 : 1}>
+        <Grid wideColumnCount={2}>
           {interviews.length > 0 && (
             <RowGroup>
               {interviews.map(interview => (

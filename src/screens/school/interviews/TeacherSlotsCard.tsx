@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ChipGroup } from '../../../components/common/ChipGroup';
+import { Notice } from '../../../components/common/Notice';
+import { AppointmentSummary } from './AppointmentSummary';
 import { SlotGrid } from './SlotGrid';
 import { TeacherSummary } from './TeacherSummary';
 import { useInterviewFormatters } from './useInterviewFormatters';
+import { useRequestedSlots } from './useQueuedInterviewWrites';
 
 interface TeacherSlotsCardProps {
   organizationId: string;
@@ -29,9 +32,20 @@ export function TeacherSlotsCard({
   const { t } = useTranslation();
   const { formatDay, formatStart } = useInterviewFormatters(organizationId);
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
+  const [requestedSlot] = useRequestedSlots(slots, student.id);
   const dates = [...new Set(slots.filter(slot => slot.isFree).map(slot => slot.date))];
   const dateOptions = dates.map(value => ({ value, label: formatDay(value) }));
   const dateOption = dateOptions.find(({ value }) => value === selectedDate) ?? dateOptions[0];
+
+  if (requestedSlot) {
+    return (
+      <Card accessibilityLabel={teacher.name}>
+        <TeacherSummary organizationId={organizationId} student={student} teacher={teacher} />
+        <AppointmentSummary organizationId={organizationId} appointment={requestedSlot} />
+        <Notice tone="warning" icon="timer-sand" message={t('interviews.booking.waiting')} />
+      </Card>
+    );
+  }
 
   return (
     <Card accessibilityLabel={teacher.name}>

@@ -1,5 +1,5 @@
 import { INTERVIEW_PATHS } from '@riwaq/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildInterview,
   buildInterviewSlot,
@@ -131,6 +131,17 @@ describe('the parent’s interviews', () => {
       studentId,
       note: '',
     });
+  });
+
+  it('shows a booking made offline as not booked yet', async () => {
+    const app = createApp('parent', []);
+    await app.openPath(`${SCHOOL_PORTAL_PATH}/family-interviews`);
+    await pressControl(/^Book .*10:10/);
+    act(() => app.services.connectivity.setConnected(false));
+
+    await pressControl('Book this time');
+
+    expect(await screen.findByText(/Not booked yet/)).toBeOnTheScreen();
   });
 
   it('disables a slot that is taken', async () => {

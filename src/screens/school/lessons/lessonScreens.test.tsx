@@ -60,6 +60,18 @@ describe('setting an assignment', () => {
     });
   });
 
+  it('clears the subject when a section is chosen', async () => {
+    await openForm();
+    fireEvent.press(await screen.findByText('Subject work'));
+    fireEvent.press(await screen.findByLabelText('Subject: Choose'));
+    fireEvent.press(await screen.findByText('Tajwid'));
+
+    fireEvent.press(screen.getByLabelText(/^Section:/));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Hifz 1 · Section A' }));
+
+    expect(await screen.findByLabelText('Subject: Choose')).toBeOnTheScreen();
+  });
+
   it('continues the passage on the section’s next meeting date', async () => {
     const server = await openPortalPage('teacher', `assignments/${ASSIGNMENT_FIXTURE.id}`);
     fireEvent.press(await screen.findByText('Set the next one'));

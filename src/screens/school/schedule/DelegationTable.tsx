@@ -2,12 +2,14 @@ import type { CalendarDate, DateRange, Delegation } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
-import { Avatar } from '../../../components/common/Avatar';
-import { ListRow } from '../../../components/common/ListRow';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
 import { StatusLabel } from '../../../components/common/StatusLabel';
 import { Row } from '../../../components/layout/Flex';
 import { DataTable } from '../../../components/lists/DataTable';
 import type { VirtualListProps } from '../../../components/lists/VirtualList';
+import { PersonCell } from '../shared/PersonCell';
+import { PersonSummary } from '../shared/PersonSummary';
 import { useDateRangeFormatter } from '../shared/useDateRangeFormatter';
 
 const PHASE_TONES = { current: 'success', upcoming: 'info', past: 'neutral' } as const;
@@ -30,17 +32,6 @@ function getPhase(
     return 'past';
   }
   return startDate > today ? 'upcoming' : 'current';
-}
-
-function renderPerson(name: string): ReactNode {
-  return (
-    <Row gap={12}>
-      <Avatar name={name} size={32} />
-      <AppText weight="bold" style={{ flexShrink: 1 }}>
-        {name}
-      </AppText>
-    </Row>
-  );
 }
 
 export function DelegationTable({
@@ -77,34 +68,37 @@ export function DelegationTable({
         {
           title: t('schedule.delegation.absentTeacher'),
           flex: 2,
-          renderCell: item => renderPerson(item.absentTeacherName),
+          renderCell: item => <PersonCell name={item.absentTeacherName} />,
         },
         {
           title: t('schedule.delegation.substitute'),
           flex: 2,
-          renderCell: item => renderPerson(item.substituteName),
+          renderCell: item => <PersonCell name={item.substituteName} />,
         },
         { title: t('schedule.delegation.dates'), flex: 2.5, renderCell: formatDateRange },
-        { title: t('schedule.delegation.note'), flex: 3, renderCell: item => item.note },
+        {
+          title: t('schedule.delegation.note'),
+          flex: 3,
+          renderCell: item => <AppText style={{ flex: 1 }}>{item.note}</AppText>,
+        },
         { title: t('schedule.delegation.status'), isEndAligned: true, renderCell: renderPhase },
       ]}
       renderPhoneRow={delegation => (
-        <ListRow
-          {...getRowAction?.(delegation)}
-          leading={<Avatar name={delegation.substituteName} />}
-          title={delegation.substituteName}
-          subtitle={t('schedule.coveringFor', { name: delegation.absentTeacherName })}
-          trailing={renderPhase(delegation)}
-        >
-          <AppText variant="caption" weight="semibold">
-            {formatDateRange(delegation)}
-          </AppText>
-          {delegation.note !== '' && (
-            <AppText variant="caption" color="secondary">
-              {delegation.note}
+        <Card {...getRowAction?.(delegation)} style={{ borderWidth: 0 }}>
+          <Row>
+            <AppText variant="heading" style={{ flex: 1 }}>
+              {formatDateRange(delegation)}
             </AppText>
+            {renderPhase(delegation)}
+          </Row>
+          <PersonSummary
+            name={delegation.substituteName}
+            description={t('schedule.coveringFor', { name: delegation.absentTeacherName })}
+          />
+          {delegation.note !== '' && (
+            <Notice tone="neutral" icon="comment-text-outline" message={delegation.note} />
           )}
-        </ListRow>
+        </Card>
       )}
     />
   );

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useCurrentUser, useHasRole } from '../../../hooks/useCurrentUser';
 import type { ScheduleRouteParams } from '../../../navigation/routes/scheduleRoutes';
@@ -11,6 +10,7 @@ import type { OrganizationParams, RouteScreenProps } from '../../../navigation/r
 import type { ScheduleOwner } from './scheduleDays';
 import { StaffSchedule } from './StaffSchedule';
 import { useScheduleTerm } from './useScheduleTerm';
+import { SCHEDULE_PLACEHOLDER } from './WeekSchedule';
 
 type ScheduleParams = ScheduleRouteParams['Schedule'];
 
@@ -72,7 +72,7 @@ export function ScheduleScreen({ route: { params } }: RouteScreenProps<'Schedule
   }
   return (
     <Screen title={t('schedule.title')}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
         {loadedSchool => (
           <IncompleteSetupState organizationId={organizationId} school={loadedSchool} />
         )}

@@ -1,57 +1,34 @@
-import type { SchoolStructure, Term } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../components/common/FilterChip';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { Grid } from '../../../components/layout/Grid';
-import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
+import { Row } from '../../../components/layout/Flex';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { toNamedOptions } from '../shared/schoolOptions';
-import { SectionPicker, TermPicker } from '../shared/SchoolPickers';
-import type { ScheduleOwner } from './scheduleDays';
+import { toNamedOptions, toSectionOptions } from '../shared/schoolOptions';
+import type { OwnerSchedule } from './scheduleDays';
 
-const OWNER_KINDS = ['section', 'teacher'] as const;
-
-interface ScheduleToolbarProps {
-  school: SchoolStructure;
-  term: Term;
-  owner: ScheduleOwner;
-}
-
-export function ScheduleToolbar({ school, term, owner }: ScheduleToolbarProps): ReactNode {
+/** Chooses whose timetable is shown. The filled chip names the current owner. */
+export function ScheduleToolbar({
+  school,
+  owner,
+}: Pick<OwnerSchedule, 'school' | 'owner'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   return (
-    <Grid wideColumnCount={3}>
+    <Row isWrapping style={{ rowGap: 0 }}>
+      <FilterChip<string | null>
+        label={t('schedule.views.section')}
+        options={toSectionOptions(school.sections)}
+        value={owner.kind === 'section' ? owner.id : null}
+        onChange={sectionId => setParams({ view: 'section', sectionId: sectionId ?? undefined })}
+      />
       {school.teachers.length > 0 && (
-        <SegmentedControl
-          accessibilityLabel={t('common.view')}
-          options={OWNER_KINDS.map(value => ({ value, label: t(`schedule.views.${value}`) }))}
-          value={owner.kind}
-          onChange={view => setParams({ view })}
+        <FilterChip<string | null>
+          label={t('schedule.views.teacher')}
+          options={toNamedOptions(school.teachers)}
+          value={owner.kind === 'teacher' ? owner.id : null}
+          onChange={teacherId => setParams({ view: 'teacher', teacherId: teacherId ?? undefined })}
         />
       )}
-      <HorizontalScroll>
-        {owner.kind === 'section' ? (
-          <SectionPicker
-            sections={school.sections}
-            value={owner.id}
-            onChange={sectionId => setParams({ sectionId })}
-          />
-        ) : (
-          <FilterChip
-            label={t('school.teacher')}
-            options={toNamedOptions(school.teachers)}
-            value={owner.id}
-            onChange={teacherId => setParams({ teacherId })}
-          />
-        )}
-        <TermPicker
-          terms={school.terms}
-          value={term.id}
-          onChange={termId => setParams({ termId })}
-        />
-      </HorizontalScroll>
-    </Grid>
+    </Row>
   );
 }

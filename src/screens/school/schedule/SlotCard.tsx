@@ -6,28 +6,18 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Column, Row } from '../../../components/layout/Flex';
-import { RADII, TONE_COLORS, type Tone } from '../../../constants/theme';
+import { RADII, TONE_COLORS } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { getSubjectTone } from './getSubjectTone';
 import type { ScheduleOwner } from './scheduleDays';
-
-const SUBJECT_TONES = ['primary', 'success', 'info', 'danger'] as const;
 
 interface SlotCardProps {
   slot: SlotOccurrence;
   owner: ScheduleOwner;
   subjects: Subject[];
   onPress?: () => void;
-}
-
-/** Gives the subjects of one class different tones, as far as there are tones. */
-function getSubjectTone(subjects: Subject[], subjectId: string): Tone {
-  const classId = subjects.find(({ id }) => id === subjectId)?.classId;
-  const index = subjects
-    .filter(subject => subject.classId === classId)
-    .findIndex(({ id }) => id === subjectId);
-  return SUBJECT_TONES[index % SUBJECT_TONES.length] ?? 'primary';
 }
 
 export function SlotCard({ slot, owner, subjects, onPress }: SlotCardProps): ReactNode {

@@ -1,4 +1,9 @@
-import { formatWeekday, scheduleSlotSchema, type SchoolStructure } from '@riwaq/core';
+import {
+  formatWeekday,
+  scheduleSlotSchema,
+  type ScheduleSlotInput,
+  type SchoolStructure,
+} from '@riwaq/core';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,16 +16,23 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
 import { toNamedOptions, toSectionOptions } from '../shared/schoolOptions';
 import { TeacherField } from '../shared/TeacherField';
-import type { SlotDraft } from './slotDraft';
+import { getDefaultEndTime, type SlotDraft } from './slotDraft';
 import { useScheduleRecordEditor } from './useScheduleRecordEditor';
 
 interface SlotSheetProps extends OrganizationParams {
   school: SchoolStructure;
   draft: SlotDraft;
+  onSaved: (slot: ScheduleSlotInput) => void;
   onClose: () => void;
 }
 
-export function SlotSheet({ organizationId, school, draft, onClose }: SlotSheetProps): ReactNode {
+export function SlotSheet({
+  organizationId,
+  school,
+  draft,
+  onSaved,
+  onClose,
+}: SlotSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { saveRecord, sheetProps } = useScheduleRecordEditor(
@@ -32,7 +44,10 @@ export function SlotSheet({ organizationId, school, draft, onClose }: SlotSheetP
   const form = useAppForm({
     schema: scheduleSlotSchema,
     defaultValues: draft,
-    onSubmit: saveRecord,
+    async onSubmit(slot) {
+      await saveRecord(slot);
+      onSaved(slot);
+    },
   });
   const { control, subscribe, setValue } = form;
   const [sectionId, subjectId, teacherId] = useWatch({
@@ -47,7 +62,7 @@ export function SlotSheet({ organizationId, school, draft, onClose }: SlotSheetP
     subject !== undefined && teacherId !== null && teacherId !== subject.teacherId;
   const weekdays = [...new Set([...school.teachingWeekdays, draft.weekday])].sort();
 
-  // Choosing a section clears the subject, and choosing a subject proposes its teacher.
+  // A section clears the subject, a subject proposes its teacher, and a start proposes an end.
   useEffect(
     () =>
       subscribe({
@@ -59,6 +74,10 @@ export function SlotSheet({ organizationId, school, draft, onClose }: SlotSheetP
           if (type === 'change' && name === 'subjectId') {
             const chosenSubject = school.subjects.find(({ id }) => id === values.subjectId);
             setValue('teacherId', chosenSubject?.teacherId ?? values.teacherId);
+          }
+          const hasValidEnd = values.endTime > values.startTime;
+          if (type === 'change' && name === 'startTime' && values.startTime && !hasValidEnd) {
+            setValue('endTime', getDefaultEndTime(values.startTime), { shouldValidate: true });
           }
         },
       }),

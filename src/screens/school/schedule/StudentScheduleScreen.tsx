@@ -1,27 +1,30 @@
 import {
   formatSectionName,
+  type CalendarDate,
   type LinkedStudent,
   type SchoolStructure,
   type Term,
+  type TermSchedule,
 } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import type { OrganizationParams, RouteScreenProps } from '../../../navigation/routeTypes';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { scheduleApi, useGetStudentScheduleQuery } from '../../../services/scheduleApi';
 import { useAppDispatch } from '../../../store/storeHooks';
 import { joinDetails } from '../../../utils/joinDetails';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
-import { TermPicker } from '../shared/SchoolPickers';
 import { SelectedChildView } from '../shared/SelectedChildView';
+import { useSchoolToday } from '../shared/useSchoolToday';
 import { useSelectedChild } from '../shared/useSelectedChild';
+import { getShownDate, type ScheduleOwner } from './scheduleDays';
+import { SubjectsSection } from './SubjectsSection';
+import { TermButton } from './TermButton';
 import { useScheduleTerm } from './useScheduleTerm';
-import { WeekSchedule } from './WeekSchedule';
+import { SCHEDULE_PLACEHOLDER, WeekSchedule } from './WeekSchedule';
 
 interface StudentWeekProps extends OrganizationParams {
   school: SchoolStructure;
@@ -41,38 +44,42 @@ function NoScheduleState({ student }: { student: LinkedStudent }): ReactNode {
   );
 }
 
-function StudentWeek({ student, ...props }: StudentWeekProps): ReactNode {
-  const { setParams } = useAppNavigation();
+function StudentWeek({ organizationId, school, term, student }: StudentWeekProps): ReactNode {
+  const today = useSchoolToday(organizationId);
   const query = useGetStudentScheduleQuery({
-    organizationId: props.organizationId,
-    termId: props.term.id,
+    organizationId,
+    termId: term.id,
     studentId: student.id,
   });
-  const termPicker = (
-    <TermPicker
-      terms={props.school.terms}
-      value={props.term.id}
-      onChange={termId => setParams({ termId })}
-    />
-  );
+  const [chosenDate, setChosenDate] = useState<CalendarDate>();
+  const owner: ScheduleOwner = { kind: 'section', id: student.sectionId };
+
+  function renderSchedule(schedule: TermSchedule): ReactNode {
+    const ownerSchedule = { school, term, schedule, owner };
+    if (schedule.slots.length > 0) {
+      return (
+        <WeekSchedule
+          {...ownerSchedule}
+          date={getShownDate(ownerSchedule, chosenDate, today)}
+          today={today}
+          onDateChange={setChosenDate}
+        />
+      );
+    }
+    return (
+      <>
+        <Row>
+          <TermButton terms={school.terms} term={term} />
+        </Row>
+        <NoScheduleState student={student} />
+        <SubjectsSection school={school} owner={owner} />
+      </>
+    );
+  }
 
   return (
-    <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
-      {schedule =>
-        schedule.slots.length > 0 ? (
-          <WeekSchedule
-            {...props}
-            schedule={schedule}
-            termPicker={termPicker}
-            owner={{ kind: 'section', id: student.sectionId }}
-          />
-        ) : (
-          <>
-            <Row>{termPicker}</Row>
-            <NoScheduleState student={student} />
-          </>
-        )
-      }
+    <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
+      {renderSchedule}
     </QueryView>
   );
 }
@@ -89,13 +96,7 @@ export function StudentScheduleScreen({ route }: RouteScreenProps<'StudentSchedu
       return <NoScheduleState student={student} />;
     }
     return (
-      <StudentWeek
-        key={term.id}
-        organizationId={organizationId}
-        school={school}
-        term={term}
-        student={student}
-      />
+      <StudentWeek organizationId={organizationId} school={school} term={term} student={student} />
     );
   }
 
@@ -108,9 +109,11 @@ export function StudentScheduleScreen({ route }: RouteScreenProps<'StudentSchedu
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={() => dispatch(scheduleApi.util.invalidateTags(['School']))}
     >
-      <SelectedChildView organizationId={organizationId}>
+      <SelectedChildView organizationId={organizationId} placeholder={SCHEDULE_PLACEHOLDER}>
         {student => (
-          <QueryView query={query}>{school => renderSchedule(school, student)}</QueryView>
+          <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
+            {school => renderSchedule(school, student)}
+          </QueryView>
         )}
       </SelectedChildView>
     </Screen>

@@ -1,54 +1,49 @@
-import {
-  addCalendarDays,
-  getWeekRange,
-  isDateInRange,
-  type SchoolStructure,
-  type Term,
-  type TermSchedule,
-} from '@riwaq/core';
-import { useState, type ReactNode } from 'react';
+import type { CalendarDate } from '@riwaq/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
-import { PeriodStepper } from '../../../components/common/PeriodStepper';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
-import { Column, Row } from '../../../components/layout/Flex';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { Row } from '../../../components/layout/Flex';
 import { useIsWide } from '../../../hooks/useIsWide';
-import type { OrganizationParams } from '../../../navigation/routeTypes';
-import { useSchoolToday } from '../shared/useSchoolToday';
+import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
+import { WeekPicker, WeekStepper } from '../shared/WeekPicker';
 import { DayColumn, type SlotActions } from './DayColumn';
-import { listScheduleDays, type ScheduleDay, type ScheduleOwner } from './scheduleDays';
+import {
+  getScheduleDay,
+  listScheduleDays,
+  type OwnerSchedule,
+  type ScheduleDay,
+} from './scheduleDays';
+import { SubjectsSection } from './SubjectsSection';
+import { TermButton } from './TermButton';
 
-const WIDE_STEPPER_WIDTH = 340;
+export const SCHEDULE_PLACEHOLDER = <BlocksPlaceholder heights={[116, 280]} />;
 
-interface WeekScheduleProps extends OrganizationParams {
-  school: SchoolStructure;
-  term: Term;
-  schedule: TermSchedule;
-  owner: ScheduleOwner;
+interface WeekScheduleProps extends OwnerSchedule {
+  date: CalendarDate;
+  today: CalendarDate;
   actions?: SlotActions;
-  /** Shown before the week stepper. */
-  termPicker?: ReactNode;
+  onDateChange: (date: CalendarDate) => void;
 }
 
 /** One week of the term: a column per day when wide, and one day at a time on a phone. */
 export function WeekSchedule({
-  organizationId,
-  school,
-  term,
-  schedule,
-  owner,
+  date,
+  today,
   actions,
-  termPicker,
+  onDateChange,
+  ...ownerSchedule
 }: WeekScheduleProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const isWide = useIsWide();
-  const today = useSchoolToday(organizationId);
-  const [date, setDate] = useState(isDateInRange(today, term) ? today : term.startDate);
-  const week = getWeekRange(date);
-  const days = listScheduleDays(school, schedule, { term, week, owner });
-  const selectedDay = days.find(day => day.date >= date) ?? days.at(-1);
+  const { school, term, owner } = ownerSchedule;
+  const days = listScheduleDays(ownerSchedule, date);
+  const stepperProps = {
+    date,
+    minDate: term.startDate,
+    maxDate: term.endDate,
+    accessory: <TermButton terms={school.terms} term={term} />,
+    onChange: onDateChange,
+  };
 
   const renderDay = (day: ScheduleDay): ReactNode => (
     <DayColumn
@@ -63,36 +58,23 @@ export function WeekSchedule({
 
   return (
     <>
-      <Row isWrapping gap={12}>
-        {termPicker}
-        <Column style={{ width: isWide ? WIDE_STEPPER_WIDTH : '100%' }}>
-          <PeriodStepper
-            label={t('schedule.range', {
-              start: formatDate(week.startDate, 'dayMonthShort'),
-              end: formatDate(week.endDate, 'dayMonthShort'),
-            })}
-            hasPrevious={week.startDate > term.startDate}
-            hasNext={week.endDate < term.endDate}
-            onStep={direction => setDate(addCalendarDays(date, direction * 7))}
-          />
-        </Column>
-      </Row>
-      {!selectedDay && <Notice message={t('schedule.noTeachingDays')} />}
-      {isWide && <Row align="stretch">{days.map(renderDay)}</Row>}
-      {!isWide && selectedDay && (
+      {isWide ? (
         <>
-          <SegmentedControl
-            accessibilityLabel={t('schedule.day')}
-            options={days.map(day => ({
-              value: day.date,
-              label: formatDate(day.date, 'weekdayShort'),
-            }))}
-            value={selectedDay.date}
-            onChange={setDate}
+          <WeekStepper {...stepperProps} />
+          {days.length === 0 && <Notice message={t('schedule.noTeachingDays')} />}
+          <Row align="stretch">{days.map(renderDay)}</Row>
+        </>
+      ) : (
+        <>
+          <WeekPicker
+            {...stepperProps}
+            today={today}
+            hasClasses={dayDate => days.some(day => day.date === dayDate && day.slots.length > 0)}
           />
-          {renderDay(selectedDay)}
+          {renderDay(getScheduleDay(ownerSchedule, date))}
         </>
       )}
+      <SubjectsSection school={school} owner={owner} />
     </>
   );
 }

@@ -61,6 +61,33 @@ describe('timetable', () => {
     expect(screen.queryByText('Substitute: Hafsa Noor')).toBeNull();
   });
 
+  it('opens on the next date that has a lesson', async () => {
+    const { server, openPath } = createScheduleApp('student');
+    server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => ({
+      slots: [buildScheduleSlot({ weekday: 1 })],
+      substitutions: [],
+    }));
+
+    await openPath(`${SCHOOL_PORTAL_PATH}/student-schedule`);
+
+    expect(await screen.findByLabelText('Monday 11 January')).toBeChecked();
+  });
+
+  it('shows a parent the syllabus of each subject', async () => {
+    const subjects = buildSchool().subjects.map(subject => ({
+      ...subject,
+      syllabus: 'Rules of madd',
+    }));
+    const { server, openPath } = createSchoolTestApp('parent', {
+      school: buildSchool({ subjects }),
+    });
+    server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => SCHEDULE);
+
+    await openPath(`${SCHOOL_PORTAL_PATH}/student-schedule`);
+
+    expect(await screen.findByText('Rules of madd')).toBeOnTheScreen();
+  });
+
   it('adds a lesson after the day’s last one, with the subject’s teacher', async () => {
     const { server, openPath } = createScheduleApp('school_admin');
     server.addRoute('PUT', SCHEDULE_PATHS.slot, ({ body }) => void scheduleSlotSchema.parse(body));

@@ -3,6 +3,7 @@ import {
   toWallClockTime,
   type ScheduleSlot,
   type ScheduleSlotInput,
+  type WallClockTime,
 } from '@riwaq/core';
 import type { ScheduleOwner } from './scheduleDays';
 
@@ -10,6 +11,10 @@ const DEFAULT_DURATION_MINUTES = 45;
 
 /** A SlotSheet's initial values. Only an existing slot has an id. */
 export type SlotDraft = ScheduleSlotInput & { id?: string };
+
+export function getDefaultEndTime(startTime: WallClockTime): WallClockTime {
+  return toWallClockTime(toMinuteOfDay(startTime) + DEFAULT_DURATION_MINUTES);
+}
 
 /** A new slot for `owner`, which starts when `previousSlot` ends. */
 export function createSlotDraft(
@@ -26,6 +31,6 @@ export function createSlotDraft(
     teacherId: owner.kind === 'teacher' ? owner.id : null,
     weekday,
     startTime: startTime ?? '',
-    endTime: startTime ? toWallClockTime(toMinuteOfDay(startTime) + DEFAULT_DURATION_MINUTES) : '',
+    endTime: startTime ? getDefaultEndTime(startTime) : '',
   };
 }

@@ -1,9 +1,9 @@
-import { findCurrentTerm, type SchoolStructure, type Term } from '@riwaq/core';
+import type { SchoolStructure, Term } from '@riwaq/core';
 import type { QueryState } from '../../../components/states/QueryView';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
 import { useSchoolToday } from '../shared/useSchoolToday';
 
-/** The school, and its term with `termId` or else the current one. */
+/** The school, and its term with `termId` or else the current one. Between terms, that is the next one. */
 export function useScheduleTerm(
   organizationId: string,
   termId: string | undefined,
@@ -11,5 +11,6 @@ export function useScheduleTerm(
   const today = useSchoolToday(organizationId);
   const query = useGetSchoolQuery(organizationId);
   const terms = query.currentData?.terms ?? [];
-  return { query, term: terms.find(({ id }) => id === termId) ?? findCurrentTerm(terms, today) };
+  const defaultTerm = terms.find(({ endDate }) => endDate >= today) ?? terms.at(-1);
+  return { query, term: terms.find(({ id }) => id === termId) ?? defaultTerm };
 }

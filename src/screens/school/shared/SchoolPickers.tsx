@@ -2,6 +2,7 @@ import type { SchoolSection, Term } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../components/common/FilterChip';
+import type { Option } from '../../../types/option';
 import { toSectionOptions } from './schoolOptions';
 import { useDateRangeFormatter } from './useDateRangeFormatter';
 
@@ -28,18 +29,22 @@ export function SectionPicker({
   );
 }
 
+export function useTermOptions(terms: readonly Term[]): Option<string>[] {
+  const formatDateRange = useDateRangeFormatter();
+  return terms.map(term => ({
+    value: term.id,
+    label: term.name,
+    description: formatDateRange(term),
+  }));
+}
+
 export function TermPicker({
   terms,
   value,
   onChange,
 }: PickerProps & { terms: readonly Term[] }): ReactNode {
   const { t } = useTranslation();
-  const formatDateRange = useDateRangeFormatter();
-  const options = terms.map(term => ({
-    value: term.id,
-    label: term.name,
-    description: formatDateRange(term),
-  }));
+  const options = useTermOptions(terms);
   return (
     <FilterChip
       label={t('school.term')}

@@ -1,12 +1,9 @@
-import { addCalendarDays } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodStepper } from '../../../../components/common/PeriodStepper';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
 import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
 import { useMembership } from '../../../../hooks/useCurrentUser';
-import { useFormatters } from '../../../../hooks/useFormatters';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useSchoolToday } from '../../shared/useSchoolToday';
@@ -20,7 +17,6 @@ const VIEWS = ['day', 'month'] as const;
 export function AttendanceScreen({ route }: RouteScreenProps<'Attendance'>): ReactNode {
   const { organizationId, sectionId, subjectId } = route.params;
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
   const { setParams } = useAppNavigation();
   const today = useSchoolToday(organizationId);
   const date = useDateParam(organizationId, route.params.date);
@@ -39,13 +35,7 @@ export function AttendanceScreen({ route }: RouteScreenProps<'Attendance'>): Rea
             value={view}
             onChange={value => setParams({ view: value })}
           />
-          {view === 'day' ? (
-            <PeriodStepper
-              label={formatRelativeDate(date, today, 'weekdayDayMonth')}
-              hasNext={date < today}
-              onStep={direction => setParams({ date: addCalendarDays(date, direction) })}
-            />
-          ) : (
+          {view === 'month' && (
             <MonthStepper
               date={date}
               today={today}

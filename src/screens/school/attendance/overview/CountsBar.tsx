@@ -6,21 +6,20 @@ import { RADII, TONE_COLORS } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { STATUS_TONES } from '../attendanceAppearance';
 
-/** Decorative: the text beside it states the counts. It is an empty track without `counts`. */
-export function CountsBar({ counts }: { counts: AttendanceCounts | undefined }): ReactNode {
+/** Decorative: the text below it states the counts. */
+export function CountsBar({ counts }: { counts: AttendanceCounts }): ReactNode {
   const { colors } = useAppTheme();
   return (
     <Row gap={2} align="stretch" style={[styles.track, { backgroundColor: colors.muted }]}>
-      {counts &&
-        ATTENDANCE_STATUSES.filter(status => counts[status] > 0).map(status => (
-          <View
-            key={status}
-            style={{
-              flex: counts[status],
-              backgroundColor: colors[TONE_COLORS[STATUS_TONES[status]].foreground],
-            }}
-          />
-        ))}
+      {ATTENDANCE_STATUSES.filter(status => counts[status] > 0).map(status => (
+        <View
+          key={status}
+          style={{
+            flex: counts[status],
+            backgroundColor: colors[TONE_COLORS[STATUS_TONES[status]].foreground],
+          }}
+        />
+      ))}
     </Row>
   );
 }

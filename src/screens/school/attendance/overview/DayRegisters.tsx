@@ -1,30 +1,36 @@
 import {
   findHoliday,
-  getTeachingRights,
+  isSectionMeetingDate,
   type RegisterKey,
   type TeachingSchool,
-  type TeachingSection,
 } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
+import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
+import { useFittingColumnCount } from '../../../../hooks/useFittingColumnCount';
 import { useIsWide } from '../../../../hooks/useIsWide';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useListTakenRegistersQuery } from '../../../../services/attendanceApi';
 import { selectIsOffline } from '../../../../store/connectionSlice';
 import { useAppSelector } from '../../../../store/storeHooks';
-import { useTeachingSchool } from '../../shared/useTeachingSchool';
-import { ConflictNotice } from '../ConflictNotice';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { NoSectionsState } from '../../shared/NoSectionsState';
+import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
+import { WeekPicker } from '../../shared/WeekPicker';
+import { ConflictNotice } from '../ConflictNotice';
+import { DayTotalsCard } from './DayTotalsCard';
+import { listSectionRegisters, type SectionRegisters } from './sectionRegisters';
 import { SectionRegistersCard } from './SectionRegistersCard';
 
-const WIDE_COLUMN_COUNT = 3;
+const MIN_COLUMN_WIDTH = 440;
 
-function splitIntoRows(sections: TeachingSection[], columnCount: number): TeachingSection[][] {
+function splitIntoRows(sections: SectionRegisters[], columnCount: number): SectionRegisters[][] {
   return Array.from({ length: Math.ceil(sections.length / columnCount) }, (_, rowIndex) =>
     sections.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
@@ -35,29 +41,34 @@ export function DayRegisters({
   date,
 }: Pick<RegisterKey, 'organizationId' | 'date'>): ReactNode {
   const { t } = useTranslation();
-  const columnCount = useIsWide() ? WIDE_COLUMN_COUNT : 1;
+  const { setParams } = useAppNavigation();
+  const isWide = useIsWide();
+  const today = useSchoolToday(organizationId);
   const isOffline = useAppSelector(selectIsOffline);
-  const hasConflicts = useAppSelector(state => state.attendance.conflicts.length > 0);
   const schoolQuery = useTeachingSchool(organizationId);
   const registersQuery = useListTakenRegistersQuery({ organizationId, date });
+  const hasLoadedCounts = registersQuery.currentData !== undefined;
+  const columnCount = useFittingColumnCount(MIN_COLUMN_WIDTH, 3);
 
-  function renderSections(school: TeachingSchool): ReactNode {
-    const holiday = findHoliday(school.holidays, date);
-    if (holiday) {
-      return (
-        <EmptyState
-          icon="beach"
-          tone="warning"
-          title={holiday.name}
-          message={t('attendance.holidayMessage')}
-        />
-      );
-    }
-    const sections = school.sections.filter(
-      section => getTeachingRights(school, section, date).canReadRoster,
-    );
+  function renderHeader(school: TeachingSchool, sections: SectionRegisters[]): ReactElement {
+    const hasTotals = isWide
+      ? hasLoadedCounts && sections.length > 0
+      : sections.filter(({ counts }) => counts).length > 1;
     return (
-      <>
+      <Column>
+        <Grid wideColumnCount={2}>
+          <WeekPicker
+            date={date}
+            today={today}
+            maxDate={today}
+            hasClasses={dayDate =>
+              school.sections.some(({ id }) => isSectionMeetingDate(school, id, dayDate))
+            }
+            onChange={value => setParams({ date: value })}
+          />
+          {hasTotals && <DayTotalsCard sections={sections} />}
+        </Grid>
+        <ConflictNotice />
         {registersQuery.isError && !isOffline && (
           <Notice
             tone="danger"
@@ -65,38 +76,54 @@ export function DayRegisters({
             action={{ label: t('common.retry'), onPress: registersQuery.refetch }}
           />
         )}
-        <VirtualList
-          appearance="cards"
-          items={splitIntoRows(sections, columnCount)}
-          getKey={row => row.map(section => section.id).join()}
-          renderItem={row => (
-            <Grid columnCount={columnCount}>
-              {row.map(section => (
-                <SectionRegistersCard
-                  key={section.id}
-                  school={school}
-                  section={section}
-                  date={date}
-                  takenRegisters={registersQuery.currentData}
-                />
-              ))}
-            </Grid>
-          )}
-          header={hasConflicts ? <ConflictNotice /> : undefined}
-          emptyState={
+      </Column>
+    );
+  }
+
+  function renderSections(school: TeachingSchool): ReactNode {
+    const holiday = findHoliday(school.holidays, date);
+    const sections = holiday
+      ? []
+      : listSectionRegisters(school, date, registersQuery.currentData ?? []);
+    return (
+      <VirtualList
+        appearance="cards"
+        items={splitIntoRows(sections, columnCount)}
+        getKey={row => row.map(({ section }) => section.id).join()}
+        renderItem={row => (
+          <Grid columnCount={columnCount}>
+            {row.map(item => (
+              <SectionRegistersCard
+                {...item}
+                key={item.section.id}
+                hasLoadedCounts={hasLoadedCounts}
+              />
+            ))}
+          </Grid>
+        )}
+        header={renderHeader(school, sections)}
+        emptyState={
+          holiday ? (
+            <EmptyState
+              icon="beach"
+              tone="warning"
+              title={holiday.name}
+              message={t('attendance.holidayMessage')}
+            />
+          ) : (
             <NoSectionsState
               organizationId={organizationId}
               teacherMessage={t('attendance.noSectionsForTeacher')}
             />
-          }
-          onRefresh={combineQueries(schoolQuery, registersQuery).refetch}
-        />
-      </>
+          )
+        }
+        onRefresh={combineQueries(schoolQuery, registersQuery).refetch}
+      />
     );
   }
 
   return (
-    <QueryView query={schoolQuery} placeholder={<LoadingPlaceholder shape="cards" />}>
+    <QueryView query={schoolQuery} placeholder={<BlocksPlaceholder heights={[116, 220, 220]} />}>
       {renderSections}
     </QueryView>
   );

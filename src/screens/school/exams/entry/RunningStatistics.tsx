@@ -1,16 +1,11 @@
 import { calculateAverageScore, calculateScoreTotal, formatPercentage } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandGradient } from '../../../../components/artwork/BrandGradient';
-import { AppText } from '../../../../components/common/AppText';
-import { Card } from '../../../../components/common/Card';
-import { Column, Row } from '../../../../components/layout/Flex';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { formatScore } from '../../shared/formatScore';
+import { StatisticsBanner } from '../StatisticsBanner';
 import { useEnteredScores, type MarksFormProps } from './useEnteredScores';
-
-const NO_VALUE = '–';
 
 export function RunningStatistics({
   studentCount,
@@ -35,20 +30,6 @@ export function RunningStatistics({
   ];
 
   return (
-    <Card padding={12} accessibilityLabel={t('exams.entry.statistics')} style={{ borderWidth: 0 }}>
-      <BrandGradient />
-      <Row justify="space-around" isWrapping>
-        {statistics.map(({ label, value }, index) => (
-          <Column key={index} gap={0} align="center">
-            <AppText variant="subtitle" weight="extrabold" color="onSky">
-              {value ?? NO_VALUE}
-            </AppText>
-            <AppText variant="caption" color="onSky">
-              {label}
-            </AppText>
-          </Column>
-        ))}
-      </Row>
-    </Card>
+    <StatisticsBanner accessibilityLabel={t('exams.entry.statistics')} statistics={statistics} />
   );
 }

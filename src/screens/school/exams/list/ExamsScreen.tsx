@@ -1,3 +1,4 @@
+import type { Exam } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../../components/layout/Flex';
@@ -10,14 +11,18 @@ import { useHasRole } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListExamsQuery } from '../../../../services/examsApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
+import { useSchoolToday } from '../../shared/useSchoolToday';
 import { ExamSheet } from '../ExamSheet';
 import { GradeScaleSection } from './GradeScaleSection';
+import { LatestExamSection } from './LatestExamSection';
 import { TermExams } from './TermExams';
 
 export function ExamsScreen({ route }: RouteScreenProps<'Exams'>): ReactNode {
   const { t } = useTranslation();
   const { organizationId } = route.params;
   const isAdmin = useHasRole(organizationId, ['school_admin']);
+  const today = useSchoolToday(organizationId);
   const schoolQuery = useGetSchoolQuery(organizationId);
   const query = combineQueries(useListExamsQuery(organizationId), schoolQuery);
   const [isAdding, setIsAdding] = useState(false);
@@ -49,29 +54,35 @@ export function ExamsScreen({ route }: RouteScreenProps<'Exams'>): ReactNode {
     );
   }
 
+  function renderExams(exams: Exam[]): ReactNode {
+    const latestExam = exams.find(exam => exam.date <= today);
+    return (
+      <Grid wideColumnCount={latestExam ? 2 : 1} gap={20}>
+        {latestExam && <LatestExamSection organizationId={organizationId} examId={latestExam.id} />}
+        <Column>
+          {exams.length === 0 && renderEmptyState()}
+          {[...terms].reverse().map(term => (
+            <TermExams
+              key={term.id}
+              organizationId={organizationId}
+              term={term}
+              exams={exams.filter(exam => exam.termId === term.id)}
+            />
+          ))}
+          <GradeScaleSection organizationId={organizationId} canEdit={isAdmin} />
+        </Column>
+      </Grid>
+    );
+  }
+
   return (
     <Screen
       title={t('exams.title')}
       actions={canAdd ? [{ ...addAction, isPrimary: true }] : []}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
-        {([exams]) => (
-          <Grid wideColumnCount={2} gap={16}>
-            <Column>
-              {exams.length === 0 && renderEmptyState()}
-              {[...terms].reverse().map(term => (
-                <TermExams
-                  key={term.id}
-                  organizationId={organizationId}
-                  term={term}
-                  exams={exams.filter(exam => exam.termId === term.id)}
-                />
-              ))}
-            </Column>
-            <GradeScaleSection organizationId={organizationId} canEdit={isAdmin} />
-          </Grid>
-        )}
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[150, 220, 140]} />}>
+        {([exams]) => renderExams(exams)}
       </QueryView>
       {isAdding && (
         <ExamSheet

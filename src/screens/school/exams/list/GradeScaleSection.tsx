@@ -1,14 +1,38 @@
+import type { Grade } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
-import { Card } from '../../../../components/common/Card';
-import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
+import { RADII, TONE_COLORS, type Tone } from '../../../../constants/theme';
+import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useGetGradeScaleQuery } from '../../../../services/examsApi';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { getGradeTone } from '../getGradeTone';
 import { GradeScaleSheet } from './GradeScaleSheet';
+
+function GradeTile({ grade, tone }: { grade: Grade; tone: Tone }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <Column
+      accessible
+      gap={0}
+      align="center"
+      style={[styles.tile, { backgroundColor: colors[background] }]}
+    >
+      <AppText variant="subtitle" weight="extrabold" color={foreground}>
+        {grade.letter}
+      </AppText>
+      <AppText variant="label" color={foreground}>
+        {t('exams.scale.fromPercentage', { minPct: grade.minPct })}
+      </AppText>
+    </Column>
+  );
+}
 
 interface GradeScaleSectionProps {
   organizationId: string;
@@ -30,26 +54,14 @@ export function GradeScaleSection({ organizationId, canEdit }: GradeScaleSection
       title={t('exams.scale.title')}
       action={canEdit && query.currentData ? editAction : undefined}
     >
-      <QueryView isCompact query={query}>
+      <QueryView isCompact query={query} placeholder={<BlocksPlaceholder heights={[68]} />}>
         {({ grades }) => (
           <>
-            <Card gap={16}>
+            <Row isWrapping gap={4}>
               {grades.map(grade => (
-                <Column key={grade.letter} gap={4}>
-                  <Row justify="space-between">
-                    <AppText weight="bold">{grade.letter}</AppText>
-                    <AppText variant="caption" color="secondary">
-                      {t('exams.scale.fromPercentage', { minPct: grade.minPct })}
-                    </AppText>
-                  </Row>
-                  <ProgressBar
-                    fraction={grade.minPct / 100}
-                    tone={getGradeTone(grade, grades)}
-                    accessibilityLabel={grade.letter}
-                  />
-                </Column>
+                <GradeTile key={grade.letter} grade={grade} tone={getGradeTone(grade, grades)} />
               ))}
-            </Card>
+            </Row>
             {isEditing && (
               <GradeScaleSheet
                 organizationId={organizationId}
@@ -63,3 +75,13 @@ export function GradeScaleSection({ organizationId, canEdit }: GradeScaleSection
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: 52,
+    paddingHorizontal: 8,
+    paddingVertical: 12,
+    borderRadius: RADII.control,
+  },
+});

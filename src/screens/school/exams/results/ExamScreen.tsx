@@ -17,6 +17,7 @@ import { useGetExamOverviewQuery } from '../../../../services/examsApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { ExamSheet } from '../ExamSheet';
+import { ExamTotalsBanner } from './ExamTotalsBanner';
 import { SectionPapers } from './SectionPapers';
 import { SectionResultsTable } from './SectionResultsTable';
 
@@ -89,6 +90,7 @@ export function ExamScreen({ route }: RouteScreenProps<'Exam'>): ReactNode {
     }
     return (
       <ScrollArea onRefresh={query.refetch}>
+        <ExamTotalsBanner overview={overview} />
         <Grid wideColumnCount={2}>
           {sections.map(section => (
             <SectionPapers

@@ -1,19 +1,8 @@
-import {
-  formatSectionName,
-  type ExamOverview,
-  type ExamPaper,
-  type SectionName,
-} from '@riwaq/core';
+import { formatSectionName, type ExamOverview, type SectionName } from '@riwaq/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../../components/common/Icon';
-import { ListRow } from '../../../../components/common/ListRow';
-import { ProgressBar } from '../../../../components/common/ProgressBar';
 import { RowGroup } from '../../../../components/common/RowGroup';
-import { Row } from '../../../../components/layout/Flex';
 import { Section } from '../../../../components/layout/Section';
-import { joinDetails } from '../../../../utils/joinDetails';
-import { GradeLabel } from '../GradeLabel';
+import { PaperRow } from './PaperRow';
 
 interface SectionPapersProps {
   organizationId: string;
@@ -27,47 +16,20 @@ export function SectionPapers({
   overview,
   section,
 }: SectionPapersProps): ReactNode {
-  const { t } = useTranslation();
-  const { exam, papers, grades } = overview;
-  const { sectionId } = section;
-
-  function renderPaper(paper: ExamPaper): ReactNode {
-    const { subjectId, markCount, studentCount } = paper;
-    const progressText = t('exams.enteredOf', { markCount, studentCount });
-    const isComplete = markCount >= studentCount;
-    return (
-      <ListRow
-        key={subjectId}
-        icon={isComplete ? 'clipboard-check-outline' : 'clipboard-edit-outline'}
-        tone={isComplete ? 'success' : 'warning'}
-        title={paper.subjectName}
-        subtitle={joinDetails(progressText, !paper.canRecord && t('exams.readOnly'))}
-        trailing={
-          <Row gap={4}>
-            {markCount > 0 && (
-              <GradeLabel
-                ratio={{ score: paper.totalScore, maxMarks: markCount * exam.maxMarks }}
-                grades={grades}
-              />
-            )}
-            <Icon name="chevron-right" color="secondary" />
-          </Row>
-        }
-        to={{
-          screen: 'MarksEntry',
-          params: { organizationId, examId: exam.id, sectionId, subjectId },
-        }}
-      >
-        {!isComplete && (
-          <ProgressBar fraction={markCount / studentCount} accessibilityLabel={progressText} />
-        )}
-      </ListRow>
-    );
-  }
-
+  const papers = overview.papers.filter(paper => paper.sectionId === section.sectionId);
   return (
     <Section title={formatSectionName(section)}>
-      <RowGroup>{papers.filter(paper => paper.sectionId === sectionId).map(renderPaper)}</RowGroup>
+      <RowGroup>
+        {papers.map(paper => (
+          <PaperRow
+            key={paper.subjectId}
+            organizationId={organizationId}
+            overview={overview}
+            paper={paper}
+            title={paper.subjectName}
+          />
+        ))}
+      </RowGroup>
     </Section>
   );
 }

@@ -13,6 +13,7 @@ import { useMembership } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetFamilyChargesQuery } from '../../../../services/feesApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { ChildSwitcher } from '../../shared/ChildSwitcher';
 import { SelectedChildView } from '../../shared/SelectedChildView';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
@@ -117,7 +118,7 @@ export function FamilyFeesScreen({ route }: RouteScreenProps<'FamilyFees'>): Rea
       subtitle={useMembership(organizationId).organizationName}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[150, 110, 260]} />}>
         {([charges]) => (
           <>
             <FamilyBalance organizationId={organizationId} charges={charges} />

@@ -1,27 +1,52 @@
-import { formatSectionName, type Assignment } from '@riwaq/core';
+import {
+  formatSectionName,
+  type Assignment,
+  type AssignmentSummary,
+  type CalendarDate,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../../components/common/FilterChip';
+import { RowGroup } from '../../../../components/common/RowGroup';
 import { Row } from '../../../../components/layout/Flex';
 import { Screen } from '../../../../components/layout/Screen';
 import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
+import { Section } from '../../../../components/layout/Section';
 import { SplitView } from '../../../../components/layout/SplitView';
-import { PagedList } from '../../../../components/lists/PagedList';
+import { usePagingProps } from '../../../../components/lists/PagedList';
+import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { QueryView } from '../../../../components/states/QueryView';
+import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { toAssignmentKey } from '../../../../services/assignmentsApi';
+import { groupByDate, type DateGroup } from '../../shared/groupByDate';
 import { NoSectionsState } from '../../shared/NoSectionsState';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AssignmentSheet } from '../editor/AssignmentSheet';
 import { useTaughtSections } from '../useTaughtSections';
-import { AssignmentCard } from './AssignmentCard';
 import { AssignmentDetail } from './AssignmentDetail';
+import { AssignmentRow } from './AssignmentRow';
 import { useAssignmentList } from './useAssignmentList';
+
+/** Today, then later dates from the nearest, then earlier ones. `assignments` is latest first. */
+function groupByDueDate(
+  assignments: readonly AssignmentSummary[],
+  today: CalendarDate,
+): DateGroup<AssignmentSummary>[] {
+  const days = groupByDate(assignments, assignment => assignment.dueDate);
+  return [
+    ...days.filter(day => day.date === today),
+    ...days.filter(day => day.date > today).reverse(),
+    ...days.filter(day => day.date < today),
+  ];
+}
 
 export function AssignmentsScreen({ route }: RouteScreenProps<'Assignments'>): ReactNode {
   const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
   const { setParams } = useAppNavigation();
   const { organizationId, sectionId } = route.params;
   const isWide = useIsWide();
@@ -31,7 +56,7 @@ export function AssignmentsScreen({ route }: RouteScreenProps<'Assignments'>): R
   const [isAdding, setIsAdding] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
 
-  const assignments = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const { items: assignments, ...pagingProps } = usePagingProps(query);
   const selected =
     assignments.find(({ id }) => id === selectedId) ??
     assignments.find(({ dueDate }) => dueDate <= today) ??
@@ -57,37 +82,54 @@ export function AssignmentsScreen({ route }: RouteScreenProps<'Assignments'>): R
       />
     </Row>
   );
+  const emptyState = canAdd ? (
+    <EmptyState
+      icon="book-open-page-variant-outline"
+      title={t('lessons.empty.title')}
+      message={t('lessons.empty.message')}
+      action={addAction}
+    />
+  ) : (
+    <NoSectionsState
+      organizationId={organizationId}
+      teacherMessage={t('lessons.empty.noSections')}
+    />
+  );
+
+  function renderDay({ date, items }: DateGroup<AssignmentSummary>): ReactNode {
+    return (
+      <Section title={formatRelativeDate(date, today, 'weekdayDayMonth')}>
+        <RowGroup>
+          {items.map(assignment => (
+            <AssignmentRow
+              key={assignment.id}
+              assignment={assignment}
+              today={today}
+              isHighlighted={isWide && assignment.id === selected?.id}
+              onPress={() => selectAssignment(assignment)}
+              to={
+                isWide ? undefined : { screen: 'Assignment', params: toAssignmentKey(assignment) }
+              }
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+  }
+
   const list = (
-    <PagedList
-      query={query}
-      appearance="cards"
-      getKey={assignment => assignment.id}
-      emptyState={
-        canAdd ? (
-          <EmptyState
-            icon="book-open-page-variant-outline"
-            title={t('lessons.empty.title')}
-            message={t('lessons.empty.message')}
-            action={addAction}
-          />
-        ) : (
-          <NoSectionsState
-            organizationId={organizationId}
-            teacherMessage={t('lessons.empty.noSections')}
-          />
-        )
-      }
-      renderItem={(assignment, index) => (
-        <AssignmentCard
-          assignment={assignment}
-          today={today}
-          hasDateHeading={assignment.dueDate !== assignments[index - 1]?.dueDate}
-          isHighlighted={isWide && assignment.id === selected?.id}
-          onPress={() => selectAssignment(assignment)}
-          to={isWide ? undefined : { screen: 'Assignment', params: toAssignmentKey(assignment) }}
+    <QueryView query={query}>
+      {() => (
+        <VirtualList
+          {...pagingProps}
+          appearance="cards"
+          items={groupByDueDate(assignments, today)}
+          getKey={day => day.date}
+          renderItem={renderDay}
+          emptyState={emptyState}
         />
       )}
-    />
+    </QueryView>
   );
 
   return (

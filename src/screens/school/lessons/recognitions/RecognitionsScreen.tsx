@@ -16,6 +16,7 @@ import { QueryView } from '../../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListRecognitionsInfiniteQuery } from '../../../../services/recognitionsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { useTaughtSections } from '../useTaughtSections';
 import { RecognitionSheet } from './RecognitionSheet';
 
 export function RecognitionsScreen({ route }: RouteScreenProps<'Recognitions'>): ReactNode {
@@ -23,6 +24,7 @@ export function RecognitionsScreen({ route }: RouteScreenProps<'Recognitions'>):
   const { organizationId } = route.params;
   const query = useListRecognitionsInfiniteQuery(organizationId);
   const pagingProps = usePagingProps(query);
+  const canAdd = useTaughtSections(organizationId).length > 0;
   const [editor, setEditor] = useState<{ recognition?: Recognition }>();
   const addAction: HeaderAction = {
     icon: 'plus',
@@ -54,7 +56,7 @@ export function RecognitionsScreen({ route }: RouteScreenProps<'Recognitions'>):
   return (
     <Screen
       title={t('lessons.recognitions.title')}
-      actions={[{ ...addAction, isPrimary: true }]}
+      actions={canAdd ? [{ ...addAction, isPrimary: true }] : []}
       isScrollable={false}
     >
       <QueryView query={query}>
@@ -89,7 +91,7 @@ export function RecognitionsScreen({ route }: RouteScreenProps<'Recognitions'>):
                 tone="warning"
                 title={t('lessons.recognitions.emptyTitle')}
                 message={t('lessons.recognitions.emptyStaff')}
-                action={addAction}
+                action={canAdd ? addAction : undefined}
               />
             }
           />
