@@ -50,6 +50,7 @@ export function buildSchool(overrides: Partial<SchoolStructure> = {}): SchoolStr
     currency: 'GBP',
     teachingWeekdays: [1, 2, 4, 6],
     hasSavedSettings: true,
+    hasStudentRecords: true,
     terms: [{ id: termId, name: 'Spring term', startDate: '2027-01-04', endDate: '2027-04-30' }],
     holidays: [],
     programs: [{ id: programId, name: 'Hifz', description: '', isAcceptingApplications: true }],

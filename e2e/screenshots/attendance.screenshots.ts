@@ -89,7 +89,7 @@ test('the admin’s registers', async ({ page }) => {
   await capturePage(page, `${PORTAL_PATH}/attendance`, 'present', 'day');
   await capturePage(
     page,
-    `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`,
+    `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=progress`,
     'Late counts',
     'profile',
   );

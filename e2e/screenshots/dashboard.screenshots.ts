@@ -70,7 +70,7 @@ test('the graduate’s home', async ({ page }) => {
 });
 
 test('the activity on a student’s profile', async ({ page }) => {
-  await signIn(page, 'teacher', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
+  await signIn(page, 'teacher', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=progress`);
   await captureSection(page, 'Recent activity', 'profile-activity');
   await page.getByRole('link', { name: 'All activity' }).click();
   await captureWithText(page, 'dashboard/student-activity', 'Everything');

@@ -17,7 +17,7 @@ test('fee lists', async ({ page, server }) => {
   await captureSheet(page, 'Tuition', 'fees/fee-sheet');
   await captureLoadingAndError(page, 'fees/class-fees', '**/api/organizations/*/fees');
 
-  await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
+  await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=fees`);
   await getVisibleText(page, 'to pay now').evaluate(notice =>
     notice.scrollIntoView({ block: 'center' }),
   );

@@ -77,7 +77,7 @@ test('recognitions and profile', async ({ page }) => {
   await expect(getVisibleText(page, 'Aisha Mansour').first()).toBeVisible();
   await captureScreen(page, 'lessons/recognitions');
   await captureSheet(page, 'Recognise a student', 'lessons/recognition-sheet');
-  await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
+  await page.goto(`${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=progress`);
   await getVisibleText(page, '3 of 30 juz').scrollIntoViewIfNeeded();
   await captureScreen(page, 'lessons/profile');
   await page.getByRole('link', { name: 'All results' }).click();

@@ -12,7 +12,7 @@ test('library lists', async ({ page }) => {
   await page.getByRole('tab', { name: 'On loan' }).click();
   await captureScreen(page, 'library/loans');
   await page.getByRole('tab', { name: 'Overdue' }).click();
-  await captureSheet(page, /^Renew/, 'library/loan-sheet');
+  await captureSheet(page, /days overdue/, 'library/loan-sheet');
   await captureScreen(page, 'library/overdue');
   await page.getByRole('tab', { name: 'Acquired' }).click();
   await captureScreen(page, 'library/acquisitions');

@@ -35,7 +35,11 @@ test('states of the reports', async ({ page, server }) => {
 });
 
 test('report card from a profile', async ({ page }) => {
-  await signIn(page, 'schoolAdmin', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}`);
+  await signIn(
+    page,
+    'schoolAdmin',
+    `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=progress`,
+  );
   await page.getByRole('button', { name: 'Report card' }).click();
   await expect(page.getByRole('button', { name: 'PDF for' }).first()).toBeVisible();
   await captureScreen(page, 'reports/card-sheet');

@@ -100,6 +100,8 @@ export interface Teacher {
 export interface SchoolStructure extends SchoolSettings {
   /** False while `currency` and `teachingWeekdays` are the defaults. */
   hasSavedSettings: boolean;
+  /** Counts students who have left, too. */
+  hasStudentRecords: boolean;
   terms: Term[];
   holidays: Holiday[];
   programs: Program[];

@@ -2,7 +2,7 @@ import type { OrganizationParams, RouteTable } from '../routeTypes';
 
 export type SchoolRouteParams = {
   SchoolSetup: OrganizationParams;
-  Classes: OrganizationParams;
+  Classes: OrganizationParams & { classId?: string };
   SchoolClass: OrganizationParams & { classId: string };
 };
 

@@ -3,7 +3,7 @@ import type { OrganizationParams, RouteTable } from '../routeTypes';
 
 export type StudentsRouteParams = {
   Students: OrganizationParams & { sectionId?: string; status?: string };
-  Student: OrganizationParams & { studentId: string };
+  Student: OrganizationParams & { studentId: string; tab?: string };
   MoveStudents: OrganizationParams & { sectionId?: string; studentId?: string };
   RosterImport: OrganizationParams;
   Applications: OrganizationParams;

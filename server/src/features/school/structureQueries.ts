@@ -53,6 +53,7 @@ export function getStoredStructure(
   return queryRow(
     database,
     `SELECT settings.*,
+       EXISTS (SELECT FROM students WHERE organization_id = $1) AS "hasStudentRecords",
        to_json(ARRAY(
          SELECT ${NAMED_RANGE_JSON} FROM terms WHERE organization_id = $1 ORDER BY start_date
        )) AS terms,

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useGetSchoolDashboardQuery } from '../../../services/dashboardApi';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
+import { AttentionSection } from '../dashboard/AttentionSection';
 import { DashboardDetails, DashboardSummary } from '../dashboard/DashboardLayouts';
 import { DashboardPlaceholder } from '../dashboard/DashboardPlaceholder';
 import { ManageSection } from '../dashboard/ManageSection';
@@ -28,35 +29,47 @@ export function SchoolAdminHome({ membership }: PortalHomeProps): ReactNode {
   const schoolQuery = useGetSchoolQuery(params.organizationId);
   const dashboardQuery = useGetSchoolDashboardQuery({ ...params, period });
   const school = schoolQuery.currentData;
+  const dashboard = dashboardQuery.currentData;
+  const layoutProps = {
+    membership,
+    roleDetail: school?.terms.find(term => isDateInRange(today, term))?.name,
+    hasShortcuts: false,
+    onRefresh: refreshRecords,
+  };
 
+  // Before the first student, every figure would be zero.
+  if (school?.hasStudentRecords === false) {
+    return (
+      <PortalHomeLayout {...layoutProps}>
+        <SetupChecklist {...params} school={school} />
+        {dashboard && dashboard.applications.submittedCount > 0 && (
+          <AttentionSection params={params} dashboard={dashboard} currency={school.currency} />
+        )}
+        {!isWide && <ManageSection membership={membership} />}
+      </PortalHomeLayout>
+    );
+  }
   return (
     <PortalHomeLayout
-      membership={membership}
-      roleDetail={school?.terms.find(term => isDateInRange(today, term))?.name}
+      {...layoutProps}
       actions={[
         { icon: 'magnify', label: t('dashboard.findStudent'), onPress: () => setIsSearching(true) },
       ]}
       toolbar={<PeriodSwitcher value={period} onChange={setPeriod} />}
-      hasShortcuts={false}
-      onRefresh={refreshRecords}
     >
-      {school && <SetupChecklist {...params} school={school} />}
       <QueryView
         query={combineQueries(schoolQuery, dashboardQuery)}
         placeholder={<DashboardPlaceholder />}
         isCompact
       >
-        {([{ currency }, dashboard]) => (
-          <DashboardSummary params={params} dashboard={dashboard} currency={currency} />
+        {([{ currency }, loadedDashboard]) => (
+          <DashboardSummary params={params} dashboard={loadedDashboard} currency={currency} />
         )}
       </QueryView>
       {!isWide && <ManageSection membership={membership} />}
-      {school && dashboardQuery.currentData && (
-        <DashboardDetails
-          params={params}
-          dashboard={dashboardQuery.currentData}
-          currency={school.currency}
-        />
+      {school && <SetupChecklist {...params} school={school} />}
+      {school && dashboard && (
+        <DashboardDetails params={params} dashboard={dashboard} currency={school.currency} />
       )}
       {isSearching && (
         <StudentPickerSheet

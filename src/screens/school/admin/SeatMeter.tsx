@@ -6,7 +6,7 @@ import { ProgressBar } from '../../../components/common/ProgressBar';
 import { StatusLabel } from '../../../components/common/StatusLabel';
 import { Column, Row } from '../../../components/layout/Flex';
 import { joinDetails } from '../../../utils/joinDetails';
-import { describeFreeSeats } from '../shared/schoolOptions';
+import { FreeSeatsLabel } from './FreeSeatsLabel';
 
 interface SeatMeterProps {
   title: string;
@@ -44,10 +44,7 @@ export function SeatMeter({
         {shortfall > 0 ? (
           <StatusLabel tone="danger" label={t('school.seats.short', { count: shortfall })} />
         ) : (
-          <StatusLabel
-            tone={studentCount < capacity ? 'success' : 'warning'}
-            label={describeFreeSeats(occupancy)}
-          />
+          <FreeSeatsLabel sections={[occupancy]} />
         )}
       </Row>
       <ProgressBar

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useGetOwnApplicationsQuery } from '../../../services/applicationsApi';
@@ -32,8 +33,8 @@ export function ApplyScreen({ route }: RouteScreenProps<'Apply'>): ReactNode {
     );
   }
   return (
-    <Screen title={t('students.apply.title')}>
-      <QueryView query={query}>
+    <Screen isNarrow title={t('students.apply.title')}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="fields" count={5} />}>
         {() => (
           <EmptyState
             icon="school-outline"

@@ -57,7 +57,7 @@ export function OwnApplicationCard({ application }: { application: Application }
       {decisionNote ? (
         <Notice tone="neutral" icon="message-reply-text-outline" message={decisionNote} />
       ) : null}
-      {status === 'submitted' && (
+      {status !== 'accepted' && (
         <Row>
           <Button
             isCompact
@@ -66,13 +66,15 @@ export function OwnApplicationCard({ application }: { application: Application }
             label={t('students.own.withdraw.action')}
             onPress={requestWithdrawal}
           />
-          <Button
-            isCompact
-            isExpanded
-            variant="tinted"
-            label={t('common.edit')}
-            to={{ screen: 'Apply', params: { organizationId, applicationId } }}
-          />
+          {status === 'submitted' && (
+            <Button
+              isCompact
+              isExpanded
+              variant="tinted"
+              label={t('common.edit')}
+              to={{ screen: 'Apply', params: { organizationId, applicationId } }}
+            />
+          )}
         </Row>
       )}
       {status === 'accepted' && (

@@ -72,6 +72,14 @@ describe('the admin’s dashboard', () => {
     expect(await screen.findByText('6 of 7 done')).toBeOnTheScreen();
   });
 
+  it('shows no figures before the first student', async () => {
+    await openDashboard('school_admin', buildSchool({ sections: [], hasStudentRecords: false }));
+
+    await screen.findByText('Get your school ready');
+
+    expect(screen.queryByRole('tab', { name: 'Month' })).toBeNull();
+  });
+
   it('opens the profile of a student found by search', async () => {
     const { server } = await openDashboard('school_admin');
     server.addRoute('GET', STUDENT_PATHS.student, () => buildStudentProfile());
@@ -79,7 +87,7 @@ describe('the admin’s dashboard', () => {
     await pressControl('Find a student');
     await pressControl(/Aisha Mansour/);
 
-    expect(await screen.findByRole('heading', { name: 'Recent activity' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Guardians' })).toBeOnTheScreen();
   });
 
   it('keeps the grouped menu within reach when the figures fail to load', async () => {

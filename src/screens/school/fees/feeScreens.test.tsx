@@ -1,5 +1,6 @@
 import { FEE_PATHS, STUDENT_PATHS } from '@riwaq/core';
 import { act, screen, within } from '@testing-library/react-native';
+import { createSeedId } from '../../../../dev/seed/seedIds';
 import { addFeeRoutes, buildCharge, CHARGE_FIXTURE_ID } from '../../../../dev/standIn/feeFixtures';
 import { buildSchool, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
 import { buildStudentProfile } from '../../../../dev/standIn/studentFixtures';
@@ -97,6 +98,12 @@ describe('a new fee', () => {
     });
   });
 
+  it('asks for a currency instead of billing in the default one', async () => {
+    await openPage('fees/new', { school: { hasSavedSettings: false } });
+
+    expect(await screen.findByText('Choose a currency first')).toBeOnTheScreen();
+  });
+
   it('asks for a term when the school has none', async () => {
     await openPage('fees/new', { school: { terms: [] } });
 
@@ -105,6 +112,13 @@ describe('a new fee', () => {
 });
 
 describe('a charge', () => {
+  it('lists what else the student owes', async () => {
+    const otherCharge = buildCharge({ id: createSeedId('books charge'), feeName: 'Books' });
+    await openPage(CHARGE_PAGE, { charges: [buildCharge(), otherCharge] });
+
+    expect(await screen.findByText('Books · January 2027')).toBeOnTheScreen();
+  });
+
   it.each([
     ['GBP', '12.5', 1250],
     ['JPY', '1250', 1250],
@@ -193,14 +207,16 @@ describe('a student’s profile', () => {
   it('shows an admin what is owed', async () => {
     await openPage(`students/${aisha.id}`);
 
+    await pressControl('Fees and books', 'tab');
+
     expect(await screen.findByText('£20 to pay now')).toBeOnTheScreen();
   });
 
   it('shows a teacher no fees', async () => {
-    await openPage(`students/${aisha.id}`, { role: 'teacher' });
+    await openPage(`students/${aisha.id}?tab=fees`, { role: 'teacher' });
 
     await screen.findByText('Asthma');
 
-    expect(screen.queryByText('Fees')).toBeNull();
+    expect(screen.queryByText(/Fees|£/)).toBeNull();
   });
 });

@@ -132,7 +132,7 @@ describe('an overdue loan', () => {
   it('is renewed for two weeks from today', async () => {
     const { server } = await openPage('library?tab=overdue');
 
-    await pressControl('Renew The Sealed Nectar for Aisha Mansour');
+    await pressControl('Aisha Mansour');
     await pressControl('Renew');
 
     expect(await waitForRequestBody(server, 'PUT', LIBRARY_PATHS.renewal)).toEqual({

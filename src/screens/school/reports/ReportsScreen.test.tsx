@@ -125,7 +125,7 @@ it('exports a report card from the profile of a student', async () => {
   const app = createSchoolTestApp('teacher');
   app.server.addRoute('GET', STUDENT_PATHS.student, () => buildStudentProfile());
   app.server.addRoute('GET', SCHOOL_REPORT_PATHS.studentReportCard, () => undefined);
-  await app.openPath(`${SCHOOL_PORTAL_PATH}/students/${STUDENT_FIXTURES.aisha.id}`);
+  await app.openPath(`${SCHOOL_PORTAL_PATH}/students/${STUDENT_FIXTURES.aisha.id}?tab=progress`);
 
   await pressControl(/Report card/);
   await pressControl('PDF for Spring term');

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { Grid } from '../../../components/layout/Grid';
 import { Screen } from '../../../components/layout/Screen';
 import { QueryView } from '../../../components/states/QueryView';
 import { useHasRole } from '../../../hooks/useCurrentUser';
@@ -36,12 +37,14 @@ export function ReportsScreen({ route }: RouteScreenProps<'SchoolReports'>): Rea
       title={t('reports.title')}
       isScrollable={false}
       toolbar={
-        <SegmentedControl
-          accessibilityLabel={t('reports.title')}
-          options={reportNames.map(value => ({ value, label: t(`reports.names.${value}`) }))}
-          value={reportName}
-          onChange={setReportName}
-        />
+        <Grid wideColumnCount={2}>
+          <SegmentedControl
+            accessibilityLabel={t('reports.title')}
+            options={reportNames.map(value => ({ value, label: t(`reports.names.${value}`) }))}
+            value={reportName}
+            onChange={setReportName}
+          />
+        </Grid>
       }
     >
       <QueryView query={useGetSchoolQuery(organizationId)}>

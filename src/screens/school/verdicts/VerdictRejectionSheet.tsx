@@ -20,11 +20,15 @@ export function VerdictRejectionSheet({
 }: VerdictRejectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
+  const action = verdict.status === 'approved' ? 'unpublish' : 'reject';
   const form = useAppForm({
     schema: verdictDecisionSchema,
     defaultValues: { status: 'rejected', text: verdict.text, note: '' },
     async onSubmit(decision) {
-      await sendWrite(decideVerdict(organizationId, verdict, decision), t('verdicts.reject.done'));
+      await sendWrite(
+        decideVerdict(organizationId, verdict, decision),
+        t(`verdicts.${action}.done`),
+      );
       onClose();
     },
   });
@@ -32,9 +36,9 @@ export function VerdictRejectionSheet({
   return (
     <FormSheet
       form={form}
-      title={t('verdicts.reject.title')}
+      title={t(`verdicts.${action}.title`)}
       subtitle={verdict.studentName}
-      submitLabel={t('verdicts.reject.submit')}
+      submitLabel={t(`verdicts.${action}.submit`)}
       onClose={onClose}
     >
       <TextField

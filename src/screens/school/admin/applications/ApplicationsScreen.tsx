@@ -3,19 +3,23 @@ import {
   type ApplicationDecision,
   type ApplicationStatus,
   type ReceivedApplication,
+  type SchoolStructure,
 } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
+import { Column } from '../../../../components/layout/Flex';
 import { Screen } from '../../../../components/layout/Screen';
-import { PagedList } from '../../../../components/lists/PagedList';
+import { LIST_PANE_WIDTH } from '../../../../components/layout/SplitView';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
+import { combineQueries, QueryView } from '../../../../components/states/QueryView';
+import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListApplicationsInfiniteQuery } from '../../../../services/applicationsApi';
-import { useSchoolToday } from '../../shared/useSchoolToday';
+import { useGetSchoolQuery } from '../../../../services/schoolApi';
+import { ApplicationList } from './ApplicationList';
 import { AcceptanceSheet, RejectionSheet } from './DecisionSheets';
-import { ReceivedApplicationCard } from './ReceivedApplicationCard';
 
 interface PendingDecision {
   application: ReceivedApplication;
@@ -25,12 +29,29 @@ interface PendingDecision {
 export function ApplicationsScreen({ route }: RouteScreenProps<'Applications'>): ReactNode {
   const { t } = useTranslation();
   const { organizationId } = route.params;
-  const today = useSchoolToday(organizationId);
+  const isWide = useIsWide();
+  const schoolQuery = useGetSchoolQuery(organizationId);
   const [status, setStatus] = useState<ApplicationStatus>('submitted');
   const [decision, setDecision] = useState<PendingDecision | null>(null);
   const query = useListApplicationsInfiniteQuery({ organizationId, status });
   const submittedCount = query.data?.pages[0]?.submittedCount;
   const DecisionSheet = decision?.status === 'accepted' ? AcceptanceSheet : RejectionSheet;
+
+  function renderEmptyState({ programs }: SchoolStructure): ReactNode {
+    const isOpen = programs.some(program => program.isAcceptingApplications);
+    return (
+      <EmptyState
+        icon="file-document-edit-outline"
+        title={t(`students.applications.empty.${status}`)}
+        message={t(`students.applications.empty.${isOpen ? 'message' : 'closedMessage'}`)}
+        action={{
+          label: t(isOpen ? 'school.setup.viewPage' : 'students.applications.empty.closedAction'),
+          variant: 'secondary',
+          to: { screen: isOpen ? 'MosqueDetail' : 'SchoolSetup', params: { organizationId } },
+        }}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -40,42 +61,32 @@ export function ApplicationsScreen({ route }: RouteScreenProps<'Applications'>):
       }
       isScrollable={false}
       toolbar={
-        <SegmentedControl
-          accessibilityLabel={t('students.status')}
-          options={APPLICATION_STATUSES.map(value => ({
-            value,
-            label: t(`students.applications.statuses.${value}`),
-          }))}
-          value={status}
-          onChange={setStatus}
-        />
+        <Column style={isWide && { maxWidth: LIST_PANE_WIDTH }}>
+          <SegmentedControl
+            accessibilityLabel={t('students.status')}
+            options={APPLICATION_STATUSES.map(value => ({
+              value,
+              label: t(`students.applications.statuses.${value}`),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
+        </Column>
       }
     >
-      <PagedList
-        query={query}
-        appearance="cards"
+      <QueryView
+        query={combineQueries(schoolQuery, query)}
         placeholder={<LoadingPlaceholder shape="cards" />}
-        getKey={application => application.id}
-        renderItem={application => (
-          <ReceivedApplicationCard
-            application={application}
-            today={today}
-            onDecide={nextStatus => setDecision({ application, status: nextStatus })}
+      >
+        {([school]) => (
+          <ApplicationList
+            school={school}
+            query={query}
+            onDecide={(application, nextStatus) => setDecision({ application, status: nextStatus })}
+            emptyState={renderEmptyState(school)}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon="file-document-edit-outline"
-            title={t(`students.applications.empty.${status}`)}
-            message={t('students.applications.empty.message')}
-            action={{
-              label: t('school.setup.viewPage'),
-              variant: 'secondary',
-              to: { screen: 'MosqueDetail', params: { organizationId } },
-            }}
-          />
-        }
-      />
+      </QueryView>
       {decision && (
         <DecisionSheet application={decision.application} onClose={() => setDecision(null)} />
       )}

@@ -1,56 +1,43 @@
-import { formatSectionName, sectionSchema, type SchoolSection, type Teacher } from '@riwaq/core';
+import { formatSectionName, sectionSchema, type SchoolSection } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../../../components/forms/FormSheet';
-import { TextField } from '../../../../components/forms/TextField';
-import { useAppForm } from '../../../../hooks/useAppForm';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { TeacherField } from '../../shared/TeacherField';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import { SchoolRecordSheet } from '../SchoolRecordSheet';
+import type { ClassProps } from './classProps';
 
-interface SectionSheetProps extends SchoolSheetProps {
-  classId: string;
-  teachers: Teacher[];
+interface SectionSheetProps extends ClassProps, SchoolSheetProps {
   section?: SchoolSection;
 }
 
 export function SectionSheet({
-  classId,
-  teachers,
+  school,
+  schoolClass,
   section,
-  ...editorProps
+  ...sheetProps
 }: SectionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { saveRecord, sheetProps } = useSchoolRecordEditor(
-    'section',
-    section && { id: section.id, name: formatSectionName(section) },
-    editorProps,
-  );
-  const form = useAppForm({
-    schema: sectionSchema,
-    defaultValues: {
-      classId,
-      name: section?.sectionName ?? '',
-      classTeacherId: section?.classTeacherId ?? null,
-    },
-    onSubmit: saveRecord,
-    errorFields: { ALREADY_EXISTS: 'name' },
-  });
-
   return (
-    <FormSheet {...sheetProps} form={form}>
-      <TextField
-        form={form}
-        name="name"
-        label={t('school.name')}
-        placeholder={t('school.records.section.example')}
-      />
-      <TeacherField
-        form={form}
-        name="classTeacherId"
-        teachers={teachers}
-        label={t('school.classTeacher')}
-        hint={t('school.classTeacherHint')}
-      />
-    </FormSheet>
+    <SchoolRecordSheet
+      {...sheetProps}
+      kind="section"
+      record={section && { id: section.id, name: formatSectionName(section) }}
+      schema={sectionSchema}
+      defaultValues={{
+        classId: schoolClass.id,
+        name: section?.sectionName ?? '',
+        classTeacherId: section?.classTeacherId ?? null,
+      }}
+    >
+      {form => (
+        <TeacherField
+          form={form}
+          name="classTeacherId"
+          teachers={school.teachers}
+          label={t('school.classTeacher')}
+          hint={t('school.classTeacherHint')}
+        />
+      )}
+    </SchoolRecordSheet>
   );
 }

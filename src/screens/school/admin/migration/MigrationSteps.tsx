@@ -45,14 +45,18 @@ export function SourceStep({ draft }: StepProps): ReactNode {
   }
   return (
     <Column role="radiogroup" aria-label={t('students.move.steps.source')}>
-      {sections.map(section => (
-        <SectionChoice
-          key={section.id}
-          section={section}
-          isChecked={section === draft.source}
-          onPress={() => draft.selectSource(section.id)}
-        />
-      ))}
+      <RowGroup>
+        {sections.map(section => (
+          <ListRow
+            key={section.id}
+            icon="google-classroom"
+            title={formatSectionName(section)}
+            subtitle={t('students.studentCount', { count: section.studentCount })}
+            selection={{ role: 'radio', isChecked: section === draft.source }}
+            onPress={() => draft.selectSource(section.id)}
+          />
+        ))}
+      </RowGroup>
     </Column>
   );
 }

@@ -11,14 +11,14 @@ import { SeatMeter } from '../SeatMeter';
 
 interface SectionChoiceProps {
   section: SchoolSection;
-  addedCount?: number;
+  addedCount: number;
   isChecked: boolean;
   onPress: () => void;
 }
 
 export function SectionChoice({
   section,
-  addedCount = 0,
+  addedCount,
   isChecked,
   onPress,
 }: SectionChoiceProps): ReactNode {

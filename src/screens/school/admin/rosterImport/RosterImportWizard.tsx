@@ -18,6 +18,7 @@ import {
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { WizardScreen } from '../WizardScreen';
 import { RosterColumnsStep } from './RosterColumnsStep';
+import { RosterExample } from './RosterExample';
 import { RosterPlacementStep } from './RosterPlacementStep';
 import { RosterReviewStep } from './RosterReviewStep';
 import { useRosterDraft, type RosterDraft } from './useRosterDraft';
@@ -94,6 +95,7 @@ export function RosterImportWizard({
       {step === 'file' && (
         <>
           <AppText color="secondary">{t('students.import.introduction')}</AppText>
+          <RosterExample />
           <SpreadsheetPicker organizationId={organizationId} onRead={startDraft} />
           <Notice icon="shield-check-outline" message={t('students.import.safetyHint')} />
         </>

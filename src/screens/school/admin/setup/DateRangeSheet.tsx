@@ -1,42 +1,53 @@
-import { namedDateRangeSchema, type Holiday, type Term } from '@riwaq/core';
+import {
+  namedDateRangeSchema,
+  type Holiday,
+  type NamedDateRangeInput,
+  type Term,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
-import { FormSheet } from '../../../../components/forms/FormSheet';
-import { TextField } from '../../../../components/forms/TextField';
-import { useAppForm } from '../../../../hooks/useAppForm';
-import { useSchoolRecordEditor, type SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
+import { SchoolRecordSheet } from '../SchoolRecordSheet';
+
+/** A holiday without `endDate` lasts one day. */
+const holidayFormSchema = z
+  .transform((input: NamedDateRangeInput) => ({
+    ...input,
+    endDate: input.endDate || input.startDate,
+  }))
+  .pipe(namedDateRangeSchema);
 
 interface DateRangeSheetProps extends SchoolSheetProps {
   kind: 'term' | 'holiday';
   record?: Term | Holiday;
 }
 
-export function DateRangeSheet({ kind, record, ...editorProps }: DateRangeSheetProps): ReactNode {
+export function DateRangeSheet({ kind, record, ...sheetProps }: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { saveRecord, sheetProps } = useSchoolRecordEditor(kind, record, editorProps);
-  const form = useAppForm({
-    schema: namedDateRangeSchema,
-    defaultValues: record ?? { name: '', startDate: '', endDate: '' },
-    onSubmit: saveRecord,
-  });
-
+  const isHoliday = kind === 'holiday';
   return (
-    <FormSheet {...sheetProps} form={form}>
-      <TextField
-        form={form}
-        name="name"
-        label={t('school.name')}
-        placeholder={t(`school.records.${kind}.example`)}
-      />
-      <DateTimeField form={form} name="startDate" mode="date" label={t('school.firstDay')} />
-      <DateTimeField
-        form={form}
-        name="endDate"
-        mode="date"
-        label={t('school.lastDay')}
-        hint={kind === 'holiday' ? t('school.records.holiday.hint') : undefined}
-      />
-    </FormSheet>
+    <SchoolRecordSheet
+      {...sheetProps}
+      kind={kind}
+      record={record}
+      schema={isHoliday ? holidayFormSchema : namedDateRangeSchema}
+      defaultValues={record ?? { name: '', startDate: '', endDate: '' }}
+    >
+      {form => (
+        <>
+          <DateTimeField form={form} name="startDate" mode="date" label={t('school.firstDay')} />
+          <DateTimeField
+            form={form}
+            name="endDate"
+            mode="date"
+            isClearable={isHoliday}
+            label={t('school.lastDay')}
+            hint={isHoliday ? t('school.records.holiday.hint') : undefined}
+          />
+        </>
+      )}
+    </SchoolRecordSheet>
   );
 }

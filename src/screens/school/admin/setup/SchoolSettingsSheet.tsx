@@ -14,7 +14,7 @@ import { useAppForm } from '../../../../hooks/useAppForm';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useWrite } from '../../../../hooks/useWrite';
 import { saveSchoolSettings } from '../../../../services/schoolApi';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 
 export function SchoolSettingsSheet({
   organizationId,
@@ -56,7 +56,7 @@ export function SchoolSettingsSheet({
           value,
           label: t(`school.currencies.${value}`),
           description: value,
-        }))}
+        })).sort((first, second) => first.label.localeCompare(second.label))}
       />
     </FormSheet>
   );

@@ -7,7 +7,6 @@ import { QueryView } from '../../../../components/states/QueryView';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
-import { SetupChecklist } from './SetupChecklist';
 import { DateRangesSection, ProgramsSection, SchoolSettingsSection } from './SetupSections';
 
 export function SchoolSetupScreen({ route }: RouteScreenProps<'SchoolSetup'>): ReactNode {
@@ -30,19 +29,16 @@ export function SchoolSetupScreen({ route }: RouteScreenProps<'SchoolSetup'>): R
     >
       <QueryView query={query}>
         {school => (
-          <>
-            <SetupChecklist organizationId={organizationId} school={school} />
-            <Grid wideColumnCount={2} gap={16}>
-              <Column>
-                <SchoolSettingsSection organizationId={organizationId} school={school} />
-                <ProgramsSection organizationId={organizationId} school={school} />
-              </Column>
-              <Column>
-                <DateRangesSection organizationId={organizationId} school={school} kind="term" />
-                <DateRangesSection organizationId={organizationId} school={school} kind="holiday" />
-              </Column>
-            </Grid>
-          </>
+          <Grid wideColumnCount={2} gap={16}>
+            <Column>
+              <SchoolSettingsSection organizationId={organizationId} school={school} />
+              <ProgramsSection organizationId={organizationId} school={school} />
+            </Column>
+            <Column>
+              <DateRangesSection organizationId={organizationId} school={school} kind="term" />
+              <DateRangesSection organizationId={organizationId} school={school} kind="holiday" />
+            </Column>
+          </Grid>
         )}
       </QueryView>
     </Screen>

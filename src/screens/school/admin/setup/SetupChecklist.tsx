@@ -2,13 +2,17 @@ import { countEnrolledStudents, type SchoolStructure } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PressAction } from '../../../../components/animations/AnimatedPressable';
+import { ProgressRing } from '../../../../components/charts/ProgressRing';
 import { AppText } from '../../../../components/common/AppText';
+import { Button } from '../../../../components/common/Button';
+import { Card } from '../../../../components/common/Card';
+import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
-import { ProgressBar } from '../../../../components/common/ProgressBar';
-import { RowGroup } from '../../../../components/common/RowGroup';
-import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { Column, Row } from '../../../../components/layout/Flex';
+import { Grid } from '../../../../components/layout/Grid';
+import { Section } from '../../../../components/layout/Section';
 import type { IconName } from '../../../../constants/icons';
+import { useIsWide } from '../../../../hooks/useIsWide';
 import { DateRangeSheet } from './DateRangeSheet';
 import { ProgramSheet } from './ProgramSheet';
 import { SchoolSettingsSheet } from './SchoolSettingsSheet';
@@ -25,9 +29,10 @@ interface SetupChecklistProps {
   school: SchoolStructure;
 }
 
-/** Renders nothing once every step is done. */
+/** The next step as a button, above the others that remain. Renders nothing once every step is done. */
 export function SetupChecklist({ organizationId, school }: SetupChecklistProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [sheetName, setSheetName] = useState<'settings' | 'term' | 'program' | null>(null);
   const params = { organizationId };
   const sheetProps = { organizationId, onClose: () => setSheetName(null) };
@@ -76,36 +81,51 @@ export function SetupChecklist({ organizationId, school }: SetupChecklistProps):
       action: { onPress: () => setSheetName('program') },
     },
   ];
-  const doneCount = steps.filter(step => step.isDone).length;
-  const progressText = t('school.checklist.progress', { doneCount, total: steps.length });
+  const remainingSteps = steps.filter(step => !step.isDone);
+  const doneCount = steps.length - remainingSteps.length;
+  const [nextStep, ...laterSteps] = remainingSteps;
 
-  if (doneCount === steps.length) {
+  if (!nextStep) {
     return null;
   }
   return (
     <>
-      <RowGroup>
-        <Column gap={8} style={{ padding: 16 }}>
-          <Row justify="space-between" isWrapping>
-            <AppText role="heading" aria-level={2} variant="heading">
+      <Card gap={16} style={isWide && { flexDirection: 'row', alignItems: 'center' }}>
+        <Row gap={16} isExpanded={isWide}>
+          <ProgressRing fraction={doneCount / steps.length} size={64} strokeWidth={7}>
+            <Icon name="school-outline" color="primary" size={26} />
+          </ProgressRing>
+          <Column isExpanded gap={0}>
+            <AppText role="heading" aria-level={2} variant="subtitle" weight="extrabold">
               {t('school.checklist.title')}
             </AppText>
-            <StatusLabel tone="primary" label={progressText} />
-          </Row>
-          <ProgressBar fraction={doneCount / steps.length} accessibilityLabel={progressText} />
-        </Column>
-        {steps.map(({ name, icon, isDone, action }) => (
-          <ListRow
-            {...action}
-            key={name}
-            icon={isDone ? 'check' : icon}
-            tone={isDone ? 'success' : 'primary'}
-            title={t(`school.checklist.${name}.title`)}
-            subtitle={isDone ? undefined : t(`school.checklist.${name}.hint`)}
-            trailing={isDone && <StatusLabel tone="success" label={t('common.done')} />}
-          />
-        ))}
-      </RowGroup>
+            <AppText color="secondary">
+              {t('school.checklist.progress', { doneCount, total: steps.length })}
+            </AppText>
+          </Column>
+        </Row>
+        <Button
+          {...nextStep.action}
+          icon={nextStep.icon}
+          label={t(`school.checklist.${nextStep.name}.title`)}
+        />
+      </Card>
+      {laterSteps.length > 0 && (
+        <Section title={t('school.checklist.later')}>
+          <Grid wideColumnCount={3} gap={isWide ? 12 : 8}>
+            {laterSteps.map(({ name, icon, action }) => (
+              <Card key={name} padding={0} style={{ flexGrow: 1, justifyContent: 'center' }}>
+                <ListRow
+                  {...action}
+                  icon={icon}
+                  title={t(`school.checklist.${name}.title`)}
+                  subtitle={t(`school.checklist.${name}.hint`)}
+                />
+              </Card>
+            ))}
+          </Grid>
+        </Section>
+      )}
       {sheetName === 'settings' && <SchoolSettingsSheet {...sheetProps} school={school} />}
       {sheetName === 'term' && <DateRangeSheet {...sheetProps} kind="term" />}
       {sheetName === 'program' && <ProgramSheet {...sheetProps} />}

@@ -73,10 +73,12 @@ export function DateRangesSection({
   const { t } = useTranslation();
   const today = useSchoolToday(organizationId);
   const formatDateRange = useDateRangeFormatter();
+  const records = kind === 'term' ? school.terms : school.holidays;
+  const pastRecords = records.filter(record => record.endDate < today).reverse();
   return (
     <RecordListSection
       kind={kind}
-      records={kind === 'term' ? school.terms : school.holidays}
+      records={[...records.filter(record => record.endDate >= today), ...pastRecords]}
       renderRow={(record, openSheet) => (
         <ListRow
           key={record.id}

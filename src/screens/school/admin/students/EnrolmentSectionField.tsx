@@ -1,4 +1,4 @@
-import { formatSectionName, type SchoolSection, type SchoolStructure } from '@riwaq/core';
+import { formatSectionName, type SchoolStructure } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { SelectField } from '../../../../components/forms/SelectField';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import type { Option } from '../../../../types/option';
+import { listProgramSections } from '../../shared/listProgramSections';
 import { describeFreeSeats } from '../../shared/schoolOptions';
 
 interface EnrolmentSectionFieldProps<Values extends FieldValues> extends Pick<
@@ -26,19 +27,14 @@ export function EnrolmentSectionField<Values extends FieldValues>({
 }: EnrolmentSectionFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
 
-  function listOptions({ sections, classes }: SchoolStructure): Option<string>[] {
-    const isInProgram = (section: SchoolSection): boolean =>
-      classes.some(
-        schoolClass => schoolClass.id === section.classId && schoolClass.programId === programId,
-      );
-    return [
-      ...sections.filter(isInProgram),
-      ...sections.filter(section => !isInProgram(section)),
-    ].map(section => ({
-      value: section.id,
-      label: formatSectionName(section),
-      description: describeFreeSeats(section),
-    }));
+  function listOptions(school: SchoolStructure): Option<string>[] {
+    return [...new Set([...listProgramSections(school, programId), ...school.sections])].map(
+      section => ({
+        value: section.id,
+        label: formatSectionName(section),
+        description: describeFreeSeats(section),
+      }),
+    );
   }
 
   return (

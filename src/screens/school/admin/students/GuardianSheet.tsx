@@ -14,7 +14,7 @@ import { generateId } from '../../../../utils/generateId';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { ContactPhoneField } from '../../shared/ContactPhoneField';
 import { RelationField } from '../../shared/RelationField';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { GuardianSuggestions } from './GuardianSuggestions';
 
 interface GuardianSheetProps extends SchoolSheetProps {

@@ -5,7 +5,7 @@ import { FormSheet } from '../../../../components/forms/FormSheet';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { useWrite } from '../../../../hooks/useWrite';
 import { reenrolStudent } from '../../../../services/studentRecordsApi';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { EnrolmentSectionField } from './EnrolmentSectionField';
 
 export function ReenrolmentSheet({

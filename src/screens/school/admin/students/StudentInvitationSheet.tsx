@@ -22,7 +22,7 @@ import { useAppForm } from '../../../../hooks/useAppForm';
 import { useCreateStudentInvitationMutation } from '../../../../services/studentAccountsApi';
 import { generateId } from '../../../../utils/generateId';
 import { toNamedOptions } from '../../shared/schoolOptions';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 
 interface StudentInvitationSheetProps extends SchoolSheetProps {
   student: StudentProfile;

@@ -10,7 +10,7 @@ import { QueryView } from '../../../../components/states/QueryView';
 import { useHasRole } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetStudentProfileQuery } from '../../../../services/studentRecordsApi';
-import { StudentProfileSections } from './StudentProfileSections';
+import { StudentProfileTabs } from './StudentProfileTabs';
 import { StudentSheet } from './StudentSheet';
 
 export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode {
@@ -27,7 +27,8 @@ export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode
   const placeholder = (
     <LoadingPlaceholder>
       <PlaceholderBlock height={120} />
-      <PlaceholderBlock height={130} />
+      <PlaceholderBlock height={44} />
+      <PlaceholderBlock height={190} />
       <PlaceholderBlock height={130} />
     </LoadingPlaceholder>
   );
@@ -41,11 +42,12 @@ export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode
       <QueryView query={query} placeholder={placeholder}>
         {student => (
           <>
-            <StudentProfileSections
+            <StudentProfileTabs
               key={studentId}
               organizationId={organizationId}
               student={student}
               isAdmin={isAdmin}
+              requestedTab={route.params.tab}
             />
             {isEditing && (
               <StudentSheet

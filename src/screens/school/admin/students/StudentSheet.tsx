@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { saveStudent } from '../../../../services/studentRecordsApi';
 import { generateId } from '../../../../utils/generateId';
 import { ContactPhoneField } from '../../shared/ContactPhoneField';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { EnrolmentSectionField } from './EnrolmentSectionField';
 
@@ -60,6 +60,7 @@ export function StudentSheet({
     <FormSheet
       form={form}
       title={student ? t('students.edit') : t('students.add')}
+      subtitle={student ? undefined : t('students.addHint')}
       onClose={onClose}
     >
       <TextField

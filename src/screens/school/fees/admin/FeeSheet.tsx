@@ -14,7 +14,7 @@ import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { deleteFee, reviseFee, setFeeStopped } from '../../../../services/feesApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 
 interface FeeSheetProps extends SchoolSheetProps {
   fee: Fee;

@@ -3,19 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { NewFeeForm } from './NewFeeForm';
 
-/** A fee needs a class, and a term that has not ended. */
+/** A fee needs a class, a term that has not ended, and a currency, which it then fixes. */
 function findMissingRecord(
-  { classes, terms }: SchoolStructure,
+  { classes, terms, hasSavedSettings }: SchoolStructure,
   today: CalendarDate,
-): 'class' | 'term' | undefined {
+): 'class' | 'currency' | 'term' | undefined {
   if (classes.length === 0) {
     return 'class';
+  }
+  if (!hasSavedSettings) {
+    return 'currency';
   }
   return terms.some(term => term.endDate >= today) ? undefined : 'term';
 }
@@ -33,7 +37,7 @@ export function NewFeeScreen({ route }: RouteScreenProps<'NewFee'>): ReactNode {
   }
   return (
     <Screen title={t('fees.fee.add')}>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="fields" count={5} />}>
         {() =>
           missingRecord && (
             <EmptyState

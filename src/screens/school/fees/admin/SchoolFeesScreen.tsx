@@ -11,7 +11,7 @@ import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { ChargeFilterChips } from './ChargeFilterChips';
 import { ChargeTable } from './ChargeTable';
-import { FeeList } from './FeeList';
+import { FeeTable } from './FeeTable';
 import { PaymentTable } from './PaymentTable';
 
 const TABS = ['charges', 'payments', 'fees'] as const;
@@ -63,7 +63,7 @@ export function SchoolFeesScreen({ route }: RouteScreenProps<'Fees'>): ReactNode
         <ChargeTable organizationId={organizationId} filter={{ status, classId, query }} />
       )}
       {tab === 'payments' && <PaymentTable organizationId={organizationId} searchQuery={query} />}
-      {tab === 'fees' && <FeeList organizationId={organizationId} />}
+      {tab === 'fees' && <FeeTable organizationId={organizationId} />}
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { useWrite } from '../../../../hooks/useWrite';
 import type { WriteThunk } from '../../../../store/writeQueue/submitWrite';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 
 interface AdjustmentSheetProps extends SchoolSheetProps {
   kind: 'waiver' | 'reversal';

@@ -15,6 +15,7 @@ import { AmountBanner } from '../AmountBanner';
 import { ChargeStatusLabel } from '../ChargeStatusLabel';
 import { useChargeTexts } from '../useChargeTexts';
 import type { ChargeDetailProps } from './chargeDetailProps';
+import { OtherOwedChargesSection } from './OtherOwedChargesSection';
 import { PaymentsSection } from './PaymentsSection';
 
 function ChargeNotice({ organizationId, charge, isAdmin }: ChargeDetailProps): ReactNode {
@@ -82,6 +83,7 @@ export function ChargeDetails(props: ChargeDetailProps): ReactNode {
           </RowGroup>
         </Section>
         <PaymentsSection {...props} />
+        {isAdmin && <OtherOwedChargesSection {...props} />}
       </Grid>
     </>
   );

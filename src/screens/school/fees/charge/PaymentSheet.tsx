@@ -10,8 +10,8 @@ import { useAppForm } from '../../../../hooks/useAppForm';
 import { useWrite } from '../../../../hooks/useWrite';
 import { recordPayment } from '../../../../services/feesApi';
 import { generateId } from '../../../../utils/generateId';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { PAYMENT_METHOD_ICONS } from '../chargeAppearance';
 

@@ -9,7 +9,7 @@ import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeLibraryItem, saveLibraryItem } from '../../../../services/libraryApi';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AcquisitionFields, createDefaultAcquisition } from '../acquisitions/AcquisitionFields';
 import { LibraryLabelField } from '../labels/LibraryLabelField';

@@ -8,7 +8,7 @@ import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeLibraryLabel, saveLibraryLabel } from '../../../../services/libraryApi';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 
 interface LibraryLabelSheetProps extends SchoolSheetProps {
   kind: LibraryLabelKind;

@@ -17,7 +17,7 @@ import { useWrite } from '../../../../hooks/useWrite';
 import { lendItem } from '../../../../services/libraryApi';
 import type { Option } from '../../../../types/option';
 import { generateId } from '../../../../utils/generateId';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { useTeachingSchool } from '../../shared/useTeachingSchool';
 

@@ -11,7 +11,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import { useWrite } from '../../../../hooks/useWrite';
 import { removeLoan, renewLoan } from '../../../../services/libraryApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import type { SchoolSheetProps } from '../../shared/useSchoolRecordEditor';
+import type { SchoolSheetProps } from '../../shared/schoolSheetProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import type { LoanProps } from './LoanStatusLabel';
 import { useSetLoanOutcome } from './useSetLoanOutcome';

@@ -1,6 +1,8 @@
 import type { LibraryLoan, LoanFilter } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/common/Button';
+import { Row } from '../../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
@@ -10,7 +12,7 @@ import { useFormatters } from '../../../../hooks/useFormatters';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
 import { useListLoansInfiniteQuery } from '../../../../services/libraryApi';
 import { BookCell } from '../BookCell';
-import { LoanActions } from './LoanActions';
+import { LoanReturnButton } from './LoanReturnButton';
 import { LoanSheet } from './LoanSheet';
 import { LoanStatusLabel } from './LoanStatusLabel';
 import { ManagedLoanRow } from './ManagedLoanRow';
@@ -24,7 +26,6 @@ export function LoanTable({
   const [managedLoan, setManagedLoan] = useState<LibraryLoan | null>(null);
   const query = useListLoansInfiniteQuery({ ...filter, organizationId });
   const pagingProps = usePagingProps(query);
-  const actionsProps = { organizationId, onManage: setManagedLoan };
 
   const columns: TableColumn<LibraryLoan>[] = [
     {
@@ -43,7 +44,21 @@ export function LoanTable({
       title: '',
       flex: 3,
       isEndAligned: true,
-      renderCell: loan => <LoanActions key={loan.id} {...actionsProps} loan={loan} />,
+      renderCell: loan => (
+        <Row>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('library.loan.renew')}
+            accessibilityLabel={t('library.loan.renewFor', {
+              title: loan.title,
+              name: loan.studentName,
+            })}
+            onPress={() => setManagedLoan(loan)}
+          />
+          <LoanReturnButton key={loan.id} organizationId={organizationId} loan={loan} />
+        </Row>
+      ),
     },
   ];
 
@@ -66,7 +81,14 @@ export function LoanTable({
             emptyState={emptyState}
             columns={columns}
             getKey={loan => loan.id}
-            renderPhoneRow={loan => <ManagedLoanRow {...actionsProps} loan={loan} subject="both" />}
+            renderPhoneRow={loan => (
+              <ManagedLoanRow
+                organizationId={organizationId}
+                loan={loan}
+                subject="both"
+                onManage={setManagedLoan}
+              />
+            )}
           />
         )}
       </QueryView>

@@ -1,23 +1,26 @@
+import type { LibraryLoan } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../../components/common/Avatar';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Row } from '../../../../components/layout/Flex';
-import { useIsWide } from '../../../../hooks/useIsWide';
 import { BookCover } from '../BookCover';
-import { LoanActions, type LoanActionsProps } from './LoanActions';
-import { LoanStatusLabel } from './LoanStatusLabel';
+import { LoanReturnButton } from './LoanReturnButton';
+import { LoanStatusLabel, type LoanProps } from './LoanStatusLabel';
 
-export interface ManagedLoanRowProps extends LoanActionsProps {
+export interface ManagedLoanRowProps extends LoanProps {
   /** What the row names, which is whatever the list's own title does not. */
   subject: 'student' | 'item' | 'both';
+  /** Opens the LoanSheet, whose state a recycled row cannot hold. */
+  onManage: (loan: LibraryLoan) => void;
 }
 
-/** A loan with the admin's controls. */
-export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps): ReactNode {
-  const { organizationId, loan } = actionsProps;
-  const actions = <LoanActions key={loan.id} {...actionsProps} />;
-  // On a phone, two buttons beside the title would leave it too little width.
-  const areActionsBelow = !useIsWide() && loan.outcome === null;
+/** Pressing an open loan renews or otherwise manages it. */
+export function ManagedLoanRow({
+  subject,
+  onManage,
+  ...loanProps
+}: ManagedLoanRowProps): ReactNode {
+  const { loan } = loanProps;
   return (
     <ListRow
       leading={
@@ -29,11 +32,11 @@ export function ManagedLoanRow({ subject, ...actionsProps }: ManagedLoanRowProps
       }
       title={subject === 'student' ? loan.studentName : loan.title}
       subtitle={subject === 'both' ? loan.studentName : undefined}
-      actions={!areActionsBelow && actions}
+      actions={<LoanReturnButton key={loan.id} {...loanProps} />}
+      onPress={loan.outcome === null ? () => onManage(loan) : undefined}
     >
-      <Row isWrapping justify="space-between" gap={4}>
-        <LoanStatusLabel organizationId={organizationId} loan={loan} />
-        {areActionsBelow && actions}
+      <Row style={{ paddingTop: 2 }}>
+        <LoanStatusLabel {...loanProps} />
       </Row>
     </ListRow>
   );

@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
-import { RowGroup } from '../../../../components/common/RowGroup';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { Row } from '../../../../components/layout/Flex';
-import { Grid } from '../../../../components/layout/Grid';
-import { ScrollArea } from '../../../../components/layout/ScrollArea';
-import { Section } from '../../../../components/layout/Section';
+import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import type { IconName } from '../../../../constants/icons';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
@@ -27,55 +24,57 @@ const FREQUENCY_ICONS: Record<FeeFrequency, IconName> = {
   once: 'ticket-outline',
 };
 
-export function FeeList({ organizationId }: OrganizationParams): ReactNode {
+export function FeeTable({ organizationId }: OrganizationParams): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useSchoolMoney(organizationId);
   const query = combineQueries(useGetFeesQuery(organizationId), useGetSchoolQuery(organizationId));
   const [editedFee, setEditedFee] = useState<Fee | null>(null);
 
-  function renderFee(fee: Fee): ReactNode {
+  function renderAmount({ amount, stoppedOn }: Fee): ReactNode {
     return (
-      <ListRow
-        key={fee.id}
-        icon={FREQUENCY_ICONS[fee.frequency]}
-        tone={fee.stoppedOn ? 'neutral' : 'primary'}
-        title={fee.name}
-        subtitle={joinDetails(
-          t(`fees.frequencies.${fee.frequency}`),
-          t('fees.fee.dueOnDay', { day: fee.dueDay }),
-        )}
-        trailing={
-          <Row gap={4}>
-            {fee.stoppedOn !== null && <StatusLabel label={t('fees.stop.label')} />}
-            <AppText isNumeric variant="heading">
-              {formatAmount(fee.amount)}
-            </AppText>
-            <Icon name="chevron-right" color="secondary" />
-          </Row>
-        }
-        onPress={() => setEditedFee(fee)}
-      />
+      <Row>
+        {stoppedOn !== null && <StatusLabel label={t('fees.stop.label')} />}
+        <AppText isNumeric weight="bold" color={stoppedOn ? 'secondary' : 'text'}>
+          {formatAmount(amount)}
+        </AppText>
+        <Icon name="chevron-right" color="secondary" />
+      </Row>
     );
   }
 
-  function renderClasses(fees: Fee[]): ReactNode {
-    const classNamesById = new Map(fees.map(fee => [fee.classId, fee.className]));
-    return (
-      <Grid wideColumnCount={2}>
-        {[...classNamesById].map(([classId, className]) => (
-          <Section key={classId} title={className}>
-            <RowGroup>{fees.filter(fee => fee.classId === classId).map(renderFee)}</RowGroup>
-          </Section>
-        ))}
-      </Grid>
-    );
+  function describeSchedule({ frequency, dueDay }: Fee): string {
+    return joinDetails(t(`fees.frequencies.${frequency}`), t('fees.fee.dueOnDay', { day: dueDay }));
   }
+
+  const columns: TableColumn<Fee>[] = [
+    { title: t('school.class'), renderCell: fee => fee.className },
+    { title: t('fees.columns.fee'), renderCell: fee => fee.name },
+    { title: t('fees.fee.frequency'), renderCell: describeSchedule },
+    { title: t('fees.columns.amount'), isEndAligned: true, renderCell: renderAmount },
+  ];
 
   return (
     <QueryView query={query}>
       {([fees, { currency }]) => (
-        <ScrollArea onRefresh={query.refetch}>
-          {fees.length > 0 ? renderClasses(fees) : <NoFeesState organizationId={organizationId} />}
+        <>
+          <DataTable
+            items={fees}
+            columns={columns}
+            getKey={fee => fee.id}
+            getRowAction={fee => ({ onPress: () => setEditedFee(fee) })}
+            renderPhoneRow={fee => (
+              <ListRow
+                icon={FREQUENCY_ICONS[fee.frequency]}
+                tone={fee.stoppedOn ? 'neutral' : 'primary'}
+                title={joinDetails(fee.className, fee.name)}
+                subtitle={describeSchedule(fee)}
+                trailing={renderAmount(fee)}
+                onPress={() => setEditedFee(fee)}
+              />
+            )}
+            emptyState={<NoFeesState organizationId={organizationId} />}
+            onRefresh={query.refetch}
+          />
           {editedFee && (
             <FeeSheet
               organizationId={organizationId}
@@ -84,7 +83,7 @@ export function FeeList({ organizationId }: OrganizationParams): ReactNode {
               onClose={() => setEditedFee(null)}
             />
           )}
-        </ScrollArea>
+        </>
       )}
     </QueryView>
   );

@@ -1,0 +1,4 @@
+export interface SchoolSheetProps {
+  organizationId: string;
+  onClose: () => void;
+}
