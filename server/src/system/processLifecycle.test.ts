@@ -30,6 +30,13 @@ async function startProcessWithCatcher() {
   return { serverProcess, catcher };
 }
 
+function isConnectionRefused(url) {
+  return fetch(url).then(
+    () => false,
+    error => error.cause.code === 'ECONNREFUSED',
+  );
+}
+
 it('refuses to start without its secrets, and names them', async () => {
   const child = spawnServer({
     DATABASE_URL: undefined,
@@ -57,19 +64,19 @@ it('finishes a keep-alive request in flight and exits after a repeated SIGTERM',
   const { serverProcess } = await startProcessWithCatcher();
   let response;
 
-  await runWithLockedTable(server.pool, 'sessions', async () => {
-    response = fetch(`${serverProcess.apiUrl}/auth/logout`, {
+  await runWithLockedTable(server.pool, 'rate_limits', async () => {
+    response = fetch(`${serverProcess.apiUrl}/auth/login`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ refreshToken: 'a'.repeat(43) }),
+      body: JSON.stringify({ email: 'unknown@example.org', password: 'wrong-password' }),
     });
-    await waitForBlockedStatement(server.pool, 'refresh_tokens');
+    await waitForBlockedStatement(server.pool, 'rate_limits');
     serverProcess.sendSignal('SIGTERM');
-    await waitUntil(() => serverProcess.getOutput().includes('Stopping'));
+    await waitUntil(() => isConnectionRefused(`${serverProcess.apiUrl}/health`));
     serverProcess.sendSignal('SIGTERM');
   });
 
-  expect(await response).toMatchObject({ status: 204 });
+  expect(await response).toMatchObject({ status: 401 });
   expect(await serverProcess.exitCode).toBe(0);
 });
 
