@@ -1,22 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServer } from '../../standIn/standInServer';
 
+/** Also flushes the asynchronous updates that the handler starts, such as a form's validation. */
+async function pressElement(element: Parameters<typeof fireEvent.press>[0]): Promise<void> {
+  await act(async () => void fireEvent.press(element));
+}
+
 /** Presses the last match, which is the one in the topmost sheet. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   for (const control of (await screen.findAllByRole(role, { name })).slice(-1)) {
-    fireEvent.press(control);
+    await pressElement(control);
   }
 }
 
 /** Unlike pressControl, fails if several controls match. */
 export async function pressUniqueControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
-/** Presses the only match, and flushes the updates that its handler starts. */
 export async function pressText(text: string | RegExp): Promise<void> {
-  const element = await screen.findByText(text);
-  await act(async () => void fireEvent.press(element));
+  await pressElement(await screen.findByText(text));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
