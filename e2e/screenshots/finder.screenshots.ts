@@ -32,7 +32,7 @@ test('finder', async ({ page, context }) => {
 
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Clear search' }).click();
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Can’t load this right now' })).toBeVisible();
   await captureScreen(page, 'finder/offline', PHONE_ONLY);
   await context.setOffline(false);
   await captureLoadingAndError(page, 'finder/results', /\/api\/organizations\?/);
