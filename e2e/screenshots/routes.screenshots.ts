@@ -4,9 +4,10 @@ import { test } from '../support/fixtures';
 import { LOGINS } from '../support/routeSamples';
 import {
   createScreenWaiter,
-  listRouteVisits,
+  listPrimaryVisits,
   openPath,
   startSession,
+  switchToArabic,
   waitForHeading,
 } from '../support/routeSteps';
 
@@ -24,10 +25,6 @@ const DELETE_RECORDS_SQL = `
     gallery_items, ideas, interview_slots, interviews, library_items, listing_requests, messages,
     post_reports, prayer_days, recognitions, register_counts, schedule_slots, staff_members, verdicts
   CASCADE`;
-
-function listPrimaryVisits(login) {
-  return listRouteVisits(login).filter(visit => visit.isPrimary);
-}
 
 async function captureRoutes(page, login, variantName, viewportNames) {
   const waitForScreen = createScreenWaiter(page);
@@ -69,9 +66,7 @@ for (const login of LOGINS) {
 
   test(`routes: arabic, ${login}`, async ({ page }) => {
     await startSession(page, login);
-    await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
-    await page.reload();
-    await waitForHeading(page);
+    await switchToArabic(page);
     await captureRoutes(page, login, 'arabic');
   });
 

@@ -15,12 +15,23 @@ export function listRouteVisits(login: Login) {
     }));
 }
 
+export function listPrimaryVisits(login: Login) {
+  return listRouteVisits(login).filter(visit => visit.isPrimary);
+}
+
 export function waitForHeading(page) {
   return expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
 }
 
 export async function startSession(page, login: Login) {
   await (login === 'guest' ? page.goto(START_PATH) : signIn(page, login, START_PATH));
+  await waitForHeading(page);
+}
+
+export async function switchToArabic(page) {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'ar' }));
+  await page.reload();
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
   await waitForHeading(page);
 }
 

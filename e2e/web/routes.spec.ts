@@ -6,7 +6,14 @@ import {
 } from '../support/auditPage';
 import { expect, test } from '../support/fixtures';
 import { LOGINS } from '../support/routeSamples';
-import { createScreenWaiter, listRouteVisits, openPath, startSession } from '../support/routeSteps';
+import {
+  createScreenWaiter,
+  listPrimaryVisits,
+  listRouteVisits,
+  openPath,
+  startSession,
+  switchToArabic,
+} from '../support/routeSteps';
 
 /** The narrowest width of the phone layout and of the wide layout. */
 const VIEWPORT_WIDTHS = [320, 900];
@@ -61,5 +68,20 @@ for (const login of LOGINS) {
     }
 
     expect(consoleErrors).toEqual([]);
+  });
+
+  test(`every route of the ${login} login fits 320 wide in Arabic`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 850 });
+    await startSession(page, login);
+    await switchToArabic(page);
+    const waitForScreen = createScreenWaiter(page);
+
+    for (const { path } of listPrimaryVisits(login)) {
+      await openPath(page, path);
+      await waitForScreen();
+
+      await expectNoUntranslatedText(page);
+      await expectNoOverflow(page);
+    }
   });
 }
