@@ -91,8 +91,6 @@ it.each(VISITS)('renders $name for $login', async ({ name, path, login }) => {
     loggedErrors: logError.mock.calls,
     phoneFaults: [screen.toJSON()].flat().flatMap(node => listPhoneFaults(node)),
   };
-  // FlashList would otherwise keep updating outside act() until the automatic cleanup.
-  screen.unmount();
 
   expect(outcome).toEqual({
     name,

@@ -1,5 +1,8 @@
 require('@shopify/flash-list/jestSetup');
 
+// The library's own cleanup waits a tick first, during which a screen would update outside act().
+afterEach(require('@testing-library/react-native/pure').cleanupAsync);
+
 // The first query of a file waits while Jest compiles the screen.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
