@@ -43,7 +43,10 @@ export async function startEnrolments(
   );
 }
 
-/** Returns false, and changes nothing, when `joinedOn` is after the first enrolment's end. */
+/**
+ * Sets the start of the first enrolment. Those that a move ended before they began do not count, and
+ * stay empty. Returns false, and changes nothing, when `joinedOn` is after that enrolment's end.
+ */
 export async function updateFirstJoiningDate(
   database: Database,
   studentId: string,
@@ -51,9 +54,15 @@ export async function updateFirstJoiningDate(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     database,
-    `UPDATE enrolments SET joined_on = $2
-     WHERE id = (SELECT min(id) FROM enrolments WHERE student_id = $1)
-       AND (left_on IS NULL OR left_on >= $2)`,
+    `WITH first_enrolment AS (
+       SELECT id AS first_id, left_on AS first_left_on FROM enrolments
+       WHERE student_id = $1 AND NOT (isempty(period) AND leave_reason = 'moved')
+       ORDER BY id LIMIT 1
+     )
+     UPDATE enrolments
+     SET joined_on = $2, left_on = CASE WHEN id = first_id THEN left_on ELSE $2 END
+     FROM first_enrolment
+     WHERE student_id = $1 AND id <= first_id AND (first_left_on IS NULL OR first_left_on >= $2)`,
     [studentId, joinedOn],
   );
   return rowCount > 0;

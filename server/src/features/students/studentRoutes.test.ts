@@ -149,6 +149,18 @@ describe('migration', () => {
     expect(await listRosterNames(school.sectionId, '2027-02-10')).toEqual([]);
   });
 
+  it.each(['2027-01-25', '2027-02-08'])(
+    'applies the new first day %s to the target of a move made before the old one',
+    async joinedOn => {
+      const studentId = await createStudent(server, school, { joinedOn: '2027-02-01' });
+      await migrateStudents([studentId]);
+
+      await putStudent({ joinedOn }, studentId).expect(204);
+
+      expect(await listRosterNames(targetSectionId, joinedOn)).toEqual(['Sara Ali']);
+    },
+  );
+
   it('records one move when the request is replayed', async () => {
     await migrateStudents([school.studentId]);
     await migrateStudents([school.studentId]).expect(204);
