@@ -6,35 +6,29 @@ import { Notice } from '../../../components/common/Notice';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { Screen } from '../../../components/layout/Screen';
 import { useMembership } from '../../../hooks/useCurrentUser';
-import { useSnackbar } from '../../../hooks/useOverlays';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useGetPortalOverviewQuery } from '../../../services/profileApi';
-import { InvitationCodeSheet } from './InvitationCodeSheet';
 import { InvitationTable } from './InvitationTable';
 import { MemberTable } from './MemberTable';
 import { NewInvitationSheet } from './NewInvitationSheet';
+import { useInvitationDisplay } from './useInvitationDisplay';
 
 const TEAM_VIEWS = ['members', 'invitations'] as const;
 
 export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
-  const showSnackbar = useSnackbar();
   const { organizationId, view = 'members' } = route.params;
   const membership = useMembership(organizationId);
   const unconfirmedCount = useGetPortalOverviewQuery(organizationId).data?.unconfirmedMemberCount;
   const [isInviting, setIsInviting] = useState(false);
-  const [sharedInvitation, setSharedInvitation] = useState<Invitation | null>(null);
+  const { showInvitation, codeSheet } = useInvitationDisplay(membership.organizationName);
 
   function showCreatedInvitation(invitation: Invitation): void {
     setIsInviting(false);
     setParams({ view: 'invitations' });
-    if (invitation.email) {
-      showSnackbar({ message: t('team.invite.sent', { email: invitation.email }) });
-    } else {
-      setSharedInvitation(invitation);
-    }
+    showInvitation(invitation);
   }
 
   return (
@@ -75,7 +69,7 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
         <InvitationTable
           membership={membership}
           onInvite={() => setIsInviting(true)}
-          onShare={setSharedInvitation}
+          onShare={showInvitation}
         />
       )}
       {isInviting && (
@@ -85,14 +79,7 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
           onClose={() => setIsInviting(false)}
         />
       )}
-      {sharedInvitation?.code ? (
-        <InvitationCodeSheet
-          code={sharedInvitation.code}
-          role={sharedInvitation.role}
-          organizationName={membership.organizationName}
-          onClose={() => setSharedInvitation(null)}
-        />
-      ) : null}
+      {codeSheet}
     </Screen>
   );
 }

@@ -6,9 +6,8 @@ import { RowGroup } from '../../../../components/common/RowGroup';
 import { Section } from '../../../../components/layout/Section';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useMembership } from '../../../../hooks/useCurrentUser';
-import { useSnackbar } from '../../../../hooks/useOverlays';
 import { useGetStudentAccountsQuery } from '../../../../services/studentAccountsApi';
-import { InvitationCodeSheet } from '../../../mosqueAdmin/team/InvitationCodeSheet';
+import { useInvitationDisplay } from '../../../mosqueAdmin/team/useInvitationDisplay';
 import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { LinkedAccountRow, StudentInvitationRow } from './StudentAccountRows';
 import { StudentInvitationSheet } from './StudentInvitationSheet';
@@ -18,19 +17,14 @@ export function StudentAccountsSection({
   student,
 }: ProfileSectionProps): ReactNode {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   const { organizationName } = useMembership(organizationId);
   const query = useGetStudentAccountsQuery({ organizationId, studentId: student.id });
   const [isInviting, setIsInviting] = useState(false);
-  const [sharedInvitation, setSharedInvitation] = useState<Invitation | null>(null);
+  const { showInvitation, codeSheet } = useInvitationDisplay(organizationName);
 
   function showCreatedInvitation(invitation: Invitation): void {
     setIsInviting(false);
-    if (invitation.email) {
-      showSnackbar({ message: t('team.invite.sent', { email: invitation.email }) });
-    } else {
-      setSharedInvitation(invitation);
-    }
+    showInvitation(invitation);
   }
 
   return (
@@ -54,7 +48,7 @@ export function StudentAccountsSection({
                 key={invitation.id}
                 organizationId={organizationId}
                 invitation={invitation}
-                onShare={() => setSharedInvitation(invitation)}
+                onShare={() => showInvitation(invitation)}
               />
             ))}
             {accounts.length + invitations.length === 0 && (
@@ -76,14 +70,7 @@ export function StudentAccountsSection({
           onClose={() => setIsInviting(false)}
         />
       )}
-      {sharedInvitation?.code ? (
-        <InvitationCodeSheet
-          code={sharedInvitation.code}
-          role={sharedInvitation.role}
-          organizationName={organizationName}
-          onClose={() => setSharedInvitation(null)}
-        />
-      ) : null}
+      {codeSheet}
     </Section>
   );
 }
