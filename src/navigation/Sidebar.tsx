@@ -20,6 +20,7 @@ import { findRoute, type NamedRoute } from './routeRegistry';
 import { isTabName, type OrganizationParams } from './routeTypes';
 import { SidebarLink } from './SidebarLink';
 import { SidebarScrollView } from './SidebarScrollView';
+import { useSidebarDestination } from './useSidebarDestination';
 
 export interface FocusedRoute {
   name: string;
@@ -71,8 +72,9 @@ function PortalLinks({ membership, portalTab, currentRoute }: PortalLinksProps):
 
 function AccountLink(): ReactNode {
   const { t } = useTranslation();
+  const destination = useSidebarDestination({ screen: 'Account' });
   return (
-    <Card padding={8} to={{ screen: 'Account' }}>
+    <Card padding={8} to={destination}>
       <Row gap={12}>
         <CurrentUserAvatar />
         <Column isExpanded gap={0}>

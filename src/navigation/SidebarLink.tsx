@@ -9,6 +9,7 @@ import { getCurrentPageProps } from './getCurrentPageProps';
 import { NavigationBadge } from './NavigationBadge';
 import type { NavigationItem } from './navigationItems';
 import { ActiveLinkRefContext } from './SidebarScrollView';
+import { useSidebarDestination } from './useSidebarDestination';
 
 export function SidebarLink({
   item,
@@ -19,7 +20,8 @@ export function SidebarLink({
 }): ReactNode {
   const styles = useStyles(createStyles);
   const activeLinkRef = useContext(ActiveLinkRefContext);
-  const { route, label, icon, activeIcon = icon, destination } = item;
+  const { route, label, icon, activeIcon = icon } = item;
+  const destination = useSidebarDestination(item.destination);
   const color = isActive ? 'primary' : 'text';
   return (
     <View ref={isActive ? activeLinkRef : undefined} collapsable={false}>

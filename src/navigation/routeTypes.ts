@@ -19,7 +19,10 @@ export type Destination = {
   [Name in RouteName]: undefined extends AppRouteParams[Name]
     ? { screen: Name; params?: AppRouteParams[Name] }
     : { screen: Name; params: AppRouteParams[Name] };
-}[RouteName];
+}[RouteName] & {
+  /** Removes the current screen instead of covering it. */
+  isReplacing?: boolean;
+};
 
 export interface RouteScreenProps<Name extends RouteName> {
   route: RouteProp<AppRouteParams, Name>;

@@ -14,6 +14,7 @@ import { useRouteDefinition } from './useRouteDefinition';
 interface RouteTarget {
   screen: string;
   params?: object;
+  isReplacing?: boolean;
 }
 
 function toRootTarget(target: RouteTarget): RouteTarget {
@@ -23,6 +24,11 @@ function toRootTarget(target: RouteTarget): RouteTarget {
 /** Opening a tab returns to the existing tabs instead of stacking another copy. */
 function createNavigateAction(target: RouteTarget): NavigationAction {
   const { screen, params } = toRootTarget(target);
+  if (target.isReplacing) {
+    return screen === 'Tabs'
+      ? StackActions.popTo(screen, params)
+      : StackActions.replace(screen, params);
+  }
   return CommonActions.navigate(screen, params, { pop: screen === 'Tabs' });
 }
 

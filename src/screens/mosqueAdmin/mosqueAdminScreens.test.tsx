@@ -1,5 +1,6 @@
 import { ONBOARDING_PATHS, PROFILE_PATHS } from '@riwaq/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SEED_MOSQUE_ID } from '../../../dev/seed/seedIds';
 import {
   buildMembership,
@@ -94,6 +95,21 @@ describe('the profile', () => {
     expect(await waitForPutBody(app, PROFILE_PATHS.profile)).toMatchObject({
       website: 'https://example.org',
     });
+  });
+});
+
+describe('the sidebar', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1360 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  it('asks before leaving a form with unsaved changes', async () => {
+    await createApp().openPath(`${PORTAL_PATH}/media-links`);
+    fireEvent.changeText(await screen.findByLabelText('Mixlr link'), 'an-noor');
+
+    fireEvent.press(await screen.findByText('Staff'));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
