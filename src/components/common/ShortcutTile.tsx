@@ -34,7 +34,7 @@ export function ShortcutTile({
       {content}
     </Card>
   ) : (
-    <AnimatedPressable {...action} style={styles.tile}>
+    <AnimatedPressable {...action} style={[styles.tile, styles.bareTile]}>
       {content}
     </AnimatedPressable>
   );
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: RADII.card,
   },
+  bareTile: { paddingBottom: 6 },
 });

@@ -5,7 +5,8 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { SearchField } from '../../components/common/SearchField';
 import { StatusLabel } from '../../components/common/StatusLabel';
-import { Row } from '../../components/layout/Flex';
+import { TextButton } from '../../components/common/TextButton';
+import { Column, Row } from '../../components/layout/Flex';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import { DataTable, type TableColumn } from '../../components/lists/DataTable';
 import { usePagingProps } from '../../components/lists/PagedList';
@@ -14,6 +15,7 @@ import { QueryView } from '../../components/states/QueryView';
 import { ORGANIZATION_ICONS } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { Destination } from '../../navigation/routeTypes';
 import { useSearchOrganizationListingsInfiniteQuery } from '../../services/operatorApi';
 import { ListingStatusButton } from './ListingStatusButton';
 
@@ -37,12 +39,31 @@ function ListingLabels({ listing }: { listing: OrganizationListing }): ReactNode
   );
 }
 
+/** An operator can open only the pages that are public. */
+function findPageDestination({ id, listingStatus }: OrganizationListing): Destination | undefined {
+  return listingStatus === 'listed'
+    ? { screen: 'MosqueDetail', params: { organizationId: id } }
+    : undefined;
+}
+
+function renderNameCell(listing: OrganizationListing): ReactNode {
+  const destination = findPageDestination(listing);
+  return destination ? (
+    <Column style={{ flexShrink: 1 }}>
+      <TextButton label={listing.name} to={destination} />
+    </Column>
+  ) : (
+    listing.name
+  );
+}
+
 function renderPhoneRow(listing: OrganizationListing): ReactNode {
   return (
     <ListRow
       icon={ORGANIZATION_ICONS[listing.type]}
       title={listing.name}
       subtitle={listing.address}
+      to={findPageDestination(listing)}
       actions={<ListingStatusButton key={listing.id} listing={listing} />}
     >
       <ListingLabels listing={listing} />
@@ -65,7 +86,7 @@ export function ListingTable(): ReactNode {
     label: value ? t(`onboarding.listingStatuses.${value}`) : t('common.all'),
   }));
   const columns: TableColumn<OrganizationListing>[] = [
-    { title: t('profile.name'), flex: 3, renderCell: listing => listing.name },
+    { title: t('profile.name'), flex: 3, renderCell: renderNameCell },
     {
       title: t('onboarding.operator.type'),
       renderCell: listing => t(`common.organizationTypes.${listing.type}`),

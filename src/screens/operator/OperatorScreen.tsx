@@ -4,10 +4,11 @@ import { Screen } from '../../components/layout/Screen';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGetReviewCountsQuery } from '../../services/operatorApi';
-import { ReportedPostQueue } from '../moderation/ReportedPostQueue';
 import { ListingTable } from './ListingTable';
 import { OPERATOR_VIEWS, OperatorTabs, type OperatorView } from './OperatorTabs';
+import { ReportedPostQueue } from './ReportedPostQueue';
 import { RequestQueue } from './RequestQueue';
+import { useQueuePolling } from './useQueuePolling';
 
 function renderView(view: OperatorView): ReactNode {
   switch (view) {
@@ -24,7 +25,7 @@ function renderView(view: OperatorView): ReactNode {
 export function OperatorScreen({ route }: RouteScreenProps<'Operator' | 'Portal'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
-  const { data: counts } = useGetReviewCountsQuery();
+  const { data: counts } = useGetReviewCountsQuery(undefined, useQueuePolling());
   const view = OPERATOR_VIEWS.find(name => name === route.params?.view) ?? 'registration';
 
   return (

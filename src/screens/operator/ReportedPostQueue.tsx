@@ -5,12 +5,14 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { useListReportedPostsInfiniteQuery } from '../../services/moderationApi';
 import { ReportedPostCard } from './ReportedPostCard';
+import { useQueuePolling } from './useQueuePolling';
 
 export function ReportedPostQueue(): ReactNode {
   const { t } = useTranslation();
+  const query = useListReportedPostsInfiniteQuery(undefined, useQueuePolling());
   return (
     <PagedList
-      query={useListReportedPostsInfiniteQuery()}
+      query={query}
       appearance="cards"
       placeholder={<LoadingPlaceholder shape="cards" />}
       getKey={post => `${post.postType}/${post.postId}`}

@@ -17,12 +17,13 @@ import { useListPendingListingRequestsInfiniteQuery } from '../../services/opera
 import { joinDetails } from '../../utils/joinDetails';
 import { DecisionButtons } from './DecisionButtons';
 import { RequestDetails } from './RequestDetails';
+import { useQueuePolling } from './useQueuePolling';
 
 export function RequestQueue({ kind }: { kind: ListingRequestKind }): ReactNode {
   const { t } = useTranslation();
   const { formatElapsedTime } = useFormatters();
   const isWide = useIsWide();
-  const query = useListPendingListingRequestsInfiniteQuery(kind);
+  const query = useListPendingListingRequestsInfiniteQuery(kind, useQueuePolling());
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const requests = query.currentData?.pages.flatMap(page => page.items) ?? [];

@@ -1,4 +1,9 @@
-import { getTimeZoneCity, type EventFormValues } from '@riwaq/core';
+import {
+  addCalendarDays,
+  calendarDateSchema,
+  getTimeZoneCity,
+  type EventFormValues,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +31,11 @@ export function EventScheduleFields({
   const [hasEndDate, setHasEndDate] = useState(form.getValues('endDate') !== null);
 
   function changeHasEndDate(nextHasEndDate: boolean): void {
+    const startDate = calendarDateSchema.safeParse(form.getValues('startDate')).data;
+    const endDate = nextHasEndDate && startDate ? addCalendarDays(startDate, 1) : null;
     setHasEndDate(nextHasEndDate);
-    form.setValue('endDate', null, { shouldDirty: true });
+    form.setValue('endDate', endDate, { shouldDirty: true });
+    form.clearErrors(['endDate', 'endTime']);
   }
 
   return (

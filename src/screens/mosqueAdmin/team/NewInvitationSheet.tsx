@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { EmailField } from '../../../components/forms/EmailField';
@@ -67,14 +68,18 @@ export function NewInvitationSheet({
       {method === 'email' && (
         <EmailField form={form} name="email" label={t('auth.email')} autoComplete="off" />
       )}
-      <SelectField
-        form={form}
-        name="role"
-        appearance="chips"
-        label={t('team.columns.role')}
-        hint={t(`team.roleDescriptions.${role}`)}
-        options={roles.map(value => ({ value, label: t(`common.roles.${value}`) }))}
-      />
+      {roles.length > 1 ? (
+        <SelectField
+          form={form}
+          name="role"
+          appearance="chips"
+          label={t('team.columns.role')}
+          hint={t(`team.roleDescriptions.${role}`)}
+          options={roles.map(value => ({ value, label: t(`common.roles.${value}`) }))}
+        />
+      ) : (
+        <AppText color="secondary">{t(`team.roleDescriptions.${role}`)}</AppText>
+      )}
       <Notice
         message={t(`team.invite.methods.${method}.hint`, { days: INVITATION_LIFETIME_DAYS })}
       />
