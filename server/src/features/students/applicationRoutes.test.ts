@@ -115,10 +115,13 @@ it('answers 404 when another user edits the application', async () => {
   expect((await school.parent.put(applicationPath, buildApplication())).status).toBe(404);
 });
 
-it('lets only the applicant withdraw it', async () => {
+it('ignores a withdrawal by another user', async () => {
   await school.parent.delete(applicationPath);
-  expect(await listOwnApplications()).toHaveLength(1);
 
+  expect(await listOwnApplications()).toHaveLength(1);
+});
+
+it('lets the applicant withdraw it', async () => {
   await applicant.delete(applicationPath);
 
   expect(await listOwnApplications()).toEqual([]);

@@ -85,12 +85,16 @@ it('does not invite a guardian twice', async () => {
   expect([await inviteGuardians(), await inviteGuardians()]).toEqual([1, 0]);
 });
 
-it('links the holder of a code only once an admin confirms them', async () => {
-  const { id, code } = (await createInvitationCode([school.studentId])).body;
-  await user.put(`/invitations/${code}/redemption`);
-  expect((await getLinkedStudents()).status).toBe(403);
+it('gives the holder of a code no access before an admin confirms them', async () => {
+  const { code } = (await createInvitationCode([school.studentId])).body;
 
-  await school.admin.put(`${school.path}/team/invitations/${id}/confirmation`);
+  await user.put(`/invitations/${code}/redemption`).expect(200);
+
+  expect((await getLinkedStudents()).status).toBe(403);
+});
+
+it('links the holder of a code once an admin confirms them', async () => {
+  await linkByCode([school.studentId]);
 
   expect((await getLinkedStudents()).body).toMatchObject([
     { name: 'Aisha Mansour', role: 'parent' },
