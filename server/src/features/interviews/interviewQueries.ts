@@ -1,5 +1,4 @@
 import type { Interview, InterviewStatus } from '@riwaq/core';
-import type { PoolClient } from 'pg';
 import {
   executeStatement,
   queryOptionalRow,
@@ -27,7 +26,7 @@ type TeacherKey = Pick<Interview, 'organizationId' | 'teacherId'>;
 const MAX_AGENDA_INTERVIEW_COUNT = 500;
 const MAX_STUDENT_INTERVIEW_COUNT = 50;
 
-const INTERVIEWS_SQL = `
+export const INTERVIEWS_SQL = `
   SELECT interviews.id, interviews.organization_id AS "organizationId", interviews.status,
          teachers.id AS "teacherId", teachers.name AS "teacherName", parents.name AS "parentName",
          students.id AS "studentId", students.name AS "studentName",
@@ -183,26 +182,4 @@ export async function updateInterviewStatus(
     interviewId,
     status,
   ]);
-}
-
-/** Skips the rows that a concurrent job has locked. */
-export function lockInterviewsWithDueReminder(client: PoolClient, now: Date): Promise<Interview[]> {
-  return queryRows(
-    client,
-    `${INTERVIEWS_SQL} WHERE next_reminder_at <= $1 FOR UPDATE OF interviews SKIP LOCKED`,
-    [now],
-  );
-}
-
-export async function updateNextReminders(
-  database: Database,
-  reminders: { id: string; nextReminderAt: Date | undefined }[],
-): Promise<void> {
-  await executeStatement(
-    database,
-    `UPDATE interviews SET next_reminder_at = "nextReminderAt"
-     FROM json_to_recordset($1) AS reminders (id uuid, "nextReminderAt" timestamptz)
-     WHERE interviews.id = reminders.id`,
-    [JSON.stringify(reminders)],
-  );
 }

@@ -1,7 +1,7 @@
 import { findNextInterviewReminder, isInterviewOpen } from '@riwaq/core';
 import { runInTransaction } from '../../database/queries';
 import type { Job } from '../../jobs/jobQueue';
-import { lockInterviewsWithDueReminder, updateNextReminders } from './interviewQueries';
+import { lockInterviewsWithDueReminder, updateNextReminders } from './reminderQueries';
 import { sendInterviewMessages } from './sendInterviewMessages';
 
 /** After downtime, an interview gets one late reminder at most, and none once it has started. */
