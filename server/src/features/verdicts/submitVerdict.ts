@@ -1,4 +1,4 @@
-import type { RosterStudent } from '@riwaq/core';
+import { formatArabic, formatEnglish, type RosterStudent } from '@riwaq/core';
 import type { PoolClient } from 'pg';
 import type { OrganizationAccess } from '../../http/authorization';
 import { sendSchoolAdminMessage, type SchoolAdminMessage } from '../school/sendSchoolAdminMessage';
@@ -11,11 +11,11 @@ function createReviewMessage(organizationId: string, studentName: string): Schoo
     texts: {
       en: {
         subject: 'A verdict to review',
-        body: `${studentName} has written about their time at the school. It appears on your public page once you approve it.`,
+        body: formatEnglish`${studentName} has written about their time at the school. It appears on your public page once you approve it.`,
       },
       ar: {
         subject: 'رأي خريج بانتظار المراجعة',
-        body: `وصل رأي من ${studentName} عن الدراسة في المدرسة. يظهر على صفحتكم العامة بعد موافقتكم عليه.`,
+        body: formatArabic`وصل رأي من ${studentName} عن الدراسة في المدرسة. يظهر على صفحتكم العامة بعد موافقتكم عليه.`,
       },
     },
     pushTexts: {
