@@ -48,3 +48,10 @@ export function usePrayerSchedule(timetable: PrayerTimetable, date?: CalendarDat
     };
   }, [timetable, date, now, t]);
 }
+
+/** Today, or tomorrow once today's last prayer has passed. */
+export function useUpcomingSchedule(timetable: PrayerTimetable): PrayerSchedule {
+  const schedule = usePrayerSchedule(timetable);
+  const { nextCall, today } = schedule;
+  return nextCall && nextCall.day.date > today ? { ...schedule, day: nextCall.day } : schedule;
+}

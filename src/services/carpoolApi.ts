@@ -14,7 +14,10 @@ import { t } from 'i18next';
 import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
-const carpoolApi = baseApi.enhanceEndpoints({ addTagTypes: ['Carpool'] }).injectEndpoints({
+// Every reply and decision by another person sends a message, which invalidates InboxPages.
+const CARPOOL_TAGS = ['Carpool', 'InboxPages'];
+
+const carpoolApi = baseApi.enhanceEndpoints({ addTagTypes: CARPOOL_TAGS }).injectEndpoints({
   endpoints: build => ({
     listCarpools: build.infiniteQuery<Page<CarpoolListing>, CarpoolFilter, string>({
       infiniteQueryOptions: CURSOR_PAGINATION,
@@ -22,11 +25,11 @@ const carpoolApi = baseApi.enhanceEndpoints({ addTagTypes: ['Carpool'] }).inject
         url: CARPOOL_PATHS.listings,
         params: { ...filter, cursor },
       }),
-      providesTags: ['Carpool'],
+      providesTags: CARPOOL_TAGS,
     }),
     getCarpool: build.query<CarpoolListingDetail, string>({
       query: listingId => buildPath(CARPOOL_PATHS.listing, { listingId }),
-      providesTags: ['Carpool'],
+      providesTags: CARPOOL_TAGS,
     }),
   }),
 });

@@ -44,6 +44,15 @@ it('prefills a new listing from the event in the filter', async () => {
   ]);
 });
 
+it('leads to the finder when the user has no destination', async () => {
+  const { server, openPath } = createTestApp();
+  server.addRoute('GET', CARPOOL_PATHS.listings, () => buildLastPage());
+
+  await openPath('/carpool');
+
+  expect(await screen.findByText('Find mosques')).toBeOnTheScreen();
+});
+
 it('keeps the note of a refused reply', async () => {
   const { server } = await openListing();
   server.addRoute('PUT', CARPOOL_PATHS.offer, () => {

@@ -21,6 +21,7 @@ import { CarpoolFilters } from './CarpoolFilters';
 import { ListingCard } from './ListingCard';
 import { ListingDetail } from './ListingDetail';
 import { ListingSheet } from './ListingSheet';
+import { useOrganizationOptions } from './useDestinationOptions';
 
 const LIST_NAMES = ['all', 'offers', 'requests', 'own'] as const;
 type ListName = (typeof LIST_NAMES)[number];
@@ -49,6 +50,7 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
   const selectedListing =
     pagingProps.items.find(({ id }) => id === selectedId) ?? pagingProps.items[0];
   const destinationId = event?.organizationId ?? organizationId;
+  const hasDestination = useOrganizationOptions(undefined).length > 0 || Boolean(destinationId);
   const addAction: HeaderAction = {
     icon: 'plus',
     label: t('carpool.add'),
@@ -71,8 +73,10 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
         <EmptyState
           icon="car-outline"
           title={t('carpool.emptyTitle')}
-          message={t('carpool.emptyMessage')}
-          action={addAction}
+          message={hasDestination ? t('carpool.emptyMessage') : t('carpool.followFirst')}
+          action={
+            hasDestination ? addAction : { label: t('home.findMosques'), to: { screen: 'Mosques' } }
+          }
         />
       }
     />
@@ -83,7 +87,7 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
       isScrollable={false}
       title={t('carpool.title')}
       subtitle={t('carpool.subtitle')}
-      actions={[{ ...addAction, isPrimary: true }]}
+      actions={hasDestination ? [{ ...addAction, isPrimary: true }] : []}
       toolbar={
         <Column gap={isWide ? 24 : 8} style={isWide && styles.wideToolbar}>
           <View style={isWide && styles.wideTabs}>

@@ -1,11 +1,18 @@
 import type { CarpoolListing } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { Divider } from '../../components/common/Divider';
+import { Notice } from '../../components/common/Notice';
 import { StatusLabel } from '../../components/common/StatusLabel';
+import { Row } from '../../components/layout/Flex';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { ListingSummary } from './ListingSummary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { ListingOwnerRow } from './ListingOwnerRow';
+import { ListingRoute } from './ListingRoute';
 import { OfferStatusLabel } from './OfferStatusLabel';
+import { SeatsLabel } from './SeatsLabel';
 
 interface ListingCardProps {
   listing: CarpoolListing;
@@ -21,13 +28,21 @@ export function ListingCard({
 }: ListingCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { formatInstant } = useFormatters();
   return (
     <Card
       onPress={onPress}
       to={onPress ? undefined : { screen: 'CarpoolListing', params: { listingId: listing.id } }}
       style={isHighlighted && { borderColor: colors.primary }}
     >
-      <ListingSummary listing={listing}>
+      <Row isWrapping justify="space-between">
+        <AppText variant="heading">{formatInstant(listing.departsAt, listing.timeZone)}</AppText>
+        <SeatsLabel listing={listing} />
+      </Row>
+      <ListingRoute listing={listing} />
+      {listing.isEventCancelled && <Notice tone="danger" message={t('events.notices.cancelled')} />}
+      <Divider />
+      <ListingOwnerRow listing={listing}>
         {listing.ownOfferStatus !== null && <OfferStatusLabel status={listing.ownOfferStatus} />}
         {listing.pendingOfferCount > 0 && (
           <StatusLabel
@@ -35,7 +50,7 @@ export function ListingCard({
             label={t('carpool.replies.pendingCount', { count: listing.pendingOfferCount })}
           />
         )}
-      </ListingSummary>
+      </ListingOwnerRow>
     </Card>
   );
 }

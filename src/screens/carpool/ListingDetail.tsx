@@ -4,16 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
+import { RowGroup } from '../../components/common/RowGroup';
 import { ScrollArea } from '../../components/layout/ScrollArea';
-import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
+import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsWritePending } from '../../hooks/useWrite';
 import { useGetCarpoolQuery } from '../../services/carpoolApi';
 import { useAppSelector } from '../../store/storeHooks';
 import { PostSafetyButton } from '../moderation/PostSafetyButton';
-import { ListingSummary } from './ListingSummary';
+import { ListingBanner } from './ListingBanner';
+import { ListingOwnerRow } from './ListingOwnerRow';
 import { OwnerPanel } from './OwnerPanel';
 import { ReplyPanel } from './ReplyPanel';
 
@@ -39,19 +42,23 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
   });
 
   function renderListing(listing: CarpoolListingDetail): ReactNode {
-    const { ownerId: authorId, ownerName: authorName } = listing;
+    const { ownerId: authorId, ownerName: authorName, eventId, eventTitle } = listing;
     const isOwner = authorId === userId;
     return (
       <>
+        <ListingBanner listing={listing} />
+        {listing.isEventCancelled && (
+          <Notice tone="danger" message={t('events.notices.cancelled')} />
+        )}
         <Card>
-          <ListingSummary listing={listing}>
+          <ListingOwnerRow listing={listing}>
             {!isOwner && (
               <PostSafetyButton
                 post={{ postType: 'carpool_listing', postId: listingId, authorId, authorName }}
                 onBlocked={onRemoved}
               />
             )}
-          </ListingSummary>
+          </ListingOwnerRow>
           {listing.note ? <AppText selectable>{listing.note}</AppText> : null}
         </Card>
         {hasPendingWrite && isQueueStalled && (
@@ -62,13 +69,30 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
         ) : (
           <ReplyPanel listing={listing} />
         )}
+        {eventId && eventTitle ? (
+          <RowGroup>
+            <ListRow
+              icon="calendar-star-outline"
+              title={t('messages.links.event')}
+              subtitle={eventTitle}
+              to={{ screen: 'EventDetail', params: { eventId } }}
+            />
+          </RowGroup>
+        ) : null}
       </>
     );
   }
 
+  const placeholder = (
+    <LoadingPlaceholder>
+      {[210, 76, 48].map(height => (
+        <PlaceholderBlock key={height} height={height} />
+      ))}
+    </LoadingPlaceholder>
+  );
   return (
     <ScrollArea onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
+      <QueryView query={query} placeholder={placeholder}>
         {renderListing}
       </QueryView>
     </ScrollArea>

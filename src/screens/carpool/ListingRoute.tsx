@@ -5,25 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/layout/Flex';
-import type { AppTheme } from '../../constants/theme';
-import { useStyles } from '../../hooks/useAppTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 /** The origin above the destination, joined by a line. */
-export function ListingRoute({ listing }: { listing: CarpoolListing }): ReactNode {
+export function ListingRoute({
+  listing,
+  isOnSky = false,
+}: {
+  listing: CarpoolListing;
+  isOnSky?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
+  const { colors } = useAppTheme();
   const { origin, eventTitle, organizationName } = listing;
+  const textColor = isOnSky ? 'onSky' : 'text';
+  const detailColor = isOnSky ? 'onSky' : 'secondary';
 
   return (
     <Column gap={0}>
       <Row align="stretch">
         <Column gap={2} align="center" style={styles.marker}>
-          <Icon name="radiobox-blank" size={18} color="secondary" />
-          <View style={styles.line} />
+          <Icon name="radiobox-blank" size={18} color={detailColor} />
+          <View style={[styles.line, { backgroundColor: colors[detailColor] }]} />
         </Column>
         <AppText
           aria-label={t('carpool.fromOrigin', { origin })}
           weight="semibold"
+          color={textColor}
           style={styles.origin}
         >
           {origin}
@@ -31,12 +39,14 @@ export function ListingRoute({ listing }: { listing: CarpoolListing }): ReactNod
       </Row>
       <Row align="flex-start">
         <View style={styles.marker}>
-          <Icon name="map-marker" size={18} color="primary" />
+          <Icon name="map-marker" size={18} color={isOnSky ? 'gold' : 'primary'} />
         </View>
         <Column isExpanded gap={0}>
-          <AppText weight="semibold">{eventTitle ?? organizationName}</AppText>
+          <AppText weight="semibold" color={textColor}>
+            {eventTitle ?? organizationName}
+          </AppText>
           {eventTitle ? (
-            <AppText variant="caption" color="secondary">
+            <AppText variant="caption" color={detailColor}>
               {organizationName}
             </AppText>
           ) : null}
@@ -46,10 +56,8 @@ export function ListingRoute({ listing }: { listing: CarpoolListing }): ReactNod
   );
 }
 
-function createStyles({ colors }: AppTheme) {
-  return StyleSheet.create({
-    marker: { paddingTop: 2 },
-    line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.secondary, opacity: 0.35 },
-    origin: { flex: 1, paddingBottom: 12 },
-  });
-}
+const styles = StyleSheet.create({
+  marker: { paddingTop: 2 },
+  line: { flex: 1, width: 2, borderRadius: 1, opacity: 0.35 },
+  origin: { flex: 1, paddingBottom: 12 },
+});

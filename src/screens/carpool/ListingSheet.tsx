@@ -16,9 +16,11 @@ import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { Grid } from '../../components/layout/Grid';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useHomeMosque } from '../../hooks/useCurrentUser';
+import { useFollowedMosques } from '../../hooks/useFollowedMosques';
+import { useToday } from '../../hooks/useNow';
 import { useWrite } from '../../hooks/useWrite';
 import { saveListing } from '../../services/carpoolApi';
+import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
 import { generateId } from '../../utils/generateId';
 import { DestinationFields } from './DestinationFields';
 import { createListingValues, toListingValues } from './listingFormValues';
@@ -41,7 +43,8 @@ export function ListingSheet({
 }: ListingSheetProps): ReactNode {
   const { t } = useTranslation();
   const sendWrite = useWrite();
-  const homeMosqueId = useHomeMosque()?.id;
+  const [firstMosque] = useFollowedMosques();
+  const today = useToday(DEVICE_TIME_ZONE);
   const [listingId] = useState(() => listing?.id ?? generateId());
   const hasActiveOffers = listing?.offers.some(isCarpoolOfferActive) ?? false;
 
@@ -49,7 +52,7 @@ export function ListingSheet({
     schema: carpoolListingSchema,
     defaultValues: listing
       ? toListingValues(listing)
-      : createListingValues(organizationId ?? homeMosqueId, event),
+      : createListingValues(today, organizationId ?? firstMosque?.id, event),
     async onSubmit(input) {
       await sendWrite(
         saveListing(listingId, input),

@@ -26,6 +26,8 @@ export function OfferSheet({ listing, offer, onClose }: OfferSheetProps): ReactN
   const sendWrite = useWrite();
   const [offerId] = useState(() => offer?.id ?? generateId());
   const { direction, remainingSeatCount } = listing;
+  // A pending offer can be for more seats than are now left.
+  const maxSeatCount = Math.max(remainingSeatCount, offer?.seatCount ?? 1);
 
   const form = useAppForm({
     schema: carpoolOfferSchema,
@@ -49,13 +51,15 @@ export function OfferSheet({ listing, offer, onClose }: OfferSheetProps): ReactN
       submitLabel={t('carpool.replies.send')}
       onClose={onClose}
     >
-      <SelectField
-        form={form}
-        name="seatCount"
-        appearance="chips"
-        label={t(`carpool.${direction === 'offer' ? 'request' : 'offer'}.seats`)}
-        options={listSeatOptions(remainingSeatCount)}
-      />
+      {maxSeatCount > 1 && (
+        <SelectField
+          form={form}
+          name="seatCount"
+          appearance="chips"
+          label={t(`carpool.${direction === 'offer' ? 'request' : 'offer'}.seats`)}
+          options={listSeatOptions(maxSeatCount)}
+        />
+      )}
       <TextField multiline form={form} name="note" label={t('carpool.form.note')} />
       <PhoneField form={form} name="phone" />
     </FormSheet>

@@ -2,6 +2,7 @@ import {
   getZonedDate,
   getZonedTime,
   MILLISECONDS_PER_MINUTE,
+  type CalendarDate,
   type CarpoolListingDetail,
   type CarpoolListingInput,
   type CommunityEvent,
@@ -23,11 +24,12 @@ export function suggestDeparture({ startsAt, timeZone }: CommunityEvent): Depart
 }
 
 export function createListingValues(
+  today: CalendarDate,
   organizationId = '',
   event?: CommunityEvent,
 ): CarpoolListingInput {
   return {
-    ...(event ? suggestDeparture(event) : { departureDate: '', departureTime: '' }),
+    ...(event ? suggestDeparture(event) : { departureDate: today, departureTime: '' }),
     direction: 'offer',
     organizationId,
     eventId: event?.id ?? null,

@@ -19,8 +19,10 @@ export function NoResultsState({ filters, onChange }: FinderFilterProps): ReactN
       <EmptyState
         isCompact
         icon="magnify"
-        title={t('finder.empty.everywhereTitle')}
-        message={t('finder.empty.everywhereMessage')}
+        title={isFiltered ? t('finder.empty.everywhereTitle') : t('finder.empty.noListingsTitle')}
+        message={
+          isFiltered ? t('finder.empty.everywhereMessage') : t('finder.empty.noListingsMessage')
+        }
         action={clearAction}
       />
     );

@@ -39,9 +39,9 @@ export function ResultsHeader({
     if (radiusKm === undefined) {
       return t('finder.everywhere');
     }
-    return totalCount === undefined
-      ? t('finder.withinRadius', { radiusKm })
-      : t('finder.totalWithinRadius', { radiusKm, total: formatNumber(totalCount) });
+    return totalCount
+      ? t('finder.totalWithinRadius', { radiusKm, total: formatNumber(totalCount) })
+      : t('finder.withinRadius', { radiusKm });
   }
 
   return (

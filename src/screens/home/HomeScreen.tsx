@@ -15,7 +15,7 @@ import {
   useHomeMosque,
 } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
-import { usePrayerSchedule, type PrayerSchedule } from '../../hooks/usePrayerSchedule';
+import { useUpcomingSchedule } from '../../hooks/usePrayerSchedule';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
 import { FastingTimes } from './FastingTimes';
@@ -28,15 +28,9 @@ import { TodayPrayersCard, TodayPrayersStrip } from './TodayPrayers';
 import { TravelNotice } from './TravelNotice';
 import { useTimetableSources } from './useTimetableSources';
 
-/** Once today's last prayer has passed, the day shown is the one that the countdown runs to. */
-function advanceToNextCall(schedule: PrayerSchedule): PrayerSchedule {
-  const { nextCall, today } = schedule;
-  return nextCall && nextCall.day.date > today ? { ...schedule, day: nextCall.day } : schedule;
-}
-
 function PrayerHome({ source, onSelect }: SourceSwitcherProps): ReactNode {
   const isWide = useIsWide();
-  const schedule = advanceToNextCall(usePrayerSchedule(source.timetable));
+  const schedule = useUpcomingSchedule(source.timetable);
   const homeMosque = useHomeMosque();
   const sourceMosque = useFollowedOrganizations().find(({ id }) => id === source.value);
   const travelTimetable = useTravelTimetable();

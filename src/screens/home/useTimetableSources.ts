@@ -2,6 +2,7 @@ import type { PrayerTimetable } from '@riwaq/core';
 import { useTranslation } from 'react-i18next';
 import { useHomeMosque } from '../../hooks/useCurrentUser';
 import { useFollowedMosques } from '../../hooks/useFollowedMosques';
+import { usePosition } from '../../hooks/usePosition';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import type { Option } from '../../types/option';
 
@@ -16,6 +17,7 @@ export function useTimetableSources(): TimetableSource[] {
   const { t } = useTranslation();
   const homeMosque = useHomeMosque();
   const travelTimetable = useTravelTimetable();
+  const cityName = usePosition()?.cityName;
 
   const sources = useFollowedMosques().map((mosque): TimetableSource => ({
     value: mosque.id,
@@ -28,7 +30,7 @@ export function useTimetableSources(): TimetableSource[] {
   if (travelTimetable) {
     sources.push({
       value: null,
-      label: t('prayer.currentLocation'),
+      label: cityName ?? t('prayer.currentLocation'),
       description: t('prayer.calculated'),
       icon: 'navigation-variant-outline',
       timetable: travelTimetable,

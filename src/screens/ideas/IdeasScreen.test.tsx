@@ -1,5 +1,5 @@
 import { IDEA_PATHS } from '@riwaq/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '../../../dev/standIn/accountFixtures';
 import { buildIdea, buildLastPage } from '../../../dev/standIn/communityFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
@@ -46,6 +46,19 @@ it('shows the user’s own ideas after they post one', async () => {
   await postIdea('A rota');
 
   expect(await screen.findByRole('tab', { name: 'Mine', selected: true })).toBeOnTheScreen();
+});
+
+it('removes an idea whose deletion is waiting to be sent', async () => {
+  const { server, services, openPath } = createTestApp();
+  const idea = buildIdea({ authorId: buildUser().id });
+  server.addRoute('GET', IDEA_PATHS.list, () => buildLastPage(idea));
+  await openPath('/ideas');
+  fireEvent.press(await screen.findByLabelText('Delete your idea'));
+  act(() => services.connectivity.setConnected(false));
+
+  fireEvent.press(await screen.findByText('Delete'));
+
+  expect(await screen.findByText('No ideas yet')).toBeOnTheScreen();
 });
 
 it('lets an operator set the status', async () => {

@@ -31,6 +31,19 @@ describe('the inbox', () => {
     expect(await screen.findByText('2')).toBeOnTheScreen();
   });
 
+  it('counts a message that a filter lists before the next poll', async () => {
+    const messages = [buildInboxMessage()];
+    await openInbox(messages);
+    await screen.findByText('1');
+    messages.unshift(
+      buildInboxMessage({ subject: 'Food bank', sentAt: '2027-01-07T13:08:00.000Z' }),
+    );
+
+    fireEvent.press(screen.getByText('Unread'));
+
+    expect(await screen.findByText('2')).toBeOnTheScreen();
+  });
+
   it('asks an unverified user to verify', async () => {
     await openInbox([], buildUser({ isEmailVerified: false }));
 

@@ -18,6 +18,15 @@ export function useInboxPages(filters: InboxFilters): PagedQueryState<InboxMessa
   const latestMessageId = inbox?.recentMessages[0]?.id;
   useEffect(() => void refetch(), [refetch, latestMessageId]);
 
+  // The pages can also get a message before the next poll, and the unread count must follow them.
+  const firstListedAt = query.currentData?.pages[0]?.items[0]?.sentAt ?? '';
+  const isInboxStale = inbox && firstListedAt > (inbox.recentMessages[0]?.sentAt ?? '');
+  useEffect(() => {
+    if (isInboxStale) {
+      dispatch(refreshInboxIfChanged()).catch(console.error);
+    }
+  }, [dispatch, isInboxStale]);
+
   if (query.currentData || !inbox) {
     return { ...query, refetch: () => Promise.all([refetch(), dispatch(refreshInboxIfChanged())]) };
   }

@@ -11,7 +11,7 @@ import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
+import { useUpcomingSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
 import { PrayerDayTable } from '../prayerTimes/PrayerDayTable';
 
@@ -21,16 +21,17 @@ export function TimesSection({
   mosque: OrganizationSummary;
 }): ReactNode {
   const { t } = useTranslation();
-  const schedule = usePrayerSchedule(timetable);
-  const { day, timeZoneNote } = schedule;
+  const schedule = useUpcomingSchedule(timetable);
+  const { day, today, timeZoneNote } = schedule;
   const { formatDate, formatHijriDate } = useFormatters();
+  const title = t(day.date > today ? 'finder.detail.tomorrowsTimes' : 'finder.detail.todaysTimes');
 
   return (
     <>
-      <Card accessibilityLabel={t('finder.detail.todaysTimes')} style={{ paddingBottom: 4 }}>
+      <Card accessibilityLabel={title} style={{ paddingBottom: 4 }}>
         <Row>
           <TextBlock trailing={<PrayerSourceLabel source={day.source} />}>
-            <AppText weight="bold">{t('finder.detail.todaysTimes')}</AppText>
+            <AppText weight="bold">{title}</AppText>
             <AppText variant="caption" color="secondary">
               {joinDetails(
                 formatDate(day.date, 'dayMonthShort'),

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildEnteredDay } from '../../../dev/standIn/prayerFixtures';
 import { createHomeMosqueApp } from '../../../dev/testing/app/createHomeMosqueApp';
+import { createTestApp } from '../../../dev/testing/app/createTestApp';
 
 const POSITION_49_KM_NORTH = { latitude: 51.948, longitude: -0.1278 };
 const POSITION_100_KM_NORTH = { latitude: 52.407, longitude: -0.1278 };
@@ -61,6 +62,12 @@ describe('times', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Friday 8 January' }));
 
     expect(screen.getByLabelText('Masjid an-Noor')).toHaveTextContent(/Jumu’ah12:2013:15/);
+  });
+
+  it('asks for a location when there is no mosque to show', async () => {
+    await createTestApp().openPath('/prayer-times');
+
+    expect(await screen.findByText('Use my location')).toBeOnTheScreen();
   });
 
   it('switches to a 12-hour clock', async () => {

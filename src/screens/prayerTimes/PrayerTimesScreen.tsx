@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import type { HeaderAction } from '../../components/layout/ScreenHeader';
+import { LocationPrompt } from '../../components/location/LocationPrompt';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
@@ -89,16 +90,27 @@ export function PrayerTimesScreen(): ReactNode {
       actions={actions}
       onRefresh={followsQuery.refetch}
       toolbar={
-        <DayStrip
-          range={{ startDate: today, endDate: addCalendarDays(today, CACHED_DAY_COUNT) }}
-          selectedDate={displayedDate}
-          onSelect={setChosenDate}
-        />
+        timetable && (
+          <DayStrip
+            range={{ startDate: today, endDate: addCalendarDays(today, CACHED_DAY_COUNT) }}
+            selectedDate={displayedDate}
+            onSelect={setChosenDate}
+          />
+        )
       }
     >
       <ReminderPermissionNotice />
       <QueryView query={followsQuery} placeholder={<LoadingPlaceholder shape="cards" />}>
-        {() => <TimetableCards date={futureDate} />}
+        {() =>
+          timetable ? (
+            <TimetableCards date={futureDate} />
+          ) : (
+            <LocationPrompt
+              title={t('prayer.locationPrompt.title')}
+              message={t('prayer.locationPrompt.message')}
+            />
+          )
+        }
       </QueryView>
       {isEditingSettings && <PrayerSettingsSheet onClose={() => setIsEditingSettings(false)} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { listDates, listIqamahChanges, resolvePrayerDay } from '@riwaq/core';
+import { listDates, listIqamahChanges, listPrayerCalls, resolvePrayerDay } from '@riwaq/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +28,17 @@ export function MonthTable({ timetable, startDate, endDate }: MonthTimetable): R
   );
   const isAllCalculated = days.every(day => day.source === 'calculated');
   const isAllEntered = days.every(day => day.source === 'entered');
+  const hasIqamah = days.flatMap(listPrayerCalls).some(call => call.kind === 'iqamah');
   const todayIndex = days.findIndex(day => day.date === today);
 
   return (
     <>
       <Row>
         <AppText variant="caption" color="secondary" style={styles.legend}>
-          {joinDetails(t('prayer.month.legend'), timeZoneNote)}
+          {joinDetails(
+            hasIqamah ? t('prayer.month.legend') : t('prayer.month.adhanOnly'),
+            timeZoneNote,
+          )}
         </AppText>
         {isAllCalculated && <PrayerSourceLabel source="calculated" />}
         {isAllEntered && <PrayerSourceLabel source="entered" />}

@@ -49,6 +49,7 @@ export function MonthTableRow({
   const { formatDate, formatTime, language } = useFormatters();
   const styles = useStyles(createStyles);
   const { dailyTimes, isSingleLine, dateCellStyle } = useMonthTableLayout();
+  const hasIqamah = dailyTimes.some(dailyTime => listCongregationTimes(day, dailyTime).length > 0);
   const Cell = isSingleLine ? Row : Column;
   const lightTextProps: AppTextProps = {
     variant: isSingleLine ? 'body' : 'caption',
@@ -96,7 +97,7 @@ export function MonthTableRow({
         isToday && styles.todayRow,
       ]}
     >
-      <Row gap={0} align={isSingleLine ? 'center' : 'flex-start'}>
+      <Row gap={0} align={hasIqamah && !isSingleLine ? 'flex-start' : 'center'}>
         <Cell gap={0} style={dateCellStyle}>
           <AppText {...boldTextProps} style={isSingleLine && styles.singleLineDate}>
             {isToday
