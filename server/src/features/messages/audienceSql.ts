@@ -10,6 +10,14 @@ const CLASS_MEMBERS_SQL = `
   UNION ALL
   SELECT class_id, teacher_id FROM subjects WHERE organization_id = $1 AND NOT is_archived`;
 
+/** Leaves out families whose students have all left. They keep their role to read past records. */
+const CURRENT_MEMBERS_SQL = `
+  SELECT role, user_id FROM memberships WHERE organization_id = $1
+  EXCEPT
+  SELECT role, user_id FROM student_links JOIN students ON students.id = student_id
+  WHERE student_links.organization_id = $1
+  GROUP BY role, user_id HAVING every(students.status <> 'active')`;
+
 /**
  * Every (audience, audience_name, user_id) of the organization $1 at the instant $2. Compose
  * offers, counts and addresses whatever this returns, so a new audience is one more branch.
@@ -20,10 +28,10 @@ export const AUDIENCE_MEMBERS_SQL = `
   FROM follows WHERE organization_id = $1 AND created_at <= $2
   UNION ALL
   SELECT 'school_all', NULL, user_id
-  FROM memberships WHERE organization_id = $1 AND role <> 'mosque_admin'
+  FROM (${CURRENT_MEMBERS_SQL}) AS members WHERE role <> 'mosque_admin'
   UNION ALL
   SELECT 'role:' || role, NULL, user_id
-  FROM memberships WHERE organization_id = $1
+  FROM (${CURRENT_MEMBERS_SQL}) AS members
   UNION ALL
   SELECT 'class:' || classes.id, classes.name, user_id
   FROM classes JOIN (${CLASS_MEMBERS_SQL}) AS class_members ON class_id = classes.id

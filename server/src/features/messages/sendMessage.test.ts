@@ -167,6 +167,23 @@ describe('a broadcast', () => {
     expect(server.listEmails(parent.email)).toEqual([]);
   });
 
+  it.each(['school_all', 'role:parent'])(
+    'to %s does not reach a family that has left',
+    async audience => {
+      const school = await createSchool(server);
+      const studentId = await createStudent(server, school, {
+        status: 'alumni',
+        leftOn: '2026-12-01',
+      });
+      const parent = await createLinkedUser(server, school, 'parent', [studentId]);
+
+      await sendTestMessage(server, { organizationId: school.organizationId, audience });
+      await server.runQueuedJobs();
+
+      expect(server.listEmails(parent.email)).toEqual([]);
+    },
+  );
+
   it.each(['pending', 'unlisted'])('is not sent while the listing is %s', async listingStatus => {
     const mosque = await createOrganization(server, { listing_status: listingStatus });
     const follower = await createFollower(server, mosque.id);
