@@ -157,6 +157,33 @@ describe('without a job run', () => {
   });
 });
 
+describe('moving a term past an overdue charge', () => {
+  beforeEach(async () => {
+    await createFee(school, { dueDay: 5 });
+  });
+
+  function moveTerm() {
+    return school.admin.put(`${school.path}/terms/${school.termId}`, {
+      name: 'Spring term',
+      startDate: '2027-02-01',
+      endDate: '2027-04-30',
+    });
+  }
+
+  it('is refused', async () => {
+    expect((await moveTerm()).body.error.code).toBe('TERM_EXCLUDES_CHARGES');
+  });
+
+  it('succeeds once the charge is waived', async () => {
+    const [charge] = await listStudentCharges(school);
+    await school.admin.put(`${school.path}/charges/${charge.id}/waiver`, {
+      reason: 'Billed by mistake',
+    });
+
+    expect((await moveTerm()).status).toBe(204);
+  });
+});
+
 describe('deleting a student', () => {
   it('succeeds while no charge has a payment', async () => {
     await createFee(school);

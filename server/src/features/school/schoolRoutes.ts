@@ -9,9 +9,9 @@ import type { Router } from 'express';
 import { requireVisibleOrganization } from '../../http/authorization';
 import { requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
-import { runWithBilling } from '../fees/billingService';
 import { assertCurrencyAllowed } from '../fees/feeService';
 import { requireAdminRecordKey } from './requireAdminRecordKey';
+import { runWithSchoolLock } from './runWithSchoolLock';
 import { requireSchoolAdmin, requireSchoolMember } from './schoolAuthorization';
 import { getSchoolStructure } from './schoolService';
 import {
@@ -43,7 +43,7 @@ export function registerSchoolRoutes(router: Router, context: ServerContext): vo
     const access = await requireSchoolAdmin(context, request);
     const key = schoolRecordParamsSchema.parse(request.params);
     const term = namedDateRangeSchema.parse(request.body);
-    await runWithBilling(pool, access, client => saveTerm(client, key, term));
+    await runWithSchoolLock(pool, access, client => saveTerm(client, access, key, term));
     response.sendStatus(204);
   });
 
