@@ -24,6 +24,8 @@ export const applicationAcceptanceSchema = z.object({
   status: z.literal('accepted'),
   sectionId: idSchema,
   joinedOn: calendarDateSchema,
+  /** Copies the application's note to the student's medicalNote, which teachers can read. */
+  isNoteMedical: z.boolean().optional(),
   note: createTextSchema(1000),
 });
 export type ApplicationAcceptance = z.infer<typeof applicationAcceptanceSchema>;

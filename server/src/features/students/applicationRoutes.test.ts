@@ -27,12 +27,13 @@ function buildApplication(overrides = {}) {
   };
 }
 
-function acceptApplication() {
+function acceptApplication(overrides = {}) {
   return school.admin.put(`${applicationPath}/decision`, {
     status: 'accepted',
     sectionId: school.sectionId,
     joinedOn: '2027-01-11',
     note: '',
+    ...overrides,
   });
 }
 
@@ -149,6 +150,16 @@ it('creates one linked student when accepted twice', async () => {
   const { body } = await applicant.get(`${school.path}/linked-students`);
 
   expect(body).toMatchObject([{ name: 'Ilyas Rahman', role: 'parent', sectionName: 'Section A' }]);
+});
+
+it('copies a medical note from the application to the student', async () => {
+  await applicant.put(applicationPath, buildApplication({ note: 'Nut allergy' }));
+
+  await acceptApplication({ isNoteMedical: true });
+
+  const [{ id }] = (await applicant.get(`${school.path}/linked-students`)).body;
+  const { body } = await school.admin.get(`${school.path}/students/${id}`);
+  expect(body.medicalNote).toBe('Nut allergy');
 });
 
 it('changes nothing when the section is full', async () => {

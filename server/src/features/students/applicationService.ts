@@ -115,7 +115,7 @@ async function acceptApplication(
     name: application.studentName,
     dateOfBirth: application.dateOfBirth,
     emergencyPhone: application.phone,
-    medicalNote: '',
+    medicalNote: acceptance.isNoteMedical ? application.note : '',
     sectionId: acceptance.sectionId,
     joinedOn: acceptance.joinedOn,
   });

@@ -1,5 +1,5 @@
 import { APPLICATION_PATHS, SCHOOL_PATHS } from '@riwaq/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SEED_SCHOOL_ID } from '../../../../dev/seed/seedIds';
 import { buildOrganization } from '../../../../dev/standIn/accountFixtures';
 import { buildSchool, SCHOOL_FIXTURE_IDS } from '../../../../dev/standIn/schoolFixtures';
@@ -59,24 +59,39 @@ it('shows the applicant why the school declined', async () => {
   expect(await screen.findByText('We are full.')).toBeOnTheScreen();
 });
 
-it('shows the admin the shortfall when accepting into a full section', async () => {
+async function openAcceptance() {
   const app = createSchoolTestApp('school_admin');
   app.server.addRoute('GET', APPLICATION_PATHS.applications, () => ({
     items: [buildApplication()],
     nextCursor: null,
     submittedCount: 1,
   }));
-  app.server.addRoute('PUT', APPLICATION_PATHS.decision, () => {
-    throw new StandInError(409, 'SECTION_OVER_CAPACITY', { section: 'Hifz 1', shortfall: 1 });
-  });
   await app.openPath(`${SCHOOL_PORTAL_PATH}/applications`);
-
   await pressControl('Accept Ilyas Rahman');
   await pressControl('Section: Choose');
   await pressControl('Hifz 1 · Section A', 'radio');
+  return app;
+}
+
+it('shows the admin the shortfall when accepting into a full section', async () => {
+  const { server } = await openAcceptance();
+  server.addRoute('PUT', APPLICATION_PATHS.decision, () => {
+    throw new StandInError(409, 'SECTION_OVER_CAPACITY', { section: 'Hifz 1', shortfall: 1 });
+  });
+
   await pressControl('Accept and enrol');
 
   expect(
     await screen.findByText('Hifz 1 doesn’t have enough seats: it is short by 1.'),
   ).toBeOnTheScreen();
+});
+
+it('offers no second decision while one waits to be sent', async () => {
+  const { services } = await openAcceptance();
+  act(() => services.connectivity.setConnected(false));
+
+  await pressControl('Accept and enrol');
+
+  await screen.findByText(/Kept on this device/);
+  expect(screen.queryByRole('button', { name: 'Decline Ilyas Rahman' })).toBeNull();
 });

@@ -1,4 +1,4 @@
-import type { Verdict } from '@riwaq/core';
+import { buildPath, VERDICT_PATHS, type Verdict } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
@@ -7,8 +7,9 @@ import { Divider } from '../../../components/common/Divider';
 import { Notice } from '../../../components/common/Notice';
 import { Row } from '../../../components/layout/Flex';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useWrite } from '../../../hooks/useWrite';
+import { useIsWritePending, useWrite } from '../../../hooks/useWrite';
 import { decideVerdict } from '../../../services/verdictsApi';
+import { WaitingLabel } from '../shared/WaitingLabel';
 import { VerdictCard } from './VerdictCard';
 
 interface ReceivedVerdictCardProps {
@@ -25,7 +26,10 @@ export function ReceivedVerdictCard({
   const { t } = useTranslation();
   const { formatElapsedTime } = useFormatters();
   const sendWrite = useWrite();
-  const { status, text, decisionNote } = verdict;
+  const { studentId, status, text, decisionNote } = verdict;
+  const isWaiting = useIsWritePending(
+    buildPath(VERDICT_PATHS.decision, { organizationId, studentId }),
+  );
 
   function approveVerdict(): Promise<unknown> {
     return sendWrite(
@@ -44,24 +48,27 @@ export function ReceivedVerdictCard({
         <AppText variant="caption" color="secondary" style={{ flexGrow: 1 }}>
           {formatElapsedTime(verdict.submittedAt)}
         </AppText>
-        {status !== 'rejected' && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={
-              status === 'approved' ? t('verdicts.queue.unpublish') : t('verdicts.queue.reject')
-            }
-            onPress={onReject}
-          />
-        )}
-        {status !== 'approved' && (
-          <Button
-            isCompact
-            variant={status === 'pending' ? 'primary' : 'secondary'}
-            label={t('verdicts.queue.approve')}
-            onPress={approveVerdict}
-          />
-        )}
+        <Row>
+          {isWaiting && <WaitingLabel />}
+          {!isWaiting && status !== 'rejected' && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={
+                status === 'approved' ? t('verdicts.queue.unpublish') : t('verdicts.queue.reject')
+              }
+              onPress={onReject}
+            />
+          )}
+          {!isWaiting && status !== 'approved' && (
+            <Button
+              isCompact
+              variant={status === 'pending' ? 'primary' : 'secondary'}
+              label={t('verdicts.queue.approve')}
+              onPress={approveVerdict}
+            />
+          )}
+        </Row>
       </Row>
     </VerdictCard>
   );

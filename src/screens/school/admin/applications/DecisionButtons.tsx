@@ -1,8 +1,11 @@
+import { APPLICATION_PATHS, buildPath } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/common/Button';
 import { Row } from '../../../../components/layout/Flex';
 import { useIsWide } from '../../../../hooks/useIsWide';
+import { useIsWritePending } from '../../../../hooks/useWrite';
+import { WaitingLabel } from '../../shared/WaitingLabel';
 import type { ApplicationProps } from './applicationProps';
 
 export function DecisionButtons({ application, onDecide }: ApplicationProps): ReactNode {
@@ -12,6 +15,17 @@ export function DecisionButtons({ application, onDecide }: ApplicationProps): Re
   const layout = { isCompact: !isWide, isExpanded: true };
   // A phone lists several applications' buttons at once, so none of them is the primary one.
   const acceptVariant = isWide ? 'primary' : 'tinted';
+  const isWaiting = useIsWritePending(
+    buildPath(APPLICATION_PATHS.decision, { organizationId, applicationId: application.id }),
+  );
+
+  if (isWaiting) {
+    return (
+      <Row>
+        <WaitingLabel />
+      </Row>
+    );
+  }
   return (
     <Row>
       {status === 'submitted' && (

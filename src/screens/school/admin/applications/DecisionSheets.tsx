@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/common/Notice';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../../components/forms/FormSheet';
+import { SwitchField } from '../../../../components/forms/SwitchField';
 import { TextField } from '../../../../components/forms/TextField';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { useWrite } from '../../../../hooks/useWrite';
@@ -45,6 +46,7 @@ export function AcceptanceSheet({ application, onClose }: DecisionSheetProps): R
       status: 'accepted',
       sectionId: '',
       joinedOn: useSchoolToday(organizationId),
+      isNoteMedical: false,
       note: '',
     },
     errorFields: { SECTION_OVER_CAPACITY: 'sectionId' },
@@ -72,6 +74,14 @@ export function AcceptanceSheet({ application, onClose }: DecisionSheetProps): R
         label={t('school.firstDay')}
         hint={t('students.joinedOnHint')}
       />
+      {application.note !== '' && (
+        <SwitchField
+          form={form}
+          name="isNoteMedical"
+          label={t('students.applications.accepted.keepNote')}
+          hint={t('students.applications.quotedNote', { note: application.note })}
+        />
+      )}
       <TextField form={form} name="note" multiline label={t('students.applications.note')} />
       <Notice message={t('students.applications.accepted.hint', { name: applicantName })} />
     </FormSheet>

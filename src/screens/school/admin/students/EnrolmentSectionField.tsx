@@ -1,7 +1,8 @@
 import { formatSectionName, type SchoolStructure } from '@riwaq/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/common/Notice';
 import type { FieldProps } from '../../../../components/forms/fieldProps';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { QueryView } from '../../../../components/states/QueryView';
@@ -9,6 +10,7 @@ import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import type { Option } from '../../../../types/option';
 import { listProgramSections } from '../../shared/listProgramSections';
 import { describeFreeSeats } from '../../shared/schoolOptions';
+import { ClassSheet } from '../classes/ClassSheet';
 
 interface EnrolmentSectionFieldProps<Values extends FieldValues> extends Pick<
   FieldProps<Values>,
@@ -26,6 +28,7 @@ export function EnrolmentSectionField<Values extends FieldValues>({
   ...fieldProps
 }: EnrolmentSectionFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const [isAddingClass, setIsAddingClass] = useState(false);
 
   function listOptions(school: SchoolStructure): Option<string>[] {
     return [...new Set([...listProgramSections(school, programId), ...school.sections])].map(
@@ -40,12 +43,25 @@ export function EnrolmentSectionField<Values extends FieldValues>({
   return (
     <QueryView isCompact query={useGetSchoolQuery(organizationId)}>
       {school => (
-        <SelectField
-          {...fieldProps}
-          label={t('school.section')}
-          hint={school.sections.length === 0 ? t('students.addClassFirst') : undefined}
-          options={listOptions(school)}
-        />
+        <>
+          <SelectField {...fieldProps} label={t('school.section')} options={listOptions(school)} />
+          {school.sections.length === 0 && (
+            <Notice
+              message={t('students.addClassFirst')}
+              action={{
+                label: t('school.records.class.add'),
+                onPress: () => setIsAddingClass(true),
+              }}
+            />
+          )}
+          {isAddingClass && (
+            <ClassSheet
+              organizationId={organizationId}
+              programs={school.programs}
+              onClose={() => setIsAddingClass(false)}
+            />
+          )}
+        </>
       )}
     </QueryView>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../../components/common/Avatar';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import type { Tone } from '../../../../constants/theme';
+import { useFormatters } from '../../../../hooks/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { StudentArrearsLabel } from '../../fees/StudentArrearsLabel';
 import { describeAge } from '../../shared/describeAge';
@@ -23,7 +24,11 @@ export function StudentBanner({
   isAdmin,
 }: ProfileSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const today = useSchoolToday(organizationId);
+  const futureEnrolment = student.enrolments.find(
+    ({ joinedOn, leftOn }) => joinedOn > today && leftOn === null,
+  );
   return (
     <RecordBanner
       leading={<Avatar isOnSky name={student.name} size={68} />}
@@ -34,6 +39,12 @@ export function StudentBanner({
         tone={STATUS_TONES[student.status]}
         label={t(`students.statuses.${student.status}`)}
       />
+      {futureEnrolment && (
+        <StatusLabel
+          tone="info"
+          label={t('students.startsOn', { date: formatDate(futureEnrolment.joinedOn) })}
+        />
+      )}
       {isAdmin && <StudentArrearsLabel organizationId={organizationId} studentId={student.id} />}
     </RecordBanner>
   );
