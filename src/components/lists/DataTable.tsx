@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
+import { useIsExtraWide } from '../../hooks/useIsExtraWide';
 import { useIsWide } from '../../hooks/useIsWide';
 import { AnimatedPressable, type PressAction } from '../animations/AnimatedPressable';
 import { AppText } from '../common/AppText';
@@ -13,6 +14,8 @@ export interface TableColumn<Item> {
   /** The column's share of the width. Defaults to 1. */
   flex?: number;
   isEndAligned?: boolean;
+  /** Shown only in an extra wide window. */
+  isOptional?: boolean;
   /** A string is shown as text, in bold in the first column. */
   renderCell: (item: Item) => ReactNode;
 }
@@ -50,10 +53,12 @@ export function DataTable<Item>({
 }: DataTableProps<Item>): ReactNode {
   const styles = useStyles(createStyles);
   const isWide = useIsWide();
+  const isExtraWide = useIsExtraWide();
+  const visibleColumns = columns.filter(column => isExtraWide || !column.isOptional);
 
   const headerRow = (
     <View style={[styles.row, styles.headerRow]}>
-      {columns.map(column => (
+      {visibleColumns.map(column => (
         <TableCell key={column.title} column={column}>
           <AppText variant="label" color="secondary">
             {column.title.toUpperCase()}
@@ -64,7 +69,7 @@ export function DataTable<Item>({
   );
 
   function renderWideRow(item: Item, rowIndex: number): ReactNode {
-    const cells = columns.map((column, columnIndex) => {
+    const cells = visibleColumns.map((column, columnIndex) => {
       const content = column.renderCell(item);
       return (
         <TableCell key={column.title} column={column}>

@@ -41,7 +41,8 @@ function PlaceholderRow({ index }: { index: number }): ReactNode {
 }
 
 interface LoadingPlaceholderProps {
-  shape?: 'rows' | 'cards' | 'fields';
+  /** `banner` is a large block above rows. */
+  shape?: 'rows' | 'cards' | 'fields' | 'banner';
   count?: number;
   /** PlaceholderBlocks in the content's own shape, in place of `shape`. */
   children?: ReactNode;
@@ -61,6 +62,14 @@ function PlaceholderShape({
           </View>
         ))}
       </RowGroup>
+    );
+  }
+  if (shape === 'banner') {
+    return (
+      <>
+        <PlaceholderBlock height={136} />
+        <PlaceholderShape />
+      </>
     );
   }
   if (shape === 'fields') {

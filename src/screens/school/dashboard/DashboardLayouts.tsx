@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { EntranceTransition } from '../../../components/animations/EntranceTransition';
 import { Column } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
-import { useIsWide } from '../../../hooks/useIsWide';
+import { useIsExtraWide } from '../../../hooks/useIsExtraWide';
 import { AttendanceCard } from './AttendanceCard';
 import { AttentionSection } from './AttentionSection';
 import type { SchoolDashboardProps } from './dashboardProps';
@@ -15,17 +15,17 @@ import { StudentFigures } from './StudentFigures';
 
 /** What fills the first screen. */
 export function DashboardSummary(props: SchoolDashboardProps): ReactNode {
-  const isWide = useIsWide();
+  const isExtraWide = useIsExtraWide();
   return (
     <>
       <EntranceTransition>
         <HeadlineTiles {...props} />
       </EntranceTransition>
-      <Column style={isWide && styles.columns}>
-        <EntranceTransition index={1} style={isWide && styles.mainColumn}>
+      <Column style={isExtraWide && styles.columns}>
+        <EntranceTransition index={1} style={isExtraWide && styles.mainColumn}>
           <AttendanceCard {...props} />
         </EntranceTransition>
-        <EntranceTransition index={2} style={isWide && styles.sideColumn}>
+        <EntranceTransition index={2} style={isExtraWide && styles.sideColumn}>
           <AttentionSection {...props} />
         </EntranceTransition>
       </Column>

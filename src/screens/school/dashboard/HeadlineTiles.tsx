@@ -5,21 +5,23 @@ import { StatisticTile } from '../../../components/common/StatisticTile';
 import { Grid } from '../../../components/layout/Grid';
 import { useFittingColumnCount } from '../../../hooks/useFittingColumnCount';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsWide } from '../../../hooks/useIsWide';
+import { useIsExtraWide } from '../../../hooks/useIsExtraWide';
 import type { SchoolDashboardProps } from './dashboardProps';
 
-/** Fits an amount of five digits on one line. */
-const MIN_TILE_WIDTH = 175;
+/** A tile's icon, padding and gap. */
+const TILE_FRAME_WIDTH = 88;
+const DIGIT_WIDTH = 12;
 
 export function HeadlineTiles({ params, dashboard, currency }: SchoolDashboardProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, language } = useFormatters();
-  const isWide = useIsWide();
-  const columnCount = useFittingColumnCount(MIN_TILE_WIDTH, 2);
+  const isExtraWide = useIsExtraWide();
   const { students, fees, assignments, library } = dashboard;
+  const amountText = formatMoney(fees.collectedAmount, currency, language);
+  const columnCount = useFittingColumnCount(TILE_FRAME_WIDTH + amountText.length * DIGIT_WIDTH, 2);
 
   return (
-    <Grid columnCount={columnCount} wideColumnCount={4}>
+    <Grid columnCount={isExtraWide ? 4 : columnCount}>
       <StatisticTile
         icon="account-group-outline"
         label={t('students.title')}
@@ -30,10 +32,10 @@ export function HeadlineTiles({ params, dashboard, currency }: SchoolDashboardPr
         icon="cash-check"
         tone="success"
         label={t('dashboard.fees.collectedTile')}
-        value={formatMoney(fees.collectedAmount, currency, language)}
+        value={amountText}
         to={{ screen: 'Fees', params: { ...params, tab: 'payments' } }}
       />
-      {isWide && (
+      {isExtraWide && (
         <StatisticTile
           icon="book-open-page-variant-outline"
           tone="info"
@@ -42,7 +44,7 @@ export function HeadlineTiles({ params, dashboard, currency }: SchoolDashboardPr
           to={{ screen: 'Assignments', params }}
         />
       )}
-      {isWide && (
+      {isExtraWide && (
         <StatisticTile
           icon="bookshelf"
           tone="warning"

@@ -6,6 +6,7 @@ import { StatusLabel } from '../../../components/common/StatusLabel';
 import { Column } from '../../../components/layout/Flex';
 import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
 import { DataTable } from '../../../components/lists/DataTable';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useGetReportTableQuery, type ReportRequest } from '../../../services/reportsApi';
@@ -62,7 +63,7 @@ export function ReportPreview({
   return (
     <Column isExpanded gap={8}>
       <HorizontalScroll>{filters}</HorizontalScroll>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
         {table => (
           <DataTable<ReportRow>
             items={table.rows}

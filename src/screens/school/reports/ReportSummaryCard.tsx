@@ -98,8 +98,8 @@ function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     figure: {
       flexGrow: 1,
-      flexBasis: 80,
-      paddingVertical: 8,
+      minWidth: '30%',
+      padding: 8,
       borderRadius: RADII.tile,
       backgroundColor: colors.background,
     },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { Grid } from '../../../components/layout/Grid';
 import { Screen } from '../../../components/layout/Screen';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useHasRole } from '../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
@@ -47,7 +48,10 @@ export function ReportsScreen({ route }: RouteScreenProps<'SchoolReports'>): Rea
         </Grid>
       }
     >
-      <QueryView query={useGetSchoolQuery(organizationId)}>
+      <QueryView
+        query={useGetSchoolQuery(organizationId)}
+        placeholder={<LoadingPlaceholder shape="banner" />}
+      >
         {school => (
           <SelectedReport
             organizationId={organizationId}

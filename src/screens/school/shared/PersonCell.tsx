@@ -8,7 +8,7 @@ export function PersonCell({ name }: { name: string }): ReactNode {
   return (
     <Row isExpanded gap={12}>
       <Avatar name={name} size={36} />
-      <AppText weight="bold" style={{ flexShrink: 1 }}>
+      <AppText weight="bold" numberOfLines={2} style={{ flexShrink: 1 }}>
         {name}
       </AppText>
     </Row>

@@ -12,12 +12,12 @@ import { Column } from '../../../../components/layout/Flex';
 import { Screen } from '../../../../components/layout/Screen';
 import { LIST_PANE_WIDTH } from '../../../../components/layout/SplitView';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListApplicationsInfiniteQuery } from '../../../../services/applicationsApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
+import { SplitViewPlaceholder } from '../SplitViewPlaceholder';
 import { ApplicationList } from './ApplicationList';
 import { AcceptanceSheet, RejectionSheet } from './DecisionSheets';
 
@@ -74,10 +74,7 @@ export function ApplicationsScreen({ route }: RouteScreenProps<'Applications'>):
         </Column>
       }
     >
-      <QueryView
-        query={combineQueries(schoolQuery, query)}
-        placeholder={<LoadingPlaceholder shape="cards" />}
-      >
+      <QueryView query={combineQueries(schoolQuery, query)} placeholder={<SplitViewPlaceholder />}>
         {([school]) => (
           <ApplicationList
             school={school}

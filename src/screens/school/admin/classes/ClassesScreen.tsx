@@ -5,12 +5,12 @@ import { Screen } from '../../../../components/layout/Screen';
 import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
+import { SplitViewPlaceholder } from '../SplitViewPlaceholder';
 import { ClassCard } from './ClassCard';
 import { ClassSheet } from './ClassSheet';
 import { ClassSplitView } from './ClassSplitView';
@@ -70,7 +70,7 @@ export function ClassesScreen({ route }: RouteScreenProps<'Classes'>): ReactNode
       ]}
       isScrollable={false}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
         {renderClasses}
       </QueryView>
       {isAdding && (

@@ -1,4 +1,4 @@
-import type { RosterStudent } from '@riwaq/core';
+import type { TeachingSchool } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import {
 } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { MIN_TOUCH_SIZE, RADII } from '../../../../constants/theme';
-import { useGetSeatedStudentsQuery } from '../../../../services/studentRecordsApi';
+import { useTeachingSchool } from '../../shared/useTeachingSchool';
 
 const MAX_CELL_COUNT = 6;
 
@@ -26,7 +26,9 @@ interface SectionRosterProps {
 export function SectionRoster({ organizationId, sectionId }: SectionRosterProps): ReactNode {
   const { t } = useTranslation();
 
-  function renderStudents(students: RosterStudent[]): ReactNode {
+  function renderStudents({ sections }: TeachingSchool): ReactNode {
+    const section = sections.find(({ id }) => id === sectionId);
+    const students = section?.students.filter(student => student.leftOn === null) ?? [];
     const isTruncated = students.length > MAX_CELL_COUNT;
     return (
       <Row isWrapping gap={0}>
@@ -58,7 +60,7 @@ export function SectionRoster({ organizationId, sectionId }: SectionRosterProps)
   return (
     <QueryView
       isCompact
-      query={useGetSeatedStudentsQuery({ organizationId, sectionId })}
+      query={useTeachingSchool(organizationId)}
       placeholder={
         <LoadingPlaceholder>
           <PlaceholderBlock height={140} />
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     minWidth: 146,
     minHeight: MIN_TOUCH_SIZE,
     paddingEnd: 8,
+    paddingVertical: 4,
     borderRadius: RADII.tile,
   },
   name: { flex: 1 },

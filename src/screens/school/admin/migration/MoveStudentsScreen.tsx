@@ -2,7 +2,6 @@ import { formatSectionName } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../../../components/common/Button';
-import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useWrite } from '../../../../hooks/useWrite';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -76,7 +75,7 @@ export function MoveStudentsScreen({ route }: RouteScreenProps<'MoveStudents'>):
       action={actionsByStep[step]}
       isScrollable={step !== 'students'}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView query={query}>
         {() => (
           <>
             {step === 'source' && <SourceStep draft={draft} />}

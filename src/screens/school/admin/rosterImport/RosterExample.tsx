@@ -24,7 +24,6 @@ export function RosterExample(): ReactNode {
                 key={field}
                 variant={rowName === 'header' ? 'label' : 'caption'}
                 color={rowName === 'header' ? 'success' : 'secondary'}
-                numberOfLines={1}
                 style={styles.cell}
               >
                 {t(`students.import.example.${rowName}.${field}`)}

@@ -27,13 +27,18 @@ interface DateRangeSheetProps extends SchoolSheetProps {
 export function DateRangeSheet({ kind, record, ...sheetProps }: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation();
   const isHoliday = kind === 'holiday';
+  const { name = '', startDate = '', endDate = '' } = record ?? {};
   return (
     <SchoolRecordSheet
       {...sheetProps}
       kind={kind}
       record={record}
       schema={isHoliday ? holidayFormSchema : namedDateRangeSchema}
-      defaultValues={record ?? { name: '', startDate: '', endDate: '' }}
+      defaultValues={{
+        name,
+        startDate,
+        endDate: isHoliday && endDate === startDate ? '' : endDate,
+      }}
     >
       {form => (
         <>

@@ -112,7 +112,7 @@ export function SetupChecklist({ organizationId, school }: SetupChecklistProps):
       </Card>
       {laterSteps.length > 0 && (
         <Section title={t('school.checklist.later')}>
-          <Grid wideColumnCount={3} gap={isWide ? 12 : 8}>
+          <Grid wideColumnCount={2} gap={isWide ? 12 : 8}>
             {laterSteps.map(({ name, icon, action }) => (
               <Card key={name} padding={0} style={{ flexGrow: 1, justifyContent: 'center' }}>
                 <ListRow

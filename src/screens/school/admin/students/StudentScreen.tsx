@@ -2,10 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
 import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../../components/states/LoadingPlaceholder';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useHasRole } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -24,14 +21,6 @@ export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode
     label: t('students.edit'),
     onPress: () => setIsEditing(true),
   };
-  const placeholder = (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={120} />
-      <PlaceholderBlock height={44} />
-      <PlaceholderBlock height={190} />
-      <PlaceholderBlock height={130} />
-    </LoadingPlaceholder>
-  );
 
   return (
     <Screen
@@ -39,7 +28,7 @@ export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode
       actions={isAdmin && query.currentData ? [editAction] : []}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={placeholder}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
         {student => (
           <>
             <StudentProfileTabs

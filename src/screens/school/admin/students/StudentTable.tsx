@@ -54,6 +54,7 @@ export function StudentTable({
     {
       title: t('students.dateOfBirth'),
       flex: 2,
+      isOptional: true,
       renderCell: ({ dateOfBirth }) => dateOfBirth && formatDate(dateOfBirth, 'dayMonthYear'),
     },
     {

@@ -5,6 +5,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { NoMatchesState } from '../../../../components/states/NoMatchesState';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -63,10 +64,10 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   const columns: TableColumn<FeeCharge>[] = [
     {
       title: t('students.student'),
-      flex: 5,
+      flex: 6,
       renderCell: charge => <PersonCell name={charge.studentName} />,
     },
-    { title: t('school.class'), flex: 3, renderCell: charge => charge.className },
+    { title: t('school.class'), flex: 3, isOptional: true, renderCell: charge => charge.className },
     { title: t('fees.columns.fee'), flex: 5, renderCell: getTitle },
     {
       title: t('fees.columns.dueDate'),
@@ -76,6 +77,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
     {
       title: t('fees.columns.amount'),
       flex: 2,
+      isOptional: true,
       isEndAligned: true,
       renderCell: charge => <AppText isNumeric>{formatAmount(charge.amount)}</AppText>,
     },
@@ -98,7 +100,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   ];
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
       {([summary]) =>
         summary.feeCount === 0 ? (
           <NoFeesState organizationId={organizationId} />

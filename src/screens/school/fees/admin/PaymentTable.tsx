@@ -50,13 +50,22 @@ export function PaymentTable({
       flex: 2,
       renderCell: payment => <PersonCell name={payment.studentName} />,
     },
-    { title: t('fees.columns.fee'), flex: 1.5, renderCell: payment => payment.feeName },
+    {
+      title: t('fees.columns.fee'),
+      flex: 1.5,
+      isOptional: true,
+      renderCell: payment => payment.feeName,
+    },
     {
       title: t('fees.payment.date'),
       flex: 1.5,
       renderCell: payment => formatDate(payment.paidOn, 'dayMonthYear'),
     },
-    { title: t('fees.payment.method'), renderCell: payment => t(`fees.methods.${payment.method}`) },
+    {
+      title: t('fees.payment.method'),
+      isOptional: true,
+      renderCell: payment => t(`fees.methods.${payment.method}`),
+    },
     {
       title: t('fees.payment.receipt'),
       renderCell: payment => formatReceiptNumber(payment.receiptNumber),

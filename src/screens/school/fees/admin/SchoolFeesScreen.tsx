@@ -7,6 +7,7 @@ import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
+import { useIsExtraWide } from '../../../../hooks/useIsExtraWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { ChargeFilterChips } from './ChargeFilterChips';
@@ -18,6 +19,7 @@ const TABS = ['charges', 'payments', 'fees'] as const;
 
 export function SchoolFeesScreen({ route }: RouteScreenProps<'Fees'>): ReactNode {
   const { t } = useTranslation();
+  const isExtraWide = useIsExtraWide();
   const { setParams } = useAppNavigation();
   const { organizationId, classId } = route.params;
   const tab = TABS.find(value => value === route.params.tab) ?? 'charges';
@@ -39,7 +41,7 @@ export function SchoolFeesScreen({ route }: RouteScreenProps<'Fees'>): ReactNode
       ]}
       isScrollable={false}
       toolbar={
-        <Grid wideColumnCount={3} gap={8}>
+        <Grid wideColumnCount={isExtraWide ? 3 : 2} gap={8}>
           <SegmentedControl
             accessibilityLabel={t('fees.title')}
             options={TABS.map(value => ({ value, label: t(`fees.tabs.${value}`) }))}

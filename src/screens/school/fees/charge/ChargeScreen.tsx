@@ -38,7 +38,7 @@ export function ChargeScreen({ route }: RouteScreenProps<'Charge'>): ReactNode {
         ) : undefined
       }
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
         {([loadedCharge]) => (
           <ChargeDetails organizationId={organizationId} charge={loadedCharge} isAdmin={isAdmin} />
         )}

@@ -34,15 +34,20 @@ export function LoanTable({
       renderCell: loan => <BookCell title={loan.title} />,
     },
     { title: t('students.student'), flex: 2.5, renderCell: loan => loan.studentName },
-    { title: t('library.loan.lentOn'), flex: 2, renderCell: loan => formatDate(loan.lentOn) },
+    {
+      title: t('library.loan.lentOn'),
+      flex: 2,
+      isOptional: true,
+      renderCell: loan => formatDate(loan.lentOn),
+    },
     {
       title: t('library.loan.dueDate'),
-      flex: 2,
+      flex: 3,
       renderCell: loan => <LoanStatusLabel organizationId={organizationId} loan={loan} />,
     },
     {
       title: '',
-      flex: 3,
+      flex: 4,
       isEndAligned: true,
       renderCell: loan => (
         <Row>
