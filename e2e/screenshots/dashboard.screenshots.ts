@@ -41,7 +41,7 @@ test('the dashboard’s states', async ({ page }) => {
 test('the teacher’s dashboard', async ({ page }) => {
   await signIn(page, 'teacher', '/portal');
   await expect(getVisibleText(page, 'Assignment average')).toBeVisible();
-  await captureSection(page, 'Go to', 'teacher');
+  await captureSection(page, 'How your classes are doing', 'teacher');
 });
 
 test('the parent’s home and timeline', async ({ page }) => {
@@ -53,7 +53,8 @@ test('the parent’s home and timeline', async ({ page }) => {
   await captureWithText(page, 'dashboard/parent', 'Coming up');
   await captureSection(page, 'Go to', 'parent-shortcuts');
   await page.getByRole('link', { name: 'Activity', exact: true }).click();
-  await captureWithText(page, 'dashboard/activity', 'Everything');
+  await captureWithText(page, 'dashboard/activity', 'Kind of activity');
+  await page.getByRole('button', { name: 'Kind of activity' }).click();
   await page.getByRole('radio', { name: 'Recognitions' }).click();
   await captureScreen(page, 'dashboard/activity-filtered');
   await captureLoadingAndError(page, 'dashboard/activity', '**/api/**/activity?*');
@@ -73,5 +74,5 @@ test('the activity on a student’s profile', async ({ page }) => {
   await signIn(page, 'teacher', `${PORTAL_PATH}/students/${SEED_STUDENT_IDS.aisha}?tab=progress`);
   await captureSection(page, 'Recent activity', 'profile-activity');
   await page.getByRole('link', { name: 'All activity' }).click();
-  await captureWithText(page, 'dashboard/student-activity', 'Everything');
+  await captureWithText(page, 'dashboard/student-activity', 'Kind of activity');
 });

@@ -13,7 +13,16 @@ import type { LinkedStudentProps } from './linkedStudentProps';
 import { AssignmentAverageTile, AttendanceRateTile } from './StudentTiles';
 import { UpcomingSection } from './UpcomingSection';
 
-export function ChildOverview({ organizationId, student }: LinkedStudentProps): ReactNode {
+interface ChildOverviewProps extends LinkedStudentProps {
+  /** Shown above the recent activity on a phone, which has no sidebar. */
+  shortcuts: ReactNode;
+}
+
+export function ChildOverview({
+  organizationId,
+  student,
+  shortcuts,
+}: ChildOverviewProps): ReactNode {
   const isWide = useIsWide();
   const studentKey = { organizationId, studentId: student.id };
   const isParent = student.role === 'parent';
@@ -42,6 +51,7 @@ export function ChildOverview({ organizationId, student }: LinkedStudentProps): 
             <ReportCardRow organizationId={organizationId} student={student} />
           </RowGroup>
         )}
+        {!isWide && shortcuts}
       </Column>
       <RecentActivitySection
         {...studentKey}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
+import { PortalShortcuts } from '../../portal/PortalShortcuts';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
 import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
@@ -21,6 +22,7 @@ export function FamilyHome({ membership }: PortalHomeProps): ReactNode {
       membership={membership}
       title={students.length === 1 ? student?.name : roleTitle}
       roleDetail={organizationName}
+      hasShortcuts={false}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={refreshRecords}
     >
@@ -28,7 +30,13 @@ export function FamilyHome({ membership }: PortalHomeProps): ReactNode {
         organizationId={organizationId}
         placeholder={<BlocksPlaceholder heights={[70, 160, 250]} />}
       >
-        {child => <ChildOverview organizationId={organizationId} student={child} />}
+        {child => (
+          <ChildOverview
+            organizationId={organizationId}
+            student={child}
+            shortcuts={<PortalShortcuts membership={membership} />}
+          />
+        )}
       </SelectedChildView>
     </PortalHomeLayout>
   );

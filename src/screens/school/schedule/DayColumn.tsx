@@ -1,4 +1,4 @@
-import type { ScheduleSlot, Subject } from '@riwaq/core';
+import type { ScheduleSlot } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
+import type { ClassSubject } from './getSubjectTone';
 import type { ScheduleDay, ScheduleOwner } from './scheduleDays';
 import { SlotCard } from './SlotCard';
 
@@ -21,7 +22,7 @@ export interface SlotActions {
 interface DayColumnProps {
   day: ScheduleDay;
   owner: ScheduleOwner;
-  subjects: Subject[];
+  subjects: ClassSubject[];
   isToday: boolean;
   actions?: SlotActions;
 }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { SchoolStructure } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,15 @@ import { QueryView } from '../../../components/states/QueryView';
 import { useCurrentUser, useHasRole } from '../../../hooks/useCurrentUser';
 import type { ScheduleRouteParams } from '../../../navigation/routes/scheduleRoutes';
 import type { OrganizationParams, RouteScreenProps } from '../../../navigation/routeTypes';
+import { useGetTermScheduleQuery } from '../../../services/scheduleApi';
+import { selectIsOffline } from '../../../store/connectionSlice';
+import { useAppSelector } from '../../../store/storeHooks';
+import { useSchoolToday } from '../shared/useSchoolToday';
+import { useTeachingSchool } from '../shared/useTeachingSchool';
 import type { ScheduleOwner } from './scheduleDays';
 import { StaffSchedule } from './StaffSchedule';
-import { useScheduleTerm } from './useScheduleTerm';
+import { listTaughtTerms, StoredSchedule } from './StoredSchedule';
+import { findScheduleTerm, useScheduleTerm } from './useScheduleTerm';
 import { SCHEDULE_PLACEHOLDER } from './WeekSchedule';
 
 type ScheduleParams = ScheduleRouteParams['Schedule'];
@@ -65,6 +72,17 @@ export function ScheduleScreen({ route: { params } }: RouteScreenProps<'Schedule
   const school = query.currentData;
   const owner = school && findScheduleOwner(school, params, userId);
 
+  const isOffline = useAppSelector(selectIsOffline);
+  const scheduleQuery = useGetTermScheduleQuery(
+    term ? { organizationId, termId: term.id } : skipToken,
+  );
+  const storedSchool = useTeachingSchool(organizationId).currentData;
+  const storedTerms = storedSchool ? listTaughtTerms(storedSchool) : [];
+  const storedTerm = findScheduleTerm(storedTerms, params.termId, useSchoolToday(organizationId));
+
+  if (isOffline && !scheduleQuery.currentData && storedSchool && storedTerm) {
+    return <StoredSchedule school={{ ...storedSchool, terms: storedTerms }} term={storedTerm} />;
+  }
   if (school && term && owner) {
     return (
       <StaffSchedule organizationId={organizationId} school={school} term={term} owner={owner} />

@@ -4,13 +4,10 @@ import { FilterChip } from '../../../components/common/FilterChip';
 import { Row } from '../../../components/layout/Flex';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { toNamedOptions, toSectionOptions } from '../shared/schoolOptions';
-import type { OwnerSchedule } from './scheduleDays';
+import type { ScheduleOwnerProps } from './scheduleDays';
 
 /** Chooses whose timetable is shown. The filled chip names the current owner. */
-export function ScheduleToolbar({
-  school,
-  owner,
-}: Pick<OwnerSchedule, 'school' | 'owner'>): ReactNode {
+export function ScheduleToolbar({ school, owner }: ScheduleOwnerProps): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
   return (

@@ -1,4 +1,4 @@
-import { formatSectionName, type SlotOccurrence, type Subject } from '@riwaq/core';
+import { formatSectionName, type SlotOccurrence } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,13 +10,13 @@ import { RADII, TONE_COLORS } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { getSubjectTone } from './getSubjectTone';
+import { getSubjectTone, type ClassSubject } from './getSubjectTone';
 import type { ScheduleOwner } from './scheduleDays';
 
 interface SlotCardProps {
   slot: SlotOccurrence;
   owner: ScheduleOwner;
-  subjects: Subject[];
+  subjects: ClassSubject[];
   onPress?: () => void;
 }
 

@@ -3,6 +3,7 @@ import {
   EMPTY_SCHEDULE,
   getWeekday,
   type CalendarDate,
+  type Term,
   type TermSchedule,
 } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +18,7 @@ import type { OrganizationParams } from '../../../navigation/routeTypes';
 import { useGetTermScheduleQuery } from '../../../services/scheduleApi';
 import { useSchoolToday } from '../shared/useSchoolToday';
 import type { SlotActions } from './DayColumn';
-import { getScheduleDay, getShownDate, type OwnerSchedule } from './scheduleDays';
+import { getScheduleDay, getShownDate, type ScheduleOwnerProps } from './scheduleDays';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { createSlotDraft, type SlotDraft } from './slotDraft';
 import { SlotSheet } from './SlotSheet';
@@ -26,7 +27,9 @@ import { TermButton } from './TermButton';
 import { useCopyScheduleAction } from './useCopyScheduleAction';
 import { SCHEDULE_PLACEHOLDER, WeekSchedule } from './WeekSchedule';
 
-type StaffScheduleProps = OrganizationParams & Omit<OwnerSchedule, 'schedule'>;
+interface StaffScheduleProps extends OrganizationParams, ScheduleOwnerProps {
+  term: Term;
+}
 
 export function StaffSchedule({
   organizationId,
@@ -67,6 +70,7 @@ export function StaffSchedule({
           {...ownerSchedule}
           date={date}
           today={today}
+          subjects={school.subjects}
           actions={isAdmin ? slotActions : undefined}
           onDateChange={setChosenDate}
         />
@@ -84,7 +88,6 @@ export function StaffSchedule({
           action={headerActions[0]}
           secondaryAction={headerActions[1]}
         />
-        <SubjectsSection school={school} owner={owner} />
       </>
     );
   }
@@ -100,6 +103,7 @@ export function StaffSchedule({
       <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
         {renderSchedule}
       </QueryView>
+      <SubjectsSection school={school} owner={owner} />
       {draft && (
         <SlotSheet
           organizationId={organizationId}

@@ -62,6 +62,7 @@ function StudentWeek({ organizationId, school, term, student }: StudentWeekProps
           {...ownerSchedule}
           date={getShownDate(ownerSchedule, chosenDate, today)}
           today={today}
+          subjects={school.subjects}
           onDateChange={setChosenDate}
         />
       );
@@ -72,15 +73,17 @@ function StudentWeek({ organizationId, school, term, student }: StudentWeekProps
           <TermButton terms={school.terms} term={term} />
         </Row>
         <NoScheduleState student={student} />
-        <SubjectsSection school={school} owner={owner} />
       </>
     );
   }
 
   return (
-    <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
-      {renderSchedule}
-    </QueryView>
+    <>
+      <QueryView query={query} placeholder={SCHEDULE_PLACEHOLDER}>
+        {renderSchedule}
+      </QueryView>
+      <SubjectsSection school={school} owner={owner} />
+    </>
   );
 }
 

@@ -9,13 +9,10 @@ import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getSubjectTone } from './getSubjectTone';
-import type { OwnerSchedule } from './scheduleDays';
+import type { ScheduleOwnerProps } from './scheduleDays';
 
 /** What a section studies or a teacher teaches, with each syllabus and its author. */
-export function SubjectsSection({
-  school,
-  owner,
-}: Pick<OwnerSchedule, 'school' | 'owner'>): ReactNode {
+export function SubjectsSection({ school, owner }: ScheduleOwnerProps): ReactNode {
   const { t } = useTranslation();
   const isSection = owner.kind === 'section';
   const classId = school.sections.find(({ id }) => id === owner.id)?.classId;

@@ -7,13 +7,13 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { WeekPicker, WeekStepper } from '../shared/WeekPicker';
 import { DayColumn, type SlotActions } from './DayColumn';
+import type { ClassSubject } from './getSubjectTone';
 import {
   getScheduleDay,
   listScheduleDays,
   type OwnerSchedule,
   type ScheduleDay,
 } from './scheduleDays';
-import { SubjectsSection } from './SubjectsSection';
 import { TermButton } from './TermButton';
 
 export const SCHEDULE_PLACEHOLDER = <BlocksPlaceholder heights={[116, 280]} />;
@@ -21,6 +21,7 @@ export const SCHEDULE_PLACEHOLDER = <BlocksPlaceholder heights={[116, 280]} />;
 interface WeekScheduleProps extends OwnerSchedule {
   date: CalendarDate;
   today: CalendarDate;
+  subjects: ClassSubject[];
   actions?: SlotActions;
   onDateChange: (date: CalendarDate) => void;
 }
@@ -29,6 +30,7 @@ interface WeekScheduleProps extends OwnerSchedule {
 export function WeekSchedule({
   date,
   today,
+  subjects,
   actions,
   onDateChange,
   ...ownerSchedule
@@ -50,31 +52,29 @@ export function WeekSchedule({
       key={day.date}
       day={day}
       owner={owner}
-      subjects={school.subjects}
+      subjects={subjects}
       isToday={day.date === today}
       actions={actions}
     />
   );
 
+  if (isWide) {
+    return (
+      <>
+        <WeekStepper {...stepperProps} />
+        {days.length === 0 && <Notice message={t('schedule.noTeachingDays')} />}
+        <Row align="stretch">{days.map(renderDay)}</Row>
+      </>
+    );
+  }
   return (
     <>
-      {isWide ? (
-        <>
-          <WeekStepper {...stepperProps} />
-          {days.length === 0 && <Notice message={t('schedule.noTeachingDays')} />}
-          <Row align="stretch">{days.map(renderDay)}</Row>
-        </>
-      ) : (
-        <>
-          <WeekPicker
-            {...stepperProps}
-            today={today}
-            hasClasses={dayDate => days.some(day => day.date === dayDate && day.slots.length > 0)}
-          />
-          {renderDay(getScheduleDay(ownerSchedule, date))}
-        </>
-      )}
-      <SubjectsSection school={school} owner={owner} />
+      <WeekPicker
+        {...stepperProps}
+        today={today}
+        hasClasses={dayDate => days.some(day => day.date === dayDate && day.slots.length > 0)}
+      />
+      {renderDay(getScheduleDay(ownerSchedule, date))}
     </>
   );
 }

@@ -25,9 +25,14 @@ export interface ScheduleOwner {
   id: string;
 }
 
+export interface ScheduleOwnerProps {
+  school: SchoolStructure;
+  owner: ScheduleOwner;
+}
+
 /** One owner's timetable in one term. */
 export interface OwnerSchedule {
-  school: SchoolStructure;
+  school: Pick<SchoolStructure, 'terms' | 'holidays' | 'teachingWeekdays'>;
   term: Term;
   schedule: TermSchedule;
   owner: ScheduleOwner;

@@ -1,5 +1,5 @@
 import { delegationSchema, SCHEDULE_PATHS, scheduleSlotSchema } from '@riwaq/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSeedId } from '../../../../dev/seed/seedIds';
 import { TEST_LOGINS } from '../../../../dev/seed/testLogins';
 import {
@@ -71,6 +71,17 @@ describe('timetable', () => {
     await openPath(`${SCHOOL_PORTAL_PATH}/student-schedule`);
 
     expect(await screen.findByLabelText('Monday 11 January')).toBeChecked();
+  });
+
+  it('shows a teacher their stored lessons offline', async () => {
+    const { services, openPath } = createScheduleApp('teacher');
+    await openPath('/portal');
+    await screen.findByText('Take the register');
+    act(() => services.connectivity.setConnected(false));
+
+    fireEvent.press(screen.getByText('Timetable'));
+
+    expect(await screen.findByText('Tajwid')).toBeOnTheScreen();
   });
 
   it('shows a parent the syllabus of each subject', async () => {

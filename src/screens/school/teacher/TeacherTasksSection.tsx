@@ -15,6 +15,7 @@ import { Section } from '../../../components/layout/Section';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { toAssignmentKey } from '../../../services/assignmentsApi';
+import { useListCurrentAssignmentsQuery } from '../../../services/currentAssignmentsApi';
 import { useGetTeacherAgendaQuery } from '../../../services/interviewsApi';
 import { useListDelegationsQuery } from '../../../services/scheduleApi';
 import { useInterviewFormatters } from '../interviews/useInterviewFormatters';
@@ -103,6 +104,7 @@ function useDelegationRows({ organizationId, timeZone, userId }: TeachingSchool)
 /** A teacher's work other than registers. */
 export function TeacherTasksSection({ school }: { school: TeachingSchool }): ReactNode {
   const { t } = useTranslation();
+  const hasLoadedAssignments = useListCurrentAssignmentsQuery().currentData !== undefined;
   const markingRows = useMarkingRows(school);
   const interviewsRow = useNextInterviewsRow(school);
   const delegationRows = useDelegationRows(school);
@@ -112,10 +114,9 @@ export function TeacherTasksSection({ school }: { school: TeachingSchool }): Rea
         {markingRows}
         {markingRows.length === 0 && (
           <ListRow
-            icon="check-all"
-            tone="success"
-            title={t('lessons.nothingToMark')}
-            subtitle={t('lessons.title')}
+            {...KIND_APPEARANCES.quran}
+            title={t('lessons.title')}
+            subtitle={hasLoadedAssignments ? t('lessons.nothingToMark') : undefined}
             to={{ screen: 'Assignments', params: { organizationId: school.organizationId } }}
           />
         )}

@@ -79,7 +79,6 @@ function ChildCharges({ organizationId, charges }: ChargesProps): ReactNode {
   if (charges.length === 0) {
     return (
       <EmptyState
-        isCompact
         icon="cash-check"
         title={t('fees.empty.charges.title')}
         message={t('fees.family.emptyMessage')}
@@ -121,7 +120,9 @@ export function FamilyFeesScreen({ route }: RouteScreenProps<'FamilyFees'>): Rea
       <QueryView query={query} placeholder={<BlocksPlaceholder heights={[150, 110, 260]} />}>
         {([charges]) => (
           <>
-            <FamilyBalance organizationId={organizationId} charges={charges} />
+            {charges.length > 0 && (
+              <FamilyBalance organizationId={organizationId} charges={charges} />
+            )}
             <ChildSwitcher organizationId={organizationId} />
             <SelectedChildView organizationId={organizationId}>
               {child => (
