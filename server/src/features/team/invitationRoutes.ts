@@ -13,7 +13,7 @@ import type { Router } from 'express';
 import * as z from 'zod';
 import { runInTransaction } from '../../database/queries';
 import { requireRole, requireUser, requireUserRecord } from '../../http/authorization';
-import { requireFound } from '../../http/httpErrors';
+import { InvalidFieldError, requireFound } from '../../http/httpErrors';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { createRateLimiter } from '../../http/rateLimiter';
 import type { ServerContext } from '../../serverContext';
@@ -30,6 +30,7 @@ import {
   requireUsableInvitation,
   revokeInvitation,
 } from './invitationService';
+import { hasMemberWithEmail } from './memberQueries';
 
 const CREATION_LIMIT = { name: 'invitation_creation', maxCount: 200, windowMinutes: 60 };
 const CODE_LOOKUP_LIMIT = { name: 'invitation_code_lookup', maxCount: 30, windowMinutes: 15 };
@@ -58,6 +59,12 @@ export function registerInvitationRoutes(router: Router, context: ServerContext)
     const access = await requireRole(context, request, ADMIN_ROLES);
     const { invitationId } = invitationParamsSchema.parse(request.params);
     const input = { ...invitationSchema.parse(request.body), id: invitationId };
+    if (
+      input.email &&
+      (await hasMemberWithEmail(pool, access.organizationId, input.email, input.role))
+    ) {
+      throw new InvalidFieldError('email', 'alreadyMember');
+    }
     await creationLimiter.consumeAttempt(access.userId);
     await runInTransaction(pool, client =>
       createInvitations(client, access, [input], clock.getNow()),

@@ -51,3 +51,18 @@ export async function deleteMembership(
   );
   return rowCount > 0;
 }
+
+export async function hasMemberWithEmail(
+  database: Database,
+  organizationId: string,
+  email: string,
+  role: Role,
+): Promise<boolean> {
+  const rows = await queryRows(
+    database,
+    `SELECT FROM memberships JOIN users ON users.id = user_id
+     WHERE organization_id = $1 AND email = $2 AND role = $3`,
+    [organizationId, email, role],
+  );
+  return rows.length > 0;
+}

@@ -87,8 +87,9 @@ describe('an emailed invitation', () => {
 
   it('is revoked when its recipient loses the role that another invitation gave', async () => {
     const school = await createSchool();
-    const teacher = await createMember(server, school.id, 'teacher');
+    const { user: teacher, path } = await createRedeemedInvitation(school);
     const unusedCode = await sendEmailedCode(school, teacher.email);
+    await school.admin.put(`${path}/confirmation`).expect(204);
 
     await school.admin.delete(`${school.teamPath}/members/${teacher.id}/teacher`);
 
@@ -208,6 +209,19 @@ describe('creating an invitation', () => {
     expect(status).toBe(400);
   });
 
+  it('is refused for an address that has the role', async () => {
+    const school = await createSchool();
+
+    const { body } = await putInvitation(school, {
+      email: school.admin.email,
+      role: 'school_admin',
+    });
+
+    expect(body.error.details.issues).toMatchObject([
+      { path: 'email', messageKey: 'alreadyMember' },
+    ]);
+  });
+
   it('is forbidden for a teacher', async () => {
     const { id, teamPath } = await createSchool();
     const teacher = await createMember(server, id, 'teacher');
@@ -278,11 +292,12 @@ describe('an admin', () => {
 
   it('cannot return after removal through their own invitation', async () => {
     const school = await createSchool();
-    const code = await sendEmailedCode(school, school.admin.email, 'school_admin');
+    const secondAccount = await createUser(server);
+    const code = await sendEmailedCode(school, secondAccount.email, 'school_admin');
     const otherAdmin = await createMember(server, school.id, 'school_admin');
     await otherAdmin.delete(`${school.teamPath}/members/${school.admin.id}/school_admin`);
 
-    const { body } = await redeemCode(school.admin, code);
+    const { body } = await redeemCode(secondAccount, code);
 
     expect(body.error.code).toBe('INVITATION_REVOKED');
   });

@@ -23,7 +23,13 @@ import { useListTeamMembersInfiniteQuery } from '../../../services/teamApi';
 import { RoleLabel } from './RoleLabel';
 import { useConfirmRoleRemoval } from './useConfirmRoleRemoval';
 
-export function MemberTable({ membership }: { membership: Membership }): ReactNode {
+interface MemberTableProps {
+  membership: Membership;
+  /** Shown below the last member. */
+  footer?: ReactNode;
+}
+
+export function MemberTable({ membership, footer }: MemberTableProps): ReactNode {
   const { t } = useTranslation();
   const currentUserId = useCurrentUser()?.id;
   const confirmRemoval = useConfirmRoleRemoval(membership);
@@ -116,6 +122,12 @@ export function MemberTable({ membership }: { membership: Membership }): ReactNo
             columns={columns}
             getKey={member => member.userId + member.role}
             renderPhoneRow={renderPhoneRow}
+            footer={
+              <>
+                {pagingProps.footer}
+                {footer}
+              </>
+            }
             emptyState={<NoMatchesState />}
           />
         )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { Screen } from '../../../components/layout/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
 import { useMembership } from '../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -21,7 +22,8 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
   const { setParams } = useAppNavigation();
   const { organizationId, view = 'members' } = route.params;
   const membership = useMembership(organizationId);
-  const unconfirmedCount = useGetPortalOverviewQuery(organizationId).data?.unconfirmedMemberCount;
+  const { data: overview } = useGetPortalOverviewQuery(organizationId);
+  const unconfirmedCount = overview?.unconfirmedMemberCount;
   const [isInviting, setIsInviting] = useState(false);
   const { showInvitation, codeSheet } = useInvitationDisplay(membership.organizationName);
 
@@ -30,6 +32,20 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
     setParams({ view: 'invitations' });
     showInvitation(invitation);
   }
+
+  const secondAdminPrompt = membership.organizationType === 'mosque' &&
+    overview?.adminCount === 1 && (
+      <EmptyState
+        icon="account-multiple-plus-outline"
+        title={t('team.onlyAdmin.title')}
+        message={t('team.onlyAdmin.message')}
+        action={{
+          variant: 'tinted',
+          label: t('team.onlyAdmin.action'),
+          onPress: () => setIsInviting(true),
+        }}
+      />
+    );
 
   return (
     <Screen
@@ -64,7 +80,7 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
         />
       ) : null}
       {view === 'members' ? (
-        <MemberTable membership={membership} />
+        <MemberTable membership={membership} footer={secondAdminPrompt} />
       ) : (
         <InvitationTable
           membership={membership}
