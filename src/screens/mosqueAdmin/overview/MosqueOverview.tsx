@@ -1,4 +1,4 @@
-import { listRemainingSetupSteps } from '@riwaq/core';
+import { listRemainingSetupSteps, MOSQUE_SETUP_STEPS } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntranceTransition } from '../../../components/animations/EntranceTransition';
@@ -31,24 +31,19 @@ function OverviewContent({
 }: PortalHomeProps & OverviewProps): ReactNode {
   const isWide = useIsWide();
   const portalItems = usePortalItems(membership);
-  // A mosque that has never had times of its own starts with the checklist.
-  const isNew = mosque.timetable.updatedAt === null;
-  const checklist = (
-    <SetupChecklist
-      organizationId={mosque.id}
-      remainingSteps={listRemainingSetupSteps(mosque, overview)}
-    />
-  );
+  const remainingSteps = listRemainingSetupSteps(mosque, overview);
+  const isChecklistFirst = remainingSteps.length > MOSQUE_SETUP_STEPS.length / 2;
+  const checklist = <SetupChecklist organizationId={mosque.id} remainingSteps={remainingSteps} />;
 
   return (
     <EntranceTransition>
       <Grid wideColumnCount={2} gap={isWide ? 20 : 12}>
         <Column>
-          {isNew && checklist}
+          {isChecklistFirst && checklist}
           <TodayTimesCard mosque={mosque} />
           {!isWide && <ShortcutGrid isDense items={portalItems} minColumnWidth={74} />}
           <PendingTasksSection mosque={mosque} overview={overview} />
-          {!isNew && checklist}
+          {!isChecklistFirst && checklist}
         </Column>
         <Column>
           <OverviewFigures mosque={mosque} overview={overview} />
