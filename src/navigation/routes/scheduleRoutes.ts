@@ -36,7 +36,7 @@ export const SCHEDULE_ROUTES: RouteTable<ScheduleRouteParams> = {
     titleKey: 'schedule.delegation.title',
     access: SCHOOL_STAFF_ROLES,
     tab: 'Portal',
-    portalMenu: { icon: 'account-switch-outline', tone: 'warning', order: 220 },
+    portalMenu: { icon: 'account-switch-outline', tone: 'warning', order: 325 },
     loadScreen: async () =>
       (await import('../../screens/school/schedule/DelegationsScreen')).DelegationsScreen,
   },

@@ -1,8 +1,12 @@
 import {
-  addCalendarDays,
   EMPTY_SCHEDULE,
+  findHoliday,
+  getLaterDate,
   getWeekday,
+  getWeekRange,
+  listDates,
   type CalendarDate,
+  type ScheduleSlotInput,
   type Term,
   type TermSchedule,
 } from '@riwaq/core';
@@ -63,6 +67,16 @@ export function StaffSchedule({
     ? [copyAction, addAction].filter(action => action !== undefined)
     : [];
 
+  /** Moves to the slot's first lesson from the start of the week that is shown. */
+  function showSavedSlot({ weekday }: ScheduleSlotInput): void {
+    const startDate = getLaterDate(getWeekRange(date).startDate, term.startDate);
+    setChosenDate(
+      listDates({ startDate, endDate: term.endDate }).find(
+        candidate => getWeekday(candidate) === weekday && !findHoliday(school.holidays, candidate),
+      ),
+    );
+  }
+
   function renderSchedule({ slots }: TermSchedule): ReactNode {
     if (slots.length > 0) {
       return (
@@ -109,9 +123,7 @@ export function StaffSchedule({
           organizationId={organizationId}
           school={school}
           draft={draft}
-          onSaved={({ weekday }) =>
-            setChosenDate(addCalendarDays(date, weekday - getWeekday(date)))
-          }
+          onSaved={showSavedSlot}
           onClose={() => setDraft(undefined)}
         />
       )}

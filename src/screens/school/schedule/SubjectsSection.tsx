@@ -50,7 +50,7 @@ export function SubjectsSection({ school, owner }: ScheduleOwnerProps): ReactNod
     return null;
   }
   return (
-    <Section title={t('school.syllabus')}>
+    <Section title={t('schedule.syllabus')}>
       <Grid wideColumnCount={3}>{subjects.map(renderSubject)}</Grid>
     </Section>
   );

@@ -13,6 +13,7 @@ import {
   createSchoolTestApp,
   SCHOOL_PORTAL_PATH,
 } from '../../../../dev/testing/app/createSchoolTestApp';
+import { pressControl } from '../../../../dev/testing/app/formActions';
 
 const SCHEDULE = { slots: [buildScheduleSlot()], substitutions: [buildDelegation()] };
 const AUTUMN_TERM = {
@@ -115,6 +116,18 @@ describe('timetable', () => {
       startTime: '18:00',
       endTime: '18:45',
     });
+  });
+
+  it('follows a lesson that is moved to another weekday', async () => {
+    const { server, openPath } = createScheduleApp('school_admin');
+    server.addRoute('PUT', SCHEDULE_PATHS.slot, () => undefined);
+    await openPath(`${SCHOOL_PORTAL_PATH}/schedule`);
+    fireEvent.press(await screen.findByText('Tajwid'));
+
+    await pressControl('Mon', 'radio');
+    fireEvent.press(screen.getByText('Save'));
+
+    expect(await screen.findByText('Monday')).toBeOnTheScreen();
   });
 
   it('names the lesson that an edit would overlap', async () => {

@@ -3,6 +3,7 @@ import {
   isAwaitingMarking,
   isInterviewUpcoming,
   summarizeMarkingSheet,
+  type Assignment,
   type TeachingSchool,
 } from '@riwaq/core';
 import type { ReactNode } from 'react';
@@ -26,13 +27,26 @@ import { useDateRangeFormatter } from '../shared/useDateRangeFormatter';
 
 const MAX_ASSIGNMENT_COUNT = 3;
 
-function useMarkingRows({ organizationId, timeZone }: TeachingSchool): ReactNode[] {
+/** A Quran passage has no subject, so it concerns every teacher of its section. */
+function isOwnAssignment(
+  { sections, userId }: TeachingSchool,
+  { sectionId, subjectId }: Assignment,
+): boolean {
+  const section = sections.find(({ id }) => id === sectionId);
+  const subject = section?.subjects.find(({ id }) => id === subjectId);
+  return !subject || subject.teacherId === userId || section?.classTeacherId === userId;
+}
+
+function useMarkingRows(school: TeachingSchool): ReactNode[] {
+  const { organizationId, timeZone } = school;
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday(timeZone);
   return useStoredMarkingSheets(organizationId)
     .map(summarizeMarkingSheet)
-    .filter(assignment => isAwaitingMarking(assignment, today))
+    .filter(
+      assignment => isOwnAssignment(school, assignment) && isAwaitingMarking(assignment, today),
+    )
     .slice(0, MAX_ASSIGNMENT_COUNT)
     .map(assignment => (
       <ListRow
