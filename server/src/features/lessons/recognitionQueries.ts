@@ -17,17 +17,18 @@ const RECOGNITIONS_SQL = `
 
 export function listRecognitions(
   database: Database,
+  organizationId: string,
   sectionIds: string[],
   sortKey: TimeSortKey,
 ): Promise<Recognition[]> {
   return queryRows(
     database,
     `${RECOGNITIONS_SQL}
-     WHERE section_id = ANY($1)
-       AND ($2::timestamptz IS NULL OR (awarded_at, recognitions.id) < ($2, $3))
+     WHERE recognitions.organization_id = $1 AND section_id = ANY($2)
+       AND ($3::timestamptz IS NULL OR (awarded_at, recognitions.id) < ($3, $4))
      ORDER BY awarded_at DESC, recognitions.id DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [sectionIds, ...sortKey],
+    [organizationId, sectionIds, ...sortKey],
   );
 }
 

@@ -33,7 +33,12 @@ export function registerRecognitionRoutes(router: Router, context: ServerContext
     const access = await requireSchoolStaff(context, request);
     const { cursor } = pageQuerySchema.parse(request.query);
     const sectionIds = await listPermittedSectionIds(pool, access, 'canTeach');
-    const recognitions = await listRecognitions(pool, sectionIds, decodeTimeCursor(cursor));
+    const recognitions = await listRecognitions(
+      pool,
+      access.organizationId,
+      sectionIds,
+      decodeTimeCursor(cursor),
+    );
     response.json(createPage(recognitions, ({ awardedAt, id }) => [awardedAt, id]));
   });
 

@@ -26,7 +26,7 @@ export function searchGuardians(
   return queryRows(
     database,
     `SELECT ${GUARDIAN_COLUMNS} FROM guardians
-     WHERE organization_id = $1 AND strpos(to_search_text(name), to_search_text($2)) > 0
+     WHERE organization_id = $1 AND strpos(search_text, (SELECT to_search_text($2))) > 0
      ORDER BY name
      LIMIT ${MAX_SUGGESTION_COUNT}`,
     [organizationId, query],
