@@ -61,6 +61,20 @@ export async function requireOperator(context: ServerContext, request: Request):
   return user;
 }
 
+/** 403 unless `member` holds one of `allowedRoles`. */
+export function assertRole(
+  { clock }: ServerContext,
+  { userId, organizationId }: Pick<OrganizationAccess, 'userId' | 'organizationId'>,
+  member: MemberAccess | undefined,
+  allowedRoles: readonly Role[],
+): OrganizationAccess {
+  if (!member?.roles.some(role => allowedRoles.includes(role))) {
+    throw new ForbiddenError();
+  }
+  const today = getZonedDate(clock.getNow(), member.timeZone);
+  return { userId, organizationId, today, ...member };
+}
+
 /** Requires one of `allowedRoles`, held right now, in the path's `:organizationId`. */
 export async function requireRole(
   context: ServerContext,
@@ -69,16 +83,8 @@ export async function requireRole(
 ): Promise<OrganizationAccess> {
   const { userId } = await requireUser(context, request);
   const { organizationId } = organizationParamsSchema.parse(request.params);
-  const access = await findMemberAccess(context.pool, organizationId, userId);
-  if (!access?.roles.some(role => allowedRoles.includes(role))) {
-    throw new ForbiddenError();
-  }
-  return {
-    ...access,
-    userId,
-    organizationId,
-    today: getZonedDate(context.clock.getNow(), access.timeZone),
-  };
+  const member = await findMemberAccess(context.pool, organizationId, userId);
+  return assertRole(context, { userId, organizationId }, member, allowedRoles);
 }
 
 /** For public routes: the path's `:organizationId` must be listed, or the user its member. */

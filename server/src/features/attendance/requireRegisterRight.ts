@@ -1,7 +1,20 @@
-import type { CalendarDate, SectionRights } from '@riwaq/core';
+import {
+  registerKeySchema,
+  SCHOOL_STAFF_ROLES,
+  type CalendarDate,
+  type RegisterKey,
+  type SectionRights,
+} from '@riwaq/core';
+import type { Request } from 'express';
 import type { Database } from '../../database/queries';
-import type { OrganizationAccess } from '../../http/authorization';
-import { requireSectionRight, requireSubjectRight } from '../school/schoolAuthorization';
+import { assertRole, requireUser, type OrganizationAccess } from '../../http/authorization';
+import type { ServerContext } from '../../serverContext';
+import {
+  findMemberWithStaffing,
+  findSectionStaffing,
+  type StaffingRow,
+} from '../school/authorizationQueries';
+import { assertSectionRight, assertSubjectRight } from '../school/schoolAuthorization';
 
 interface RegisterTarget {
   sectionId: string;
@@ -10,13 +23,38 @@ interface RegisterTarget {
   date?: CalendarDate;
 }
 
-export function requireRegisterRight(
+function assertRegisterRight(
+  access: OrganizationAccess,
+  staffing: StaffingRow | undefined,
+  right: 'read' | 'record',
+  subjectId: string | null,
+): SectionRights {
+  return subjectId
+    ? assertSubjectRight(access, staffing, right, subjectId)
+    : assertSectionRight(access, staffing, 'canTakeDailyAttendance');
+}
+
+export async function requireRegisterRight(
   database: Database,
   access: OrganizationAccess,
   right: 'read' | 'record',
-  { sectionId, subjectId, date }: RegisterTarget,
+  { sectionId, subjectId, date = access.today }: RegisterTarget,
 ): Promise<SectionRights> {
-  return subjectId
-    ? requireSubjectRight(database, access, right, { sectionId, subjectId, date })
-    : requireSectionRight(database, access, 'canTakeDailyAttendance', { sectionId, date });
+  const staffing = await findSectionStaffing(database, access, date, sectionId);
+  return assertRegisterRight(access, staffing, right, subjectId);
+}
+
+/** requireSchoolStaff and requireRegisterRight for the register in the URL, with one query. */
+export async function requireSheetAccess(
+  context: ServerContext,
+  request: Request,
+  right: 'read' | 'record',
+): Promise<{ key: RegisterKey; rights: SectionRights; today: CalendarDate }> {
+  const { userId } = await requireUser(context, request);
+  const key = registerKeySchema.parse({ subjectId: request.query.subjectId, ...request.params });
+  const { organizationId, subjectId } = key;
+  const row = await findMemberWithStaffing(context.pool, userId, key);
+  const access = assertRole(context, { userId, organizationId }, row?.member, SCHOOL_STAFF_ROLES);
+  const rights = assertRegisterRight(access, row?.staffing ?? undefined, right, subjectId);
+  return { key, rights, today: access.today };
 }

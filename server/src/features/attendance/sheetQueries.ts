@@ -28,14 +28,17 @@ export function getStoredSheet(database: Database, key: RegisterKey): Promise<St
             (SELECT name FROM subjects WHERE id = $4) AS "subjectName",
             (${HOLIDAY_NAME_SQL}) AS "holidayName",
             to_json(ARRAY(
-              SELECT json_build_object('id', id, 'name', name, 'record', (
-                SELECT json_build_object('status', status, 'version', versions[1])
-                FROM attendance
-                WHERE student_id = students.id AND date = $3 AND subject_id IS NOT DISTINCT FROM $4
-              ))
-              FROM students
-              WHERE id = ANY(ARRAY(${SHEET_STUDENT_IDS_SQL}))
-              ORDER BY search_name, id
+              SELECT sheet_row FROM (
+                SELECT id, name, (
+                  SELECT record FROM (
+                    SELECT status, versions[1] AS version FROM attendance
+                    WHERE student_id = students.id AND date = $3 AND subject_id IS NOT DISTINCT FROM $4
+                  ) AS record
+                )
+                FROM students
+                WHERE id = ANY(ARRAY(${SHEET_STUDENT_IDS_SQL}))
+                ORDER BY search_name, id
+              ) AS sheet_row
             )) AS rows
      FROM sections
      WHERE sections.organization_id = $1 AND sections.id = $2`,

@@ -1,22 +1,11 @@
-import {
-  ATTENDANCE_PATHS,
-  attendanceSaveSchema,
-  canRecordRegister,
-  registerKeySchema,
-  type RegisterKey,
-} from '@riwaq/core';
-import type { Request, Router } from 'express';
+import { ATTENDANCE_PATHS, attendanceSaveSchema, canRecordRegister } from '@riwaq/core';
+import type { Router } from 'express';
 import { requireUser } from '../../http/authorization';
 import type { ServerContext } from '../../serverContext';
-import { requireSchoolStaff } from '../school/schoolAuthorization';
-import { requireRegisterRight } from './requireRegisterRight';
+import { requireSheetAccess } from './requireRegisterRight';
 import { deleteRegister, getStoredSheet } from './sheetQueries';
 import { saveAttendance } from './sheetService';
 import { listTeachingSchools } from './teachingSchoolService';
-
-function parseRegisterKey({ params, query }: Request): RegisterKey {
-  return registerKeySchema.parse({ ...params, subjectId: query.subjectId });
-}
 
 export function registerSheetRoutes(router: Router, context: ServerContext): void {
   const { pool, clock } = context;
@@ -27,25 +16,19 @@ export function registerSheetRoutes(router: Router, context: ServerContext): voi
   });
 
   router.get(ATTENDANCE_PATHS.sheet, async (request, response) => {
-    const access = await requireSchoolStaff(context, request);
-    const key = parseRegisterKey(request);
-    const rights = await requireRegisterRight(pool, access, 'read', key);
+    const { key, rights } = await requireSheetAccess(context, request, 'read');
     const sheet = await getStoredSheet(pool, key);
     response.json({ ...sheet, canRecord: canRecordRegister(rights, key.subjectId) });
   });
 
   router.put(ATTENDANCE_PATHS.sheet, async (request, response) => {
-    const access = await requireSchoolStaff(context, request);
-    const key = parseRegisterKey(request);
-    await requireRegisterRight(pool, access, 'record', key);
+    const { key, today } = await requireSheetAccess(context, request, 'record');
     const save = attendanceSaveSchema.parse(request.body);
-    response.json(await saveAttendance(pool, key, save, access.today));
+    response.json(await saveAttendance(pool, key, save, today));
   });
 
   router.delete(ATTENDANCE_PATHS.sheet, async (request, response) => {
-    const access = await requireSchoolStaff(context, request);
-    const key = parseRegisterKey(request);
-    await requireRegisterRight(pool, access, 'record', key);
+    const { key } = await requireSheetAccess(context, request, 'record');
     await deleteRegister(pool, key);
     response.sendStatus(204);
   });

@@ -18,19 +18,19 @@ const ORGANIZATION_COLUMNS = `
   name AS "organizationName", type AS "organizationType", listing_status AS "listingStatus",
   time_zone AS "timeZone"`;
 
+/** The MemberAccess of the user $2 in the organization $1. */
+export const MEMBER_ACCESS_SQL = `
+  SELECT ${ORGANIZATION_COLUMNS},
+         ARRAY(SELECT role FROM memberships WHERE organization_id = $1 AND user_id = $2) AS roles
+  FROM organizations
+  WHERE id = $1`;
+
 export function findMemberAccess(
   database: Database,
   organizationId: string,
   userId: string,
 ): Promise<MemberAccess | undefined> {
-  return queryOptionalRow(
-    database,
-    `SELECT ${ORGANIZATION_COLUMNS},
-            ARRAY(SELECT role FROM memberships WHERE organization_id = $1 AND user_id = $2) AS roles
-     FROM organizations
-     WHERE id = $1`,
-    [organizationId, userId],
-  );
+  return queryOptionalRow(database, MEMBER_ACCESS_SQL, [organizationId, userId]);
 }
 
 export function listMembershipsByUser(database: Database, userId: string): Promise<Membership[]> {

@@ -1,23 +1,19 @@
-import {
-  countDaysBetween,
-  OFFLINE_REGISTER_DAY_COUNT,
-  type CalendarDate,
-  type Role,
-  type SectionStaffing,
-  type StudentSummary,
-} from '@riwaq/core';
+import type { CalendarDate, RegisterKey, Role, SectionStaffing, StudentSummary } from '@riwaq/core';
 import { queryOptionalRow, queryRows, type Database } from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
+import { MEMBER_ACCESS_SQL, type MemberAccess } from '../organizations/membershipQueries';
 import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from '../students/studentSql';
 
 export interface StaffingRow extends SectionStaffing {
   sectionId: string;
+  date: CalendarDate;
+  /** The teachers who delegated `date` to the user. */
   coveredTeacherIds: string[];
 }
 
 /** $1 is the organization, $2 the user and $3 the date that a delegation must cover. */
 const STAFFING_SQL = `
-  SELECT sections.id AS "sectionId", class_teacher_id AS "classTeacherId",
+  SELECT sections.id AS "sectionId", $3::date AS date, class_teacher_id AS "classTeacherId",
          to_json(ARRAY(
            SELECT json_build_object('id', id, 'teacherId', teacher_id)
            FROM subjects WHERE class_id = sections.class_id
@@ -29,33 +25,41 @@ const STAFFING_SQL = `
   FROM sections
   WHERE sections.organization_id = $1`;
 
-/** A delegation covers no date older than a register that a device can still take offline. */
-function toStaffingValues(
-  { organizationId, userId, today }: OrganizationAccess,
-  date: CalendarDate,
-): unknown[] {
-  const isCoverable = countDaysBetween(date, today) <= OFFLINE_REGISTER_DAY_COUNT;
-  return [organizationId, userId, isCoverable ? date : null];
-}
-
 export function listSectionStaffing(
   database: Database,
-  access: OrganizationAccess,
+  { organizationId, userId }: OrganizationAccess,
   date: CalendarDate,
 ): Promise<StaffingRow[]> {
-  return queryRows(database, STAFFING_SQL, toStaffingValues(access, date));
+  return queryRows(database, STAFFING_SQL, [organizationId, userId, date]);
 }
 
 export function findSectionStaffing(
   database: Database,
-  access: OrganizationAccess,
+  { organizationId, userId }: OrganizationAccess,
   date: CalendarDate,
   sectionId: string,
 ): Promise<StaffingRow | undefined> {
   return queryOptionalRow(database, `${STAFFING_SQL} AND sections.id = $4`, [
-    ...toStaffingValues(access, date),
+    organizationId,
+    userId,
+    date,
     sectionId,
   ]);
+}
+
+/** findMemberAccess and findSectionStaffing in one round trip. */
+export function findMemberWithStaffing(
+  database: Database,
+  userId: string,
+  { organizationId, date, sectionId }: RegisterKey,
+): Promise<{ member: MemberAccess; staffing: StaffingRow | null } | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT to_json(member) AS member, to_json(staffing) AS staffing
+     FROM (${MEMBER_ACCESS_SQL}) AS member
+     LEFT JOIN (${STAFFING_SQL} AND sections.id = $4) AS staffing ON true`,
+    [organizationId, userId, date, sectionId],
+  );
 }
 
 export function findStudentWithLinks(

@@ -1,5 +1,7 @@
 import {
+  countDaysBetween,
   getSectionRights,
+  OFFLINE_REGISTER_DAY_COUNT,
   SCHOOL_ROLES,
   SCHOOL_STAFF_ROLES,
   type CalendarDate,
@@ -60,7 +62,9 @@ export function isSchoolAdmin(access: OrganizationAccess): boolean {
 }
 
 function toSectionRights(access: OrganizationAccess, staffing: StaffingRow): SectionRights {
-  const { coveredTeacherIds } = staffing;
+  // A delegation covers no date older than a register that a device can still take offline.
+  const isCoverable = countDaysBetween(staffing.date, access.today) <= OFFLINE_REGISTER_DAY_COUNT;
+  const coveredTeacherIds = isCoverable ? staffing.coveredTeacherIds : [];
   return getSectionRights(
     { userId: access.userId, isAdmin: isSchoolAdmin(access), coveredTeacherIds },
     staffing,
@@ -88,31 +92,35 @@ export async function listPermittedSectionIds(
 }
 
 /** 404 for another school's section; 403 without `right` in it. */
-export async function requireSectionRight(
-  database: Database,
+export function assertSectionRight(
   access: OrganizationAccess,
+  staffing: StaffingRow | undefined,
   right: SectionRight,
-  { sectionId, date = access.today }: SectionTarget,
-): Promise<SectionRights> {
-  const staffing = requireFound(
-    await findSectionStaffing(database, access, date, sectionId),
-    'section',
-  );
-  const rights = toSectionRights(access, staffing);
+): SectionRights {
+  const rights = toSectionRights(access, requireFound(staffing, 'section'));
   if (!rights[right]) {
     throw new ForbiddenError();
   }
   return rights;
 }
 
-/** For a subject's attendance and marks. 404 unless the subject is taught in the section. */
-export async function requireSubjectRight(
+export async function requireSectionRight(
   database: Database,
   access: OrganizationAccess,
-  right: 'read' | 'record',
-  { sectionId, subjectId, date = access.today }: SectionTarget & { subjectId: string },
+  right: SectionRight,
+  { sectionId, date = access.today }: SectionTarget,
 ): Promise<SectionRights> {
   const staffing = await findSectionStaffing(database, access, date, sectionId);
+  return assertSectionRight(access, staffing, right);
+}
+
+/** For a subject's attendance and marks. 404 unless the subject is taught in the section. */
+export function assertSubjectRight(
+  access: OrganizationAccess,
+  staffing: StaffingRow | undefined,
+  right: 'read' | 'record',
+  subjectId: string,
+): SectionRights {
   if (!staffing?.subjects.some(subject => subject.id === subjectId)) {
     throw new NotFoundError('subject in the section');
   }
@@ -122,6 +130,16 @@ export async function requireSubjectRight(
     throw new ForbiddenError();
   }
   return rights;
+}
+
+export async function requireSubjectRight(
+  database: Database,
+  access: OrganizationAccess,
+  right: 'read' | 'record',
+  { sectionId, subjectId, date = access.today }: SectionTarget & { subjectId: string },
+): Promise<SectionRights> {
+  const staffing = await findSectionStaffing(database, access, date, sectionId);
+  return assertSubjectRight(access, staffing, right, subjectId);
 }
 
 /**
