@@ -26,6 +26,11 @@ html {
   margin: auto;
 }
 
+/* As on a phone, each paragraph of a text takes the direction of its own first letter. */
+[dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
 /* The inner ring keeps the focus visible on the sky, which is close to --focus-color. */
 :focus-visible {
   outline: 2px solid var(--focus-color);

@@ -13,14 +13,15 @@ export const FLOATING_SHADOW = '0 6px 20px rgba(23, 20, 46, 0.12)';
 
 export type FontWeight = 'medium' | 'semibold' | 'bold' | 'extrabold';
 
+/** Arabic letters reach further above and below the line. A shorter line cuts off their dots. */
 export const TEXT_VARIANTS = {
-  display: { fontSize: 52, lineHeight: 58, weight: 'extrabold' },
-  title: { fontSize: 26, lineHeight: 32, weight: 'extrabold' },
-  subtitle: { fontSize: 20, lineHeight: 26, weight: 'bold' },
-  heading: { fontSize: 17, lineHeight: 24, weight: 'bold' },
-  body: { fontSize: 15, lineHeight: 21, weight: 'medium' },
-  caption: { fontSize: 13, lineHeight: 18, weight: 'medium' },
-  label: { fontSize: 12, lineHeight: 16, weight: 'bold' },
+  display: { fontSize: 52, lineHeight: 58, arabicLineHeight: 67, weight: 'extrabold' },
+  title: { fontSize: 26, lineHeight: 32, arabicLineHeight: 41, weight: 'extrabold' },
+  subtitle: { fontSize: 20, lineHeight: 26, arabicLineHeight: 32, weight: 'bold' },
+  heading: { fontSize: 17, lineHeight: 24, arabicLineHeight: 28, weight: 'bold' },
+  body: { fontSize: 15, lineHeight: 21, arabicLineHeight: 24, weight: 'medium' },
+  caption: { fontSize: 13, lineHeight: 18, arabicLineHeight: 21, weight: 'medium' },
+  label: { fontSize: 12, lineHeight: 16, arabicLineHeight: 19, weight: 'bold' },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

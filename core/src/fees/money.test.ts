@@ -16,6 +16,10 @@ describe('formatMoney', () => {
     expect(formatMoney(3050, 'SAR', 'ar')).toContain('30.50');
   });
 
+  it('omits the full stop after an Arabic symbol', () => {
+    expect(formatMoney(3000, 'SAR', 'ar')).toBe('\u200F30\u00A0ر.س\u200F');
+  });
+
   it('writes a currency without an Arabic symbol as in English', () => {
     expect(formatMoney(3050, 'GBP', 'ar')).toBe('£30.50');
   });

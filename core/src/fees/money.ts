@@ -30,6 +30,8 @@ function countDisplayedDecimals(amount: MinorUnits, currency: string): number {
 }
 
 const ARABIC_LETTER_PATTERN = /[\u0621-\u064A]/;
+/** Ends a symbol such as "ر.س.", and would double the full stop of a sentence. */
+const SYMBOL_FULL_STOP_PATTERN = /\.(?=\u200F?$)/;
 
 // Constructing an Intl.NumberFormat costs far more than using one.
 const numberFormatCache = new Map<string, Intl.NumberFormat>();
@@ -57,7 +59,7 @@ export function formatMoney(amount: MinorUnits, currency: string, language: Lang
   // Without an Arabic symbol, Intl writes "30 UK£", which right-to-left text reorders to "£UK 30".
   return language === 'ar' && !ARABIC_LETTER_PATTERN.test(text)
     ? formatInLanguage(amount, currency, 'en')
-    : text;
+    : text.replace(SYMBOL_FULL_STOP_PATTERN, '');
 }
 
 /** "30" or "30.50": the text that parseMoneyText reads back as `amount`. */

@@ -11,5 +11,7 @@ export function formatWeekday(
   style: 'weekday' | 'weekdayShort',
   language: Language,
 ): string {
-  return formatCalendarDate(addCalendarDays(REFERENCE_MONDAY, weekday - 1), style, language);
+  const name = formatCalendarDate(addCalendarDays(REFERENCE_MONDAY, weekday - 1), style, language);
+  // Arabic has no abbreviations, so its calendars drop the article.
+  return style === 'weekdayShort' ? name.replace(/^ال/, '') : name;
 }

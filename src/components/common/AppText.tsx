@@ -9,8 +9,6 @@ import {
 } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 
-/** Arabic letters reach further above and below the line. */
-const ARABIC_LINE_HEIGHT_FACTOR = 1.15;
 const MAX_FONT_SCALE = 2;
 /** At MAX_FONT_SCALE, one word of these variants would be wider than a phone's header. */
 const LARGE_VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -70,9 +68,9 @@ function createStyleSheet<Name extends string, Value>(
 /** Style sheets, because an inline style is processed again for every text that is rendered. */
 function createStyles({ colors, fonts, textAlignments, isRightToLeft }: AppTheme) {
   return {
-    variants: createStyleSheet(TEXT_VARIANTS, ({ fontSize, lineHeight }) => ({
+    variants: createStyleSheet(TEXT_VARIANTS, ({ fontSize, lineHeight, arabicLineHeight }) => ({
       fontSize,
-      lineHeight: isRightToLeft ? Math.round(lineHeight * ARABIC_LINE_HEIGHT_FACTOR) : lineHeight,
+      lineHeight: isRightToLeft ? arabicLineHeight : lineHeight,
     })),
     weights: createStyleSheet(fonts, fontFamily => ({ fontFamily })),
     colors: createStyleSheet(colors, color => ({ color })),

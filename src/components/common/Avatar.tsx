@@ -1,3 +1,4 @@
+import { getInitials } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { TONE_COLORS } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -8,23 +9,12 @@ import { StoredImage } from './StoredImage';
 
 const AVATAR_TONES = ['primary', 'info', 'success', 'warning'] as const;
 const ON_SKY_COLORS = { foreground: 'onSky', background: 'onSkyTint' } as const;
-/** Includes the Arabic article, with which most family names start. */
-const WORD_SEPARATOR_PATTERN = /\s+(?:ال)?/;
 
 interface AvatarProps {
   name: string;
   imageId?: string | null;
   size?: number;
   isOnSky?: boolean;
-}
-
-function getInitials(name: string): string {
-  const [firstInitial = '', ...otherInitials] = name
-    .trim()
-    .split(WORD_SEPARATOR_PATTERN)
-    .map(([initial]) => initial);
-  // U+200C keeps two Arabic initials from joining into a word.
-  return [firstInitial, ...otherInitials.slice(-1)].join('\u200C').toUpperCase();
 }
 
 export function Avatar({ name, imageId, size = 40, isOnSky = false }: AvatarProps): ReactNode {

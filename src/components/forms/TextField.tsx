@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
@@ -32,6 +33,11 @@ export function TextField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control: form.control, name });
   const [isFocused, setIsFocused] = useState(false);
 
+  function changeText(text: string): void {
+    // Groups of Arabic-Indic digits are displayed in reverse order.
+    field.onChange(inputProps.inputMode === 'tel' ? toLatinDigits(text) : text);
+  }
+
   function handleReturnKey(): void {
     if (Platform.OS === 'web' || inputProps.enterKeyHint === 'go') {
       form.submit();
@@ -52,7 +58,7 @@ export function TextField<Values extends FieldValues>({
           ref={field.ref}
           aria-label={label}
           value={field.value ?? ''}
-          onChangeText={field.onChange}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={inputProps.multiline ? undefined : handleReturnKey}

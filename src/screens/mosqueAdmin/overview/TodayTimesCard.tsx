@@ -88,7 +88,7 @@ export function TodayTimesCard({ mosque }: { mosque: OrganizationDetail }): Reac
 
 const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    sky: { minHeight: 128, paddingTop: 16, paddingHorizontal: 16, paddingBottom: 36 },
+    sky: { minHeight: 128, paddingTop: 16, paddingHorizontal: 16, paddingBottom: 44 },
     times: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
     prayer: { flexGrow: 1, paddingVertical: 8, paddingHorizontal: 4, borderRadius: RADII.tile },
     nextPrayer: { backgroundColor: colors.primaryTint },

@@ -1,15 +1,9 @@
+import { getGivenName } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
 import { useSelectedChild } from './useSelectedChild';
-
-/** "Abdul Rahman" and "عبد الله" are each one name. */
-const GIVEN_NAME_PATTERN = /^((abd(u[lrs]|el)?|عبد) )?\S+/i;
-
-function getGivenName(name: string): string {
-  return GIVEN_NAME_PATTERN.exec(name)?.[0] ?? name;
-}
 
 /** For a family screen's toolbar. Renders nothing unless there are several children. */
 export function ChildSwitcher({ organizationId }: { organizationId: string }): ReactNode {
