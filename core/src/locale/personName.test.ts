@@ -10,7 +10,7 @@ it.each([
 
 it.each([
   ['Aisha bint Karim mansour', 'AM'],
-  ['مريم الشمري', 'م\u00A0ش'],
+  ['مريم الشمري', 'م\u2009ش'],
 ])('reads the initials of %s as %s', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
 });

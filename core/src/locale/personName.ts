@@ -15,6 +15,6 @@ export function getInitials(name: string): string {
     .split(WORD_SEPARATOR_PATTERN)
     .map(([initial]) => initial);
   // Two adjacent Arabic letters read as a word.
-  const separator = detectTextDirection(name) === 'rtl' ? '\u00A0' : '';
+  const separator = detectTextDirection(name) === 'rtl' ? '\u2009' : '';
   return [firstInitial, ...otherInitials.slice(-1)].join(separator).toUpperCase();
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
+import { AppText, type AppTextProps } from '../../components/common/AppText';
 
 /** Leaves out the punctuation that follows an address in a sentence. */
 const WEB_ADDRESS_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'’”،؟])/;
@@ -19,11 +19,17 @@ function WebLink({ url }: { url: string }): ReactNode {
 }
 
 /** Plain text in which web addresses can be opened. */
-export function MessageBody({ text }: { text: string }): ReactNode {
+export function MessageBody({
+  text,
+  align,
+}: {
+  text: string;
+  align: AppTextProps['align'];
+}): ReactNode {
   // Splitting on a capturing pattern puts the matches at the odd indexes.
   const parts = text.split(WEB_ADDRESS_PATTERN);
   return (
-    <AppText selectable style={styles.body}>
+    <AppText selectable align={align} style={styles.body}>
       {parts.map((part, index) => (index % 2 === 1 ? <WebLink key={index} url={part} /> : part))}
     </AppText>
   );

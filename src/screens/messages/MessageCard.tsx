@@ -1,4 +1,4 @@
-import type { InboxMessage } from '@riwaq/core';
+import { detectTextDirection, getTextDirection, type InboxMessage } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -7,6 +7,7 @@ import { Divider } from '../../components/common/Divider';
 import { IconTile } from '../../components/common/IconTile';
 import { Column, Row } from '../../components/layout/Flex';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useLanguage } from '../../hooks/useLanguage';
 import { joinDetails } from '../../utils/joinDetails';
 import { MESSAGE_TYPE_TILES } from './messageAppearance';
 import { MessageBody } from './MessageBody';
@@ -21,6 +22,8 @@ interface MessageCardProps {
 export function MessageCard({ message, timeLabel, children }: MessageCardProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const layoutDirection = getTextDirection(useLanguage());
+  const align = detectTextDirection(message.body) === layoutDirection ? 'start' : 'end';
   return (
     <Card padding={isWide ? 24 : 16} gap={16}>
       <Row gap={12}>
@@ -34,10 +37,17 @@ export function MessageCard({ message, timeLabel, children }: MessageCardProps):
       </Row>
       <Divider />
       <Column gap={8}>
-        <AppText selectable role="heading" aria-level={2} variant="subtitle" weight="extrabold">
+        <AppText
+          selectable
+          role="heading"
+          aria-level={2}
+          variant="subtitle"
+          weight="extrabold"
+          align={align}
+        >
           {message.subject}
         </AppText>
-        <MessageBody text={message.body} />
+        <MessageBody text={message.body} align={align} />
       </Column>
       {children}
     </Card>

@@ -133,6 +133,21 @@ describe('reminders', () => {
     );
   });
 
+  it('is worded in Arabic on an Arabic device', async () => {
+    const app = createHomeMosqueApp();
+    app.services.locale.getLanguageTag = () => 'ar-SA';
+    await app.openPath('/notification-settings');
+
+    fireEvent.press(await screen.findByText('العصر'));
+    fireEvent.press(await screen.findByText('قبل الإقامة'));
+
+    await waitFor(() =>
+      expect(app.services.reminderScheduler.scheduledReminders[0].title).toBe(
+        'إقامة العصر الساعة 14:15',
+      ),
+    );
+  });
+
   it('can be set from the notification settings', async () => {
     await createHomeMosqueApp().openPath('/notification-settings');
 

@@ -1,4 +1,10 @@
-import type { EventInput, Language, MessageTexts } from '@riwaq/core';
+import {
+  formatArabic,
+  formatEnglish,
+  type EventInput,
+  type Language,
+  type MessageTexts,
+} from '@riwaq/core';
 
 export type EventChange = 'rescheduled' | 'cancelled';
 
@@ -18,13 +24,17 @@ export function createNewEventTexts(
 ): MessageTexts {
   return {
     en: {
-      subject: `New event: ${title}`,
-      body: joinParagraphs(isWeekly ? `Every week from ${time.en}` : time.en, venue, description),
+      subject: formatEnglish`New event: ${title}`,
+      body: joinParagraphs(
+        isWeekly ? formatEnglish`Every week from ${time.en}` : time.en,
+        venue,
+        description,
+      ),
     },
     ar: {
-      subject: `فعالية جديدة: ${title}`,
+      subject: formatArabic`فعالية جديدة: ${title}`,
       body: joinParagraphs(
-        isWeekly ? `كل أسبوع ابتداءً من ${time.ar}` : time.ar,
+        isWeekly ? formatArabic`كل أسبوع ابتداءً من ${time.ar}` : time.ar,
         venue,
         description,
       ),
@@ -35,16 +45,16 @@ export function createNewEventTexts(
 export const EVENT_CHANGE_TEXTS: Record<EventChange, (details: ChangeDetails) => MessageTexts> = {
   rescheduled: ({ title, time, isSeries }) => ({
     en: {
-      subject: `New time: ${title}`,
+      subject: formatEnglish`New time: ${title}`,
       body: joinParagraphs(
-        `The times of this event have changed. It starts on ${time.en}.`,
+        formatEnglish`The times of this event have changed. It starts on ${time.en}.`,
         isSeries && 'The weeks after it have changed in the same way.',
       ),
     },
     ar: {
-      subject: `موعد جديد: ${title}`,
+      subject: formatArabic`موعد جديد: ${title}`,
       body: joinParagraphs(
-        `تغيّر موعد هذه الفعالية. تبدأ يوم ${time.ar}.`,
+        formatArabic`تغيّر موعد هذه الفعالية. تبدأ يوم ${time.ar}.`,
         isSeries && 'وينطبق التغيير نفسه على الأسابيع التالية.',
       ),
     },
@@ -53,14 +63,14 @@ export const EVENT_CHANGE_TEXTS: Record<EventChange, (details: ChangeDetails) =>
     en: {
       subject: `Cancelled: ${title}`,
       body: joinParagraphs(
-        `This event will not take place on ${time.en}.`,
+        formatEnglish`This event will not take place on ${time.en}.`,
         isSeries && 'The weeks after it are cancelled too.',
       ),
     },
     ar: {
-      subject: `أُلغيت: ${title}`,
+      subject: formatArabic`أُلغيت: ${title}`,
       body: joinParagraphs(
-        `لن تُقام هذه الفعالية يوم ${time.ar}.`,
+        formatArabic`لن تُقام هذه الفعالية يوم ${time.ar}.`,
         isSeries && 'وقد أُلغيت الأسابيع التالية أيضًا.',
       ),
     },

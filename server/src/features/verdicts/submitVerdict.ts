@@ -15,12 +15,12 @@ function createReviewMessage(organizationId: string, studentName: string): Schoo
       },
       ar: {
         subject: 'رأي خريج بانتظار المراجعة',
-        body: formatArabic`وصل رأي من ${studentName} عن الدراسة في المدرسة. يظهر على صفحتكم العامة بعد موافقتكم عليه.`,
+        body: formatArabic`وصل رأي من ${studentName} عن الدراسة في المدرسة. يظهر على صفحتك العامة بعد موافقتك عليه.`,
       },
     },
     pushTexts: {
       en: { subject: 'A verdict to review', body: 'A graduate has written about your school.' },
-      ar: { subject: 'رأي خريج بانتظار المراجعة', body: 'كتب أحد الخريجين رأيه في مدرستكم.' },
+      ar: { subject: 'رأي خريج بانتظار المراجعة', body: 'كتب أحد الخريجين رأيه في مدرستك.' },
     },
     linkPath: `/portal/${organizationId}/verdicts`,
   };

@@ -25,7 +25,14 @@ export function MonthCalendar({ date, renderDay }: MonthCalendarProps): ReactNod
   return (
     <Grid columnCount={7} gap={4}>
       {ISO_WEEKDAYS.map(weekday => (
-        <AppText key={weekday} variant="label" color="secondary" align="center" numberOfLines={1}>
+        <AppText
+          key={weekday}
+          variant="label"
+          color="secondary"
+          align="center"
+          numberOfLines={1}
+          weight="medium"
+        >
           {formatWeekday(weekday, 'weekdayShort', language)}
         </AppText>
       ))}
