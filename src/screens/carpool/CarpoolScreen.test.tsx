@@ -9,6 +9,7 @@ import {
 } from '../../../dev/standIn/communityFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
+import { pressText } from '../../../dev/testing/app/formActions';
 
 const USER_ID = buildUser().id;
 
@@ -76,6 +77,23 @@ it('shows an offline acceptance as waiting and not as accepted', async () => {
 
   await screen.findByText(/Nothing is agreed until/);
   expect(screen.getByText('Awaiting answer')).toBeOnTheScreen();
+});
+
+it('gives the reason why a listing saved offline was refused', async () => {
+  const { server, services } = await openListing({ ownerId: USER_ID });
+  server.addRoute('PUT', CARPOOL_PATHS.listing, () => {
+    const issues = [{ path: 'departureTime', messageKey: 'carpoolDepartureInPast' }];
+    throw new StandInError(400, 'VALIDATION_FAILED', { issues });
+  });
+  await pressText('Edit');
+  act(() => services.connectivity.setConnected(false));
+  await pressText('Save');
+  await screen.findByText(/Kept on this device/);
+  act(() => services.connectivity.setConnected(true));
+
+  await pressText('View');
+
+  expect(await screen.findByText('That time has already passed.')).toBeOnTheScreen();
 });
 
 it('withdraws a reply after a confirmation', async () => {

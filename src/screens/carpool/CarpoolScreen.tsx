@@ -11,8 +11,8 @@ import { LIST_PANE_WIDTH, SplitView } from '../../components/layout/SplitView';
 import { usePagingProps } from '../../components/lists/PagedList';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { EmptyState } from '../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../components/states/SplitViewPlaceholder';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useListCarpoolsInfiniteQuery } from '../../services/carpoolApi';
@@ -104,7 +104,7 @@ export function CarpoolScreen({ route }: RouteScreenProps<'Carpool'>): ReactNode
         </Column>
       }
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
         {() =>
           selectedListing ? (
             <SplitView

@@ -10,6 +10,7 @@ import { SkyBackground } from '../../components/artwork/SkyBackground';
 import { AppText } from '../../components/common/AppText';
 import { Column } from '../../components/layout/Flex';
 import { RADII } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -24,6 +25,7 @@ export function EventBanner({
   event: CommunityEvent;
   isLarge?: boolean;
 }): ReactNode {
+  const { colors } = useAppTheme();
   const { formatInstant } = useFormatters();
   const period = getSkyPeriod(
     createCalculatedTimetable(event, SKY_CALCULATION),
@@ -31,7 +33,10 @@ export function EventBanner({
   );
 
   return (
-    <Column gap={4} style={[styles.banner, isLarge && styles.largeBanner]}>
+    <Column
+      gap={4}
+      style={[styles.banner, isLarge && styles.largeBanner, { borderColor: colors.border }]}
+    >
       <SkyBackground period={period} maxSkylineScale={isLarge ? 1.3 : 0.62} />
       <AppText variant={isLarge ? 'body' : 'caption'} weight="bold" color="onSky">
         {joinDetails(formatInstant(event.startsAt, event.timeZone), event.organizationName)}
@@ -50,7 +55,13 @@ export function EventBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: 20, paddingBottom: 104, borderRadius: RADII.sheet, overflow: 'hidden' },
+  banner: {
+    padding: 20,
+    paddingBottom: 104,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
   largeBanner: { minHeight: 260, padding: 32, paddingEnd: 320 },
   largeTitle: { fontSize: 36, lineHeight: 46 },
 });

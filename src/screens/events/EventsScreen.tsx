@@ -10,6 +10,7 @@ import { LIST_PANE_WIDTH } from '../../components/layout/SplitView';
 import { usePagingProps } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../components/states/SplitViewPlaceholder';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { useListBookmarkedEventsQuery } from '../../services/eventsApi';
@@ -52,7 +53,7 @@ function TodayEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
     />
   );
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
       {() => <EventBrowser {...pagingProps} header={header} emptyState={emptyState} />}
     </QueryView>
   );
@@ -70,7 +71,7 @@ function BookmarkedEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactN
     />
   );
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
       {events => (
         <EventBrowser
           items={events.filter(event => event.isBookmarked)}

@@ -10,6 +10,7 @@ import { ChangeLocationSheet } from '../../components/location/ChangeLocationShe
 import { LocationPrompt } from '../../components/location/LocationPrompt';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../components/states/SplitViewPlaceholder';
 import { usePosition } from '../../hooks/usePosition';
 import type { UserPosition } from '../../store/locationSlice';
 import { EventBrowser } from './EventBrowser';
@@ -62,7 +63,7 @@ function NearbyEventList({ position }: { position: UserPosition }): ReactNode {
           onChange={setRadiusKm}
         />
       </Row>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
         {() => <EventBrowser {...pagingProps} emptyState={emptyState} />}
       </QueryView>
       {isChangingLocation && (

@@ -21,11 +21,13 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
   const { navigateTo } = useAppNavigation();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [selectedId, setSelectedId] = useState<string>();
+  const [hoveredId, setHoveredId] = useState<string>();
   const [detent, setDetent] = useState<SheetDetent>('half');
   const [searchCenter, setSearchCenter] = useState<UserPosition | null>(null);
   const center = searchCenter ?? position;
   const { query, results, totalCount } = useFinderResults(center, filters);
   const selectedResult = results.find(result => result.id === selectedId);
+  const hoveredResult = results.find(result => result.id === hoveredId);
 
   function changeFilters(changes: Partial<FinderFilters>): void {
     setFilters({ ...filters, ...changes });
@@ -55,6 +57,7 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
         query={query}
         results={results}
         selectedResult={selectedResult}
+        onHoverChange={setHoveredId}
       />
     ),
     renderMap: insets => (
@@ -63,7 +66,7 @@ function Finder({ position }: { position: UserPosition }): ReactNode {
         radiusKm={filters.radiusKm}
         insets={insets}
         results={results}
-        selectedResult={selectedResult ?? results[0]}
+        selectedResult={hoveredResult ?? selectedResult ?? results[0]}
         onMarkerPress={selectOrOpenResult}
       />
     ),

@@ -17,6 +17,7 @@ interface ResultListProps extends FinderFilterProps {
   results: FinderResult[];
   /** Moves to the top of the list. */
   selectedResult: FinderResult | undefined;
+  onHoverChange: (organizationId: string | undefined) => void;
 }
 
 function ResultsPlaceholder(): ReactNode {
@@ -40,6 +41,7 @@ export function ResultList({
   query,
   results,
   selectedResult,
+  onHoverChange,
   ...filterProps
 }: ResultListProps): ReactNode {
   const pagingProps = usePagingProps(query);
@@ -72,7 +74,13 @@ export function ResultList({
       appearance="plain"
       items={selectedResult ? [selectedResult, ...otherResults] : results}
       getKey={result => result.id}
-      renderItem={result => <ResultRow result={result} isSelected={result === selectedResult} />}
+      renderItem={result => (
+        <ResultRow
+          result={result}
+          isSelected={result === selectedResult}
+          onHoverChange={onHoverChange}
+        />
+      )}
       footer={pagingProps.footer ?? footer}
       emptyState={null}
     />

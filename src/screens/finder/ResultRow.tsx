@@ -57,9 +57,11 @@ function FollowLabel({ organizationId }: { organizationId: string }): ReactNode 
 export const ResultRow = memo(function ResultRow({
   result,
   isSelected,
+  onHoverChange,
 }: {
   result: FinderResult;
   isSelected: boolean;
+  onHoverChange: (organizationId: string | undefined) => void;
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -71,7 +73,12 @@ export const ResultRow = memo(function ResultRow({
       : [address];
 
   return (
-    <Row gap={4} style={[styles.row, isSelected && styles.selected]}>
+    <Row
+      gap={4}
+      onPointerEnter={() => onHoverChange(id)}
+      onPointerLeave={() => onHoverChange(undefined)}
+      style={[styles.row, isSelected && styles.selected]}
+    >
       <AnimatedPressable
         to={{ screen: 'MosqueDetail', params: { organizationId: id } }}
         pressedScale={0.98}

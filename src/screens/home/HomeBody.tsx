@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { EntranceTransition } from '../../components/animations/EntranceTransition';
 import { Column, Row } from '../../components/layout/Flex';
 import { SyncBanner } from '../../components/states/SyncBanner';
@@ -25,9 +26,9 @@ export function HomeBody({ children }: { children: ReactNode }): ReactNode {
       <SyncBanner />
       <VerifyEmailNotice />
       {isWide ? (
-        <Row gap={20} align="flex-start">
-          <Column isExpanded>{children}</Column>
-          <Column isExpanded gap={8}>
+        <Row isWrapping gap={20} align="flex-start">
+          <Column style={styles.wideColumn}>{children}</Column>
+          <Column gap={8} style={styles.wideColumn}>
             {!homeMosque && <HomeShortcuts />}
             <CommunitySections />
           </Column>
@@ -42,3 +43,7 @@ export function HomeBody({ children }: { children: ReactNode }): ReactNode {
     </EntranceTransition>
   );
 }
+
+const styles = StyleSheet.create({
+  wideColumn: { flexGrow: 1, flexBasis: 340 },
+});

@@ -8,6 +8,7 @@ import { SkyBackground } from '../../components/artwork/SkyBackground';
 import { CurrentUserAvatar } from '../../components/common/CurrentUserAvatar';
 import { Column, Row } from '../../components/layout/Flex';
 import { MIN_TOUCH_SIZE, RADII, WIDE_GUTTER } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsWide } from '../../hooks/useIsWide';
 
@@ -19,6 +20,7 @@ interface HomeHeroProps {
 
 export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isCompact = useIsCompact();
@@ -28,7 +30,7 @@ export function HomeHero({ skyPeriod, heading, children }: HomeHeroProps): React
       gap={isWide ? 12 : 20}
       style={
         isWide
-          ? [styles.wideHero, { marginTop: insets.top + 28 }]
+          ? [styles.wideHero, { marginTop: insets.top + 28, borderColor: colors.border }]
           : [styles.hero, isCompact && styles.compactHero, { paddingTop: insets.top + 20 }]
       }
     >
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingBottom: 100,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
     overflow: 'hidden',
   },
   accountLink: { borderRadius: RADII.pill },

@@ -17,7 +17,9 @@ import {
 import { useIsWide } from '../../hooks/useIsWide';
 import { useUpcomingSchedule } from '../../hooks/usePrayerSchedule';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
+import { baseApi } from '../../services/baseApi';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
+import { useAppDispatch } from '../../store/storeHooks';
 import { FastingTimes } from './FastingTimes';
 import { HomeBody } from './HomeBody';
 import { HomeHero } from './HomeHero';
@@ -93,10 +95,16 @@ function WelcomeHome(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const followsQuery = useGetFollowedOrganizationsQuery();
   const sources = useTimetableSources();
   const [selectedValue, setSelectedValue] = useState<string | null>();
   const source = sources.find(({ value }) => value === selectedValue) ?? sources[0];
+
+  function refreshSections(): unknown {
+    dispatch(baseApi.util.invalidateTags(['Event', 'Inbox']));
+    return followsQuery.refetch();
+  }
 
   if (!followsQuery.currentData) {
     const placeholder = (
@@ -116,7 +124,7 @@ export function HomeScreen(): ReactNode {
   }
   return (
     <ScreenFrame title={t('home.title')} hasDarkHeader>
-      <ScrollArea onRefresh={followsQuery.refetch}>
+      <ScrollArea onRefresh={refreshSections}>
         {source ? <PrayerHome source={source} onSelect={setSelectedValue} /> : <WelcomeHome />}
       </ScrollArea>
     </ScreenFrame>

@@ -64,12 +64,19 @@ export function TodayPrayersCard({ source, schedule }: TodayPrayersProps): React
   const { t } = useTranslation();
   const { day, today } = schedule;
   return (
-    <Card padding={20} style={styles.card}>
-      <Row gap={12} isWrapping style={styles.cardHeader}>
+    <Card padding={20} style={{ paddingBottom: 4 }}>
+      <Row isWrapping>
         <AppText role="heading" aria-level={2} variant="heading" style={styles.growing}>
           {day.date > today ? t('home.tomorrowsPrayers') : t('home.todaysPrayers')}
         </AppText>
         <PrayerSourceLabel source={day.source} />
+      </Row>
+      <PrayerDayTable schedule={schedule} hasReminderButtons={source.isReminderSource} />
+      <DaySessionRows timetable={source.timetable} day={day} />
+      <Row gap={16} style={styles.cardFooter}>
+        <Column isExpanded>
+          <TimetableFootnote timetable={source.timetable} days={[day]} />
+        </Column>
         <TextButton label={t('home.allTimes')} to={{ screen: 'PrayerTimes' }} />
         {source.value !== null && (
           <TextButton
@@ -78,9 +85,6 @@ export function TodayPrayersCard({ source, schedule }: TodayPrayersProps): React
           />
         )}
       </Row>
-      <PrayerDayTable schedule={schedule} hasReminderButtons={source.isReminderSource} />
-      <DaySessionRows timetable={source.timetable} day={day} />
-      <TimetableFootnote timetable={source.timetable} days={[day]} />
     </Card>
   );
 }
@@ -88,7 +92,6 @@ export function TodayPrayersCard({ source, schedule }: TodayPrayersProps): React
 const styles = StyleSheet.create({
   strip: { marginTop: -30, marginHorizontal: GUTTER, padding: 6, boxShadow: FLOATING_SHADOW },
   stripFooter: { paddingHorizontal: 8, paddingTop: 2, paddingBottom: 4 },
-  card: { paddingTop: 8 },
-  cardHeader: { rowGap: 0 },
+  cardFooter: { marginTop: -8 },
   growing: { flexGrow: 1 },
 });

@@ -120,7 +120,12 @@ function createStyles({ colors }: AppTheme) {
     page: { gap: 0 },
     widePage: { gap: 20, paddingHorizontal: WIDE_GUTTER },
     hero: { paddingBottom: RADII.sheet },
-    wideHero: { borderRadius: RADII.sheet, overflow: 'hidden' },
+    wideHero: {
+      borderRadius: RADII.sheet,
+      borderWidth: 1,
+      borderColor: colors.border,
+      overflow: 'hidden',
+    },
     sky: { paddingHorizontal: GUTTER },
     wideSky: { minHeight: 220, padding: 24, paddingBottom: 80 },
     // The end padding keeps the text clear of the sun and the minarets.

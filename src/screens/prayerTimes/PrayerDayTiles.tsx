@@ -39,7 +39,13 @@ function PrayerTile({
         <AppText weight="bold" color={color} style={styles.name}>
           {t(`prayer.names.${name}`)}
         </AppText>
-        <TimeText variant="title" color={color} time={adhan?.time} isEstimated={isEstimated} />
+        <TimeText
+          isDayPeriodHidden
+          variant="title"
+          color={color}
+          time={adhan?.time}
+          isEstimated={isEstimated}
+        />
         {iqamah && (
           <AppText weight="semibold" color={color} align="center">
             {t(name === 'jumuah' ? 'home.startTime' : 'home.iqamahTime', {

@@ -6,11 +6,18 @@ import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useConfirm } from '../../hooks/useOverlays';
-import { describeError } from '../../i18n/describeError';
+import { describeError, describeFieldIssue } from '../../i18n/describeError';
 import { useGoBack } from '../../navigation/useAppNavigation';
+import type { ApiError } from '../../services/apiError';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 import { discardWrite, replayWrites, retryWrite } from '../../store/writeQueue/submitWrite';
 import type { QueuedWrite } from '../../store/writeQueue/writeQueueSlice';
+
+/** The form that would have shown a field's issue has closed, so the issue is the reason. */
+function describeRefusal(error: ApiError): string {
+  const issue = error.details.issues?.[0];
+  return issue ? describeFieldIssue(issue) : describeError(error);
+}
 
 function UnsentChangeRow({ write }: { write: QueuedWrite }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +40,7 @@ function UnsentChangeRow({ write }: { write: QueuedWrite }): ReactNode {
   return (
     <ListRow
       title={write.label}
-      subtitle={write.error ? describeError(write.error) : t('sync.waiting')}
+      subtitle={write.error ? describeRefusal(write.error) : t('sync.waiting')}
       icon={write.error ? 'sync-alert' : 'cloud-upload-outline'}
       tone={write.error ? 'danger' : 'warning'}
       actions={
