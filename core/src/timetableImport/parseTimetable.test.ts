@@ -180,6 +180,20 @@ describe('dates', () => {
     ]);
   });
 
+  it('reads a newest-first table across New Year', () => {
+    expect(listDates(parseDateCells('Date', ['2 Jan', '1 Jan', '31 Dec'], { year: 2027 }))).toEqual(
+      ['2027-12-31', '2028-01-01', '2028-01-02'],
+    );
+  });
+
+  it('reads newest-first day numbers across the end of a month', () => {
+    expect(listDates(parseDateCells('Day', ['2', '1', '31'], { year: 2027, month: 3 }))).toEqual([
+      '2027-03-31',
+      '2027-04-01',
+      '2027-04-02',
+    ]);
+  });
+
   it('counts Ramadan days from the start date', () => {
     expect(listDates(parseDateCells('Ramadan', ['1', '2'], { startDate: '2027-02-08' }))).toEqual([
       '2027-02-08',

@@ -65,9 +65,19 @@ function readStatedDate(
   return { day, month, year: year ?? findYear(monthCell) };
 }
 
+function hasDescendingDays(dates: StatedDate[]): boolean {
+  const countSteps = (step: number): number =>
+    dates.filter((date, index) => dates[index + 1]?.day === date.day + step).length;
+  return countSteps(-1) > countSteps(1);
+}
+
+function reverseBlocks(blocks: TimesTable['blocks']): TimesTable['blocks'] {
+  return blocks.map(block => ({ ...block, rows: [...block.rows].reverse() })).reverse();
+}
+
 /** A block's heading states the month and year of its first row. */
 function listStatedDates(
-  { blocks }: TimesTable,
+  blocks: TimesTable['blocks'],
   mapping: TimetableMapping,
   order: DateOrder,
 ): StatedDate[] {
@@ -132,7 +142,11 @@ export function readRowDates(
     dateOrder: givenAnswers.dateOrder ?? suggestion.order,
     year: givenAnswers.year ?? table.titles.map(findYear).find(Boolean) ?? defaultYear,
   };
-  const statedDates = listStatedDates(table, mapping, answers.dateOrder);
+  const isNewestFirst = hasDescendingDays(
+    listStatedDates(table.blocks, mapping, answers.dateOrder),
+  );
+  const oldestFirstBlocks = isNewestFirst ? reverseBlocks(table.blocks) : table.blocks;
+  const statedDates = listStatedDates(oldestFirstBlocks, mapping, answers.dateOrder);
   const statedYear = statedDates.find(date => date.year)?.year;
   const statedMonth = mapping.includes('date')
     ? (statedDates.find(date => date.month)?.month ?? 1)
@@ -145,10 +159,10 @@ export function readRowDates(
   };
   const year = statedYear ?? answers.year;
   const month = statedMonth ?? answers.month;
-  return {
-    questions: (['dateOrder', 'month', 'year'] as const).filter(question => isAsked[question]),
-    answers,
-    dates:
-      year === undefined || month === undefined ? null : completeDates(statedDates, year, month),
-  };
+  const questions = (['dateOrder', 'month', 'year'] as const).filter(question => isAsked[question]);
+  if (year === undefined || month === undefined) {
+    return { questions, answers, dates: null };
+  }
+  const dates = completeDates(statedDates, year, month);
+  return { questions, answers, dates: isNewestFirst ? dates.reverse() : dates };
 }
