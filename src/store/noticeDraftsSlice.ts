@@ -1,6 +1,5 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { buildPath, MESSAGE_PATHS, type NoticeInput } from '@riwaq/core';
-import { sessionExpired, sessionStarted, signedOut } from './sessionSlice';
 import { writeSaved } from './writeQueue/writeQueueSlice';
 
 export interface NoticeDraft {
@@ -33,14 +32,12 @@ export const noticeDraftsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      .addCase(writeSaved, (state, { payload: { write } }) => {
-        const sentDraft = state.drafts.find(draft => getNoticePath(draft) === write.path);
-        if (sentDraft) {
-          state.drafts = omitDraft(state.drafts, sentDraft.organizationId);
-        }
-      })
-      .addMatcher(isAnyOf(signedOut, sessionExpired, sessionStarted), () => initialState),
+    builder.addCase(writeSaved, (state, { payload: { write } }) => {
+      const sentDraft = state.drafts.find(draft => getNoticePath(draft) === write.path);
+      if (sentDraft) {
+        state.drafts = omitDraft(state.drafts, sentDraft.organizationId);
+      }
+    }),
 });
 
 export const { noticeDraftChanged, noticeDraftDiscarded } = noticeDraftsSlice.actions;

@@ -8,7 +8,7 @@ import { locationSlice } from './locationSlice';
 import { quranSlice } from './quranSlice';
 import { noticeDraftsSlice } from './noticeDraftsSlice';
 import { remindersSlice } from './remindersSlice';
-import { sessionSlice } from './sessionSlice';
+import { getLastUserId, sessionSlice, sessionStarted, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { tasbihSlice } from './tasbihSlice';
 import { timetableDraftsSlice } from './timetableDraftsSlice';
@@ -40,7 +40,23 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 export const storedStateLoaded = createAction<Partial<RootState>>('storedStateLoaded');
 
+const EMPTY_DRAFTS: Partial<RootState> = {
+  noticeDrafts: noticeDraftsSlice.getInitialState(),
+  timetableDrafts: timetableDraftsSlice.getInitialState(),
+};
+
+/** False when a session expires, and when the same user signs in again. */
+function isUserChange({ session }: RootState, action: UnknownAction): boolean {
+  return (
+    signedOut.match(action) ||
+    (sessionStarted.match(action) && action.payload !== getLastUserId(session))
+  );
+}
+
 export function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
   const nextState = combinedReducer(state, action);
+  if (state && isUserChange(state, action)) {
+    return { ...nextState, ...EMPTY_DRAFTS };
+  }
   return storedStateLoaded.match(action) ? { ...nextState, ...action.payload } : nextState;
 }

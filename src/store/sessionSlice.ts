@@ -7,6 +7,8 @@ interface SessionState {
   userId: string | null;
   hasChosenGuest: boolean;
   hasExpired: boolean;
+  /** The user whose drafts are kept after their session expired. */
+  expiredUserId: string | null;
   /** True from sign-out until the server has revoked the refresh token. */
   isRevocationPending: boolean;
   selectedMembership: MembershipKey | null;
@@ -16,9 +18,14 @@ const initialState: SessionState = {
   userId: null,
   hasChosenGuest: false,
   hasExpired: false,
+  expiredUserId: null,
   isRevocationPending: false,
   selectedMembership: null,
 };
+
+export function getLastUserId(session: SessionState): string | null {
+  return session.userId ?? session.expiredUserId;
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -28,7 +35,11 @@ export const sessionSlice = createSlice({
       ...initialState,
       userId,
     }),
-    sessionExpired: () => ({ ...initialState, hasExpired: true }),
+    sessionExpired: state => ({
+      ...initialState,
+      hasExpired: true,
+      expiredUserId: getLastUserId(state),
+    }),
     signedOut: () => ({ ...initialState, isRevocationPending: true }),
     sessionRevoked(state) {
       state.isRevocationPending = false;

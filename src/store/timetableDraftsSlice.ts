@@ -1,6 +1,5 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CalendarDate, DraftDay } from '@riwaq/core';
-import { sessionExpired, sessionStarted, signedOut } from './sessionSlice';
 
 /** The entries of a TimetableDraft. */
 type DraftEntries = [CalendarDate, DraftDay][];
@@ -21,8 +20,6 @@ export const timetableDraftsSlice = createSlice({
       state.entriesByOrganizationId[payload.organizationId] = payload.entries;
     },
   },
-  extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired, sessionStarted), () => initialState),
 });
 
 export const { timetableDraftChanged } = timetableDraftsSlice.actions;
