@@ -18,9 +18,12 @@ export function readDelimitedText(text: string): string[][] {
   if (text.includes('\0')) {
     throw new SpreadsheetError('SPREADSHEET_UNREADABLE');
   }
-  // Papa Parse expects one kind of line ending, and guesses the delimiter best without blank lines.
+  // Papa Parse expects one kind of line ending, and a title line would mislead its guess.
   const lines = text.replace(/\r\n?/g, '\n');
-  const { delimiter } = Papa.parse(lines, {
+  const delimitedLines = lines
+    .split('\n')
+    .filter(line => DELIMITERS.some(delimiter => line.includes(delimiter)));
+  const { delimiter } = Papa.parse(delimitedLines.join('\n'), {
     delimitersToGuess: DELIMITERS,
     skipEmptyLines: 'greedy',
     preview: 1,

@@ -21,6 +21,10 @@ it.each([
   ]);
 });
 
+it('finds the delimiter of two columns below a title', async () => {
+  expect(await readCells('Students\na;b\n1;2')).toEqual([['Students'], ['a', 'b'], ['1', '2']]);
+});
+
 it('keeps row numbers across blank rows', async () => {
   const { sheets } = await readSpreadsheetFile(Buffer.from('a,b\n\n1,2'), 'file');
 
