@@ -31,6 +31,11 @@ html {
   unicode-bidi: plaintext;
 }
 
+/* A right-aligned date would touch the browser's calendar icon. */
+[dir='rtl'] input[type='date']::-webkit-calendar-picker-indicator {
+  margin-left: 8px;
+}
+
 /* The inner ring keeps the focus visible on the sky, which is close to --focus-color. */
 :focus-visible {
   outline: 2px solid var(--focus-color);

@@ -1,8 +1,10 @@
 import {
   addCalendarDays,
+  formatWeekday,
   getDateParts,
   getEarlierDate,
   getLaterDate,
+  getWeekday,
   getWeekRange,
   listDates,
   type CalendarDate,
@@ -77,7 +79,7 @@ export function WeekStepper({
 /** Chooses one date, a week at a time. */
 export function WeekPicker({ today, hasClasses, ...stepperProps }: WeekPickerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, language } = useFormatters();
   const styles = useStyles(createStyles);
   const { date: selectedDate, minDate, maxDate, onChange } = stepperProps;
 
@@ -107,7 +109,7 @@ export function WeekPicker({ today, hasClasses, ...stepperProps }: WeekPickerPro
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
         >
-          {formatDate(date, 'weekdayShort')}
+          {formatWeekday(getWeekday(date), 'weekdayShort', language)}
         </AppText>
         <AppText
           isNumeric
