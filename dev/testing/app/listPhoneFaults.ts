@@ -1,3 +1,5 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+
 export const MODAL_TEST_ID = 'modal';
 
 /** A host component, as `screen.toJSON()` describes it. */
@@ -25,6 +27,21 @@ function isDismissingKeyboardOnTap({ type, props }: HostNode): boolean {
   return type === 'RCTScrollView' && props.keyboardShouldPersistTaps !== 'handled';
 }
 
+function getStyle(node: HostNode | string): ViewStyle {
+  return typeof node === 'string' ? {} : (StyleSheet.flatten(node.props.style as ViewStyle) ?? {});
+}
+
+/** Yoga gives a row's only flexible child a flexBasis of 0, if it can both grow and shrink. */
+function isWrapIgnored(node: HostNode): boolean {
+  if (getStyle(node).flexWrap !== 'wrap') {
+    return false;
+  }
+  const [flexibleStyle, ...otherFlexibleStyles] = (node.children ?? [])
+    .map(getStyle)
+    .filter(({ flex, flexGrow, flexShrink }) => flex || flexGrow || flexShrink);
+  return Boolean(flexibleStyle?.flexGrow && flexibleStyle.flexShrink) && otherFlexibleStyles.length === 0;
+}
+
 function findFault(node: HostNode | string, ancestors: HostNode[]): string | undefined {
   if (typeof node === 'string') {
     return ancestors.at(-1)?.type === 'Text' ? undefined : 'Text outside <Text>';
@@ -37,6 +54,9 @@ function findFault(node: HostNode | string, ancestors: HostNode[]): string | und
   }
   if (node.type === 'TextInput' && ancestors.some(isDismissingKeyboardOnTap)) {
     return 'An input in a scroll view whose first tap only closes the keyboard';
+  }
+  if (isWrapIgnored(node)) {
+    return 'A flexWrap that a phone ignores, where <Row isWrapping> is needed';
   }
   return undefined;
 }
