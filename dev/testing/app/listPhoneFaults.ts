@@ -39,7 +39,9 @@ function isWrapIgnored(node: HostNode): boolean {
   const [flexibleStyle, ...otherFlexibleStyles] = (node.children ?? [])
     .map(getStyle)
     .filter(({ flex, flexGrow, flexShrink }) => flex || flexGrow || flexShrink);
-  return Boolean(flexibleStyle?.flexGrow && flexibleStyle.flexShrink) && otherFlexibleStyles.length === 0;
+  return (
+    Boolean(flexibleStyle?.flexGrow && flexibleStyle.flexShrink) && otherFlexibleStyles.length === 0
+  );
 }
 
 function findFault(node: HostNode | string, ancestors: HostNode[]): string | undefined {

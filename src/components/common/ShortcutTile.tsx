@@ -24,7 +24,7 @@ export function ShortcutTile({
   const content = (
     <>
       <IconTile icon={icon} tone={tone} size={hasCard ? 40 : 52} />
-      <AppText variant="label" align="center">
+      <AppText variant="label" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </>

@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
+/** Keeps a word such as "Assignments" whole in a tile of half a phone's width. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StatisticTileProps extends PressAction {
   value: string;
   label: string;
@@ -28,10 +31,10 @@ export function StatisticTile({
       <Row gap={12}>
         {!isCompact && <IconTile icon={icon} tone={tone} />}
         <Column isExpanded gap={0}>
-          <AppText variant="subtitle" weight="extrabold">
+          <AppText variant="subtitle" weight="extrabold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {value}
           </AppText>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </AppText>
         </Column>

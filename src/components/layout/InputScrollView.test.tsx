@@ -27,3 +27,11 @@ it('does not scroll for an input that is still in view', () => {
 it('shows the top of an input that is taller than the view', () => {
   expect(openKeyboard({ top: 500, height: 400 })).toHaveBeenCalledWith({ y: 464 });
 });
+
+it('scrolls again when an error lengthens the form', () => {
+  const scrollTo = openKeyboard({ top: 500, height: 46 });
+
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'contentSizeChange');
+
+  expect(scrollTo).toHaveBeenCalledTimes(2);
+});

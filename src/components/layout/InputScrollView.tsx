@@ -18,24 +18,33 @@ interface InputScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScr
   onOffsetChange?: (offset: number) => void;
 }
 
-/** A ScrollView that keeps its focused input in view when the keyboard makes it shorter. */
+/** A ScrollView that keeps its focused input in view when the keyboard opens or an error appears. */
 export function InputScrollView({ onOffsetChange, ...props }: InputScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const offsetRef = useRef(0);
+  const heightRef = useRef(Infinity);
 
-  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function revealFocusedInput(): void {
     const input = TextInput.State.currentlyFocusedInput();
     if (!input || !contentRef.current) {
       return;
     }
     // The callback runs only for an input inside this view.
     input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = Math.min(top + height + INPUT_MARGIN - layout.height, top - INPUT_MARGIN);
+      const minOffset = Math.min(
+        top + height + INPUT_MARGIN - heightRef.current,
+        top - INPUT_MARGIN,
+      );
       if (offsetRef.current < minOffset) {
         scrollViewRef.current?.scrollTo({ y: minOffset });
       }
     });
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    heightRef.current = layout.height;
+    revealFocusedInput();
   }
 
   return (
@@ -51,7 +60,8 @@ export function InputScrollView({ onOffsetChange, ...props }: InputScrollViewPro
       // A browser reveals the focused input by itself.
       {...(Platform.OS !== 'web' && {
         innerViewRef: contentRef as RefObject<View>,
-        onLayout: revealFocusedInput,
+        onLayout: handleLayout,
+        onContentSizeChange: revealFocusedInput,
       })}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
     />

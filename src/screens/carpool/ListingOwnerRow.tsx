@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
-import { Column, Row } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
+import { TextBlock } from '../../components/layout/TextBlock';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 interface ListingOwnerRowProps {
@@ -18,15 +19,14 @@ export function ListingOwnerRow({ listing, children }: ListingOwnerRowProps): Re
   return (
     <Row>
       <Avatar name={listing.ownerName} size={36} />
-      <Column isExpanded gap={0}>
+      <TextBlock trailing={children}>
         <AppText variant="caption" weight="bold">
           {isOwner ? t('carpool.you') : listing.ownerName}
         </AppText>
         <AppText variant="caption" color="secondary">
           {t(`carpool.${listing.direction}.ownerRole`)}
         </AppText>
-      </Column>
-      {children}
+      </TextBlock>
     </Row>
   );
 }

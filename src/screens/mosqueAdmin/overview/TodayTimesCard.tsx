@@ -70,7 +70,7 @@ export function TodayTimesCard({ mosque }: { mosque: OrganizationDetail }): Reac
         </AppText>
       </Column>
       <Column gap={8} style={styles.times}>
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping>
           <PrayerSourceLabel source={day.source} />
           <TextButton
             label={t('profile.overview.editTimes')}

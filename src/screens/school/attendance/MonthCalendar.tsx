@@ -31,6 +31,7 @@ export function MonthCalendar({ date, renderDay }: MonthCalendarProps): ReactNod
           color="secondary"
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           weight="medium"
         >
           {formatWeekday(weekday, 'weekdayShort', language)}

@@ -1,6 +1,6 @@
 import { ATTENDANCE_STATUSES, type AttendanceEntry } from '@riwaq/core';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Avatar } from '../../../../components/common/Avatar';
 import { Row } from '../../../../components/layout/Flex';
@@ -43,5 +43,5 @@ export const EditableSheetRow = memo(function EditableSheetRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 9, paddingStart: 14, paddingEnd: 10 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * PixelRatio.getFontScale() },
 });

@@ -77,7 +77,7 @@ export function MistakeCounter({ marking }: Pick<MarkingProps, 'marking'>): Reac
         <AppText isNumeric variant="title">
           {mistakeCount}
         </AppText>
-        <AppText variant="caption" color="secondary" align="center">
+        <AppText variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
           {t('lessons.marking.mistakes', { count: mistakeCount })}
         </AppText>
       </Column>

@@ -3,6 +3,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Icon } from '../../../../components/common/Icon';
 import { Row } from '../../../../components/layout/Flex';
+import { TextBlock } from '../../../../components/layout/TextBlock';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useListStudentRecognitionsQuery } from '../../../../services/recognitionsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
@@ -22,12 +23,17 @@ export function LatestRecognitionBanner(studentKey: StudentKey): ReactNode {
     >
       <Row gap={12}>
         <Icon name="trophy-outline" size={24} color="warning" />
-        <AppText weight="bold" color="warning" style={{ flexGrow: 1, flexShrink: 1 }}>
-          {recognition.title}
-        </AppText>
-        <AppText variant="caption" color="warning" style={{ flexShrink: 1 }}>
-          {recognition.period}
-        </AppText>
+        <TextBlock
+          trailing={
+            <AppText variant="caption" color="warning" style={{ flexShrink: 1 }}>
+              {recognition.period}
+            </AppText>
+          }
+        >
+          <AppText weight="bold" color="warning">
+            {recognition.title}
+          </AppText>
+        </TextBlock>
       </Row>
     </Card>
   );
