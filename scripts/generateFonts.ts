@@ -1,9 +1,11 @@
-// Copies the fonts from their npm packages and writes their WOFF2 subsets for the web.
+// Copies the fonts from their npm packages and converts them to WOFF2 for the web.
 // Usage: npm run generate:fonts -- [Material Design icon names to add]
+import { convert } from 'fontverter';
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 
 const GLYPH_MAP_PATH = 'src/assets/iconGlyphs.json';
+const WEB_FONT_DIRECTORY = 'web/public/fonts';
 const ICON_PACKAGE_DIRECTORY = 'node_modules/@react-native-vector-icons/material-design-icons';
 
 const TEXT_FONTS = [
@@ -20,30 +22,8 @@ const TEXT_FONTS = [
   { packageName: 'amiri-quran', family: 'AmiriQuran', styles: ['400Regular'] },
 ];
 
-// Latin, Arabic, Latin Extended Additional, punctuation and symbols, ornate parentheses.
-const TEXT_CODE_POINT_RANGES = [
-  [0x20, 0x36f],
-  [0x600, 0x8ff],
-  [0x1e00, 0x1eff],
-  [0x2000, 0x22ff],
-  [0xfd3e, 0xfd3f],
-] as const;
-
-async function writeWebFont(
-  sourcePath: string,
-  fontName: string,
-  codePoints: number[],
-): Promise<void> {
-  const subset = await subsetFont(await readFile(sourcePath), String.fromCodePoint(...codePoints), {
-    targetFormat: 'woff2',
-  });
-  await writeFile(`web/public/fonts/${fontName}.woff2`, subset);
-}
-
+/** Text fonts are not subset: under IBM Plex's licence, a modified font must be renamed. */
 async function generateTextFonts(): Promise<void> {
-  const codePoints = TEXT_CODE_POINT_RANGES.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, index) => first + index),
-  );
   for (const { packageName, family, styles } of TEXT_FONTS) {
     const packageDirectory = `node_modules/@expo-google-fonts/${packageName}`;
     await copyFile(`${packageDirectory}/LICENSE_FONT`, `src/assets/fonts/${family}-LICENSE.txt`);
@@ -51,7 +31,8 @@ async function generateTextFonts(): Promise<void> {
       const sourcePath = `${packageDirectory}/${style}/${family}_${style}.ttf`;
       const fontName = `${family}-${style.replace(/^\d+/, '')}`;
       await copyFile(sourcePath, `src/assets/fonts/${fontName}.ttf`);
-      await writeWebFont(sourcePath, fontName, codePoints);
+      const webFont = await convert(await readFile(sourcePath), 'woff2');
+      await writeFile(`${WEB_FONT_DIRECTORY}/${fontName}.woff2`, webFont);
     }
   }
 }
@@ -73,11 +54,12 @@ async function generateIconFont(addedNames: string[]): Promise<void> {
     Object.entries(allGlyphs).filter(([name]) => names.includes(name)),
   );
   await writeFile(GLYPH_MAP_PATH, `${JSON.stringify(glyphs, null, 2)}\n`);
-  await writeWebFont(
-    `${ICON_PACKAGE_DIRECTORY}/fonts/MaterialDesignIcons.ttf`,
-    'MaterialDesignIcons',
-    Object.values(glyphs),
+  const subset = await subsetFont(
+    await readFile(`${ICON_PACKAGE_DIRECTORY}/fonts/MaterialDesignIcons.ttf`),
+    String.fromCodePoint(...Object.values(glyphs)),
+    { targetFormat: 'woff2' },
   );
+  await writeFile(`${WEB_FONT_DIRECTORY}/MaterialDesignIcons.woff2`, subset);
 }
 
 Promise.all([generateTextFonts(), generateIconFont(process.argv.slice(2))]);
