@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGetReviewCountsQuery } from '../../services/operatorApi';
@@ -8,7 +9,6 @@ import { ListingTable } from './ListingTable';
 import { OPERATOR_VIEWS, OperatorTabs, type OperatorView } from './OperatorTabs';
 import { ReportedPostQueue } from './ReportedPostQueue';
 import { RequestQueue } from './RequestQueue';
-import { useQueuePolling } from './useQueuePolling';
 
 function renderView(view: OperatorView): ReactNode {
   switch (view) {
@@ -25,7 +25,7 @@ function renderView(view: OperatorView): ReactNode {
 export function OperatorScreen({ route }: RouteScreenProps<'Operator' | 'Portal'>): ReactNode {
   const { t } = useTranslation();
   const { setParams } = useAppNavigation();
-  const { data: counts } = useGetReviewCountsQuery(undefined, useQueuePolling());
+  const { data: counts } = useGetReviewCountsQuery(undefined, useFocusedPolling());
   const view = OPERATOR_VIEWS.find(name => name === route.params?.view) ?? 'registration';
 
   return (

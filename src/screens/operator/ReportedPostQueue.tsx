@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/lists/PagedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useListReportedPostsInfiniteQuery } from '../../services/moderationApi';
 import { ReportedPostCard } from './ReportedPostCard';
-import { useQueuePolling } from './useQueuePolling';
 
 export function ReportedPostQueue(): ReactNode {
   const { t } = useTranslation();
-  const query = useListReportedPostsInfiniteQuery(undefined, useQueuePolling());
+  const query = useListReportedPostsInfiniteQuery(undefined, useFocusedPolling());
   return (
     <PagedList
       query={query}

@@ -11,19 +11,19 @@ import { SplitView } from '../../components/layout/SplitView';
 import { PagedList } from '../../components/lists/PagedList';
 import { Sheet } from '../../components/overlays/Sheet';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useListPendingListingRequestsInfiniteQuery } from '../../services/operatorApi';
 import { joinDetails } from '../../utils/joinDetails';
 import { DecisionButtons } from './DecisionButtons';
 import { RequestDetails } from './RequestDetails';
-import { useQueuePolling } from './useQueuePolling';
 
 export function RequestQueue({ kind }: { kind: ListingRequestKind }): ReactNode {
   const { t } = useTranslation();
   const { formatElapsedTime } = useFormatters();
   const isWide = useIsWide();
-  const query = useListPendingListingRequestsInfiniteQuery(kind, useQueuePolling());
+  const query = useListPendingListingRequestsInfiniteQuery(kind, useFocusedPolling());
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const requests = query.currentData?.pages.flatMap(page => page.items) ?? [];

@@ -1,17 +1,19 @@
 import { EXAM_PATHS } from '@riwaq/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   addExamRoutes,
   EXAM_FIXTURE,
   SECTION_MARKS_FIXTURE,
 } from '../../../../dev/standIn/lessonFixtures';
 import { SCHOOL_FIXTURE_IDS, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
+import { StandInError } from '../../../../dev/standIn/standInServer';
 import {
   createSchoolTestApp,
   SCHOOL_PORTAL_PATH,
 } from '../../../../dev/testing/app/createSchoolTestApp';
+import { pressText } from '../../../../dev/testing/app/formActions';
 
-const { aisha, bilal } = STUDENT_FIXTURES;
+const { aisha, bilal, yusuf } = STUDENT_FIXTURES;
 const { sectionId, subjectId } = SCHOOL_FIXTURE_IDS;
 const EXAM_PATH = `exams/${EXAM_FIXTURE.id}`;
 const ENTRY_PATH = `${EXAM_PATH}/sections/${sectionId}/subjects/${subjectId}`;
@@ -65,6 +67,56 @@ describe('marks entry', () => {
     await enterMark(aisha, '');
 
     expect(await submitMarks(server)).toEqual([{ studentId: aisha.id, score: null }]);
+  });
+
+  describe('when a colleague enters marks', () => {
+    /** The teacher types 3 for Yusuf. The refetch then has 7 for every student. */
+    async function refetchDuringEdit() {
+      const { server, services, openPath } = createSchoolTestApp('teacher');
+      addExamRoutes(server);
+      await openPath(`${SCHOOL_PORTAL_PATH}/${ENTRY_PATH}`);
+      await enterMark(yusuf, '3');
+      server.addRoute('GET', EXAM_PATHS.sectionMarks, () => ({
+        ...SECTION_MARKS_FIXTURE,
+        students: [aisha, bilal, yusuf].map(student => ({
+          ...student,
+          scoresBySubjectId: { [subjectId]: 7 },
+        })),
+      }));
+      act(() => services.connectivity.setConnected(false));
+      act(() => services.connectivity.setConnected(true));
+      await screen.findAllByDisplayValue('7');
+      return server;
+    }
+
+    it('shows them in the unedited rows', async () => {
+      await refetchDuringEdit();
+
+      expect(screen.getAllByLabelText(/^Mark for/).map(input => input.props.value)).toEqual([
+        '7',
+        '7',
+        '3',
+      ]);
+    });
+
+    it('does not send them back', async () => {
+      const server = await refetchDuringEdit();
+
+      expect(await submitMarks(server)).toEqual([{ studentId: yusuf.id, score: 3 }]);
+    });
+  });
+
+  it('keeps a typed mark after a refused save', async () => {
+    const server = await openPortalPage('teacher', ENTRY_PATH);
+    server.addRoute('PUT', EXAM_PATHS.subjectMarks, () => {
+      throw new StandInError(403, 'FORBIDDEN');
+    });
+    await enterMark(bilal, '5');
+
+    await pressText('Save marks');
+
+    await screen.findByText('This is not allowed for your role.');
+    expect(screen.getByLabelText('Mark for Bilal Osman')).toHaveDisplayValue('5');
   });
 
   it('has no inputs for a class teacher who may only read', async () => {

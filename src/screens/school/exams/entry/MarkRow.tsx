@@ -10,7 +10,7 @@ import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { BareTextInput } from '../../../../components/forms/BareTextInput';
 import { InputFrame } from '../../../../components/forms/InputFrame';
 import { Row } from '../../../../components/layout/Flex';
-import { parseDecimal } from '../../../../utils/parseDecimal';
+import { useDecimalText } from '../../../../hooks/useDecimalText';
 import { GradeLabel } from '../GradeLabel';
 import { isScoreInRange, type MarksFormProps } from './useEnteredScores';
 
@@ -38,14 +38,11 @@ export function MarkRow({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: student.id });
   const score = field.value;
-  const [text, setText] = useState(String(score ?? ''));
-  const [isFocused, setIsFocused] = useState(false);
-
-  function changeText(nextText: string): void {
-    setText(nextText);
-    field.onChange(parseDecimal(nextText));
+  const [text, changeText] = useDecimalText(score ?? null, nextScore => {
+    field.onChange(nextScore);
     form.trigger(student.id);
-  }
+  });
+  const [isFocused, setIsFocused] = useState(false);
 
   function renderStatus(): ReactNode {
     if (fieldState.error) {

@@ -6,7 +6,7 @@ import {
   type ScoresByStudentId,
   type SectionMarks,
 } from '@riwaq/core';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Notice } from '../../../../components/common/Notice';
@@ -47,6 +47,21 @@ export function MarksEntryForm({ paperKey, marks, subject }: MarksEntryFormProps
   const inputs = useRef<(TextInput | null)[]>([]);
   const firstBlankStudent = students.find(student => !(subjectId in student.scoresBySubjectId));
   const scoreProps = { form, grades, maxMarks: exam.maxMarks };
+  const { getFieldState, getValues, resetField } = form;
+  const { isSubmitting } = form.formState;
+
+  // Unedited rows follow the stored marks. During a save, `students` holds optimistic values.
+  useEffect(() => {
+    if (isSubmitting) {
+      return;
+    }
+    for (const { id, scoresBySubjectId } of students) {
+      const storedScore = scoresBySubjectId[subjectId] ?? null;
+      if (!getFieldState(id).isDirty && getValues(id) !== storedScore) {
+        resetField(id, { defaultValue: storedScore });
+      }
+    }
+  }, [students, subjectId, isSubmitting, getFieldState, getValues, resetField]);
 
   /** Sends only what was edited here, so a colleague's marks for other students are kept. */
   function saveChangedMarks(scores: ScoresByStudentId): Promise<unknown> {

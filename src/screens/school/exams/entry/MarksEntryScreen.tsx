@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { QueryView } from '../../../../components/states/QueryView';
+import { useFocusedPolling } from '../../../../hooks/useFocusedPolling';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetSectionMarksQuery } from '../../../../services/examsApi';
 import { NoCandidatesState } from '../NoCandidatesState';
@@ -12,7 +13,7 @@ export function MarksEntryScreen({ route }: RouteScreenProps<'MarksEntry'>): Rea
   const { t } = useTranslation();
   const { organizationId, examId, sectionId, subjectId } = route.params;
   const sectionKey = { organizationId, examId, sectionId };
-  const query = useGetSectionMarksQuery(sectionKey);
+  const query = useGetSectionMarksQuery(sectionKey, useFocusedPolling());
   const marks = query.currentData;
   const subject = marks?.subjects.find(candidate => candidate.subjectId === subjectId);
 
