@@ -69,6 +69,7 @@ const SCHOOL_DASHBOARD: SchoolDashboard = {
   library: { lentCount: 9, loanedCount: 14, overdueCount: 2 },
   applications: { submittedCount: 5, oldestDate: '2027-01-03' },
   pendingVerdictCount: 1,
+  unscheduledTermId: null,
 };
 
 const EMPTY_DASHBOARD: SchoolDashboard = {
@@ -82,6 +83,7 @@ const EMPTY_DASHBOARD: SchoolDashboard = {
   library: { lentCount: 0, loanedCount: 0, overdueCount: 0 },
   applications: { submittedCount: 0, oldestDate: null },
   pendingVerdictCount: 0,
+  unscheduledTermId: null,
 };
 
 const ACTIVITIES: StudentActivity[] = [

@@ -3,6 +3,7 @@ import {
   SCHOOL_PATHS,
   STUDENT_PATHS,
   studentListQuerySchema,
+  type Enrolment,
   type LinkedStudent,
   type Page,
   type SchoolSection,
@@ -85,6 +86,29 @@ export const STUDENT_FIXTURES = {
   bilal: buildStudent('Bilal Osman'),
   yusuf: buildStudent('Yusuf Mansour'),
 };
+
+/** Enrolled since 1 September 2026, unless `enrolment` says otherwise. */
+export function buildLinkedStudent(
+  student: StudentSummary,
+  role: LinkedStudent['role'],
+  enrolment: Partial<Enrolment> = {},
+): LinkedStudent {
+  const { className, sectionName } = student;
+  return {
+    ...student,
+    role,
+    enrolments: [
+      {
+        className,
+        sectionName,
+        joinedOn: '2026-09-01',
+        leftOn: null,
+        leaveReason: null,
+        ...enrolment,
+      },
+    ],
+  };
+}
 
 export interface SchoolFixtures {
   school: SchoolStructure;

@@ -2,6 +2,7 @@ import {
   countDaysBetween,
   formatCalendarDate,
   formatHijriDate,
+  formatRecordDate,
   formatWallClockTime,
   getZonedDate,
   getZonedTime,
@@ -16,6 +17,7 @@ import {
   type Language,
   type TimeFormat,
   type WallClockTime,
+  type YearlessDateStyle,
 } from '@riwaq/core';
 import { t } from 'i18next';
 import { useMemo } from 'react';
@@ -29,6 +31,8 @@ export interface Formatters {
   /** 19:30 or 7:30 pm */
   formatTime(time: WallClockTime): string;
   formatDate(date: CalendarDate, style?: DateStyle): string;
+  /** 7 January, or 7 January 2026 for a date that is more than half a year away. */
+  formatRecordDate(date: CalendarDate, style?: YearlessDateStyle): string;
   formatHijriDate(date: CalendarDate, offsetDays: number): string;
   /** Yesterday, Today, Tomorrow, or the date in `style`. */
   formatRelativeDate(date: CalendarDate, today: CalendarDate, style?: DateStyle): string;
@@ -70,6 +74,8 @@ function createFormatters(language: Language, timeFormat: TimeFormat, clock: Clo
       return language === 'ar' && timeFormat === '12h' ? isolateText(text) : text;
     },
     formatDate: (date, style = 'dayMonth') => formatCalendarDate(date, style, language),
+    formatRecordDate: (date, style = 'dayMonth') =>
+      formatRecordDate(date, getZonedDate(clock.getNow(), 'UTC'), style, language),
     formatHijriDate: (date, offsetDays) => formatHijriDate(date, offsetDays, language),
     formatRelativeDate(date, today, style = 'weekdayShortDayMonth') {
       const key = RELATIVE_DATE_KEYS[countDaysBetween(today, date) + 1];

@@ -67,6 +67,6 @@ export function copySchedule(key: ScheduleKey, sourceTerm: Term): WriteThunk<Sch
     path: buildPath(SCHEDULE_PATHS.scheduleCopy, key),
     body: { sourceTermId: sourceTerm.id },
     label: t('schedule.copy.writeLabel', { name: sourceTerm.name }),
-    invalidatedTags: ['Schedule'],
+    invalidatedTags: ['Schedule', 'School'],
   });
 }

@@ -62,6 +62,6 @@ export function removeSchoolRecord(
     method: 'DELETE',
     path: buildPath(SCHOOL_PATHS[kind], key),
     label: t('school.writes.remove', { name }),
-    invalidatedTags: ['School'],
+    invalidatedTags: ['School', 'Student'],
   });
 }

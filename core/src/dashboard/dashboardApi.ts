@@ -90,6 +90,8 @@ export interface OfficeStatistics {
   library: { lentCount: number; loanedCount: number; overdueCount: number };
   applications: { submittedCount: number; oldestDate: CalendarDate | null };
   pendingVerdictCount: number;
+  /** A current or imminent term that has no timetable, although the term before it has one. */
+  unscheduledTermId: string | null;
 }
 
 export type SchoolDashboard = AcademicDashboard & OfficeStatistics;

@@ -1,5 +1,6 @@
 import { formatCalendarDate } from '../locale/formatDates';
 import type { Language } from '../locale/language';
+import { formatTermName } from '../school/schoolRules';
 import type { BillingPeriodName, FeeCharge } from './feeApi';
 import type { MinorUnits } from './money';
 
@@ -23,13 +24,13 @@ export function groupCharges(
   };
 }
 
-/** "January 2027" or "Spring term" */
+/** "January 2027" or "Spring term 2027" */
 export function formatBillingPeriod(
   { frequency, periodStart, termName }: BillingPeriodName,
   language: Language,
 ): string {
   return frequency === 'termly' || frequency === 'yearly'
-    ? termName
+    ? formatTermName({ name: termName, startDate: periodStart })
     : formatCalendarDate(periodStart, 'monthYear', language);
 }
 

@@ -4,6 +4,7 @@ import {
   formatHijriDate,
   formatShortDateRange,
   formatWallClockTime,
+  formatRecordDate,
 } from './formatDates';
 import { toLatinNumerals } from './toLatinDigits';
 
@@ -38,4 +39,12 @@ it.each([
   ['2027-01-07', '7 Jan'],
 ])('formats the range from 7 January to %s as "%s"', (endDate, expectedText) => {
   expect(formatShortDateRange({ startDate: '2027-01-07', endDate }, 'en')).toBe(expectedText);
+});
+
+it.each([
+  ['2026-12-05', '5 December'],
+  ['2026-01-05', '5 January 2026'],
+  ['2027-12-05', '5 December 2027'],
+])('on 7 January 2027, formats the record date %s as %s', (date, expectedText) => {
+  expect(formatRecordDate(date, '2027-01-07', 'dayMonth', 'en')).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '../time/calendarDate';
+import { countDaysBetween, type CalendarDate, type DateRange } from '../time/calendarDate';
 import { toHijriDate } from '../time/hijriDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { INTL_LOCALES, type Language } from './language';
@@ -21,6 +21,8 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   /** 7 Jan */
   dayMonthShort: { day: 'numeric', month: 'short' },
+  /** 7 Jan 2027 */
+  dayMonthShortYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 7 January */
   dayMonth: { day: 'numeric', month: 'long' },
   /** 7 January 2027 */
@@ -32,6 +34,10 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
+
+export type YearlessDateStyle = 'dayMonth' | 'dayMonthShort';
+
+const HALF_YEAR_DAY_COUNT = 183;
 
 const HIJRI_MONTH_NAMES: Record<Language, string[]> = {
   en: [
@@ -89,6 +95,17 @@ export function formatCalendarDate(
     dateFormatCache.set(cacheKey, dateFormat);
   }
   return toLatinNumerals(dateFormat.format(new Date(date)));
+}
+
+/** Adds the year to a date that is more than half a year from `today`. */
+export function formatRecordDate(
+  date: CalendarDate,
+  today: CalendarDate,
+  style: YearlessDateStyle,
+  language: Language,
+): string {
+  const isDistant = Math.abs(countDaysBetween(today, date)) > HALF_YEAR_DAY_COUNT;
+  return formatCalendarDate(date, isDistant ? `${style}Year` : style, language);
 }
 
 /** "7 Jan – 29 Jan", or one date for a range of one day. */

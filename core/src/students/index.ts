@@ -1,6 +1,7 @@
 export * from './applicationApi';
 export * from './applicationSchemas';
 export * from './calculateAge';
+export * from './isEnrolledDuring';
 export * from './parseRoster';
 export * from './planRosterImport';
 export * from './rosterColumns';

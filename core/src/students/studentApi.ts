@@ -39,6 +39,8 @@ export interface StudentSummary extends RosterStudent, SectionName {
 export interface LinkedStudent extends StudentSummary {
   /** `parent` for the caller's child and `student` for the caller's own record. */
   role: FamilyRole;
+  /** Oldest first. */
+  enrolments: Enrolment[];
 }
 
 export interface StudentFilter {

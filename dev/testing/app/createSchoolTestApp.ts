@@ -5,6 +5,7 @@ import { buildMembership, buildUser } from '../../standIn/accountFixtures';
 import { buildTeachingSchool } from '../../standIn/attendanceFixtures';
 import {
   addSchoolRoutes,
+  buildLinkedStudent,
   buildSchool,
   STUDENT_FIXTURES,
   type SchoolFixtures,
@@ -21,9 +22,9 @@ const LOGINS_BY_ROLE = {
 };
 
 const LINKED_STUDENTS: LinkedStudent[] = [
-  { ...STUDENT_FIXTURES.aisha, role: 'parent' },
-  { ...STUDENT_FIXTURES.yusuf, role: 'parent' },
-  { ...STUDENT_FIXTURES.aisha, role: 'student' },
+  buildLinkedStudent(STUDENT_FIXTURES.aisha, 'parent'),
+  buildLinkedStudent(STUDENT_FIXTURES.yusuf, 'parent'),
+  buildLinkedStudent(STUDENT_FIXTURES.aisha, 'student'),
 ];
 
 /** Signed in with `role` in the fixture school. A parent has Aisha and Yusuf; a student is Aisha. */

@@ -78,6 +78,15 @@ it('counts a move as neither joining nor leaving', async () => {
   });
 });
 
+it('does not count a student as joined before their first day', async () => {
+  const school = await createSchool(server);
+  await createStudent(server, school, { joinedOn: '2027-01-08' });
+
+  const { students } = await getDashboard(school, 'general');
+
+  expect(students).toMatchObject({ activeCount: 2, joinedCount: 1 });
+});
+
 describe('attendance', () => {
   const getSheetPath = (school: TestSchool) =>
     `${school.path}/sections/${school.sectionId}/attendance/2027-01-07`;

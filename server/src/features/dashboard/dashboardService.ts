@@ -2,6 +2,7 @@ import {
   countMarksByGrade,
   getComparisonRange,
   getDashboardRange,
+  getEarlierDate,
   getTrendInterval,
   type AcademicDashboard,
   type DashboardPeriod,
@@ -38,7 +39,7 @@ async function getAcademicDashboard(
 ): Promise<AcademicDashboard> {
   const filter = { organizationId, scope, ...getDashboardRange(period, today) };
   const [students, attendance, assignments, exams] = await Promise.all([
-    getStudentStatistics(pool, filter),
+    getStudentStatistics(pool, { ...filter, endDate: getEarlierDate(filter.endDate, today) }),
     getAttendanceStatistics(
       pool,
       filter,

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { insertRows } from '../../../../dev/seed/insertRows';
 import { getDashboard } from '../../../../dev/testing/server/getDashboard';
 import {
@@ -117,4 +117,29 @@ it('counts pending verdicts', async () => {
   ]);
 
   expect((await getDashboard(school)).pendingVerdictCount).toBe(1);
+});
+
+describe('a term without a timetable', () => {
+  const AUTUMN_TERM = { name: 'Autumn term', start_date: '2026-09-07', end_date: '2026-12-18' };
+
+  it('is reported when the previous term had one', async () => {
+    const school = await createSchool(server);
+    await createSchoolRow(server, school, 'schedule_slots', {
+      term_id: await createSchoolRow(server, school, 'terms', AUTUMN_TERM),
+      section_id: school.sectionId,
+      subject_id: school.subjectId,
+      weekday: 4,
+      start_time: '17:00',
+      end_time: '18:00',
+    });
+
+    expect((await getDashboard(school)).unscheduledTermId).toBe(school.termId);
+  });
+
+  it('is not reported in a school that keeps no timetable', async () => {
+    const school = await createSchool(server);
+    await createSchoolRow(server, school, 'terms', AUTUMN_TERM);
+
+    expect((await getDashboard(school)).unscheduledTermId).toBeNull();
+  });
 });

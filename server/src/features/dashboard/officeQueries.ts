@@ -1,4 +1,4 @@
-import type { DateRange, OfficeStatistics } from '@riwaq/core';
+import { TERM_PLANNING_DAY_COUNT, type DateRange, type OfficeStatistics } from '@riwaq/core';
 import { queryRow, type Database } from '../../database/queries';
 import type { OrganizationAccess } from '../../http/authorization';
 
@@ -33,7 +33,16 @@ export function getOfficeStatistics(
         ) FROM applications WHERE organization_id = $1 AND status = 'submitted'
        ) AS applications,
        (SELECT count(*) FROM verdicts WHERE organization_id = $1 AND status = 'pending'
-       ) AS "pendingVerdictCount"`,
+       ) AS "pendingVerdictCount",
+       (SELECT id FROM (
+          SELECT *, lag(id) OVER (ORDER BY start_date) AS previous_id
+          FROM terms WHERE organization_id = $1
+        ) AS terms
+        WHERE $2 BETWEEN start_date - ${TERM_PLANNING_DAY_COUNT} AND end_date
+          AND EXISTS (SELECT FROM schedule_slots WHERE term_id = previous_id)
+          AND NOT EXISTS (SELECT FROM schedule_slots WHERE term_id = terms.id)
+        ORDER BY start_date LIMIT 1
+       ) AS "unscheduledTermId"`,
     [organizationId, today, startDate, endDate, timeZone],
   );
 }

@@ -16,16 +16,26 @@ import {
 } from '../../database/queries';
 import type { UpsertResult } from '../school/setupQueries';
 
+/** Omits the fees of removed classes, whose charges remain. */
 export function listFees(database: Database, organizationId: string): Promise<Fee[]> {
   return queryRows(
     database,
     `SELECT fees.id, class_id AS "classId", classes.name AS "className", fees.name, amount,
             frequency, due_day AS "dueDay", bills_from AS "billsFrom", stopped_on AS "stoppedOn"
      FROM fees JOIN classes ON classes.id = class_id
-     WHERE fees.organization_id = $1
+     WHERE fees.organization_id = $1 AND NOT classes.is_archived
      ORDER BY classes.name, class_id, stopped_on NULLS FIRST, fees.name`,
     [organizationId],
   );
+}
+
+export async function hasFees(database: Database, organizationId: string): Promise<boolean> {
+  const { exists } = await queryRow<{ exists: boolean }>(
+    database,
+    'SELECT EXISTS (SELECT FROM fees WHERE organization_id = $1)',
+    [organizationId],
+  );
+  return exists;
 }
 
 /** A replay leaves the stored fee unchanged. */

@@ -13,7 +13,9 @@ import {
   type TestSchool,
 } from '../../../../dev/testing/server/schoolBuilders';
 import { setUpTestServer } from '../../../../dev/testing/server/testServer';
+import { InvalidFieldError } from '../../http/httpErrors';
 import { generateCharges } from './billingService';
+import { assertCurrencyAllowed } from './feeService';
 
 const server = setUpTestServer();
 let school: TestSchool;
@@ -142,5 +144,32 @@ describe('changing a fee', () => {
     const response = await school.admin.delete(`${school.path}/fees/${feeId}`);
 
     expect(response.body.error.code).toBe('FEE_HAS_PAYMENTS');
+  });
+});
+
+describe('after its class is removed', () => {
+  beforeEach(async () => {
+    await createFee(school);
+    await school.admin
+      .put(`${school.path}/student-departure`, {
+        status: 'alumni',
+        studentIds: [school.studentId],
+      })
+      .expect(204);
+    await school.admin.delete(`${school.path}/classes/${school.classId}`).expect(204);
+  });
+
+  it('a fee is no longer listed', async () => {
+    expect((await school.admin.get(`${school.path}/fees`)).body).toEqual([]);
+  });
+
+  it('a fee’s issued charges are still owed', async () => {
+    expect(await listDueDates(school)).toEqual(['2027-01-15']);
+  });
+
+  it('a fee still fixes the currency', async () => {
+    await expect(assertCurrencyAllowed(server.pool, school.organizationId, 'EUR')).rejects.toThrow(
+      InvalidFieldError,
+    );
   });
 });

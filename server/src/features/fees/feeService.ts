@@ -10,7 +10,7 @@ import type { Database } from '../../database/queries';
 import { ConflictError, InvalidFieldError } from '../../http/httpErrors';
 import { getSchoolSettings } from '../school/structureQueries';
 import { getBillingInputs, type BillingScope } from './billingQueries';
-import { deleteFee, listFees } from './feeQueries';
+import { deleteFee, hasFees } from './feeQueries';
 
 /** The charges that creating the fee would issue, counted by period. */
 export async function previewFee(
@@ -53,7 +53,7 @@ export async function assertCurrencyAllowed(
   currency: string,
 ): Promise<void> {
   const settings = await getSchoolSettings(database, organizationId);
-  if (currency !== settings.currency && (await listFees(database, organizationId)).length > 0) {
+  if (currency !== settings.currency && (await hasFees(database, organizationId))) {
     throw new InvalidFieldError('currency', 'currencyInUse');
   }
 }

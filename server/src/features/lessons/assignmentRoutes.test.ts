@@ -48,6 +48,15 @@ async function getSummary(): Promise<StudentLessonSummary> {
     .body;
 }
 
+it('lists assignments from the latest due date', async () => {
+  await createAssignment(server, school, { due_date: '2027-01-09' });
+  await createAssignment(server, school, { due_date: '2027-01-05' });
+
+  const { body } = await school.classTeacher.get(`${school.path}/assignments`);
+
+  expect(body.items.map(item => item.dueDate)).toEqual(['2027-01-09', '2027-01-07', '2027-01-05']);
+});
+
 describe('saving an assignment', () => {
   it.each([
     { ayahFrom: 1, ayahTo: 31, issue: { messageKey: 'tooLarge', limit: 30 } },

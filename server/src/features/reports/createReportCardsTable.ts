@@ -1,5 +1,6 @@
 import {
   formatSectionName,
+  formatTermName,
   type Language,
   type ReportFigure,
   type ReportTable,
@@ -39,7 +40,7 @@ export function createReportCardsTable(
   return {
     title: texts.reportCards,
     sectionTitle: formatSectionName(section),
-    period: term.name,
+    period: formatTermName(term),
     figures: listReportCardFigures(cards, language),
     columns: [
       createTextColumn(texts.student),

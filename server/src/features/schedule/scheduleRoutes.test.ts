@@ -190,6 +190,65 @@ describe('slots', () => {
   });
 });
 
+describe('changing a subject’s teacher', () => {
+  /** Gives the subject to the class teacher, and returns the teacher of each of the term's slots. */
+  async function reassignSubject(school, termId = school.termId) {
+    const { admin, path, classId, subjectId, classTeacher } = school;
+    const subject = {
+      classId,
+      name: 'Tajwid',
+      teacherId: classTeacher.id,
+      syllabus: '',
+      author: '',
+    };
+    await admin.put(`${path}/subjects/${subjectId}`, subject).expect(204);
+    const { body } = await admin.get(`${path}/terms/${termId}/schedule`);
+    return body.slots.map(slot => slot.teacherId);
+  }
+
+  it('gives the new teacher the previous teacher’s lessons', async () => {
+    const school = await createSchool(server);
+    await saveSlot(school);
+
+    expect(await reassignSubject(school)).toEqual([school.classTeacher.id]);
+  });
+
+  it('keeps the teacher in an earlier term', async () => {
+    const school = await createSchool(server);
+    const termId = await createSchoolRow(server, school, 'terms', {
+      name: 'Autumn term',
+      start_date: '2026-09-07',
+      end_date: '2026-12-18',
+    });
+    await saveSlot(school, { termId });
+
+    expect(await reassignSubject(school, termId)).toEqual([school.subjectTeacher.id]);
+  });
+
+  it('skips a lesson that overlaps one of the new teacher’s', async () => {
+    const school = await createSchool(server);
+    const sectionId = await createSection(server, school);
+    await saveSlot(school);
+    await saveSlot(school, { sectionId, teacherId: school.classTeacher.id, startTime: '17:30' });
+
+    expect(await reassignSubject(school)).toEqual([
+      school.subjectTeacher.id,
+      school.classTeacher.id,
+    ]);
+  });
+
+  it('assigns one of two simultaneous lessons that had no teacher', async () => {
+    const school = await createSchool(server);
+    await server.pool.query('UPDATE subjects SET teacher_id = NULL WHERE id = $1', [
+      school.subjectId,
+    ]);
+    await saveSlot(school, { teacherId: null });
+    await saveSlot(school, { teacherId: null, sectionId: await createSection(server, school) });
+
+    expect(new Set(await reassignSubject(school))).toEqual(new Set([school.classTeacher.id, null]));
+  });
+});
+
 describe('delegations', () => {
   it('grants the register until the delegation is deleted', async () => {
     const school = await createSchool(server);

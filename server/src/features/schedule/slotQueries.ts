@@ -1,4 +1,5 @@
 import type {
+  CalendarDate,
   ScheduleCopyResult,
   ScheduleSlot,
   ScheduleSlotInput,
@@ -109,5 +110,40 @@ export function copySlots(
      SELECT count(*) AS "copiedCount", (SELECT count(*) FROM source_slots) - count(*) AS "skippedCount"
      FROM copied_slots`,
     [organizationId, sourceTermId, targetTermId],
+  );
+}
+
+/**
+ * Gives `teacherId` the slots of the subject's stored teacher, from the latest term that has started:
+ * between terms, that is the one that will be copied. A slot that would overlap another of
+ * `teacherId` is unchanged.
+ */
+export async function reassignSubjectSlots(
+  database: Database,
+  { organizationId, id }: SchoolRecordKey,
+  teacherId: string | null,
+  today: CalendarDate,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `WITH candidates AS (
+       SELECT slots.id FROM schedule_slots AS slots
+       JOIN subjects ON subjects.id = subject_id JOIN terms ON terms.id = term_id
+       WHERE slots.organization_id = $1 AND subject_id = $2
+         AND start_date >= ALL (
+           SELECT start_date FROM terms WHERE organization_id = $1 AND start_date <= $4
+         )
+         AND subjects.teacher_id IS DISTINCT FROM $3
+         AND slots.teacher_id IS NOT DISTINCT FROM subjects.teacher_id
+     )
+     UPDATE schedule_slots AS slots SET teacher_id = $3
+     WHERE id IN (SELECT id FROM candidates) AND NOT EXISTS (
+       SELECT FROM schedule_slots AS others
+       WHERE others.term_id = slots.term_id AND others.weekday = slots.weekday
+         AND timerange(others.start_time, others.end_time) && timerange(slots.start_time, slots.end_time)
+         AND (others.teacher_id = $3
+              OR (others.id < slots.id AND others.id IN (SELECT id FROM candidates)))
+     )`,
+    [organizationId, id, teacherId, today],
   );
 }

@@ -1,11 +1,18 @@
-import { SCHOOL_PATHS, schoolClassSchema, sectionSchema, subjectSchema } from '@riwaq/core';
+import {
+  SCHOOL_PATHS,
+  schoolClassSchema,
+  schoolRecordParamsSchema,
+  sectionSchema,
+  subjectSchema,
+} from '@riwaq/core';
 import type { Router } from 'express';
 import { requireFound } from '../../http/httpErrors';
 import type { ServerContext } from '../../serverContext';
-import { upsertSection, upsertSubject } from './classQueries';
-import { closeClass, closeSection, closeSubject, saveClass } from './classService';
+import { upsertSection } from './classQueries';
+import { closeClass, closeSection, closeSubject, saveClass, saveSubject } from './classService';
 import { requireAdminRecordKey } from './requireAdminRecordKey';
 import { runWithSchoolLock } from './runWithSchoolLock';
+import { requireSchoolAdmin } from './schoolAuthorization';
 
 export function registerClassRoutes(router: Router, context: ServerContext): void {
   const { pool } = context;
@@ -40,8 +47,10 @@ export function registerClassRoutes(router: Router, context: ServerContext): voi
   });
 
   router.put(SCHOOL_PATHS.subject, async (request, response) => {
-    const key = await requireAdminRecordKey(context, request);
-    requireFound(await upsertSubject(pool, key, subjectSchema.parse(request.body)), 'subject');
+    const { today } = await requireSchoolAdmin(context, request);
+    const key = schoolRecordParamsSchema.parse(request.params);
+    const input = subjectSchema.parse(request.body);
+    await runWithSchoolLock(pool, key, client => saveSubject(client, key, input, today));
     response.sendStatus(204);
   });
 

@@ -1,7 +1,8 @@
-import type { SchoolClassInput, SchoolRecordKey } from '@riwaq/core';
+import type { CalendarDate, SchoolClassInput, SchoolRecordKey, SubjectInput } from '@riwaq/core';
 import { randomUUID } from 'node:crypto';
 import type { PoolClient } from 'pg';
 import { ConflictError, InvalidFieldError, requireFound } from '../../http/httpErrors';
+import { reassignSubjectSlots } from '../schedule/slotQueries';
 import {
   archiveRecord,
   archiveSectionsAndSubjects,
@@ -10,6 +11,7 @@ import {
   listOpenSectionsByClass,
   upsertClass,
   upsertSection,
+  upsertSubject,
 } from './classQueries';
 
 // Each function expects the client of runWithSchoolLock.
@@ -29,6 +31,17 @@ export async function saveClass(
     const section = { classId: key.id, name: input.firstSectionName, classTeacherId: null };
     await upsertSection(client, { ...key, id: randomUUID() }, section);
   }
+}
+
+export async function saveSubject(
+  client: PoolClient,
+  key: SchoolRecordKey,
+  input: SubjectInput,
+  today: CalendarDate,
+): Promise<void> {
+  // Runs first, because it reads the subject's previous teacher.
+  await reassignSubjectSlots(client, key, input.teacherId, today);
+  requireFound(await upsertSubject(client, key, input), 'subject');
 }
 
 export async function closeClass(client: PoolClient, key: SchoolRecordKey): Promise<void> {

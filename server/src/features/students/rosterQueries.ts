@@ -8,7 +8,7 @@ import {
 import { queryRows, type Database } from '../../database/queries';
 import { toSearchPatterns } from '../../database/toSearchPatterns';
 import { PAGE_SIZE } from '../../http/pagination';
-import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
+import { ENROLMENTS_COLUMN, STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
 
 interface StudentSearch extends StudentFilter {
   /** Undefined permits every section. */
@@ -71,7 +71,7 @@ export function listLinkedStudents(
 ): Promise<LinkedStudent[]> {
   return queryRows(
     database,
-    `SELECT ${STUDENT_SUMMARY_COLUMNS}, role
+    `SELECT ${STUDENT_SUMMARY_COLUMNS}, role, ${ENROLMENTS_COLUMN}
      FROM ${STUDENT_SUMMARY_TABLES} JOIN student_links ON student_id = students.id
      WHERE student_links.organization_id = $1 AND user_id = $2
      ORDER BY status <> 'active', search_name, students.id`,

@@ -7,7 +7,7 @@ import {
 } from '@riwaq/core';
 import { executeStatement, queryRow, queryRows, type Database } from '../../database/queries';
 import { GUARDIAN_COLUMNS } from './guardianQueries';
-import { STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
+import { ENROLMENTS_COLUMN, STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
 
 export interface NewStudent extends StudentDetails {
   id: string;
@@ -40,15 +40,7 @@ export function getStudentProfile(database: Database, studentId: string): Promis
          ) AS guardian
          ORDER BY guardian.name
        )) AS guardians,
-       to_json(ARRAY(
-         SELECT json_build_object('className', classes.name, 'sectionName', sections.name,
-                                  'joinedOn', joined_on, 'leftOn', left_on, 'leaveReason', leave_reason)
-         FROM enrolments
-         JOIN sections ON sections.id = enrolments.section_id
-         JOIN classes ON classes.id = sections.class_id
-         WHERE student_id = $1
-         ORDER BY enrolments.id
-       )) AS enrolments
+       ${ENROLMENTS_COLUMN}
      FROM ${STUDENT_SUMMARY_TABLES}
      WHERE students.id = $1`,
     [studentId],

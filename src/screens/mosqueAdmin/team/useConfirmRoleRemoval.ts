@@ -24,7 +24,12 @@ export function useConfirmRoleRemoval({
     const names = { name, organizationName, role: t(`common.roles.${role}`) };
     const isConfirmed = await requestConfirmation({
       title: t(`team.${action}.title`, names),
-      message: t(`team.${action}.message`, names),
+      message: t(
+        action === 'remove' && role === 'teacher'
+          ? 'team.remove.teacherMessage'
+          : `team.${action}.message`,
+        names,
+      ),
       confirmLabel: t(`team.${action}.submit`),
       isDestructive: true,
     });

@@ -1,4 +1,4 @@
-import { isDateInRange } from '@riwaq/core';
+import { isBetweenTerms, isDateInRange } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
@@ -29,10 +29,13 @@ export function SchoolAdminHome({ membership }: PortalHomeProps): ReactNode {
   const schoolQuery = useGetSchoolQuery(params.organizationId);
   const dashboardQuery = useGetSchoolDashboardQuery({ ...params, period });
   const school = schoolQuery.currentData;
+  const terms = school?.terms ?? [];
   const dashboard = dashboardQuery.currentData;
   const layoutProps = {
     membership,
-    roleDetail: school?.terms.find(term => isDateInRange(today, term))?.name,
+    roleDetail: isBetweenTerms(terms, today)
+      ? t('schedule.betweenTerms')
+      : terms.find(term => isDateInRange(today, term))?.name,
     hasShortcuts: false,
     onRefresh: refreshRecords,
   };

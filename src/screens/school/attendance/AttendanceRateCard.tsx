@@ -11,10 +11,12 @@ import { AttendanceCountTiles } from './AttendanceCountTiles';
 interface AttendanceRateCardProps {
   /** The period that `counts` cover. */
   title: string;
+  /** The registers that `counts` cover. */
+  scope: 'allRegisters' | 'oneRegister';
   counts: AttendanceCounts;
 }
 
-export function AttendanceRateCard({ title, counts }: AttendanceRateCardProps): ReactNode {
+export function AttendanceRateCard({ title, scope, counts }: AttendanceRateCardProps): ReactNode {
   const { t } = useTranslation();
   const hasRecords = Object.values(counts).some(count => count > 0);
   const rate = calculateAttendanceRate(counts);
@@ -24,7 +26,7 @@ export function AttendanceRateCard({ title, counts }: AttendanceRateCardProps): 
         <Column isExpanded gap={0}>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="caption" color="secondary">
-            {t(hasRecords ? 'attendance.rateHint' : 'attendance.noRegisters')}
+            {t(hasRecords ? `attendance.rateHints.${scope}` : 'attendance.noRegisters')}
           </AppText>
         </Column>
         <AppText variant="title" isNumeric>

@@ -302,6 +302,22 @@ describe('history', () => {
     expect(await screen.findByText('Daily register · Tajwid')).toBeOnTheScreen();
   });
 
+  it('shows the rate in each register beside the combined one', async () => {
+    const { server, openPath } = createSchoolTestApp('parent');
+    server.addRoute('GET', ATTENDANCE_PATHS.studentAttendance, () => ({
+      records: [
+        { date: '2027-01-04', subjectName: 'Tajwid', status: 'absent' },
+        { date: '2027-01-05', subjectName: null, status: 'absent' },
+        { date: '2027-01-07', subjectName: null, status: 'present' },
+      ],
+    }));
+
+    await openPath(`${SCHOOL_PORTAL_PATH}/child-attendance`);
+
+    const rates = await screen.findAllByText(/%$/);
+    expect(rates.map(rate => rate.props.children)).toEqual(['33%', '50%', '0%']);
+  });
+
   it('shows a parent the calendar of the chosen child', async () => {
     const { server, openPath } = createSchoolTestApp('parent');
     server.addRoute('GET', ATTENDANCE_PATHS.studentAttendance, ({ params }) => {

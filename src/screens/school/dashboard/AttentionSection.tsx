@@ -1,36 +1,15 @@
-import { formatMoney, listSectionsWithoutRegister, type SectionName } from '@riwaq/core';
+import { formatMoney, listSectionsWithoutRegister } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
-import type { IconName } from '../../../constants/icons';
-import type { Tone } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { Destination } from '../../../navigation/routeTypes';
-import { joinDetails } from '../../../utils/joinDetails';
+import { useGetPortalOverviewQuery } from '../../../services/profileApi';
 import { useTeachingSchool } from '../shared/useTeachingSchool';
+import { describeClasses, type AttentionItem } from './attentionItem';
 import type { SchoolDashboardProps } from './dashboardProps';
-
-const MAX_NAMED_CLASS_COUNT = 3;
-
-interface AttentionItem {
-  /** The item is listed only above 0. */
-  count: number;
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  subtitle: string;
-  to: Destination;
-}
-
-function describeClasses(sections: SectionName[]): string {
-  const names = [...new Set(sections.map(section => section.className))];
-  return joinDetails(
-    ...names.slice(0, MAX_NAMED_CLASS_COUNT),
-    names.length > MAX_NAMED_CLASS_COUNT && '…',
-  );
-}
+import { usePlanningItems } from './usePlanningItems';
 
 function useAttentionItems({ params, dashboard, currency }: SchoolDashboardProps): AttentionItem[] {
   const { t } = useTranslation();
@@ -38,8 +17,10 @@ function useAttentionItems({ params, dashboard, currency }: SchoolDashboardProps
   const { today, applications, fees, pendingVerdictCount } = dashboard;
   const { currentData: school, error } = useTeachingSchool(params.organizationId);
   const sections = school ? listSectionsWithoutRegister(school, today) : [];
+  const unconfirmedCount =
+    useGetPortalOverviewQuery(params.organizationId).currentData?.unconfirmedMemberCount ?? 0;
 
-  const items: AttentionItem[] = [
+  const items: (AttentionItem & { count: number })[] = [
     {
       count: !school && error ? 1 : 0,
       icon: 'alert-circle-outline',
@@ -67,6 +48,14 @@ function useAttentionItems({ params, dashboard, currency }: SchoolDashboardProps
       to: { screen: 'Applications', params },
     },
     {
+      count: unconfirmedCount,
+      icon: 'account-clock-outline',
+      tone: 'info',
+      title: t('team.unconfirmedCount', { count: unconfirmedCount }),
+      subtitle: t('profile.overview.confirmHint'),
+      to: { screen: 'Team', params: { ...params, view: 'invitations' } },
+    },
+    {
       count: fees.overdueStudentCount,
       icon: 'cash-clock',
       tone: 'danger',
@@ -91,7 +80,7 @@ function useAttentionItems({ params, dashboard, currency }: SchoolDashboardProps
 /** Today's outstanding work, whichever period is selected. */
 export function AttentionSection(props: SchoolDashboardProps): ReactNode {
   const { t } = useTranslation();
-  const items = useAttentionItems(props);
+  const items = [...usePlanningItems(props), ...useAttentionItems(props)];
   return (
     <Section title={t('dashboard.attention.title')}>
       <RowGroup>

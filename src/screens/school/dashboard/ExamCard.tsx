@@ -14,12 +14,12 @@ interface ExamCardProps {
 
 export function ExamCard({ params, exam }: ExamCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatRecordDate, formatNumber } = useFormatters();
   return (
     <FigureCard
       label={t('dashboard.exams.average', { name: exam.name })}
       value={formatPercentage(exam.total)}
-      badge={<StatusLabel label={formatDate(exam.date)} />}
+      badge={<StatusLabel label={formatRecordDate(exam.date)} />}
       to={{ screen: 'Exam', params: { ...params, examId: exam.id } }}
     >
       <BarChart

@@ -1,13 +1,10 @@
-import { calculateAttendanceRate, formatAttendanceRate, formatSectionName } from '@riwaq/core';
+import { calculateAttendanceRate, formatSectionName } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
-import { ProgressBar } from '../../../components/common/ProgressBar';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
-import { getRateTone } from '../attendance/attendanceAppearance';
+import { AttendanceRateRow } from '../attendance/AttendanceRateRow';
 import type { DashboardProps } from './dashboardProps';
 
 const MAX_SECTION_COUNT = 4;
@@ -27,25 +24,13 @@ export function SectionRatesSection({ params, dashboard }: DashboardProps): Reac
       title={t(isTruncated ? 'dashboard.attendance.lowest' : 'dashboard.attendance.byClass')}
     >
       <RowGroup>
-        {lowestSections.map(({ sectionId, rate, ...section }) => (
-          <ListRow
+        {lowestSections.map(({ sectionId, counts, ...section }) => (
+          <AttendanceRateRow
             key={sectionId}
             title={formatSectionName(section)}
-            trailing={
-              <AppText weight="bold" isNumeric>
-                {formatAttendanceRate(rate)}
-              </AppText>
-            }
+            counts={counts}
             to={{ screen: 'Attendance', params: { ...params, view: 'month', sectionId } }}
-          >
-            <View style={{ paddingVertical: 5 }}>
-              <ProgressBar
-                fraction={rate ?? 0}
-                tone={getRateTone(rate)}
-                accessibilityLabel={t('attendance.rate')}
-              />
-            </View>
-          </ListRow>
+          />
         ))}
         {sections.length === 0 && (
           <ListRow

@@ -1,8 +1,26 @@
-import { DASHBOARD_PATHS, FEE_PATHS, STUDENT_PATHS } from '@riwaq/core';
+import {
+  ASSIGNMENT_PATHS,
+  ATTENDANCE_PATHS,
+  DASHBOARD_PATHS,
+  FEE_PATHS,
+  PROFILE_PATHS,
+  STUDENT_PATHS,
+} from '@riwaq/core';
 import { screen } from '@testing-library/react-native';
+import { TEST_LOGINS } from '../../../../dev/seed/testLogins';
+import {
+  buildTeachingSchool,
+  SUBSTITUTE_FIXTURE,
+} from '../../../../dev/standIn/attendanceFixtures';
 import { addDashboardRoutes } from '../../../../dev/standIn/dashboardFixtures';
 import { addFeeRoutes } from '../../../../dev/standIn/feeFixtures';
-import { buildSchool, buildSection } from '../../../../dev/standIn/schoolFixtures';
+import { ASSIGNMENT_FIXTURE } from '../../../../dev/standIn/lessonFixtures';
+import { buildPortalOverview } from '../../../../dev/standIn/portalFixtures';
+import {
+  buildSchool,
+  buildSection,
+  SCHOOL_FIXTURE_IDS,
+} from '../../../../dev/standIn/schoolFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
 import { buildStudentProfile } from '../../../../dev/standIn/studentFixtures';
 import { createSchoolTestApp } from '../../../../dev/testing/app/createSchoolTestApp';
@@ -45,6 +63,27 @@ describe('the admin’s dashboard', () => {
       expect(await screen.findByText(title)).toBeOnTheScreen();
     },
   );
+
+  it('asks for the next term once the last one has ended', async () => {
+    const terms = [
+      { id: 'autumn', name: 'Autumn', startDate: '2026-09-07', endDate: '2026-12-18' },
+    ];
+    await openDashboard('school_admin', buildSchool({ terms }));
+
+    expect(await screen.findByText('Lessons and fees stopped on 18 December')).toBeOnTheScreen();
+  });
+
+  it('lists the people who used a code and await confirmation', async () => {
+    const { server, openPath } = createSchoolTestApp('school_admin');
+    addDashboardRoutes(server);
+    server.addRoute('GET', PROFILE_PATHS.overview, () =>
+      buildPortalOverview({ unconfirmedMemberCount: 2 }),
+    );
+
+    await openPath('/portal');
+
+    expect(await screen.findByText('2 people are waiting to join')).toBeOnTheScreen();
+  });
 
   it('opens the overdue charges from the overdue amount', async () => {
     const { server } = await openDashboard('school_admin');
@@ -112,6 +151,21 @@ describe('the teacher’s dashboard', () => {
     expect(screen.queryByText(/£|Fees/)).toBeNull();
   });
 
+  it('gives the next term’s start between terms', async () => {
+    const { server, openPath } = createSchoolTestApp('teacher');
+    const terms = [
+      { id: 'autumn', name: 'Autumn', startDate: '2026-09-07', endDate: '2026-12-18' },
+      { id: 'spring', name: 'Spring', startDate: '2027-01-11', endDate: '2027-04-30' },
+    ];
+    server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, () => [
+      buildTeachingSchool({ terms }),
+    ]);
+
+    await openPath('/portal');
+
+    expect(await screen.findByText('Spring starts on 11 January')).toBeOnTheScreen();
+  });
+
   it('is omitted for a teacher without a class or subject', async () => {
     const section = buildSection({ rights: { ...buildSection().rights, canTeach: false } });
     await openDashboard('teacher', buildSchool({ sections: [section] }));
@@ -119,5 +173,41 @@ describe('the teacher’s dashboard', () => {
     await screen.findByText('Take the register');
 
     expect(screen.queryByText('How your classes are doing')).toBeNull();
+  });
+});
+
+describe('the teacher’s unmarked subject work', () => {
+  const teacherId = TEST_LOGINS.teacher.id;
+  const colleagueId = SUBSTITUTE_FIXTURE.id;
+
+  it.each([
+    ['is listed for the subject’s teacher', colleagueId, teacherId, '3 to mark'],
+    ['is listed for the class teacher', teacherId, colleagueId, '3 to mark'],
+    ['is not listed for another teacher', colleagueId, colleagueId, 'Nothing to mark today'],
+  ])('%s', async (_description, classTeacherId, subjectTeacherId, expectedText) => {
+    const { server, openPath } = createSchoolTestApp('teacher');
+    const subject = {
+      id: SCHOOL_FIXTURE_IDS.subjectId,
+      name: 'Tajwid',
+      teacherId: subjectTeacherId,
+    };
+    const section = { ...buildTeachingSchool().sections[0], classTeacherId, subjects: [subject] };
+    const assignment = {
+      ...ASSIGNMENT_FIXTURE,
+      kind: 'standard',
+      passage: null,
+      subjectId: subject.id,
+      subjectName: subject.name,
+    };
+    server.addRoute('GET', ATTENDANCE_PATHS.teachingSchools, () => [
+      buildTeachingSchool({ sections: [section] }),
+    ]);
+    server.addRoute('GET', ASSIGNMENT_PATHS.currentAssignments, () => [
+      { assignment, results: [], previousResults: [] },
+    ]);
+
+    await openPath('/portal');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../hooks/useWrite';
 import { removeExam, saveExam } from '../../../services/examsApi';
 import { generateId } from '../../../utils/generateId';
-import { toNamedOptions } from '../shared/schoolOptions';
+import { useTermOptions } from '../shared/SchoolPickers';
 import { useDateRangeFormatter } from '../shared/useDateRangeFormatter';
 import { useSchoolToday } from '../shared/useSchoolToday';
 
@@ -37,6 +37,7 @@ export function ExamSheet({
   const sendWrite = useWrite();
   const sendConfirmedWrite = useConfirmedWrite();
   const formatDateRange = useDateRangeFormatter();
+  const termOptions = useTermOptions(terms);
   const today = useSchoolToday(organizationId);
   const [examId] = useState(() => exam?.id ?? generateId());
   const key = { organizationId, examId };
@@ -85,7 +86,7 @@ export function ExamSheet({
         name="termId"
         label={t('school.term')}
         hint={term && formatDateRange(term)}
-        options={toNamedOptions(terms)}
+        options={termOptions}
       />
       <DateTimeField form={form} name="date" mode="date" label={t('exams.date')} />
       <NumberField

@@ -9,6 +9,7 @@ import { LatestRecognitionBanner } from '../lessons/recognitions/LatestRecogniti
 import { QuranProgressCard } from '../lessons/student/QuranProgressCard';
 import { ReportCardRow } from '../reports/ReportCardRow';
 import { OwnVerdictRow } from '../verdicts/OwnVerdictRow';
+import { EnrolmentNotice } from './EnrolmentNotice';
 import type { LinkedStudentProps } from './linkedStudentProps';
 import { AssignmentAverageTile, AttendanceRateTile } from './StudentTiles';
 import { UpcomingSection } from './UpcomingSection';
@@ -30,6 +31,7 @@ export function ChildOverview({
   return (
     <Grid wideColumnCount={2} gap={16}>
       <Column>
+        <EnrolmentNotice organizationId={organizationId} student={student} />
         {!isParent && student.status === 'alumni' && (
           <RowGroup>
             <OwnVerdictRow {...studentKey} />

@@ -1,15 +1,15 @@
 import {
   ATTENDANCE_PATHS,
+  FEE_PATHS,
   SCHEDULE_PATHS,
   type AttendanceStatus,
-  type LinkedStudent,
   type StudentAttendance,
 } from '@riwaq/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildScheduleSlot } from '../../../../dev/standIn/attendanceFixtures';
-import { addFeeRoutes } from '../../../../dev/standIn/feeFixtures';
+import { addFeeRoutes, buildCharge } from '../../../../dev/standIn/feeFixtures';
 import { addExamRoutes, addLessonRoutes } from '../../../../dev/standIn/lessonFixtures';
-import { STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
+import { buildLinkedStudent, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
 import { createSchoolTestApp } from '../../../../dev/testing/app/createSchoolTestApp';
 import { pressControl } from '../../../../dev/testing/app/formActions';
 
@@ -108,6 +108,18 @@ it('shows a student their next lessons', async () => {
   expect(await screen.findByText('Tomorrow, 17:00')).toBeOnTheScreen();
 });
 
+it('starts a new student’s next lessons at their first day', async () => {
+  const linkedStudents = [buildLinkedStudent(aisha, 'student', { joinedOn: '2027-02-01' })];
+  const app = createFamilyApp('student', { linkedStudents });
+  app.server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => ({
+    slots: [buildScheduleSlot({ weekday: 5, startTime: '17:00' })],
+    substitutions: [],
+  }));
+  await app.openPath('/portal');
+
+  expect(await screen.findByText(/5 February, 17:00/)).toBeOnTheScreen();
+});
+
 it('leaves a lesson that has ended out of the next lessons', async () => {
   const app = createFamilyApp('student');
   app.server.addRoute('GET', SCHEDULE_PATHS.studentSchedule, () => ({
@@ -128,8 +140,31 @@ it('shows a student no attendance, fees, interviews or verdict', async () => {
 });
 
 it('invites a graduate to write a verdict', async () => {
-  const linkedStudents: LinkedStudent[] = [{ ...aisha, role: 'student', status: 'alumni' }];
+  const linkedStudents = [buildLinkedStudent({ ...aisha, status: 'alumni' }, 'student')];
   await createFamilyApp('student', { linkedStudents }).openPath('/portal');
 
   expect(await screen.findByRole('link', { name: /verdict/i })).toBeOnTheScreen();
+});
+
+it.each([
+  ['withdrawn', { leftOn: '2026-12-01' }, /^Left the school on 1 December 2026/],
+  ['active', { joinedOn: '2027-02-01' }, /^Starts in Hifz 1 · Section A on Monday 1 February/],
+])(
+  'dates the departure or the future start of a child who is %s',
+  async (status, enrolment, expectedText) => {
+    const linkedStudents = [buildLinkedStudent({ ...aisha, status }, 'parent', enrolment)];
+    await createFamilyApp('parent', { linkedStudents }).openPath('/portal');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('shows the total of more than three unpaid charges', async () => {
+  const app = createFamilyApp('parent');
+  app.server.addRoute('GET', FEE_PATHS.familyCharges, () =>
+    ['1', '2', '3', '4'].map(id => buildCharge({ id, balance: 2000 })),
+  );
+  await app.openPath('/portal');
+
+  expect(await screen.findByText('Fees · £80')).toBeOnTheScreen();
 });

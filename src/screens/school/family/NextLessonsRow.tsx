@@ -1,6 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import {
   addCalendarDays,
+  findUnfinishedTerm,
+  getLaterDate,
   getZonedDate,
   listDates,
   listSlotOccurrences,
@@ -16,22 +18,23 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
 import { useGetStudentScheduleQuery } from '../../../services/scheduleApi';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
-import type { StudentKey } from '../../../services/studentRecordsApi';
 import { joinDetails } from '../../../utils/joinDetails';
+import type { LinkedStudentProps } from './linkedStudentProps';
 
 const LOOKAHEAD_DAY_COUNT = 90;
 
 /** The student's next day of lessons, linked to their timetable. */
-export function NextLessonsRow({ organizationId, studentId }: StudentKey): ReactNode {
+export function NextLessonsRow({ organizationId, student }: LinkedStudentProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatDate, formatRelativeDate, formatTime } = useFormatters();
   const { timeZone } = useMembership(organizationId);
   const now = useNow();
   const today = getZonedDate(now, timeZone);
+  const startDate = getLaterDate(today, student.enrolments.at(-1)?.joinedOn ?? today);
   const school = useGetSchoolQuery(organizationId).currentData;
-  const term = school?.terms.find(({ endDate }) => endDate >= today);
+  const term = school && findUnfinishedTerm(school.terms, startDate);
   const schedule = useGetStudentScheduleQuery(
-    term ? { organizationId, studentId, termId: term.id } : skipToken,
+    term ? { organizationId, studentId: student.id, termId: term.id } : skipToken,
   ).currentData;
 
   const listLessons = (date: CalendarDate): SlotOccurrence[] =>
@@ -41,13 +44,17 @@ export function NextLessonsRow({ organizationId, studentId }: StudentKey): React
         )
       : [];
   const dates = listDates({
-    startDate: today,
-    endDate: addCalendarDays(today, LOOKAHEAD_DAY_COUNT),
+    startDate,
+    endDate: addCalendarDays(startDate, LOOKAHEAD_DAY_COUNT),
   });
   const nextDate = dates.find(date => listLessons(date).length > 0) ?? today;
   const lessons = listLessons(nextDate);
   const isLoaded = term ? schedule !== undefined : school !== undefined;
-  const emptyText = isLoaded ? t('schedule.noUpcomingLessons') : undefined;
+  const noLessonsText =
+    term && term.startDate > today
+      ? t('schedule.termStarts', { name: term.name, date: formatDate(term.startDate) })
+      : t('schedule.noUpcomingLessons');
+  const emptyText = isLoaded ? noLessonsText : undefined;
 
   return (
     <ListRow

@@ -24,7 +24,7 @@ export function UpcomingSection({ organizationId, student }: LinkedStudentProps)
     return null;
   }
   return (
-    <Section title={t('dashboard.family.upcoming')}>
+    <Section title={t(isEnrolled ? 'dashboard.family.upcoming' : 'dashboard.family.unsettled')}>
       <RowGroup>
         {summary?.upcomingAssignments.slice(0, MAX_ASSIGNMENT_COUNT).map(assignment => (
           <UpcomingAssignmentRow key={assignment.id} assignment={assignment} />
@@ -32,7 +32,7 @@ export function UpcomingSection({ organizationId, student }: LinkedStudentProps)
         {feeRows}
         {isEnrolled && student.role === 'parent' && <NextInterviewRow {...studentKey} />}
         {loanRows}
-        {isEnrolled && <NextLessonsRow {...studentKey} />}
+        {isEnrolled && <NextLessonsRow organizationId={organizationId} student={student} />}
       </RowGroup>
     </Section>
   );

@@ -60,7 +60,7 @@ describe('the fees page', () => {
     expect(await screen.findByText('Not allowed for your role')).toBeOnTheScreen();
   });
 
-  it('applies a changed amount to new charges only by default', async () => {
+  it('applies a changed amount to upcoming periods by default', async () => {
     const { server } = await openPage('fees?tab=fees');
 
     await pressControl(/Tuition/);
@@ -69,6 +69,18 @@ describe('the fees page', () => {
 
     expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.revision)).toMatchObject({
       amount: 3250,
+      repricing: 'upcoming',
+    });
+  });
+
+  it('reprices nothing when only the name changes', async () => {
+    const { server } = await openPage('fees?tab=fees');
+
+    await pressControl(/Tuition/);
+    await fillField('Name', 'Lessons');
+    await pressControl('Save');
+
+    expect(await waitForRequestBody(server, 'PUT', FEE_PATHS.revision)).toMatchObject({
       repricing: 'none',
     });
   });

@@ -12,12 +12,12 @@ interface ChargeTexts {
 
 export function useChargeTexts(): ChargeTexts {
   const { t } = useTranslation();
-  const { language, formatDate } = useFormatters();
+  const { language, formatRecordDate } = useFormatters();
   return {
     getTitle: charge => joinDetails(charge.feeName, formatBillingPeriod(charge, language)),
     describeDueDate: ({ status, dueDate }) =>
       t(status === 'overdue' ? 'fees.charge.wasDueOn' : 'fees.charge.dueOn', {
-        date: formatDate(dueDate),
+        date: formatRecordDate(dueDate),
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { ASSIGNMENT_PATHS, RECOGNITION_PATHS } from '@riwaq/core';
+import { ASSIGNMENT_PATHS, RECOGNITION_PATHS, summarizeMarkingSheet } from '@riwaq/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addLessonRoutes, ASSIGNMENT_FIXTURE } from '../../../../dev/standIn/lessonFixtures';
 import { SCHOOL_FIXTURE_IDS, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
@@ -15,6 +15,31 @@ async function openPortalPage(role, path) {
   await openPath(`${SCHOOL_PORTAL_PATH}/${path}`);
   return server;
 }
+
+it('lists today’s assignments, then later ones, then earlier ones', async () => {
+  const { server, openPath } = createSchoolTestApp('teacher');
+  const dueDates = ['2027-01-09', '2027-01-08', '2027-01-07', '2027-01-06', '2027-01-05'];
+  const items = dueDates.map(dueDate =>
+    summarizeMarkingSheet({
+      assignment: { ...ASSIGNMENT_FIXTURE, id: dueDate, dueDate },
+      students: [aisha],
+      results: [],
+      previousResults: [],
+    }),
+  );
+  server.addRoute('GET', ASSIGNMENT_PATHS.assignments, () => ({ items, nextCursor: null }));
+
+  await openPath(`${SCHOOL_PORTAL_PATH}/assignments`);
+
+  const headings = await screen.findAllByRole('heading', { name: /day|Tomorrow/ });
+  expect(headings.map(heading => heading.props.children)).toEqual([
+    'Today',
+    'Tomorrow',
+    'Saturday 9 January',
+    'Yesterday',
+    'Tuesday 5 January',
+  ]);
+});
 
 describe('setting an assignment', () => {
   async function openForm() {

@@ -1,5 +1,6 @@
 import {
   buildPath,
+  formatTermName,
   getMonthRange,
   SCHOOL_REPORT_PATHS,
   type DateRange,
@@ -36,7 +37,7 @@ function usePeriodOptions({ organizationId, school }: ReportProps): (Option<stri
     ...terms.map(term => ({
       ...term,
       value: term.id,
-      label: term.name,
+      label: formatTermName(term),
       description: formatDateRange(term),
     })),
     ...months.map(month => ({

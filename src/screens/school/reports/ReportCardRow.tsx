@@ -1,4 +1,11 @@
-import { buildPath, SCHOOL_REPORT_PATHS, type RosterStudent, type Term } from '@riwaq/core';
+import {
+  buildPath,
+  formatTermName,
+  isEnrolledDuring,
+  SCHOOL_REPORT_PATHS,
+  type StudentProfile,
+  type Term,
+} from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
@@ -15,7 +22,7 @@ import { useStartedTerms } from './useStartedTerms';
 
 interface ReportCardRowProps {
   organizationId: string;
-  student: RosterStudent;
+  student: Pick<StudentProfile, 'id' | 'name' | 'enrolments'>;
 }
 
 function TermRows({
@@ -28,7 +35,9 @@ function TermRows({
   const { exportFile } = useSharing();
   const language = useLanguage();
   const formatDateRange = useDateRangeFormatter();
-  const startedTerms = useStartedTerms(organizationId, terms);
+  const attendedTerms = useStartedTerms(organizationId, terms).filter(term =>
+    isEnrolledDuring(student.enrolments, term),
+  );
 
   async function exportReportCard(term: Term): Promise<void> {
     await exportFile({
@@ -37,18 +46,18 @@ function TermRows({
         studentId: student.id,
       }),
       params: { termId: term.id, language },
-      name: t('reports.card.fileName', { name: student.name, termName: term.name }),
+      name: t('reports.card.fileName', { name: student.name, termName: formatTermName(term) }),
       format: 'pdf',
     });
     onClose();
   }
 
-  if (startedTerms.length === 0) {
-    return <Notice tone="neutral" message={t('reports.empty.noTerms')} />;
+  if (attendedTerms.length === 0) {
+    return <Notice tone="neutral" message={t('reports.card.noTerms')} />;
   }
   return (
     <RowGroup>
-      {startedTerms.map(term => (
+      {attendedTerms.map(term => (
         <ListRow
           key={term.id}
           title={term.name}
@@ -59,7 +68,7 @@ function TermRows({
               variant="tinted"
               icon="export-variant"
               label={t('reports.pdf')}
-              accessibilityLabel={t('reports.card.exportTerm', { termName: term.name })}
+              accessibilityLabel={t('reports.card.exportTerm', { termName: formatTermName(term) })}
               onPress={() => exportReportCard(term)}
             />
           }

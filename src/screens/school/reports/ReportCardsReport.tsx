@@ -1,4 +1,4 @@
-import { buildPath, SCHOOL_REPORT_PATHS, type RosterStudent } from '@riwaq/core';
+import { buildPath, formatTermName, SCHOOL_REPORT_PATHS, type RosterStudent } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -51,7 +51,7 @@ export function ReportCardsReport({
     return exportFile({
       path,
       params: { ...params, studentId, language, format: 'pdf' },
-      name: t('reports.card.fileName', { name, termName: term.name }),
+      name: t('reports.card.fileName', { name, termName: formatTermName(term) }),
       format: 'pdf',
     });
   };

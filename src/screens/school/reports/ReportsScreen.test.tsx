@@ -128,7 +128,7 @@ it('exports a report card from the profile of a student', async () => {
   await app.openPath(`${SCHOOL_PORTAL_PATH}/students/${STUDENT_FIXTURES.aisha.id}?tab=progress`);
 
   await pressControl(/Report card/);
-  await pressControl('PDF for Spring term');
+  await pressControl('PDF for Spring term 2027');
 
   await waitForQuery(app.server, SCHOOL_REPORT_PATHS.studentReportCard, { termId });
 });

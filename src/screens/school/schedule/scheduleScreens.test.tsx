@@ -13,7 +13,7 @@ import {
   createSchoolTestApp,
   SCHOOL_PORTAL_PATH,
 } from '../../../../dev/testing/app/createSchoolTestApp';
-import { pressControl } from '../../../../dev/testing/app/formActions';
+import { fillField, pressControl } from '../../../../dev/testing/app/formActions';
 
 const SCHEDULE = { slots: [buildScheduleSlot()], substitutions: [buildDelegation()] };
 const AUTUMN_TERM = {
@@ -23,11 +23,12 @@ const AUTUMN_TERM = {
   endDate: '2026-12-18',
 };
 
-function createScheduleApp(role) {
+function createScheduleApp(role, holidays = []) {
   const { terms, teachers } = buildSchool();
   const app = createSchoolTestApp(role, {
     school: buildSchool({
       terms: [AUTUMN_TERM, ...terms],
+      holidays,
       teachers: [...teachers, SUBSTITUTE_FIXTURE],
     }),
   });
@@ -128,6 +129,36 @@ describe('timetable', () => {
     fireEvent.press(screen.getByText('Save'));
 
     expect(await screen.findByText('Monday')).toBeOnTheScreen();
+  });
+
+  it('follows a moved lesson past a holiday', async () => {
+    const holiday = {
+      id: 'holiday',
+      name: 'Training',
+      startDate: '2027-01-04',
+      endDate: '2027-01-04',
+    };
+    const { server, openPath } = createScheduleApp('school_admin', [holiday]);
+    server.addRoute('PUT', SCHEDULE_PATHS.slot, () => undefined);
+    await openPath(`${SCHOOL_PORTAL_PATH}/schedule`);
+    fireEvent.press(await screen.findByText('Tajwid'));
+
+    await pressControl('Mon', 'radio');
+    fireEvent.press(screen.getByText('Save'));
+
+    expect(await screen.findByLabelText('Monday 11 January')).toBeChecked();
+  });
+
+  it.each([
+    ['proposes an end 45 minutes after a start that passes it', '18:30', '19:15'],
+    ['keeps an end that is still after the start', '17:30', '18:00'],
+  ])('%s', async (_description, startTime, expectedEndTime) => {
+    await createScheduleApp('school_admin').openPath(`${SCHOOL_PORTAL_PATH}/schedule`);
+    fireEvent.press(await screen.findByText('Tajwid'));
+
+    await fillField('Starts', startTime);
+
+    expect(await screen.findByLabelText('Ends')).toHaveDisplayValue(expectedEndTime);
   });
 
   it('names the lesson that an edit would overlap', async () => {

@@ -1,4 +1,9 @@
-import type { CalendarDate, SchoolStructure, Term } from '@riwaq/core';
+import {
+  findUnfinishedTerm,
+  type CalendarDate,
+  type SchoolStructure,
+  type Term,
+} from '@riwaq/core';
 import type { QueryState } from '../../../components/states/QueryView';
 import { useGetSchoolQuery } from '../../../services/schoolApi';
 import { useSchoolToday } from '../shared/useSchoolToday';
@@ -9,11 +14,7 @@ export function findScheduleTerm(
   termId: string | undefined,
   today: CalendarDate,
 ): Term | undefined {
-  return (
-    terms.find(({ id }) => id === termId) ??
-    terms.find(({ endDate }) => endDate >= today) ??
-    terms.at(-1)
-  );
+  return terms.find(({ id }) => id === termId) ?? findUnfinishedTerm(terms, today) ?? terms.at(-1);
 }
 
 export function useScheduleTerm(

@@ -1,4 +1,4 @@
-import type { SchoolSection, Term } from '@riwaq/core';
+import { formatTermName, type SchoolSection, type Term } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../components/common/FilterChip';
@@ -33,7 +33,7 @@ export function useTermOptions(terms: readonly Term[]): Option<string>[] {
   const formatDateRange = useDateRangeFormatter();
   return terms.map(term => ({
     value: term.id,
-    label: term.name,
+    label: formatTermName(term),
     description: formatDateRange(term),
   }));
 }

@@ -1,11 +1,14 @@
 import {
   findHoliday,
+  findUnfinishedTerm,
   formatSectionName,
+  isBetweenTerms,
   isDateInRange,
   listTeachingClasses,
   type Substitution,
   type TeachingClass,
   type TeachingSchool,
+  type Term,
 } from '@riwaq/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -15,7 +18,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Column, Row } from '../../../components/layout/Flex';
 import { RADII } from '../../../constants/theme';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters, type Formatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useNow';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useRegisterProgress } from '../attendance/today/useRegisterProgress';
@@ -57,9 +60,18 @@ function describeLeave({ substituteName }: Substitution): Headline {
   };
 }
 
+function describeBreak(nextTerm: Term | undefined, { formatDate }: Formatters): Headline {
+  return {
+    title: t('schedule.betweenTerms'),
+    message: nextTerm
+      ? t('schedule.termStarts', { name: nextTerm.name, date: formatDate(nextTerm.startDate) })
+      : t('schedule.noNextTerm'),
+  };
+}
+
 /** Leads to the first of today's registers that has not been taken. */
 export function NextRegisterCard({ school }: { school: TeachingSchool }): ReactNode {
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const getProgress = useRegisterProgress();
   const today = useToday(school.timeZone);
   const classes = listTeachingClasses(school, today).filter(({ canRecord }) => canRecord);
@@ -67,9 +79,10 @@ export function NextRegisterCard({ school }: { school: TeachingSchool }): ReactN
   const leave = school.substitutions.find(
     item => item.absentTeacherId === school.userId && isDateInRange(today, item),
   );
-  const { title, message } = leave
-    ? describeLeave(leave)
+  const dayHeadline = isBetweenTerms(school.terms, today)
+    ? describeBreak(findUnfinishedTerm(school.terms, today), formatters)
     : describeDay(school, classes.length, nextClass);
+  const { title, message } = leave ? describeLeave(leave) : dayHeadline;
 
   return (
     <Row gap={16} isWrapping style={styles.card}>
@@ -77,7 +90,7 @@ export function NextRegisterCard({ school }: { school: TeachingSchool }): ReactN
       <Column gap={2} style={styles.texts}>
         <AppText variant="caption" weight="bold" color="gold">
           {joinDetails(
-            formatDate(today, 'weekdayDayMonth'),
+            formatters.formatDate(today, 'weekdayDayMonth'),
             findHoliday(school.holidays, today)?.name,
           )}
         </AppText>

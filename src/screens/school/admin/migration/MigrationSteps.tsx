@@ -44,20 +44,23 @@ export function SourceStep({ draft }: StepProps): ReactNode {
     return <NoStudentsState draft={draft} />;
   }
   return (
-    <Column role="radiogroup" aria-label={t('students.move.steps.source')}>
-      <RowGroup>
-        {sections.map(section => (
-          <ListRow
-            key={section.id}
-            icon="google-classroom"
-            title={formatSectionName(section)}
-            subtitle={t('students.studentCount', { count: section.studentCount })}
-            selection={{ role: 'radio', isChecked: section === draft.source }}
-            onPress={() => draft.selectSource(section.id)}
-          />
-        ))}
-      </RowGroup>
-    </Column>
+    <>
+      <Column role="radiogroup" aria-label={t('students.move.steps.source')}>
+        <RowGroup>
+          {sections.map(section => (
+            <ListRow
+              key={section.id}
+              icon="google-classroom"
+              title={formatSectionName(section)}
+              subtitle={t('students.studentCount', { count: section.studentCount })}
+              selection={{ role: 'radio', isChecked: section === draft.source }}
+              onPress={() => draft.selectSource(section.id)}
+            />
+          ))}
+        </RowGroup>
+      </Column>
+      {sections.length > 1 && <Notice message={t('students.move.orderHint')} />}
+    </>
   );
 }
 

@@ -43,6 +43,7 @@ export function MonthTable({ registerKey }: { registerKey: RegisterKey }): React
           <Column>
             <AttendanceRateCard
               title={t('attendance.registerCount', { count: dates.length })}
+              scope="oneRegister"
               counts={countAttendanceStatuses(rows.flatMap(row => Object.values(row.statusByDate)))}
             />
             {isWide && dates.length > 0 && (

@@ -9,6 +9,7 @@ import type { StudentKey } from '../../../../services/studentRecordsApi';
 import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { AttendanceCalendarCard } from './AttendanceCalendarCard';
+import { RegisterRatesSection } from './RegisterRatesSection';
 import { TermExceptions } from './TermExceptions';
 import { TermRateCard } from './TermRateCard';
 import { useTermAttendance } from './useTermAttendance';
@@ -39,6 +40,7 @@ export function StudentAttendanceView({
         <Grid wideColumnCount={2} gap={16}>
           <Column>
             <TermRateCard query={termQuery} />
+            {termQuery.currentData && <RegisterRatesSection {...termQuery.currentData} />}
             {!isWide && calendar}
             {termQuery.currentData && <TermExceptions {...termQuery.currentData} />}
           </Column>

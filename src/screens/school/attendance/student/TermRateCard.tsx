@@ -17,6 +17,7 @@ export function TermRateCard({ query }: { query: QueryState<TermAttendance> }): 
             periodName,
             records.length > 0 && t('attendance.registerCount', { count: records.length }),
           )}
+          scope="allRegisters"
           counts={countAttendanceStatuses(records.map(record => record.status))}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Exam, Term } from '@riwaq/core';
+import { formatTermName, type Exam, type Term } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTile } from '../../../../components/common/DateTile';
@@ -24,7 +24,7 @@ export function TermExams({ organizationId, term, exams }: TermExamsProps): Reac
     return null;
   }
   return (
-    <Section title={term.name}>
+    <Section title={formatTermName(term)}>
       <RowGroup>
         {exams.map(({ id, name, date, maxMarks }) => (
           <ListRow

@@ -23,7 +23,10 @@ export function groupMarksByExam(exams: StudentExam[], { formatDate }: Formatter
 }
 
 /** Groups by name, so a subject continues across a move to another class. */
-export function groupMarksBySubject(exams: StudentExam[], { formatDate }: Formatters): MarkGroup[] {
+export function groupMarksBySubject(
+  exams: StudentExam[],
+  { formatRecordDate }: Formatters,
+): MarkGroup[] {
   const marks = exams.flatMap(exam => exam.marks.map(mark => ({ ...mark, exam })));
   return [...new Set(marks.map(mark => mark.subjectName))].map(subjectName => ({
     id: subjectName,
@@ -32,7 +35,7 @@ export function groupMarksBySubject(exams: StudentExam[], { formatDate }: Format
       .filter(mark => mark.subjectName === subjectName)
       .map(({ exam, subjectId, score }) => ({
         id: `${exam.id}:${subjectId}`,
-        label: joinDetails(exam.name, formatDate(exam.date, 'dayMonthShort')),
+        label: joinDetails(exam.name, formatRecordDate(exam.date, 'dayMonthShort')),
         ratio: { score, maxMarks: exam.maxMarks },
       })),
   }));

@@ -51,7 +51,7 @@ function NoChargesState({ filter }: { filter: ChargeFilter }): ReactNode {
 
 export function ChargeTable({ organizationId, filter }: ChargeFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
   const { getTitle } = useChargeTexts();
   const summaryQuery = useGetFeeSummaryQuery(organizationId);
@@ -72,7 +72,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
     {
       title: t('fees.columns.dueDate'),
       flex: 2,
-      renderCell: charge => formatDate(charge.dueDate, 'dayMonthShort'),
+      renderCell: charge => formatRecordDate(charge.dueDate, 'dayMonthShort'),
     },
     {
       title: t('fees.columns.amount'),

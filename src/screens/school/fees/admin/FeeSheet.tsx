@@ -30,9 +30,13 @@ export function FeeSheet({ organizationId, fee, currency, onClose }: FeeSheetPro
   const billingAction = fee.stoppedOn === null ? 'stop' : 'resume';
   const form = useAppForm({
     schema: feeRevisionSchema,
-    defaultValues: { name, amount, dueDay, repricing: 'none' },
+    defaultValues: { name, amount, dueDay, repricing: 'upcoming' },
     async onSubmit(revision) {
-      await sendWrite(reviseFee(key, revision), t('school.saved', { name: revision.name }));
+      const repricing = revision.amount === amount ? 'none' : revision.repricing;
+      await sendWrite(
+        reviseFee(key, { ...revision, repricing }),
+        t('school.saved', { name: revision.name }),
+      );
       onClose();
     },
   });

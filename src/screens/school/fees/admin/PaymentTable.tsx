@@ -24,7 +24,7 @@ export function PaymentTable({
   searchQuery,
 }: OrganizationParams & { searchQuery: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatRecordDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
   const query = useListPaymentsInfiniteQuery({ organizationId, query: searchQuery });
   const pagingProps = usePagingProps(query);
@@ -99,7 +99,7 @@ export function PaymentTable({
               tone={payment.reversedOn ? 'neutral' : 'success'}
               title={payment.studentName}
               subtitle={joinDetails(
-                formatDate(payment.paidOn, 'dayMonthShort'),
+                formatRecordDate(payment.paidOn, 'dayMonthShort'),
                 payment.feeName,
                 t(`fees.methods.${payment.method}`),
               )}

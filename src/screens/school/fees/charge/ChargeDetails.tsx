@@ -20,7 +20,7 @@ import { PaymentsSection } from './PaymentsSection';
 
 function ChargeNotice({ organizationId, charge, isAdmin }: ChargeDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   const sendWrite = useWrite();
   if (charge.status === 'cancelled') {
     return <Notice message={t('fees.charge.cancelled')} />;
@@ -34,7 +34,7 @@ function ChargeNotice({ organizationId, charge, isAdmin }: ChargeDetailProps): R
       <Notice
         icon="hand-heart-outline"
         message={t('fees.waiver.notice', {
-          date: formatDate(charge.waivedOn),
+          date: formatRecordDate(charge.waivedOn),
           reason: charge.waiverReason,
         })}
         action={isAdmin ? undoAction : undefined}

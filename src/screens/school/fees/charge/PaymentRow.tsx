@@ -23,7 +23,7 @@ interface PaymentRowProps {
 
 export function PaymentRow({ organizationId, payment, onReverse }: PaymentRowProps): ReactNode {
   const { t } = useTranslation();
-  const { language, formatDate } = useFormatters();
+  const { language, formatRecordDate } = useFormatters();
   const { formatAmount } = useSchoolMoney(organizationId);
   const { exportFile } = useSharing();
   const key = { organizationId, id: payment.id };
@@ -46,7 +46,7 @@ export function PaymentRow({ organizationId, payment, onReverse }: PaymentRowPro
       icon={PAYMENT_METHOD_ICONS[payment.method]}
       tone={isReversed ? 'neutral' : 'success'}
       title={joinDetails(formatAmount(payment.amount), t(`fees.methods.${payment.method}`))}
-      subtitle={joinDetails(formatDate(payment.paidOn), payment.note, payment.reversalReason)}
+      subtitle={joinDetails(formatRecordDate(payment.paidOn), payment.note, payment.reversalReason)}
       actions={
         <>
           <TextButton

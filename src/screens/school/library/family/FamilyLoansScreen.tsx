@@ -22,7 +22,7 @@ import { LoanStatusLabel, type LoanProps } from '../loans/LoanStatusLabel';
 
 function OpenLoanCard({ organizationId, loan }: LoanProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   return (
     <Card accessibilityLabel={loan.title} style={{ flexGrow: 1 }}>
       <Row gap={16}>
@@ -31,7 +31,7 @@ function OpenLoanCard({ organizationId, loan }: LoanProps): ReactNode {
           <AppText variant="heading">{loan.title}</AppText>
           {loan.author !== '' && <AppText color="secondary">{loan.author}</AppText>}
           <AppText variant="caption" color="secondary">
-            {t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) })}
+            {t('library.loan.borrowedOn', { date: formatRecordDate(loan.lentOn) })}
           </AppText>
           <LoanStatusLabel organizationId={organizationId} loan={loan} />
         </Column>

@@ -23,7 +23,7 @@ export function LoanSheet({
   onClose,
 }: LoanProps & SchoolSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   const today = useSchoolToday(organizationId);
   const setOutcome = useSetLoanOutcome({ organizationId, loan });
   const sendWrite = useWrite();
@@ -34,7 +34,7 @@ export function LoanSheet({
     async onSubmit({ dueDate }) {
       await sendWrite(
         renewLoan(organizationId, loan, dueDate),
-        t('library.loan.renewed', { date: formatDate(dueDate) }),
+        t('library.loan.renewed', { date: formatRecordDate(dueDate) }),
       );
       onClose();
     },
@@ -62,7 +62,7 @@ export function LoanSheet({
       title={loan.title}
       subtitle={joinDetails(
         loan.studentName,
-        t('library.loan.borrowedOn', { date: formatDate(loan.lentOn) }),
+        t('library.loan.borrowedOn', { date: formatRecordDate(loan.lentOn) }),
       )}
       submitLabel={t('library.loan.renew')}
       onClose={onClose}
@@ -73,7 +73,7 @@ export function LoanSheet({
         mode="date"
         label={t('library.loan.renewUntil')}
         hint={joinDetails(
-          t('library.loan.currentDueDate', { date: formatDate(loan.dueDate) }),
+          t('library.loan.currentDueDate', { date: formatRecordDate(loan.dueDate) }),
           loan.renewalCount > 0 && t('library.loan.renewalCount', { count: loan.renewalCount }),
         )}
       />

@@ -26,7 +26,7 @@ export function useIsLoanWaiting({ organizationId, loan }: LoanProps): boolean {
 
 export function LoanStatusLabel({ organizationId, loan }: LoanProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   const today = useSchoolToday(organizationId);
   const isWaiting = useIsLoanWaiting({ organizationId, loan });
   const { dueDate, closedOn, outcome } = loan;
@@ -40,7 +40,7 @@ export function LoanStatusLabel({ organizationId, loan }: LoanProps): ReactNode 
       <StatusLabel
         tone={outcome === 'lost' ? 'warning' : 'neutral'}
         label={t(`library.outcomes.${outcome}.label`, {
-          date: formatDate(closedOn, 'dayMonthShort'),
+          date: formatRecordDate(closedOn, 'dayMonthShort'),
         })}
       />
     );
@@ -59,7 +59,7 @@ export function LoanStatusLabel({ organizationId, loan }: LoanProps): ReactNode 
       label={
         dueDate === today
           ? t('library.loan.dueToday')
-          : t('library.loan.dueOn', { date: formatDate(dueDate, 'dayMonthShort') })
+          : t('library.loan.dueOn', { date: formatRecordDate(dueDate, 'dayMonthShort') })
       }
     />
   );

@@ -22,7 +22,7 @@ export function LoanTable({
   filter,
 }: OrganizationParams & { filter: LoanFilter }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatRecordDate } = useFormatters();
   const [managedLoan, setManagedLoan] = useState<LibraryLoan | null>(null);
   const query = useListLoansInfiniteQuery({ ...filter, organizationId });
   const pagingProps = usePagingProps(query);
@@ -38,7 +38,7 @@ export function LoanTable({
       title: t('library.loan.lentOn'),
       flex: 2,
       isOptional: true,
-      renderCell: loan => formatDate(loan.lentOn),
+      renderCell: loan => formatRecordDate(loan.lentOn),
     },
     {
       title: t('library.loan.dueDate'),
