@@ -7,6 +7,7 @@ import {
   getZonedDate,
   getZonedTime,
   INTL_LOCALES,
+  isDistantDate,
   isolateText,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
@@ -34,7 +35,7 @@ export interface Formatters {
   /** 7 January, or 7 January 2026 for a date that is more than half a year away. */
   formatRecordDate(date: CalendarDate, style?: YearlessDateStyle): string;
   formatHijriDate(date: CalendarDate, offsetDays: number): string;
-  /** Yesterday, Today, Tomorrow, or the date in `style`. */
+  /** Yesterday, Today, Tomorrow, or the date in `style`. A distant date has its year. */
   formatRelativeDate(date: CalendarDate, today: CalendarDate, style?: DateStyle): string;
   /** Tomorrow, 19:30 */
   formatInstant(instant: string, timeZone: string): string;
@@ -79,7 +80,9 @@ function createFormatters(language: Language, timeFormat: TimeFormat, clock: Clo
     formatHijriDate: (date, offsetDays) => formatHijriDate(date, offsetDays, language),
     formatRelativeDate(date, today, style = 'weekdayShortDayMonth') {
       const key = RELATIVE_DATE_KEYS[countDaysBetween(today, date) + 1];
-      return key ? t(key) : formatters.formatDate(date, style);
+      return key
+        ? t(key)
+        : formatters.formatDate(date, isDistantDate(date, today) ? 'dayMonthYear' : style);
     },
     formatInstant: (instant, timeZone) =>
       t('common.dateAndTime', {

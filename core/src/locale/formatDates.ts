@@ -97,15 +97,19 @@ export function formatCalendarDate(
   return toLatinNumerals(dateFormat.format(new Date(date)));
 }
 
-/** Adds the year to a date that is more than half a year from `today`. */
+/** True more than half a year from `today`, where a date is ambiguous without its year. */
+export function isDistantDate(date: CalendarDate, today: CalendarDate): boolean {
+  return Math.abs(countDaysBetween(today, date)) > HALF_YEAR_DAY_COUNT;
+}
+
+/** Adds the year to a distant date. */
 export function formatRecordDate(
   date: CalendarDate,
   today: CalendarDate,
   style: YearlessDateStyle,
   language: Language,
 ): string {
-  const isDistant = Math.abs(countDaysBetween(today, date)) > HALF_YEAR_DAY_COUNT;
-  return formatCalendarDate(date, isDistant ? `${style}Year` : style, language);
+  return formatCalendarDate(date, isDistantDate(date, today) ? `${style}Year` : style, language);
 }
 
 /** "7 Jan – 29 Jan", or one date for a range of one day. */

@@ -39,7 +39,7 @@ export function ChildOverview({
         )}
         <Grid columnCount={2}>
           {isParent ? (
-            <AttendanceRateTile {...studentKey} />
+            <AttendanceRateTile organizationId={organizationId} student={student} />
           ) : (
             <AssignmentAverageTile {...studentKey} />
           )}

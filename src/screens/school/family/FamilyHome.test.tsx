@@ -9,7 +9,11 @@ import { act, screen } from '@testing-library/react-native';
 import { buildScheduleSlot } from '../../../../dev/standIn/attendanceFixtures';
 import { addFeeRoutes, buildCharge } from '../../../../dev/standIn/feeFixtures';
 import { addExamRoutes, addLessonRoutes } from '../../../../dev/standIn/lessonFixtures';
-import { buildLinkedStudent, STUDENT_FIXTURES } from '../../../../dev/standIn/schoolFixtures';
+import {
+  buildLinkedStudent,
+  buildSchool,
+  STUDENT_FIXTURES,
+} from '../../../../dev/standIn/schoolFixtures';
 import { createSchoolTestApp } from '../../../../dev/testing/app/createSchoolTestApp';
 import { pressControl } from '../../../../dev/testing/app/formActions';
 
@@ -158,6 +162,27 @@ it.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it('shows the attendance of a graduate’s last term', async () => {
+  const autumnTerm = {
+    id: 'autumn',
+    name: 'Autumn',
+    startDate: '2026-09-07',
+    endDate: '2026-12-18',
+  };
+  const app = createFamilyApp('parent', {
+    school: buildSchool({ terms: [autumnTerm, ...buildSchool().terms] }),
+    linkedStudents: [
+      buildLinkedStudent({ ...aisha, status: 'alumni' }, 'parent', { leftOn: '2026-12-20' }),
+    ],
+  });
+  app.server.addRoute('GET', ATTENDANCE_PATHS.studentAttendance, ({ query }) =>
+    buildAttendance(query.startDate === autumnTerm.startDate ? ['present', 'absent'] : []),
+  );
+  await app.openPath('/portal');
+
+  expect(await screen.findByText('50%')).toBeOnTheScreen();
+});
 
 it('shows the total of more than three unpaid charges', async () => {
   const app = createFamilyApp('parent');

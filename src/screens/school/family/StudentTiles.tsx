@@ -11,12 +11,17 @@ import { useGetStudentLessonSummaryQuery } from '../../../services/assignmentsAp
 import type { StudentKey } from '../../../services/studentRecordsApi';
 import { useTermAttendance } from '../attendance/student/useTermAttendance';
 import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
+import { getLastEnrolledDate } from '../shared/getLastEnrolledDate';
 import { useSchoolToday } from '../shared/useSchoolToday';
+import type { LinkedStudentProps } from './linkedStudentProps';
 
-export function AttendanceRateTile({ organizationId, studentId }: StudentKey): ReactNode {
+export function AttendanceRateTile({ organizationId, student }: LinkedStudentProps): ReactNode {
   const { t } = useTranslation();
   const today = useSchoolToday(organizationId);
-  const { currentData, error } = useTermAttendance({ organizationId, studentId }, today);
+  const { currentData, error } = useTermAttendance(
+    { organizationId, studentId: student.id },
+    getLastEnrolledDate(student, today),
+  );
   if (!currentData && !error) {
     return <BlocksPlaceholder heights={[70]} />;
   }

@@ -44,6 +44,7 @@ export function FamilyAgenda({
     .filter(interview => !isInterviewUpcoming(interview, now))
     .reverse();
   const teachers = listAvailableTeachers(slots);
+  const emptyReason = student.status === 'active' ? 'empty' : 'notEnrolled';
   const findUpcomingInterview = (teacherId: string): Interview | undefined =>
     upcomingInterviews.find(interview => interview.teacherId === teacherId);
 
@@ -78,8 +79,8 @@ export function FamilyAgenda({
         <EmptyState
           isCompact={interviews.length > 0}
           icon="account-voice"
-          title={t('interviews.family.emptyTitle')}
-          message={t('interviews.family.emptyMessage')}
+          title={t(`interviews.family.${emptyReason}Title`)}
+          message={t(`interviews.family.${emptyReason}Message`)}
         />
       )}
       {pastInterviews.length > 0 && (

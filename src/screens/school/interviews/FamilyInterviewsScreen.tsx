@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { formatSectionName } from '@riwaq/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
@@ -9,8 +8,8 @@ import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useGetStudentAgendaQuery } from '../../../services/interviewsApi';
 import { childSelected } from '../../../store/familySlice';
 import { useAppDispatch } from '../../../store/storeHooks';
-import { joinDetails } from '../../../utils/joinDetails';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
+import { describeLinkedStudent } from '../shared/describeLinkedStudent';
 import { SelectedChildView } from '../shared/SelectedChildView';
 import { useSelectedChild } from '../shared/useSelectedChild';
 import { FamilyAgenda } from './FamilyAgenda';
@@ -32,9 +31,7 @@ export function FamilyInterviewsScreen({ route }: RouteScreenProps<'FamilyInterv
   return (
     <Screen
       title={t('interviews.title')}
-      subtitle={
-        selectedStudent && joinDetails(selectedStudent.name, formatSectionName(selectedStudent))
-      }
+      subtitle={selectedStudent && describeLinkedStudent(selectedStudent)}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={studentId ? query.refetch : undefined}
     >

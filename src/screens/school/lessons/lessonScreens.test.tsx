@@ -16,29 +16,40 @@ async function openPortalPage(role, path) {
   return server;
 }
 
-it('lists today’s assignments, then later ones, then earlier ones', async () => {
-  const { server, openPath } = createSchoolTestApp('teacher');
-  const dueDates = ['2027-01-09', '2027-01-08', '2027-01-07', '2027-01-06', '2027-01-05'];
-  const items = dueDates.map(dueDate =>
-    summarizeMarkingSheet({
-      assignment: { ...ASSIGNMENT_FIXTURE, id: dueDate, dueDate },
-      students: [aisha],
-      results: [],
-      previousResults: [],
-    }),
-  );
-  server.addRoute('GET', ASSIGNMENT_PATHS.assignments, () => ({ items, nextCursor: null }));
+describe('the list of assignments', () => {
+  /** `dueDates` is latest first, as the server sends them. */
+  async function openList(dueDates) {
+    const { server, openPath } = createSchoolTestApp('teacher');
+    const items = dueDates.map(dueDate =>
+      summarizeMarkingSheet({
+        assignment: { ...ASSIGNMENT_FIXTURE, id: dueDate, dueDate },
+        students: [aisha],
+        results: [],
+        previousResults: [],
+      }),
+    );
+    server.addRoute('GET', ASSIGNMENT_PATHS.assignments, () => ({ items, nextCursor: null }));
+    await openPath(`${SCHOOL_PORTAL_PATH}/assignments`);
+  }
 
-  await openPath(`${SCHOOL_PORTAL_PATH}/assignments`);
+  it('has today, then later dates, then earlier ones', async () => {
+    await openList(['2027-01-09', '2027-01-08', '2027-01-07', '2027-01-06', '2027-01-05']);
 
-  const headings = await screen.findAllByRole('heading', { name: /day|Tomorrow/ });
-  expect(headings.map(heading => heading.props.children)).toEqual([
-    'Today',
-    'Tomorrow',
-    'Saturday 9 January',
-    'Yesterday',
-    'Tuesday 5 January',
-  ]);
+    const headings = await screen.findAllByRole('heading', { name: /day|Tomorrow/ });
+    expect(headings.map(heading => heading.props.children)).toEqual([
+      'Today',
+      'Tomorrow',
+      'Saturday 9 January',
+      'Yesterday',
+      'Tuesday 5 January',
+    ]);
+  });
+
+  it('gives the year of last year’s work', async () => {
+    await openList(['2026-01-09']);
+
+    expect(await screen.findByText('9 January 2026')).toBeOnTheScreen();
+  });
 });
 
 describe('setting an assignment', () => {

@@ -1,5 +1,4 @@
 import {
-  formatSectionName,
   type CalendarDate,
   type LinkedStudent,
   type SchoolStructure,
@@ -15,8 +14,8 @@ import { QueryView } from '../../../components/states/QueryView';
 import type { OrganizationParams, RouteScreenProps } from '../../../navigation/routeTypes';
 import { scheduleApi, useGetStudentScheduleQuery } from '../../../services/scheduleApi';
 import { useAppDispatch } from '../../../store/storeHooks';
-import { joinDetails } from '../../../utils/joinDetails';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
+import { describeLinkedStudent } from '../shared/describeLinkedStudent';
 import { SelectedChildView } from '../shared/SelectedChildView';
 import { useSchoolToday } from '../shared/useSchoolToday';
 import { useSelectedChild } from '../shared/useSelectedChild';
@@ -106,9 +105,7 @@ export function StudentScheduleScreen({ route }: RouteScreenProps<'StudentSchedu
   return (
     <Screen
       title={t('schedule.title')}
-      subtitle={
-        selectedStudent && joinDetails(selectedStudent.name, formatSectionName(selectedStudent))
-      }
+      subtitle={selectedStudent && describeLinkedStudent(selectedStudent)}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={() => dispatch(scheduleApi.util.invalidateTags(['School']))}
     >

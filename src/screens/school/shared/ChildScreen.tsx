@@ -1,9 +1,8 @@
-import { formatSectionName } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/layout/Screen';
 import type { StudentKey } from '../../../services/studentRecordsApi';
-import { joinDetails } from '../../../utils/joinDetails';
 import { ChildSwitcher } from './ChildSwitcher';
+import { describeLinkedStudent } from './describeLinkedStudent';
 import { SelectedChildView } from './SelectedChildView';
 import { useSelectedChild } from './useSelectedChild';
 
@@ -20,7 +19,7 @@ export function ChildScreen({ organizationId, title, children }: ChildScreenProp
   return (
     <Screen
       title={title}
-      subtitle={student && joinDetails(student.name, formatSectionName(student))}
+      subtitle={student && describeLinkedStudent(student)}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       isScrollable={false}
     >

@@ -1,12 +1,12 @@
-import { formatSectionName } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { attendanceApi } from '../../../../services/attendanceApi';
 import { useAppDispatch } from '../../../../store/storeHooks';
-import { joinDetails } from '../../../../utils/joinDetails';
 import { ChildSwitcher } from '../../shared/ChildSwitcher';
+import { describeLinkedStudent } from '../../shared/describeLinkedStudent';
+import { getLastEnrolledDate } from '../../shared/getLastEnrolledDate';
 import { SelectedChildView } from '../../shared/SelectedChildView';
 import { useSelectedChild } from '../../shared/useSelectedChild';
 import { useDateParam } from '../useDateParam';
@@ -22,13 +22,17 @@ export function ChildAttendanceScreen({ route }: RouteScreenProps<'ChildAttendan
   return (
     <Screen
       title={t('attendance.title')}
-      subtitle={student && joinDetails(student.name, formatSectionName(student))}
+      subtitle={student && describeLinkedStudent(student)}
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       onRefresh={() => dispatch(attendanceApi.util.invalidateTags(['Attendance']))}
     >
       <SelectedChildView organizationId={organizationId} placeholder={ATTENDANCE_PLACEHOLDER}>
-        {({ id }) => (
-          <StudentAttendanceView organizationId={organizationId} studentId={id} date={date} />
+        {child => (
+          <StudentAttendanceView
+            organizationId={organizationId}
+            studentId={child.id}
+            date={route.params.date ? date : getLastEnrolledDate(child, date)}
+          />
         )}
       </SelectedChildView>
     </Screen>
