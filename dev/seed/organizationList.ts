@@ -1,7 +1,7 @@
 import type { CalculationMethodName } from '@riwaq/core';
 
 /** `entered` mosques have an admin's table, `claimed` ones have none, `unclaimed` have no admin. */
-export type SeedKind = 'entered' | 'claimed' | 'unclaimed' | 'school';
+type SeedKind = 'entered' | 'claimed' | 'unclaimed' | 'school';
 
 type SeedOrganization = [
   name: string,
@@ -11,7 +11,7 @@ type SeedOrganization = [
   kind: SeedKind,
 ];
 
-export interface SeedCity {
+interface SeedCity {
   name: string;
   timeZone: string;
   method: CalculationMethodName;

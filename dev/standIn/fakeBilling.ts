@@ -7,7 +7,7 @@ import type {
 } from '../../src/platform/billing';
 import { encodeFakeReference } from './fakePurchaseReference';
 
-export type FakeBillingStatus = 'active' | 'cancelled' | 'expired';
+type FakeBillingStatus = 'active' | 'cancelled' | 'expired';
 
 export interface FakeBilling extends Billing {
   /** Sets how every later `purchase` call ends. */

@@ -2,7 +2,7 @@ import { isPremiumPlanId, type PremiumSubscription } from '@riwaq/core';
 
 // A fake reference holds the whole subscription, so the app's fake and the server's share no state.
 
-export type FakeSubscription = Omit<PremiumSubscription, 'store'> & { purchaserId: string };
+type FakeSubscription = Omit<PremiumSubscription, 'store'> & { purchaserId: string };
 
 export function encodeFakeReference({
   purchaserId,

@@ -4,7 +4,7 @@ import { ZodError } from 'zod';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
-export interface StandInRequest {
+interface StandInRequest {
   method: string;
   path: string;
   params: Record<string, string>;

@@ -16,7 +16,7 @@ import type { RouteName } from '../../src/navigation/routeTypes';
 
 export type Login = TestLoginName | 'guest';
 
-export interface RouteSample {
+interface RouteSample {
   /** A URL that shows seeded data. */
   path: string;
   /** One login for each role that may open it. The first is used for axe and for screenshots. */

@@ -8,7 +8,7 @@ export const DHIKR_PRESETS = {
   salawat: { arabicText: 'ٱللَّهُمَّ صَلِّ عَلَىٰ مُحَمَّدٍ', target: null },
 } as const;
 
-export type DhikrPresetId = keyof typeof DHIKR_PRESETS;
+type DhikrPresetId = keyof typeof DHIKR_PRESETS;
 
 /** Recited in this order after each prayer. */
 export const AFTER_PRAYER_PRESET_IDS: DhikrPresetId[] = [

@@ -22,7 +22,7 @@ export interface NavigationItem {
   destination: Destination;
 }
 
-export interface NavigationGroup {
+interface NavigationGroup {
   /** Undefined when the group is the whole menu. */
   title?: string;
   items: NavigationItem[];

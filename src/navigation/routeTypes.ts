@@ -31,7 +31,7 @@ export interface RouteScreenProps<Name extends RouteName> {
 export type OrganizationParams = { organizationId: string };
 
 export const PORTAL_MENU_GROUPS = ['teaching', 'office', 'community', 'publicPage'] as const;
-export type PortalMenuGroup = (typeof PORTAL_MENU_GROUPS)[number];
+type PortalMenuGroup = (typeof PORTAL_MENU_GROUPS)[number];
 
 export interface PortalMenuEntry {
   icon: IconName;

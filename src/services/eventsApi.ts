@@ -11,7 +11,7 @@ import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
 /** Any of the EVENT_PATHS that return a Page of events, with its query parameters. */
-export interface EventListRequest {
+interface EventListRequest {
   url: string;
   params?: object;
 }

@@ -25,7 +25,7 @@ type SchoolFilter<Filter> = Filter & { organizationId: string };
 // A change to enrolments or terms also changes charges.
 const PROVIDED_TAGS = ['Fee', 'Student'];
 
-export const feesApi = baseApi.enhanceEndpoints({ addTagTypes: PROVIDED_TAGS }).injectEndpoints({
+const feesApi = baseApi.enhanceEndpoints({ addTagTypes: PROVIDED_TAGS }).injectEndpoints({
   endpoints: build => ({
     getFees: build.query<Fee[], string>({
       query: organizationId => buildPath(FEE_PATHS.fees, { organizationId }),

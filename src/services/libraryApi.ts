@@ -25,7 +25,7 @@ interface SchoolArgument {
   organizationId: string;
 }
 
-export const libraryApi = baseApi.enhanceEndpoints({ addTagTypes: ['Library'] }).injectEndpoints({
+const libraryApi = baseApi.enhanceEndpoints({ addTagTypes: ['Library'] }).injectEndpoints({
   endpoints: build => ({
     getLibrary: build.query<LibraryOverview, string>({
       query: organizationId => buildPath(LIBRARY_PATHS.overview, { organizationId }),

@@ -10,7 +10,7 @@ import { isTransientError, toApiError, type ApiError } from './apiError';
 import { currentUserApi } from './currentUserApi';
 
 /** `unconfirmed` means that the store took the payment but the server has yet to confirm it. */
-export type SubscribeOutcome = PurchaseResult['status'] | 'unconfirmed';
+type SubscribeOutcome = PurchaseResult['status'] | 'unconfirmed';
 
 const STORE_UNREACHABLE_ERROR: ApiError = { status: null, code: 'STORE_UNREACHABLE', details: {} };
 const PREMIUM_UNAVAILABLE_ERROR: ApiError = {

@@ -13,7 +13,7 @@ import { t } from 'i18next';
 import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi } from './baseApi';
 
-export type ScheduleKey = { organizationId: string; termId: string };
+type ScheduleKey = { organizationId: string; termId: string };
 export type ScheduleRecordKind = 'slot' | 'delegation';
 
 const SOURCE_TAGS = ['Schedule', 'School', 'Team'];

@@ -10,7 +10,7 @@ import { t } from 'i18next';
 import { submitWrite, type WriteThunk } from '../store/writeQueue/submitWrite';
 import { baseApi } from './baseApi';
 
-export const schoolApi = baseApi
+const schoolApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['School', 'Student', 'Team'] })
   .injectEndpoints({
     endpoints: build => ({

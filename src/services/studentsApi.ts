@@ -8,7 +8,7 @@ import {
 } from '@riwaq/core';
 import { baseApi, CURSOR_PAGINATION } from './baseApi';
 
-export const studentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Student'] }).injectEndpoints({
+const studentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Student'] }).injectEndpoints({
   endpoints: build => ({
     listStudents: build.infiniteQuery<
       Page<StudentSummary>,

@@ -15,7 +15,7 @@ import { writeSaved } from './writeQueue/writeQueueSlice';
 const MAX_SAVED_SHEET_COUNT = 30;
 const SHEET_PATH_PATTERN = /\/sections\/[^/]+\/attendance\//;
 
-export type RegisterConflict = AttendanceConflict & NamedRegister;
+type RegisterConflict = AttendanceConflict & NamedRegister;
 
 interface AttendanceState {
   /** The server's latest copy of each sheet saved from this device: the base of its next edit. */

@@ -2,7 +2,7 @@ import { API_BASE_PATH, buildPath, OUTLET_PATHS, type HallDisplayContent } from 
 import axios, { isAxiosError } from 'axios';
 import { useEffect, useState } from 'react';
 
-export type DisplayState =
+type DisplayState =
   | { status: 'ready'; content: HallDisplayContent; isOffline: boolean }
   | { status: 'loading' | 'offline' | 'notFound' };
 

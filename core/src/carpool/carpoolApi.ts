@@ -10,7 +10,7 @@ export const CARPOOL_PATHS = {
 export const CARPOOL_DIRECTIONS = ['offer', 'request'] as const;
 export type CarpoolDirection = (typeof CARPOOL_DIRECTIONS)[number];
 
-export type CarpoolListingStatus = 'open' | 'full' | 'closed';
+type CarpoolListingStatus = 'open' | 'full' | 'closed';
 
 export const CARPOOL_DECISIONS = ['accepted', 'rejected', 'withdrawn'] as const;
 export type CarpoolDecision = (typeof CARPOOL_DECISIONS)[number];

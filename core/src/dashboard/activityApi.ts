@@ -19,7 +19,7 @@ export interface AttendanceActivity {
   records: { subjectName: string | null; status: AttendanceStatus }[];
 }
 
-export interface ResultActivity extends ScoreRatio {
+interface ResultActivity extends ScoreRatio {
   kind: 'result';
   /** Null for a standard assignment, which has `subjectName`. */
   passage: Passage | null;
@@ -28,13 +28,13 @@ export interface ResultActivity extends ScoreRatio {
   note: string;
 }
 
-export interface MarkActivity extends ScoreRatio {
+interface MarkActivity extends ScoreRatio {
   kind: 'mark';
   examName: string;
   subjectName: string;
 }
 
-export interface RecognitionActivity {
+interface RecognitionActivity {
   kind: 'recognition';
   title: string;
   period: string;
@@ -43,7 +43,7 @@ export interface RecognitionActivity {
 
 export type EnrolmentChange = 'joined' | 'moved' | 'graduated' | 'withdrawn';
 
-export interface EnrolmentActivity extends SectionName {
+interface EnrolmentActivity extends SectionName {
   kind: 'enrolment';
   change: EnrolmentChange;
 }

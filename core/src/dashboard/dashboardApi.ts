@@ -24,13 +24,13 @@ export interface StudentStatistics {
   withdrawnCount: number;
 }
 
-export interface AttendanceTrendPoint {
+interface AttendanceTrendPoint {
   /** The first date of the interval. */
   date: CalendarDate;
   counts: AttendanceCounts;
 }
 
-export interface SectionAttendanceCounts extends SectionName {
+interface SectionAttendanceCounts extends SectionName {
   sectionId: string;
   counts: AttendanceCounts;
 }

@@ -4,7 +4,7 @@ import { getZonedDate, getZonedTime, toInstant } from '../time/zonedTime';
 import type { EventTimes } from './eventApi';
 
 /** An occurrence as clocks in the organization's time zone show it. */
-export interface EventSchedule {
+interface EventSchedule {
   startDate: CalendarDate;
   startTime: WallClockTime;
   /** Null when the event ends on `startDate`. */

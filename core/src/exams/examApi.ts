@@ -60,7 +60,7 @@ export interface SectionMarks extends GradeScale, SectionName {
   students: SectionMarksRow[];
 }
 
-export interface StudentMark {
+interface StudentMark {
   sectionId: string;
   subjectId: string;
   subjectName: string;

@@ -25,7 +25,7 @@ export interface MarkEntry {
   score: number | null;
 }
 
-export interface MarkEntries {
+interface MarkEntries {
   marks: MarkEntry[];
 }
 

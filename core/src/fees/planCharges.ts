@@ -12,7 +12,7 @@ export interface ClassEnrolment {
   leftOn: CalendarDate | null;
 }
 
-export interface BillableStudent {
+interface BillableStudent {
   id: string;
   /** In every class, oldest first. */
   enrolments: ClassEnrolment[];
@@ -40,7 +40,7 @@ export interface StoredCharge extends PlannedCharge {
   hasFinalDates: boolean;
 }
 
-export interface ChargeChanges {
+interface ChargeChanges {
   /** New, restored or rescheduled. */
   upsertedCharges: PlannedCharge[];
   removedChargeIds: string[];

@@ -14,7 +14,7 @@ export const ASSIGNMENT_PATHS = {
 } as const;
 
 export const ASSIGNMENT_CYCLES = ['daily', 'weekly', 'monthly'] as const;
-export type AssignmentCycle = (typeof ASSIGNMENT_CYCLES)[number];
+type AssignmentCycle = (typeof ASSIGNMENT_CYCLES)[number];
 
 export const ASSIGNMENT_KINDS = ['quran', 'standard'] as const;
 export type AssignmentKind = (typeof ASSIGNMENT_KINDS)[number];

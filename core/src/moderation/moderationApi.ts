@@ -13,7 +13,7 @@ export const POST_TYPES = ['idea', 'carpool_listing', 'carpool_offer'] as const;
 export type PostType = (typeof POST_TYPES)[number];
 
 export const POST_REPORT_REASONS = ['spam', 'abuse', 'unsafe', 'other'] as const;
-export type PostReportReason = (typeof POST_REPORT_REASONS)[number];
+type PostReportReason = (typeof POST_REPORT_REASONS)[number];
 
 export interface PostKey {
   postType: PostType;

@@ -21,7 +21,7 @@ export const MAX_UNAPPROVED_REQUEST_COUNT = 5;
 
 export const LISTING_REQUEST_KINDS = ['registration', 'claim'] as const;
 export type ListingRequestKind = (typeof LISTING_REQUEST_KINDS)[number];
-export type ListingRequestStatus = 'pending' | 'approved' | 'rejected';
+type ListingRequestStatus = 'pending' | 'approved' | 'rejected';
 
 /** What waits for an operator: listing requests of each kind, and reported posts. */
 export const REVIEW_QUEUES = ['registration', 'claim', 'report'] as const;

@@ -28,7 +28,7 @@ export const CALCULATION_METHODS = [
 export type CalculationMethodName = (typeof CALCULATION_METHODS)[number];
 
 export const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
-export type AsrSchool = (typeof ASR_SCHOOLS)[number];
+type AsrSchool = (typeof ASR_SCHOOLS)[number];
 
 export const HIGH_LATITUDE_RULES = [
   'automatic',
@@ -36,7 +36,7 @@ export const HIGH_LATITUDE_RULES = [
   'seventhOfTheNight',
   'middleOfTheNight',
 ] as const;
-export type HighLatitudeRuleName = (typeof HIGH_LATITUDE_RULES)[number];
+type HighLatitudeRuleName = (typeof HIGH_LATITUDE_RULES)[number];
 
 export interface CalculationSettings {
   method: CalculationMethodName;

@@ -8,7 +8,7 @@ export interface AyahMatch extends AyahReference {
   endIndex: number;
 }
 
-export interface AyahExcerpt {
+interface AyahExcerpt {
   before: string;
   /** Whole words, because styling part of an Arabic word breaks the joins between its letters. */
   match: string;

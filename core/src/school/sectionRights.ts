@@ -16,7 +16,7 @@ export interface SectionStaffing {
   subjects: { id: string; teacherId: string | null }[];
 }
 
-export interface SchoolActor {
+interface SchoolActor {
   userId: string;
   isAdmin: boolean;
   /** The absent teachers whose delegation to this user covers the date. */

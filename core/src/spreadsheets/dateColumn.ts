@@ -13,7 +13,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The numbers as written, which may name no real date. */
-export interface DateCellParts {
+interface DateCellParts {
   year: number | null;
   month: number;
   day: number;

@@ -44,7 +44,7 @@ export interface LabelledRosterEntry extends RosterEntry {
   sectionLabel: string;
 }
 
-export interface ParsedRoster {
+interface ParsedRoster {
   entries: LabelledRosterEntry[];
   problems: RosterProblem[];
 }

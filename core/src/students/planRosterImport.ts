@@ -22,7 +22,7 @@ export interface StoredRoster {
   guardians: IdentifiedGuardian[];
 }
 
-export interface PlannedSection extends SectionName, SectionOccupancy {
+interface PlannedSection extends SectionName, SectionOccupancy {
   id: string;
   classId: string;
   isNew: boolean;

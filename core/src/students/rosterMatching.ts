@@ -15,7 +15,7 @@ export interface StoredStudent {
   sections: SectionName[];
 }
 
-export interface RosterMatches {
+interface RosterMatches {
   newEntries: PlacedRosterEntry[];
   existingRowNumbers: number[];
   /** New entries that share a name with another student. */

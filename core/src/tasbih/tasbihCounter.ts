@@ -10,7 +10,7 @@ export interface TasbihCounter {
   countsByDate: Record<CalendarDate, number>;
 }
 
-export interface TasbihRound {
+interface TasbihRound {
   /** Starts at 1. */
   number: number;
   count: number;

@@ -26,7 +26,7 @@ export interface GridRange {
   fields: PrayerTimeField[];
 }
 
-export type GridPasteResult =
+type GridPasteResult =
   | { status: 'valid'; edits: DayTimeEdit[] }
   | { status: 'invalidTime'; text: string }
   | { status: 'outOfBounds' };

@@ -5,7 +5,7 @@ import { parseTimeText } from '../timetable/parseTimeText';
 import { findTimeKind, findTimeName } from './headerVocabulary';
 
 /** Consecutive rows of times, with what the rows above them say. */
-export interface TableBlock {
+interface TableBlock {
   /** Empty when no header row precedes the block. */
   headers: string[];
   /** The sheet's name and the cells of every title, note and header row above the block. */

@@ -21,7 +21,7 @@ import type {
   TimetableRowProblem,
 } from './timetableImportTypes';
 
-export interface TimetableParseOptions {
+interface TimetableParseOptions {
   /** Replaces the proposed mapping. */
   mapping?: TimetableMapping;
   answers?: TimetableAnswers;

@@ -14,7 +14,7 @@ import { findHeadingMonth, findYear, type TimesTable } from './extractTable';
 import { getFieldCell, parseNumberCell } from './tableColumns';
 import type { TimetableAnswers, TimetableMapping, TimetableQuestion } from './timetableImportTypes';
 
-export interface RowDates {
+interface RowDates {
   /** What the file leaves unsaid, whether or not it has been answered. */
   questions: TimetableQuestion[];
   /** The given answers, and those that the file suggests. */

@@ -5,7 +5,7 @@ import { DEV_SENDER_ADDRESS, DEV_TOKEN_SECRET } from '../../server/createDevCont
 import { LOOPBACK_ADDRESS } from '../../server/findFreePort';
 import { TEST_START_TIME } from '../../standIn/fakeClock';
 
-export interface SpawnedProcess {
+interface SpawnedProcess {
   /** Standard output and standard error so far. */
   getOutput(): string;
   sendSignal(signal: NodeJS.Signals): void;

@@ -2,7 +2,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { findFreePort, LOOPBACK_ADDRESS } from '../../server/findFreePort';
 
-export interface CaughtEmail {
+interface CaughtEmail {
   to: string;
   subject: string;
   text: string;

@@ -14,7 +14,7 @@ interface EmailLink {
   url: string;
 }
 
-export interface EmailContent {
+interface EmailContent {
   language: Language;
   senderName?: string;
   subject: string;

@@ -2,7 +2,7 @@ import type { Router } from 'express';
 import type { Job } from '../jobs/jobQueue';
 import type { ServerContext } from '../serverContext';
 
-export type RouteRegistrar = (router: Router, context: ServerContext) => void;
+type RouteRegistrar = (router: Router, context: ServerContext) => void;
 
 /** What one area adds to the server. */
 export interface ServerFeature {

@@ -8,7 +8,7 @@ export interface RateLimit {
   windowMinutes: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one attempt for `key`, and throws a 429 once the limit is exceeded. */
   consumeAttempt(key: string): Promise<void>;
   resetAttempts(key: string): Promise<void>;

@@ -2,7 +2,7 @@ import { executeStatement, type Database } from '../database/queries';
 import type { ServerContext } from '../serverContext';
 
 /** Lower values run first. */
-export const JOB_PRIORITIES = { interactive: -10, normal: 0, bulk: 10 };
+const JOB_PRIORITIES = { interactive: -10, normal: 0, bulk: 10 };
 
 /** A job that throws is retried with exponential backoff, so `run` must be safe to repeat. */
 export interface Job<Payload = void> {

@@ -10,7 +10,7 @@ import { AxisLabels, GridLines, PLOT_INSET } from './ChartAxis';
 
 const MIN_BAR_HEIGHT = 3;
 
-export interface ChartBar {
+interface ChartBar {
   /** Unique in the chart, and read by screen readers: "Thursday 7 January". */
   name: string;
   /** Shown below the bar: "Thu". When there are many bars, label only some. */

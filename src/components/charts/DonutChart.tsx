@@ -12,7 +12,7 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const SEGMENT_GAP = 2;
 
-export interface ChartSegment {
+interface ChartSegment {
   /** Unique in the chart. */
   label: string;
   value: number;

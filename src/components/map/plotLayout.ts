@@ -14,13 +14,13 @@ export interface PlotOffset {
   y: number;
 }
 
-export interface PlotFrame extends Pick<MapProps, 'center' | 'radiusKm'> {
+interface PlotFrame extends Pick<MapProps, 'center' | 'radiusKm'> {
   /** Half the size of the area that the insets leave uncovered. */
   halfWidth: number;
   halfHeight: number;
 }
 
-export interface PlottedMarker extends PlotOffset {
+interface PlottedMarker extends PlotOffset {
   marker: MapMarker;
 }
 

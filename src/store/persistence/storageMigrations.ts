@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../platform/storage';
 
 const VERSION_KEY = 'storageVersion';
 
-export type StorageMigration = (storage: KeyValueStorage) => Promise<void>;
+type StorageMigration = (storage: KeyValueStorage) => Promise<void>;
 
 /** Entry N upgrades version N + 1 to N + 2. Version 1 is the first format. */
 const STORAGE_MIGRATIONS: StorageMigration[] = [];

@@ -4,7 +4,7 @@ import { writesChanged, type QueuedWrite } from './writeQueueSlice';
 
 const TOPIC = 'writeQueue';
 
-export interface WriteStorage {
+interface WriteStorage {
   readWrites(userId: string): Promise<QueuedWrite[]>;
   updateWrites(
     userId: string,

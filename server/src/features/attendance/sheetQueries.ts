@@ -2,7 +2,7 @@ import type { AttendanceSave, AttendanceSheet, RegisterKey } from '@riwaq/core';
 import { executeStatement, queryRow, type Database } from '../../database/queries';
 import { sendAbsenceMessagesJob } from './absenceJobs';
 
-export type StoredSheet = Omit<AttendanceSheet, 'canRecord'>;
+type StoredSheet = Omit<AttendanceSheet, 'canRecord'>;
 
 /** Every statement in this file takes these as $1 to $4. */
 function toKeyValues({ organizationId, sectionId, date, subjectId }: RegisterKey): unknown[] {

@@ -9,8 +9,7 @@ import { formatNoticeTime } from '../events/formatNoticeTime';
 import { sendMessage } from '../messages/sendMessage';
 import type { CarpoolTransaction } from './carpoolTransaction';
 
-export type CarpoolNoticeKind =
-  CarpoolDecision | 'replied' | 'full' | 'closed' | 'changed' | 'removed';
+type CarpoolNoticeKind = CarpoolDecision | 'replied' | 'full' | 'closed' | 'changed' | 'removed';
 
 interface CarpoolNotice {
   kind: CarpoolNoticeKind;

@@ -7,7 +7,7 @@ export interface Occurrence extends EventTimes {
   isCancelled: boolean;
 }
 
-export interface OccurrenceSelector {
+interface OccurrenceSelector {
   organizationId: string;
   eventId: string;
   scope: EventScope;

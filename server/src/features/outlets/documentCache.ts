@@ -6,7 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 /** In order of preference. */
 const ENCODINGS = ['br', 'gzip'] as const;
 
-export type CachedDocument = Record<(typeof ENCODINGS)[number] | 'identity', Buffer>;
+type CachedDocument = Record<(typeof ENCODINGS)[number] | 'identity', Buffer>;
 
 type DocumentRenderer = () => Promise<string>;
 type DocumentCache = (key: string, renderDocument: DocumentRenderer) => Promise<CachedDocument>;

@@ -2,7 +2,7 @@ import type { PremiumSubscription, PurchaseKey } from '@riwaq/core';
 import type { StoreSubscription } from '../../billing/storeClient';
 import { executeStatement, queryRow, queryRows, type Database } from '../../database/queries';
 
-export type OwnedSubscription = PremiumSubscription & PurchaseKey & { userId: string };
+type OwnedSubscription = PremiumSubscription & PurchaseKey & { userId: string };
 
 const CHECK_BATCH_SIZE = 100;
 const SUBSCRIPTION_COLUMNS =

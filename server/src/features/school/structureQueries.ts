@@ -1,7 +1,7 @@
 import type { SchoolSection, SchoolSettings, SchoolStructure, Term } from '@riwaq/core';
 import { queryOptionalRow, queryRow, type Database } from '../../database/queries';
 
-export interface StoredStructure extends Omit<SchoolStructure, 'sections' | 'archivedSections'> {
+interface StoredStructure extends Omit<SchoolStructure, 'sections' | 'archivedSections'> {
   sections: Omit<SchoolSection, 'rights'>[];
   archivedSections: Omit<SchoolSection, 'rights'>[];
 }

@@ -16,7 +16,7 @@ interface StudentSearch extends StudentFilter {
   afterSortKey: [searchName: string, id: string] | undefined;
 }
 
-export interface StudentLink {
+interface StudentLink {
   studentId: string;
   userId: string;
 }

@@ -9,7 +9,7 @@ import { executeStatement, queryRow, queryRows, type Database } from '../../data
 import { GUARDIAN_COLUMNS } from './guardianQueries';
 import { ENROLMENTS_COLUMN, STUDENT_SUMMARY_COLUMNS, STUDENT_SUMMARY_TABLES } from './studentSql';
 
-export interface NewStudent extends StudentDetails {
+interface NewStudent extends StudentDetails {
   id: string;
   sectionId: string;
 }

@@ -17,7 +17,7 @@ import { generateId } from '../../../../utils/generateId';
 import { describeRegister } from '../attendanceAppearance';
 import { useQueuedSaves } from '../useQueuedSaves';
 
-export interface SheetDraft {
+interface SheetDraft {
   /** The sheet's rows, with the saves that have not reached the server applied. */
   rows: AttendanceSheetRow[];
   hasEdits: boolean;
