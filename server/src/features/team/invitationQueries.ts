@@ -177,6 +177,25 @@ export async function updateInvitationStatus(
   );
 }
 
+/** Revokes the other open team invitations with the email and role of the open `invitationId`. */
+export async function revokeReplacedInvitations(
+  database: Database,
+  organizationId: string,
+  invitationId: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE invitations SET status = 'revoked'
+     WHERE organization_id = $1 AND id <> $2 AND status = 'open'
+       AND (email, role) = (
+         SELECT email, role FROM invitations
+         WHERE organization_id = $1 AND id = $2 AND status = 'open'
+       )
+       AND NOT EXISTS (SELECT FROM invitation_students WHERE invitation_id = invitations.id)`,
+    [organizationId, invitationId],
+  );
+}
+
 export async function revokeAdminInvitationsByInviter(
   database: Database,
   organizationId: string,

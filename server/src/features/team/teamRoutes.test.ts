@@ -39,6 +39,10 @@ async function createRedeemedInvitation(school) {
   return { ...invitation, user, path: `${school.teamPath}/invitations/${invitation.id}` };
 }
 
+async function listInvitationIds({ admin, teamPath }) {
+  return (await admin.get(`${teamPath}/invitations`)).body.items.map(({ id }) => id);
+}
+
 async function listRoles(user) {
   return (await user.get('/me')).body.memberships.map(membership => membership.role);
 }
@@ -83,6 +87,25 @@ describe('an emailed invitation', () => {
     await server.runQueuedJobs();
 
     expect(server.listEmails('once@example.org')).toHaveLength(1);
+  });
+
+  it('replaces an earlier one to the same address and role', async () => {
+    const school = await createSchool();
+    await putInvitation(school, { email: 'twice@example.org' });
+
+    const { body: replacement } = await putInvitation(school, { email: 'twice@example.org' });
+
+    expect(await listInvitationIds(school)).toEqual([replacement.id]);
+  });
+
+  it('outlasts a repeated request for the invitation that it replaced', async () => {
+    const school = await createSchool();
+    const { body: original } = await putInvitation(school, { email: 'twice@example.org' });
+    const { body: replacement } = await putInvitation(school, { email: 'twice@example.org' });
+
+    await putInvitation(school, { email: 'twice@example.org' }, original.id);
+
+    expect(await listInvitationIds(school)).toEqual([replacement.id]);
   });
 
   it('is revoked when its recipient loses the role that another invitation gave', async () => {
