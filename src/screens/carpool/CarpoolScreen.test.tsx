@@ -1,5 +1,6 @@
 import { CARPOOL_PATHS, carpoolListingSchema, EVENT_PATHS } from '@riwaq/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { buildUser } from '../../../dev/standIn/accountFixtures';
 import {
   buildCarpoolListing,
@@ -7,6 +8,7 @@ import {
   buildEvent,
   buildLastPage,
 } from '../../../dev/standIn/communityFixtures';
+import { addInboxRoutes, buildInboxMessage } from '../../../dev/standIn/messageFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
 import { pressText } from '../../../dev/testing/app/formActions';
@@ -52,6 +54,42 @@ it('leads to the finder when the user has no destination', async () => {
   await openPath('/carpool');
 
   expect(await screen.findByText('Find mosques')).toBeOnTheScreen();
+});
+
+it('updates the list when a message arrives', async () => {
+  const { server, services, openPath } = createTestApp();
+  const listing = buildCarpoolListing({ ownerId: USER_ID });
+  server.addRoute('GET', CARPOOL_PATHS.listings, () => buildLastPage(listing));
+  const messages = [];
+  addInboxRoutes(server, messages);
+  await openPath('/carpool');
+  await screen.findByText('Stratford');
+
+  listing.pendingOfferCount = 1;
+  messages.push(buildInboxMessage());
+  await act(async () =>
+    services.pushGateway.firePush({
+      title: 'New reply',
+      body: 'Room for me?',
+      data: { messageId: messages[0].id, linkPath: `/carpool/${listing.id}` },
+      wasOpened: false,
+    }),
+  );
+
+  expect(await screen.findByText('1 reply to answer')).toBeOnTheScreen();
+});
+
+it('calls tomorrow’s departure today’s after midnight', async () => {
+  AppState.addEventListener.mockClear();
+  const { services } = await openListing({ departsAt: '2027-01-08T06:00:00.000Z' });
+  await screen.findByText('Tomorrow, 06:00');
+
+  services.clock.setTime('2027-01-08T00:00Z');
+  await act(async () =>
+    [...AppState.addEventListener.mock.calls].forEach(([, listener]) => listener('inactive')),
+  );
+
+  expect(screen.getByText('Today, 06:00')).toBeOnTheScreen();
 });
 
 it('keeps the note of a refused reply', async () => {

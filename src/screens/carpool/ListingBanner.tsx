@@ -7,7 +7,7 @@ import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/layout/Flex';
 import { RADII } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useInstantText } from '../../hooks/useInstantText';
 import { ListingRoute } from './ListingRoute';
 import { SeatsLabel } from './SeatsLabel';
 
@@ -30,13 +30,13 @@ function SeatTile({ isAgreed }: { isAgreed: boolean }): ReactNode {
 
 /** The departure, the route and a tile for each seat, at the top of a listing's detail. */
 export function ListingBanner({ listing }: { listing: CarpoolListing }): ReactNode {
-  const { formatInstant } = useFormatters();
+  const departureText = useInstantText(listing.departsAt, listing.timeZone);
   const agreedSeatCount = listing.seatCount - listing.remainingSeatCount;
   return (
     <Column gap={16} style={styles.banner}>
       <BrandGradient />
       <AppText role="heading" aria-level={2} variant="title" color="onSky">
-        {formatInstant(listing.departsAt, listing.timeZone)}
+        {departureText}
       </AppText>
       <ListingRoute isOnSky listing={listing} />
       <Row isWrapping justify="space-between">

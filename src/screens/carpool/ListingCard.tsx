@@ -8,7 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { StatusLabel } from '../../components/common/StatusLabel';
 import { Row } from '../../components/layout/Flex';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useInstantText } from '../../hooks/useInstantText';
 import { ListingOwnerRow } from './ListingOwnerRow';
 import { ListingRoute } from './ListingRoute';
 import { OfferStatusLabel } from './OfferStatusLabel';
@@ -28,7 +28,7 @@ export function ListingCard({
 }: ListingCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatInstant } = useFormatters();
+  const departureText = useInstantText(listing.departsAt, listing.timeZone);
   return (
     <Card
       onPress={onPress}
@@ -36,7 +36,7 @@ export function ListingCard({
       style={isHighlighted && { borderColor: colors.primary }}
     >
       <Row isWrapping justify="space-between">
-        <AppText variant="heading">{formatInstant(listing.departsAt, listing.timeZone)}</AppText>
+        <AppText variant="heading">{departureText}</AppText>
         <SeatsLabel listing={listing} />
       </Row>
       <ListingRoute listing={listing} />

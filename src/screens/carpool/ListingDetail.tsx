@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { buildPath, CARPOOL_PATHS, type CarpoolListingDetail } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { ScrollArea } from '../../components/layout/ScrollArea';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useIsWritePending } from '../../hooks/useWrite';
 import { useGetCarpoolQuery } from '../../services/carpoolApi';
 import { useAppSelector } from '../../store/storeHooks';
@@ -19,8 +19,6 @@ import { ListingBanner } from './ListingBanner';
 import { ListingOwnerRow } from './ListingOwnerRow';
 import { OwnerPanel } from './OwnerPanel';
 import { ReplyPanel } from './ReplyPanel';
-
-const POLLING_INTERVAL_MS = 30_000;
 
 interface ListingDetailProps {
   listingId: string;
@@ -36,10 +34,7 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
   const isQueueStalled = useAppSelector(
     state => !state.connection.isConnected || state.writeQueue.isRetrying,
   );
-  const query = useGetCarpoolQuery(listingId, {
-    refetchOnMountOrArgChange: true,
-    pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
-  });
+  const query = useGetCarpoolQuery(listingId, useFocusedPolling());
 
   function renderListing(listing: CarpoolListingDetail): ReactNode {
     const { ownerId: authorId, ownerName: authorName, eventId, eventTitle } = listing;

@@ -44,7 +44,7 @@ export function ListingSheet({
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const [firstMosque] = useFollowedMosques();
-  const today = useToday(DEVICE_TIME_ZONE);
+  const today = useToday(firstMosque?.timetable.timeZone ?? DEVICE_TIME_ZONE);
   const [listingId] = useState(() => listing?.id ?? generateId());
   const hasActiveOffers = listing?.offers.some(isCarpoolOfferActive) ?? false;
 
