@@ -34,9 +34,15 @@ export function useFollowedOrganizations(): OrganizationSummary[] {
   return useAppSelector(state => selectFollowedOrganizations(state, language));
 }
 
+/** The summary stored on the device. Undefined unless the user follows `organizationId`. */
+export function useFollowedOrganization(
+  organizationId: string | null | undefined,
+): OrganizationSummary | undefined {
+  return useFollowedOrganizations().find(organization => organization.id === organizationId);
+}
+
 export function useHomeMosque(): OrganizationSummary | undefined {
-  const homeMosqueId = useCurrentUser()?.homeMosqueId;
-  return useFollowedOrganizations().find(organization => organization.id === homeMosqueId);
+  return useFollowedOrganization(useCurrentUser()?.homeMosqueId);
 }
 
 export function useHasRole(organizationId: string, roles: readonly Role[]): boolean {

@@ -4,7 +4,9 @@ import {
   getTimeZoneCity,
   getZonedDate,
   getZonedTime,
+  resolveCurrentPrayerDay,
   resolvePrayerDay,
+  resolveUpcomingPrayerDay,
   toWallClockTime,
   type CalendarDate,
   type PrayerCall,
@@ -26,7 +28,16 @@ export interface PrayerSchedule {
   timeZoneNote: string | undefined;
 }
 
-/** Resolves `date`, by default today at the timetable's location. Updates every minute. */
+function resolveDay(timetable: PrayerTimetable, now: Date, date?: CalendarDate): PrayerDay {
+  if (!date) {
+    return resolveUpcomingPrayerDay(timetable, now);
+  }
+  return date === getZonedDate(now, timetable.timeZone)
+    ? resolveCurrentPrayerDay(timetable, now)
+    : resolvePrayerDay(timetable, date);
+}
+
+/** `date` defaults to today, or to tomorrow after today's last prayer. Updates every minute. */
 export function usePrayerSchedule(timetable: PrayerTimetable, date?: CalendarDate): PrayerSchedule {
   const { t } = useTranslation();
   const now = useNow();
@@ -39,7 +50,7 @@ export function usePrayerSchedule(timetable: PrayerTimetable, date?: CalendarDat
     return {
       now,
       today,
-      day: resolvePrayerDay(timetable, date ?? today),
+      day: resolveDay(timetable, now, date),
       nextCall: findNextPrayerCall(timetable, now),
       skyPeriod: getSkyPeriod(timetable, now),
       timeZoneNote: isDeviceTime
@@ -47,11 +58,4 @@ export function usePrayerSchedule(timetable: PrayerTimetable, date?: CalendarDat
         : t('prayer.timeZoneNote', { city: getTimeZoneCity(timeZone) }),
     };
   }, [timetable, date, now, t]);
-}
-
-/** Today, or tomorrow once today's last prayer has passed. */
-export function useUpcomingSchedule(timetable: PrayerTimetable): PrayerSchedule {
-  const schedule = usePrayerSchedule(timetable);
-  const { nextCall, today } = schedule;
-  return nextCall && nextCall.day.date > today ? { ...schedule, day: nextCall.day } : schedule;
 }

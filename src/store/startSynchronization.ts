@@ -1,15 +1,17 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
+import { MILLISECONDS_PER_MINUTE } from '@riwaq/core';
 import { AppState } from 'react-native';
 import type { AppServices } from '../platform/appServices';
 import { revokePendingSession } from '../services/authApi';
 import { baseApi } from '../services/baseApi';
-import { connectivityChanged } from './connectionSlice';
+import { connectivityChanged, selectIsOffline } from './connectionSlice';
 import { refreshDevicePosition } from './locationThunks';
 import { OFFLINE_QUERIES } from './persistence/offlineQueries';
 import type { AppStore } from './storeTypes';
 import { replayWrites } from './writeQueue/submitWrite';
 
 const UNREACHABLE_RETRY_INTERVAL_MS = 15_000;
+const ORGANIZATION_POLLING_INTERVAL_MS = 5 * MILLISECONDS_PER_MINUTE;
 
 /** Keeps the signed-in user's offline queries subscribed, and drops the cache of a previous user. */
 function watchSession({ dispatch, getState, subscribe }: AppStore): () => void {
@@ -83,11 +85,22 @@ function watchConnection(
   };
 }
 
+/** Brings corrected prayer times, and a new day's events, to an app that stays open. */
+function pollOrganizations({ dispatch, getState }: AppStore): () => void {
+  const timer = setInterval(() => {
+    if (AppState.currentState !== 'background' && !selectIsOffline(getState())) {
+      dispatch(baseApi.util.invalidateTags(['Organization']));
+    }
+  }, ORGANIZATION_POLLING_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
 export function startSynchronization(store: AppStore, services: AppServices): () => void {
   const stopWatchingConnection = setupListeners(store.dispatch, (dispatch, { onOnline }) =>
     watchConnection(store, services, () => dispatch(onOnline())),
   );
   const stopWatchingSession = watchSession(store);
+  const stopPolling = pollOrganizations(store);
   Promise.all([
     store.dispatch(revokePendingSession()),
     store.dispatch(refreshDevicePosition()),
@@ -96,6 +109,7 @@ export function startSynchronization(store: AppStore, services: AppServices): ()
   return () => {
     stopWatchingConnection();
     stopWatchingSession();
+    stopPolling();
     store.dispatch((_dispatch, _getState, { writeQueue }) => writeQueue.cancelRetry());
   };
 }

@@ -1,5 +1,6 @@
 import {
   formatOutletTime,
+  isReplacedByJumuah,
   OUTLET_TEXTS,
   PRAYERS,
   type OutletOptions,
@@ -20,12 +21,11 @@ interface Tile {
 function listTiles({ day, jumuahTimes }: OutletStatus, { language }: OutletOptions): Tile[] {
   const tiles = PRAYERS.map((prayer): Tile => {
     const { adhan, iqamah } = day[prayer];
-    const isReplacedByJumuah = prayer === 'dhuhr' && day.jumuahSessions.length > 0;
     return {
       prayer,
       time: adhan?.time,
       detailLabel: OUTLET_TEXTS[language].iqamah,
-      detailTimes: iqamah && !isReplacedByJumuah ? [iqamah.time] : [],
+      detailTimes: iqamah && !isReplacedByJumuah(day, prayer) ? [iqamah.time] : [],
     };
   });
   if (jumuahTimes.length > 0) {

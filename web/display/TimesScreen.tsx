@@ -56,9 +56,9 @@ export function TimesScreen({ content, now, isOffline, options }: TimesScreenPro
   const { name, timetable, events } = content;
   const texts = OUTLET_TEXTS[language];
   const status = getOutletStatus(timetable, now, language);
-  const { day, nextCall, skyPeriod } = status;
+  const { day, nextCall, countdownTarget, skyPeriod } = status;
   const notices = [
-    ...listOutletNotices(timetable, day.date, options),
+    ...listOutletNotices(timetable, now, options),
     ...events
       .filter(event => new Date(event.endsAt) > now)
       .slice(0, MAX_EVENT_COUNT)
@@ -91,10 +91,10 @@ export function TimesScreen({ content, now, isOffline, options }: TimesScreenPro
         <p className="clock">
           {formatWallClockTime(getZonedTime(now, timetable.timeZone), timeFormat, language)}
         </p>
-        {nextCall && (
+        {countdownTarget && (
           <div className="next-call">
-            <p className="countdown-label">{describeOutletCountdown(nextCall, language)}</p>
-            <Countdown target={nextCall.instant} />
+            <p className="countdown-label">{describeOutletCountdown(countdownTarget, language)}</p>
+            <Countdown target={countdownTarget.instant} />
           </div>
         )}
       </header>

@@ -2,8 +2,8 @@ import { buildEnteredDay, buildTimetable } from '../../../dev/standIn/prayerFixt
 import { DEFAULT_OUTLET_OPTIONS } from './outletApi';
 import { listOutletNotices } from './outletNotices';
 
-function listNotices(today, overrides) {
-  return listOutletNotices(buildTimetable(overrides), today, DEFAULT_OUTLET_OPTIONS);
+function listNotices(isoTime, overrides) {
+  return listOutletNotices(buildTimetable(overrides), new Date(isoTime), DEFAULT_OUTLET_OPTIONS);
 }
 
 it('announces a coming iqamah change', () => {
@@ -21,8 +21,9 @@ it.each([
   ['2027-05-08', []],
   ['2027-05-09', ['Eid al-Adha · Sunday 16 May · 08:00']],
   ['2027-05-15', ['Eid al-Adha · Tomorrow · 08:00']],
-  ['2027-05-17', []],
-])('on %s describes a special prayer of 16 May as %j', (today, expectedNotices) => {
+  ['2027-05-16T07:59+01:00', ['Eid al-Adha · Today · 08:00']],
+  ['2027-05-16T08:00+01:00', []],
+])('on %s describes a special prayer of 16 May as %j', (isoTime, expectedNotices) => {
   const eid = {
     id: 'eid',
     name: 'Eid al-Adha',
@@ -31,11 +32,19 @@ it.each([
     times: ['08:00'],
   };
 
-  expect(listNotices(today, { specialPrayers: [eid] })).toEqual(expectedNotices);
+  expect(listNotices(isoTime, { specialPrayers: [eid] })).toEqual(expectedNotices);
 });
 
 it('gives the times of the fast in Ramadan', () => {
   const enteredDays = [buildEnteredDay('2027-02-20', { fajr: ['05:20'], maghrib: ['17:26'] })];
 
   expect(listNotices('2027-02-20', { enteredDays })).toEqual(['Suhoor ends 05:20 · Iftar 17:26']);
+});
+
+it('gives tomorrow’s fast after iftar', () => {
+  const enteredDays = [buildEnteredDay('2027-02-21', { fajr: ['05:18'], maghrib: ['17:28'] })];
+
+  expect(listNotices('2027-02-20T20:00Z', { enteredDays })).toEqual([
+    'Tomorrow · Suhoor ends 05:18 · Iftar 17:28',
+  ]);
 });

@@ -1,17 +1,15 @@
 import type { CommunityEvent } from '../events/eventApi';
 import { formatCalendarDate, formatWallClockTime } from '../locale/formatDates';
 import type { Language } from '../locale/language';
+import { findFastingDay } from '../prayer/fasting';
 import { listIqamahChanges } from '../prayer/iqamahChanges';
 import type { PrayerTimetable } from '../prayer/prayerTypes';
-import { resolvePrayerDay } from '../prayer/resolvePrayerDay';
-import { addCalendarDays, countDaysBetween, type CalendarDate } from '../time/calendarDate';
-import { isRamadan } from '../time/hijriDate';
+import { listAnnouncedSpecialPrayers } from '../prayer/specialPrayers';
+import { countDaysBetween, type CalendarDate } from '../time/calendarDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { getZonedDate, getZonedTime } from '../time/zonedTime';
 import type { OutletOptions } from './outletApi';
 import { OUTLET_TEXTS } from './outletTexts';
-
-const SPECIAL_PRAYER_NOTICE_DAY_COUNT = 7;
 
 /** Whatever started before `today` is still going on, so it is described as today's. */
 function describeStartDate(
@@ -26,13 +24,14 @@ function describeStartDate(
   return dayCount === 1 ? OUTLET_TEXTS[language].tomorrow : OUTLET_TEXTS[language].today;
 }
 
-/** Coming iqamah changes, special prayers and, in Ramadan, the times of the fast. */
+/** Coming iqamah changes, special prayers and, in Ramadan, the times of the current or next fast. */
 export function listOutletNotices(
   timetable: PrayerTimetable,
-  today: CalendarDate,
+  now: Date,
   { language, timeFormat }: OutletOptions,
 ): string[] {
   const texts = OUTLET_TEXTS[language];
+  const today = getZonedDate(now, timetable.timeZone);
   const formatTime = (time: WallClockTime): string =>
     formatWallClockTime(time, timeFormat, language);
 
@@ -43,16 +42,18 @@ export function listOutletNotices(
       formatCalendarDate(date, 'weekday', language),
     ),
   );
-  for (const { name, startDate, endDate, times } of timetable.specialPrayers) {
-    if (endDate >= today && startDate <= addCalendarDays(today, SPECIAL_PRAYER_NOTICE_DAY_COUNT)) {
-      notices.push(
-        [name, describeStartDate(startDate, today, language), ...times.map(formatTime)].join(' · '),
-      );
-    }
+  for (const { name, startDate, times } of listAnnouncedSpecialPrayers(timetable, now)) {
+    notices.push(
+      [name, describeStartDate(startDate, today, language), ...times.map(formatTime)].join(' · '),
+    );
   }
-  const { fajr, maghrib } = resolvePrayerDay(timetable, today);
-  if (isRamadan(today, timetable.hijriOffsetDays) && fajr.adhan && maghrib.adhan) {
-    notices.push(texts.describeFast(formatTime(fajr.adhan.time), formatTime(maghrib.adhan.time)));
+  const fastingDay = findFastingDay(timetable, now);
+  if (fastingDay?.fajr.adhan && fastingDay.maghrib.adhan) {
+    const fastText = texts.describeFast(
+      formatTime(fastingDay.fajr.adhan.time),
+      formatTime(fastingDay.maghrib.adhan.time),
+    );
+    notices.push(fastingDay.date === today ? fastText : `${texts.tomorrow} · ${fastText}`);
   }
   return notices;
 }

@@ -24,6 +24,7 @@ const ENGLISH_TEXTS = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   describeStartTime: (time: string) => `Starts at ${time}`,
+  describeSpecialCountdown: (name: string) => `${name} in`,
   describeAdhanCountdown: (prayer: string) => `${prayer} in`,
   describeIqamahCountdown: (prayer: string) => `${prayer} iqamah in`,
   describeIqamahChange: (prayer: string, time: string, weekday: string) =>
@@ -56,6 +57,7 @@ const ARABIC_TEXTS: OutletTexts = {
   today: 'اليوم',
   tomorrow: 'غدًا',
   describeStartTime: time => `تبدأ الساعة ${time}`,
+  describeSpecialCountdown: name => `${name} بعد`,
   describeAdhanCountdown: prayer => `صلاة ${prayer} بعد`,
   describeIqamahCountdown: prayer => `إقامة ${prayer} بعد`,
   describeIqamahChange: (prayer, time, weekday) =>

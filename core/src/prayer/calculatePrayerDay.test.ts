@@ -83,6 +83,12 @@ it('marks every time as an estimate under the midnight sun', () => {
   expect(calculatePrayerDay({ ...TROMSO, date: '2027-06-21' }).estimatedTimes).toHaveLength(6);
 });
 
+it('puts an estimated time on a whole minute', () => {
+  const { isha } = calculatePrayerDay({ ...LONDON, date: '2027-06-21' });
+
+  expect(isha.getTime() % 60_000).toBe(0);
+});
+
 it('stays on the requested date across the date line', () => {
   const day = calculatePrayerDay({ ...APIA, date: '2027-01-15' });
 

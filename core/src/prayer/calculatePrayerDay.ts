@@ -63,8 +63,9 @@ function listEstimatedTimes(input: PrayerCalculationInput, times: PrayerTimes): 
 /** The six times of the civil `date` in `timeZone`, valid and in order at any latitude. */
 export function calculatePrayerDay(input: PrayerCalculationInput): CalculatedPrayerDay {
   const times = calculateAtNearestLatitude(input);
+  // adhan rounds to the minute, but keeps the milliseconds that a high-latitude rule adds.
   const applyOffset = (name: DailyTime): Date =>
-    addMinutes(times[name], input.offsetMinutes?.[name] ?? 0);
+    addMinutes(new Date(times[name]).setUTCMilliseconds(0), input.offsetMinutes?.[name] ?? 0);
 
   return {
     ...mapPrayers(applyOffset),

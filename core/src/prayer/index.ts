@@ -1,4 +1,6 @@
 export * from './calculatePrayerDay';
+export * from './countdownTarget';
+export * from './currentPrayerDay';
 export * from './fasting';
 export * from './iqamahChanges';
 export * from './iqamahRules';
@@ -7,4 +9,5 @@ export * from './nextPrayer';
 export * from './prayerTypes';
 export * from './resolvePrayerDay';
 export * from './skyPeriod';
+export * from './specialPrayers';
 export * from './travelMode';

@@ -49,3 +49,17 @@ it.each([
     expect(listMaghribChanges(['16:10'], ['16:11'], [rule])).toEqual(expected);
   },
 );
+
+it('dates a Dhuhr change on Saturday when Jumu’ah replaces Friday’s', () => {
+  const timetable = buildTimetable({
+    iqamahRules: [
+      { prayer: 'dhuhr', startDate: '2027-01-01', kind: 'fixed', time: '12:45' },
+      { prayer: 'dhuhr', startDate: '2027-01-08', kind: 'fixed', time: '13:00' },
+    ],
+    jumuahSchedules: [{ startDate: '2027-01-01', endDate: null, times: ['13:15'] }],
+  });
+
+  expect(listIqamahChanges(timetable, '2027-01-07')).toEqual([
+    { prayer: 'dhuhr', date: '2027-01-09', time: '13:00' },
+  ]);
+});

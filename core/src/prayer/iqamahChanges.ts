@@ -1,6 +1,7 @@
 import { addCalendarDays, type CalendarDate } from '../time/calendarDate';
 import { countMinutesBetween, type WallClockTime } from '../time/wallClockTime';
 import { findIqamahRule } from './iqamahRules';
+import { isReplacedByJumuah } from './jumuah';
 import {
   PRAYERS,
   type IqamahRule,
@@ -33,10 +34,11 @@ function findAppliedRule(
 function followsDriftingRule(
   timetable: PrayerTimetable,
   prayer: Prayer,
+  previousDate: CalendarDate,
   date: CalendarDate,
 ): boolean {
   const rule = findAppliedRule(timetable, prayer, date);
-  const isSameRule = rule === findAppliedRule(timetable, prayer, addCalendarDays(date, -1));
+  const isSameRule = rule === findAppliedRule(timetable, prayer, previousDate);
   return isSameRule && rule?.kind === 'offset' && (rule.roundingMinutes ?? 0) < 10;
 }
 
@@ -64,10 +66,14 @@ export function listIqamahChanges(
     const day = resolvePrayerDay(timetable, addCalendarDays(date, dayOffset));
     for (const prayer of PRAYERS) {
       const { iqamah } = day[prayer];
+      const lastHeldDay = isReplacedByJumuah(previousDay, prayer)
+        ? resolvePrayerDay(timetable, addCalendarDays(previousDay.date, -1))
+        : previousDay;
       if (
         iqamah &&
-        hasIqamahMoved(prayer, previousDay, day) &&
-        !followsDriftingRule(timetable, prayer, day.date)
+        !isReplacedByJumuah(day, prayer) &&
+        hasIqamahMoved(prayer, lastHeldDay, day) &&
+        !followsDriftingRule(timetable, prayer, lastHeldDay.date, day.date)
       ) {
         changes.push({ prayer, date: day.date, time: iqamah.time });
       }

@@ -1,7 +1,7 @@
 import { addCalendarDays, FRIDAY, getWeekday, type CalendarDate } from '../time/calendarDate';
 import type { WallClockTime } from '../time/wallClockTime';
 import { findLatestStarted } from './findLatestStarted';
-import type { JumuahSchedule } from './prayerTypes';
+import type { DailyTime, JumuahSchedule, PrayerDay } from './prayerTypes';
 
 export interface UpcomingJumuah {
   date: CalendarDate;
@@ -18,4 +18,8 @@ export function getUpcomingJumuah(
   const unexpiredSchedules = schedules.filter(({ endDate }) => endDate === null || date <= endDate);
   const times = findLatestStarted(unexpiredSchedules, date)?.times ?? [];
   return { date, times: [...times].sort() };
+}
+
+export function isReplacedByJumuah(day: PrayerDay, name: DailyTime): boolean {
+  return name === 'dhuhr' && day.jumuahSessions.length > 0;
 }

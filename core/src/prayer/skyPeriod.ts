@@ -1,3 +1,4 @@
+import { addCalendarDays } from '../time/calendarDate';
 import { getZonedDate } from '../time/zonedTime';
 import { calculatePrayerDay } from './calculatePrayerDay';
 import type { PrayerTimetable } from './prayerTypes';
@@ -11,8 +12,12 @@ export function getSkyPeriod(
   now: Date,
 ): SkyPeriod {
   const date = getZonedDate(now, timeZone);
-  const day = calculatePrayerDay({ date, latitude, longitude, timeZone, ...calculation });
-  if (now < day.fajr || now >= day.isha) {
+  const input = { date, latitude, longitude, timeZone, ...calculation };
+  const today = calculatePrayerDay(input);
+  // Yesterday's Maghrib and Isha can fall after midnight.
+  const day =
+    now < today.fajr ? calculatePrayerDay({ ...input, date: addCalendarDays(date, -1) }) : today;
+  if (now >= day.isha) {
     return 'night';
   }
   if (now < day.sunrise) {

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { CACHED_DAY_COUNT } from '../organizations/organizationApi';
 import type { PrayerCall } from '../prayer/nextPrayer';
 import { PRAYERS, type Prayer, type PrayerDay, type PrayerTimetable } from '../prayer/prayerTypes';
 import { resolvePrayerDay } from '../prayer/resolvePrayerDay';
@@ -25,8 +26,8 @@ interface ReminderPlanInput {
   timetable: PrayerTimetable;
   settings: ReminderSettings;
   now: Date;
-  /** The last date for which `timetable` holds the entered rows. */
-  endDate: CalendarDate;
+  /** The last date for which `timetable` holds the entered rows, if it is a mosque's. */
+  endDate?: CalendarDate;
 }
 
 /** On Friday, Dhuhr's iqamah reminder is for the first Jumu'ah session. */
@@ -64,8 +65,11 @@ export function planPrayerReminders({
   now,
   endDate,
 }: ReminderPlanInput): PlannedReminder[] {
-  const yesterday = addCalendarDays(getZonedDate(now, timetable.timeZone), -1);
-  const reminders = listDates({ startDate: yesterday, endDate })
+  const today = getZonedDate(now, timetable.timeZone);
+  const reminders = listDates({
+    startDate: addCalendarDays(today, -1),
+    endDate: endDate ?? addCalendarDays(today, CACHED_DAY_COUNT),
+  })
     .map(date => resolvePrayerDay(timetable, date))
     .flatMap(day => PRAYERS.flatMap(prayer => planReminder(day, prayer, settings[prayer]) ?? []))
     .filter(reminder => reminder.instant > now)

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { JumuahRow } from './JumuahRow';
 import { SessionTimesRow } from './SessionTimesRow';
 
-/** The next Jumu'ah and the special prayers of `day`, for the end of a Card of prayer times. */
+/** The special prayers of `day` and the next Jumu'ah, for the end of a Card of prayer times. */
 export function DaySessionRows({
   timetable,
   day,
@@ -13,10 +13,10 @@ export function DaySessionRows({
 }): ReactNode {
   return (
     <>
-      <JumuahRow timetable={timetable} date={day.date} />
       {day.specialPrayers.map(({ id, name, times }) => (
         <SessionTimesRow key={id} name={name} times={times} />
       ))}
+      <JumuahRow timetable={timetable} date={day.date} />
     </>
   );
 }

@@ -1,22 +1,35 @@
-import { addCalendarDays, listIqamahChanges, type PrayerTimetable } from '@riwaq/core';
+import {
+  getZonedDate,
+  listAnnouncedSpecialPrayers,
+  listIqamahChanges,
+  type OrganizationSummary,
+  type PrayerTimetable,
+} from '@riwaq/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useNow';
+import { useNow } from '../../hooks/useNow';
+import { useStoredDateRange } from '../../hooks/useStoredDateRange';
 import { joinDetails } from '../../utils/joinDetails';
 import { Notice } from '../common/Notice';
 
-const SPECIAL_PRAYER_NOTICE_DAY_COUNT = 7;
+interface TimetableNoticesProps {
+  timetable: PrayerTimetable;
+  followedMosque: OrganizationSummary | undefined;
+}
 
 /** Coming iqamah changes and special prayers. Renders nothing when there are none. */
-export function TimetableNotices({ timetable }: { timetable: PrayerTimetable }): ReactNode {
+export function TimetableNotices({ timetable, followedMosque }: TimetableNoticesProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const today = useToday(timetable.timeZone);
+  const now = useNow();
+  const today = getZonedDate(now, timetable.timeZone);
   const changes = useMemo(() => listIqamahChanges(timetable, today), [timetable, today]);
-  const lastNoticeDate = addCalendarDays(today, SPECIAL_PRAYER_NOTICE_DAY_COUNT);
+  const storedRange = useStoredDateRange(followedMosque);
 
-  const changeLines = changes.map(({ prayer, date, time }) =>
+  // The step from the last stored row to a calculated day is not a change that the mosque made.
+  const knownChanges = changes.filter(({ date }) => !storedRange || date <= storedRange.endDate);
+  const changeLines = knownChanges.map(({ prayer, date, time }) =>
     t('prayer.iqamahChange', {
       prayer: t(`prayer.names.${prayer}`),
       time: formatTime(time),
@@ -28,8 +41,8 @@ export function TimetableNotices({ timetable }: { timetable: PrayerTimetable }):
       {changeLines.length > 0 && (
         <Notice icon="clock-alert-outline" message={changeLines.join('\n')} />
       )}
-      {timetable.specialPrayers
-        .filter(({ startDate }) => today < startDate && startDate <= lastNoticeDate)
+      {listAnnouncedSpecialPrayers(timetable, now)
+        .filter(({ startDate }) => startDate > today)
         .map(({ id, name, startDate, times }) => (
           <Notice
             key={id}

@@ -1,4 +1,4 @@
-import type { DailyTime, ResolvedPrayer } from '@riwaq/core';
+import { getLaterDate, type DailyTime, type ResolvedPrayer } from '@riwaq/core';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
 
 interface DisplayedPrayer extends ResolvedPrayer {
@@ -9,7 +9,7 @@ interface DisplayedPrayer extends ResolvedPrayer {
 
 /** On Friday, Dhuhr becomes Jumu'ah, and its iqamah is the next session or else the first. */
 export function getDisplayedPrayer(
-  { day, nextCall, now }: PrayerSchedule,
+  { day, nextCall, now, today }: PrayerSchedule,
   dailyTime: DailyTime,
 ): DisplayedPrayer {
   const times = dailyTime === 'sunrise' ? { adhan: day.sunrise, iqamah: null } : day[dailyTime];
@@ -19,7 +19,8 @@ export function getDisplayedPrayer(
   const iqamah = jumuah ?? times.iqamah;
 
   function getProgress(): DisplayedPrayer['progress'] {
-    if (nextCall?.day.date === day.date && nextCall.prayer === name) {
+    // A call of yesterday's that falls after midnight is shown in today's row.
+    if (nextCall?.prayer === name && getLaterDate(nextCall.day.date, today) === day.date) {
       return 'next';
     }
     const lastTime = iqamah ?? times.adhan;

@@ -1,5 +1,5 @@
 import { CITY_PATHS, FINDER_PATHS } from '@riwaq/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
 import { SEED_MOSQUE_ID, SEED_POSITION } from '../../../dev/seed/seedIds';
 import { buildUser } from '../../../dev/standIn/accountFixtures';
@@ -91,6 +91,17 @@ describe('results', () => {
     await app.openPath('/mosques');
 
     expect(await screen.findByText('Maghrib 16:12')).toBeOnTheScreen();
+  });
+
+  it('omits a prayer that has started while offline', async () => {
+    const app = createFinderApp();
+    app.services.clock.setTime('2027-01-07T14:15:00Z');
+    await app.openPath('/mosques');
+    await screen.findByText('Asr iqamah 14:15');
+
+    await act(async () => app.services.connectivity.setConnected(false));
+
+    expect(screen.queryByText('Asr iqamah 14:15')).toBeNull();
   });
 
   it('opens directions in the maps app', async () => {

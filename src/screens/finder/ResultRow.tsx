@@ -11,7 +11,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
-import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
+import { useCurrentUser, useFollowedOrganization } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { openDirections } from '../../utils/openDirections';
@@ -47,7 +47,7 @@ function PrayerLabels({
 function FollowLabel({ organizationId }: { organizationId: string }): ReactNode {
   const { t } = useTranslation();
   const isHome = useCurrentUser()?.homeMosqueId === organizationId;
-  const isFollowed = useFollowedOrganizations().some(({ id }) => id === organizationId);
+  const isFollowed = useFollowedOrganization(organizationId) !== undefined;
   if (isHome) {
     return <StatusLabel tone="primary" icon="home" label={t('finder.result.home')} />;
   }

@@ -9,6 +9,8 @@ import {
   useCountOrganizationsQuery,
   useSearchOrganizationsInfiniteQuery,
 } from '../../services/finderApi';
+import { selectIsOffline } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/storeHooks';
 import type { FinderFilters } from './finderFilters';
 
 interface FinderResults {
@@ -18,12 +20,23 @@ interface FinderResults {
   totalCount: number | undefined;
 }
 
+function hasPrayerStarted({ upcomingPrayer }: FinderResult, now: Date): boolean {
+  return upcomingPrayer !== null && new Date(upcomingPrayer.instant) <= now;
+}
+
+function omitStartedPrayers(results: FinderResult[], now: Date): FinderResult[] {
+  return results.map(result =>
+    hasPrayerStarted(result, now) ? { ...result, upcomingPrayer: null } : result,
+  );
+}
+
 export function useFinderResults(
   { latitude, longitude }: Coordinates,
   { sort, ...filters }: FinderFilters,
 ): FinderResults {
   const now = useNow();
   const isFocused = useIsFocused();
+  const isOffline = useAppSelector(selectIsOffline);
   const hasRadius = filters.radiusKm !== undefined;
   const search: FinderSearch = {
     ...filters,
@@ -46,9 +59,7 @@ export function useFinderResults(
     return [...new Map(items.map(item => [item.id, item])).values()];
   }, [currentData]);
 
-  const hasStartedPrayer = results.some(
-    ({ upcomingPrayer }) => upcomingPrayer && new Date(upcomingPrayer.instant) <= now,
-  );
+  const hasStartedPrayer = results.some(result => hasPrayerStarted(result, now));
   // Depends on `now` so that it retries every minute while offline or ahead of the server's clock.
   useEffect(() => {
     if (isFocused && hasStartedPrayer) {
@@ -57,5 +68,9 @@ export function useFinderResults(
   }, [isFocused, hasStartedPrayer, now, refetch]);
 
   const loadedCount = currentData && results.length;
-  return { query, results, totalCount: hasNextPage ? countQuery.currentData?.count : loadedCount };
+  return {
+    query,
+    results: isOffline ? omitStartedPrayers(results, now) : results,
+    totalCount: hasNextPage ? countQuery.currentData?.count : loadedCount,
+  };
 }

@@ -1,3 +1,4 @@
+import { findCountdownTarget } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -5,23 +6,22 @@ import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollArea } from '../../components/layout/ScrollArea';
+import { StoredTimesNotice } from '../../components/prayer/StoredTimesNotice';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { EmptyState } from '../../components/states/EmptyState';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
-import {
-  useCurrentUser,
-  useFollowedOrganizations,
-  useHomeMosque,
-} from '../../hooks/useCurrentUser';
+import { useCurrentUser, useFollowedOrganization, useHomeMosque } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useUpcomingSchedule } from '../../hooks/usePrayerSchedule';
+import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { baseApi } from '../../services/baseApi';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
+import { refreshDevicePosition } from '../../store/locationThunks';
 import { useAppDispatch } from '../../store/storeHooks';
 import { FastingTimes } from './FastingTimes';
 import { HomeBody } from './HomeBody';
+import { HomeDistanceNotice } from './HomeDistanceNotice';
 import { HomeHero } from './HomeHero';
 import { HomeMosquePrompt } from './HomeMosquePrompt';
 import { NextPrayerCountdown } from './NextPrayerCountdown';
@@ -32,9 +32,10 @@ import { useTimetableSources } from './useTimetableSources';
 
 function PrayerHome({ source, onSelect }: SourceSwitcherProps): ReactNode {
   const isWide = useIsWide();
-  const schedule = useUpcomingSchedule(source.timetable);
+  const schedule = usePrayerSchedule(source.timetable);
+  const countdownTarget = findCountdownTarget(source.timetable, schedule.now, schedule.nextCall);
   const homeMosque = useHomeMosque();
-  const sourceMosque = useFollowedOrganizations().find(({ id }) => id === source.value);
+  const sourceMosque = useFollowedOrganization(source.value);
   const travelTimetable = useTravelTimetable();
 
   return (
@@ -43,15 +44,23 @@ function PrayerHome({ source, onSelect }: SourceSwitcherProps): ReactNode {
         skyPeriod={schedule.skyPeriod}
         heading={<SourceSwitcher source={source} schedule={schedule} onSelect={onSelect} />}
       >
-        {schedule.nextCall && <NextPrayerCountdown call={schedule.nextCall} />}
+        {countdownTarget && <NextPrayerCountdown target={countdownTarget} />}
       </HomeHero>
       {!isWide && <TodayPrayersStrip source={source} schedule={schedule} />}
       <HomeBody>
+        <StoredTimesNotice followedMosque={sourceMosque} date={schedule.day.date} />
         {!homeMosque && <HomeMosquePrompt followedMosque={sourceMosque} />}
         {homeMosque && sourceMosque && travelTimetable && (
           <TravelNotice travelTimetable={travelTimetable} onShowLocalTimes={() => onSelect(null)} />
         )}
-        <TimetableNotices timetable={source.timetable} />
+        {homeMosque && !sourceMosque && (
+          <HomeDistanceNotice
+            homeMosque={homeMosque}
+            position={source.timetable}
+            onShowHomeTimes={() => onSelect(homeMosque.id)}
+          />
+        )}
+        <TimetableNotices timetable={source.timetable} followedMosque={sourceMosque} />
         <FastingTimes timetable={source.timetable} schedule={schedule} />
         {isWide && <TodayPrayersCard source={source} schedule={schedule} />}
       </HomeBody>
@@ -103,6 +112,7 @@ export function HomeScreen(): ReactNode {
 
   function refreshSections(): unknown {
     dispatch(baseApi.util.invalidateTags(['Event', 'Inbox']));
+    dispatch(refreshDevicePosition()).catch(console.error);
     return followsQuery.refetch();
   }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { formatCountdown, MILLISECONDS_PER_MINUTE, type PrayerCall } from '@riwaq/core';
+import { formatCountdown, MILLISECONDS_PER_MINUTE, type CountdownTarget } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -25,18 +25,26 @@ function Countdown({ target }: { target: Date }): ReactNode {
   );
 }
 
-export function NextPrayerCountdown({ call }: { call: PrayerCall }): ReactNode {
+export function NextPrayerCountdown({ target }: { target: CountdownTarget }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isWide = useIsWide();
-  const { prayer, kind, day } = call;
-  const names = { prayer: t(`prayer.names.${prayer}`) };
+
+  function describeTarget(): string {
+    if (target.prayer === 'special') {
+      return t('home.specialPrayerIn', { name: target.name });
+    }
+    const prayer = t(`prayer.names.${target.prayer}`);
+    return target.kind === 'iqamah' && target.prayer !== 'jumuah'
+      ? t('home.iqamahIn', { prayer })
+      : t('home.prayerIn', { prayer });
+  }
 
   function describeTimes(): string {
-    if (prayer === 'jumuah') {
-      return t('home.startTime', { time: formatTime(call.time) });
+    if (target.prayer === 'jumuah' || target.prayer === 'special') {
+      return t('home.startTime', { time: formatTime(target.time) });
     }
-    const { adhan, iqamah } = day[prayer];
+    const { adhan, iqamah } = target.day[target.prayer];
     return joinDetails(
       adhan && t('home.adhanTime', { time: formatTime(adhan.time) }),
       iqamah && t('home.iqamahTime', { time: formatTime(iqamah.time) }),
@@ -46,11 +54,9 @@ export function NextPrayerCountdown({ call }: { call: PrayerCall }): ReactNode {
   return (
     <Column accessible gap={0}>
       <AppText variant={isWide ? 'heading' : 'body'} weight="bold" color="gold">
-        {kind === 'iqamah' && prayer !== 'jumuah'
-          ? t('home.iqamahIn', names)
-          : t('home.prayerIn', names)}
+        {describeTarget()}
       </AppText>
-      <Countdown target={call.instant} />
+      <Countdown target={target.instant} />
       {!isWide && (
         <AppText variant="caption" weight="semibold" color="onSky">
           {describeTimes()}

@@ -1,4 +1,4 @@
-import type { PrayerTimetable } from '@riwaq/core';
+import { isTravelling, type PrayerTimetable } from '@riwaq/core';
 import { useTranslation } from 'react-i18next';
 import { useHomeMosque } from '../../hooks/useCurrentUser';
 import { useFollowedMosques } from '../../hooks/useFollowedMosques';
@@ -12,14 +12,15 @@ export interface TimetableSource extends Option<string | null> {
   isReminderSource: boolean;
 }
 
-/** What Home can show: the home mosque first, then other mosques and the travel location. */
+/** What Home can show, its default first: the home mosque, or the current location far from it. */
 export function useTimetableSources(): TimetableSource[] {
   const { t } = useTranslation();
   const homeMosque = useHomeMosque();
   const travelTimetable = useTravelTimetable();
   const cityName = usePosition()?.cityName;
+  const mosques = useFollowedMosques();
 
-  const sources = useFollowedMosques().map((mosque): TimetableSource => ({
+  const mosqueSources = mosques.map((mosque): TimetableSource => ({
     value: mosque.id,
     label: mosque.name,
     description: mosque === homeMosque ? t('prayer.homeMosque') : t('prayer.following'),
@@ -27,15 +28,19 @@ export function useTimetableSources(): TimetableSource[] {
     timetable: mosque.timetable,
     isReminderSource: mosque === homeMosque && !travelTimetable,
   }));
-  if (travelTimetable) {
-    sources.push({
-      value: null,
-      label: cityName ?? t('prayer.currentLocation'),
-      description: t('prayer.calculated'),
-      icon: 'navigation-variant-outline',
-      timetable: travelTimetable,
-      isReminderSource: true,
-    });
+  if (!travelTimetable) {
+    return mosqueSources;
   }
-  return sources;
+  const locationSource: TimetableSource = {
+    value: null,
+    label: cityName ?? t('prayer.currentLocation'),
+    description: t('prayer.calculated'),
+    icon: 'navigation-variant-outline',
+    timetable: travelTimetable,
+    isReminderSource: true,
+  };
+  const [firstMosque] = mosques;
+  return firstMosque && isTravelling(travelTimetable, firstMosque)
+    ? [locationSource, ...mosqueSources]
+    : [...mosqueSources, locationSource];
 }

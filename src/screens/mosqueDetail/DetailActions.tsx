@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/layout/Flex';
 import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
-import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
+import { useCurrentUser, useFollowedOrganization } from '../../hooks/useCurrentUser';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { useWrite } from '../../hooks/useWrite';
 import {
@@ -22,7 +22,7 @@ export function DetailActions({ organization }: { organization: OrganizationSumm
   const sendWrite = useWrite();
   const { id, name, type } = organization;
   const isHome = useCurrentUser()?.homeMosqueId === id;
-  const isFollowed = useFollowedOrganizations().some(followed => followed.id === id);
+  const isFollowed = useFollowedOrganization(id) !== undefined;
   const startFollowing = useSignedInAction(`follow:${id}`, () =>
     sendWrite(followOrganization(organization), t('finder.detail.followed', { name })),
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
-import { useFollowedOrganizations } from '../../hooks/useCurrentUser';
+import { useFollowedOrganization } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../navigation/routeTypes';
 import { useGetOrganizationQuery } from '../../services/organizationsApi';
@@ -31,7 +31,7 @@ export function MosqueDetailScreen({ route }: RouteScreenProps<'MosqueDetail'>):
   const query = useGetOrganizationQuery(organizationId);
   const detail = query.currentData;
   // A followed organization's summary is stored on the device, so its times show offline.
-  const storedSummary = useFollowedOrganizations().find(({ id }) => id === organizationId);
+  const storedSummary = useFollowedOrganization(organizationId);
   const summary = detail ?? storedSummary;
 
   if (!summary) {

@@ -8,10 +8,12 @@ import { Column, Row } from '../../components/layout/Flex';
 import { TextBlock } from '../../components/layout/TextBlock';
 import { DaySessionRows } from '../../components/prayer/DaySessionRows';
 import { PrayerSourceLabel } from '../../components/prayer/PrayerSourceLabel';
+import { StoredTimesNotice } from '../../components/prayer/StoredTimesNotice';
 import { TimetableFootnote } from '../../components/prayer/TimetableFootnote';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
+import { useFollowedOrganization } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useUpcomingSchedule } from '../../hooks/usePrayerSchedule';
+import { usePrayerSchedule } from '../../hooks/usePrayerSchedule';
 import { joinDetails } from '../../utils/joinDetails';
 import { PrayerDayTable } from '../prayerTimes/PrayerDayTable';
 
@@ -21,13 +23,15 @@ export function TimesSection({
   mosque: OrganizationSummary;
 }): ReactNode {
   const { t } = useTranslation();
-  const schedule = useUpcomingSchedule(timetable);
+  const followedMosque = useFollowedOrganization(id);
+  const schedule = usePrayerSchedule(timetable);
   const { day, today, timeZoneNote } = schedule;
   const { formatDate, formatHijriDate } = useFormatters();
   const title = t(day.date > today ? 'finder.detail.tomorrowsTimes' : 'finder.detail.todaysTimes');
 
   return (
     <>
+      <StoredTimesNotice followedMosque={followedMosque} date={day.date} />
       <Card accessibilityLabel={title} style={{ paddingBottom: 4 }}>
         <Row>
           <TextBlock trailing={<PrayerSourceLabel source={day.source} />}>
@@ -54,7 +58,7 @@ export function TimesSection({
           />
         </Row>
       </Card>
-      <TimetableNotices timetable={timetable} />
+      <TimetableNotices timetable={timetable} followedMosque={followedMosque} />
     </>
   );
 }

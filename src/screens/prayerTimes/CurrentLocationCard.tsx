@@ -13,7 +13,7 @@ import { TimetableCard } from './TimetableCard';
 import { usePositionName } from './usePositionName';
 
 /** Refers to the home mosque's times within 50 km of it, and shows calculated times beyond. */
-export function CurrentLocationCard({ date }: { date?: CalendarDate }): ReactNode {
+export function CurrentLocationCard({ date }: { date: CalendarDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const position = usePosition();

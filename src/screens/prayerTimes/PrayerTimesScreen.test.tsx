@@ -5,6 +5,7 @@ import { createTestApp } from '../../../dev/testing/app/createTestApp';
 
 const POSITION_49_KM_NORTH = { latitude: 51.948, longitude: -0.1278 };
 const POSITION_100_KM_NORTH = { latitude: 52.407, longitude: -0.1278 };
+const AUCKLAND = { latitude: -36.85, longitude: 174.76 };
 
 async function openPrayerTimes(coordinates, timetableOverrides) {
   const app = createHomeMosqueApp(timetableOverrides);
@@ -51,6 +52,13 @@ describe('times', () => {
     });
 
     expect((await findCard('Current location')).getByText('Karachi, Hanafi Asr')).toBeOnTheScreen();
+  });
+
+  it('shows the traveller’s date at a home mosque that is a day behind', async () => {
+    await openPrayerTimes(AUCKLAND);
+    await screen.findByRole('radio', { name: 'Friday 8 January', checked: true });
+
+    expect((await findCard('Masjid an-Noor')).getByText('05:10')).toBeOnTheScreen();
   });
 
   it('shows no Dhuhr iqamah on a Friday with Jumu’ah', async () => {

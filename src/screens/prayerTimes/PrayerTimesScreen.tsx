@@ -5,6 +5,7 @@ import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import type { HeaderAction } from '../../components/layout/ScreenHeader';
 import { LocationPrompt } from '../../components/location/LocationPrompt';
+import { StoredTimesNotice } from '../../components/prayer/StoredTimesNotice';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
 import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
@@ -23,11 +24,8 @@ import { FindMosquesRow } from './FindMosquesRow';
 import { MosqueTimesCard } from './MosqueTimesCard';
 import { PrayerSettingsSheet } from './PrayerSettingsSheet';
 
-/**
- * The times that apply where the user is, which reminders follow, come first and in full. Without a
- * `date`, each card shows today at its own location.
- */
-function TimetableCards({ date }: { date?: CalendarDate }): ReactNode {
+/** The times that apply where the user is, which reminders follow, come first and in full. */
+function TimetableCards({ date }: { date: CalendarDate }): ReactNode {
   const homeMosque = useHomeMosque();
   const isAwayFromHome = useTravelTimetable() !== undefined;
   const localMosque = isAwayFromHome ? undefined : homeMosque;
@@ -38,7 +36,7 @@ function TimetableCards({ date }: { date?: CalendarDate }): ReactNode {
       {isAwayFromHome && <CurrentLocationCard date={date} />}
       {localMosque && (
         <>
-          <TimetableNotices timetable={localMosque.timetable} />
+          <TimetableNotices timetable={localMosque.timetable} followedMosque={localMosque} />
           <MosqueTimesCard isExpanded mosque={localMosque} date={date} />
         </>
       )}
@@ -62,8 +60,7 @@ export function PrayerTimesScreen(): ReactNode {
   const today = useToday(timetable?.timeZone ?? DEVICE_TIME_ZONE);
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const [isEditingSettings, setIsEditingSettings] = useState(false);
-  const futureDate = chosenDate && chosenDate > today ? chosenDate : undefined;
-  const displayedDate = futureDate ?? today;
+  const displayedDate = chosenDate && chosenDate > today ? chosenDate : today;
 
   const actions: HeaderAction[] = [
     {
@@ -100,10 +97,11 @@ export function PrayerTimesScreen(): ReactNode {
       }
     >
       <ReminderPermissionNotice />
+      <StoredTimesNotice followedMosque={firstMosque} date={displayedDate} />
       <QueryView query={followsQuery} placeholder={<LoadingPlaceholder shape="cards" />}>
         {() =>
           timetable ? (
-            <TimetableCards date={futureDate} />
+            <TimetableCards date={displayedDate} />
           ) : (
             <LocationPrompt
               title={t('prayer.locationPrompt.title')}

@@ -1,5 +1,6 @@
 import type { CalendarDate, PrayerTimetable } from '@riwaq/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AnimatedPressable, type PressAction } from '../../components/animations/AnimatedPressable';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -24,7 +25,7 @@ interface TimetableCardProps extends PressAction {
   icon: IconName;
   tone: Tone;
   timetable: PrayerTimetable;
-  /** Defaults to today at the timetable's location. */
+  /** Defaults to today at the timetable's location, or to tomorrow after the last prayer. */
   date?: CalendarDate;
   /** Adds sunrise, the time to the next prayer and the reminder buttons. */
   isExpanded?: boolean;
@@ -40,9 +41,11 @@ export function TimetableCard({
   isExpanded = false,
   ...headerAction
 }: TimetableCardProps): ReactNode {
+  const { t } = useTranslation();
   const isWide = useIsWide();
   const schedule = usePrayerSchedule(timetable, date);
-  const { day } = schedule;
+  const { day, today, timeZoneNote } = schedule;
+  const dateNote = !date && day.date > today && t('common.tomorrow');
 
   return (
     <Card accessibilityLabel={title}>
@@ -52,7 +55,7 @@ export function TimetableCard({
           <TextBlock trailing={<PrayerSourceLabel source={day.source} />}>
             <AppText weight="bold">{title}</AppText>
             <AppText variant="caption" color="secondary">
-              {joinDetails(subtitle, schedule.timeZoneNote)}
+              {joinDetails(subtitle, dateNote, timeZoneNote)}
             </AppText>
           </TextBlock>
         </Row>

@@ -4,18 +4,15 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useHomeMosque } from '../../hooks/useCurrentUser';
 import { useFormatters, type Formatters } from '../../hooks/useFormatters';
+import { useStoredDateRange } from '../../hooks/useStoredDateRange';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { useAppServices } from '../../platform/appServices';
 import type { ScheduledReminder } from '../../platform/reminderScheduler';
-import { currentUserApi } from '../../services/currentUserApi';
 import { reminderPermissionChanged, selectHasReminders } from '../../store/remindersSlice';
 import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
-import { getStoredDateRange } from '../prayerTimes/getStoredDateRange';
 
 /** The notification library refuses an instant that passes while it is being scheduled. */
 const SCHEDULING_MARGIN_MS = 2000;
-
-const selectFollows = currentUserApi.endpoints.getFollowedOrganizations.select();
 
 function describeCall({ prayer, kind, time }: PrayerCall, { formatTime }: Formatters): string {
   const values = { prayer: t(`prayer.names.${prayer}`), time: formatTime(time) };
@@ -43,7 +40,7 @@ export function useReminderScheduling(): void {
   const travelTimetable = useTravelTimetable();
   const settings = useAppSelector(state => state.reminders.settings);
   const hasReminders = useAppSelector(selectHasReminders);
-  const fetchedAt = useAppSelector(state => selectFollows(state).data?.fetchedAt);
+  const storedEndDate = useStoredDateRange(homeMosque)?.endDate;
 
   useEffect(() => {
     function listReminders(): ScheduledReminder[] {
@@ -55,8 +52,7 @@ export function useReminderScheduling(): void {
       }
       const { name, timetable } = source;
       const now = new Date(clock.getNow().getTime() + SCHEDULING_MARGIN_MS);
-      const coverageStart = fetchedAt && !travelTimetable ? new Date(fetchedAt) : now;
-      const { endDate } = getStoredDateRange(coverageStart, timetable.timeZone);
+      const endDate = travelTimetable ? undefined : storedEndDate;
       return planPrayerReminders({ timetable, settings, now, endDate }).map(reminder =>
         addReminderText(reminder, name, formatters),
       );
@@ -93,6 +89,6 @@ export function useReminderScheduling(): void {
     travelTimetable,
     settings,
     hasReminders,
-    fetchedAt,
+    storedEndDate,
   ]);
 }

@@ -3,6 +3,7 @@ import {
   buildOutletPath,
   formatWallClockTime,
   getZonedDate,
+  isReplacedByJumuah,
   listDates,
   MILLISECONDS_PER_MINUTE,
   OUTLET_TEXTS,
@@ -38,7 +39,7 @@ function createPrayerEntry(
   const texts = OUTLET_TEXTS[language];
   const { adhan, iqamah } = day[prayer];
   const firstCall = adhan ?? iqamah;
-  if (!firstCall || (prayer === 'dhuhr' && day.jumuahSessions.length > 0)) {
+  if (!firstCall || isReplacedByJumuah(day, prayer)) {
     return undefined;
   }
   const name = texts.prayerNames[prayer];

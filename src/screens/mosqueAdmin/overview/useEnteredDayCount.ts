@@ -14,6 +14,6 @@ export function useEnteredDayCount({ mosque, overview: { lastEnteredDate } }: Ov
   isLow: boolean;
 } {
   const today = useToday(mosque.timetable.timeZone);
-  const dayCount = lastEnteredDate ? countDaysBetween(today, lastEnteredDate) + 1 : 0;
+  const dayCount = lastEnteredDate ? Math.max(0, countDaysBetween(today, lastEnteredDate) + 1) : 0;
   return { dayCount, isLow: dayCount <= LOW_TIMETABLE_DAY_COUNT };
 }

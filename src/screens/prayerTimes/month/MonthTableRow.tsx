@@ -3,6 +3,7 @@ import {
   FRIDAY,
   getDateParts,
   getWeekday,
+  isReplacedByJumuah,
   type DailyTime,
   type PrayerDay,
   type ScheduledTime,
@@ -31,7 +32,7 @@ interface MonthTableRowProps {
 }
 
 function listCongregationTimes(day: PrayerDay, dailyTime: DailyTime): ScheduledTime[] {
-  if (dailyTime === 'dhuhr' && day.jumuahSessions.length > 0) {
+  if (isReplacedByJumuah(day, dailyTime)) {
     return day.jumuahSessions;
   }
   const iqamah = dailyTime === 'sunrise' ? null : day[dailyTime].iqamah;

@@ -10,7 +10,7 @@ import {
   PlaceholderBlock,
 } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
-import { useFollowedOrganizations } from '../../../hooks/useCurrentUser';
+import { useFollowedOrganization } from '../../../hooks/useCurrentUser';
 import { useExportMonthPdf } from '../../../hooks/useExportMonthPdf';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -69,7 +69,7 @@ export function PrayerMonthScreen({ route }: RouteScreenProps<'PrayerMonth'>): R
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isWide = useIsWide();
-  const storedSummary = useFollowedOrganizations().find(({ id }) => id === organizationId);
+  const storedSummary = useFollowedOrganization(organizationId);
   const organization = useGetOrganizationQuery(organizationId).currentData ?? storedSummary;
   const exportMonthPdf = useExportMonthPdf();
   const today = useToday(organization?.timetable.timeZone ?? DEVICE_TIME_ZONE);

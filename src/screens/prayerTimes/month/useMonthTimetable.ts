@@ -1,10 +1,10 @@
 import { getEarlierDate, getLaterDate, type DateRange, type PrayerTimetable } from '@riwaq/core';
 import type { QueryState } from '../../../components/states/QueryView';
-import { currentUserApi } from '../../../services/currentUserApi';
+import { useFollowedOrganization } from '../../../hooks/useCurrentUser';
+import { useStoredDateRange } from '../../../hooks/useStoredDateRange';
 import { useGetPrayerTimetableQuery } from '../../../services/organizationsApi';
 import { selectIsOffline } from '../../../store/connectionSlice';
 import { useAppSelector } from '../../../store/storeHooks';
-import { getStoredDateRange } from '../getStoredDateRange';
 
 /** The range is the part of the month for which `timetable` holds the entered rows. */
 export interface MonthTimetable extends DateRange {
@@ -15,15 +15,14 @@ function useStoredMonthTimetable(
   organizationId: string,
   month: DateRange,
 ): MonthTimetable | undefined {
-  const { data: follows } = currentUserApi.endpoints.getFollowedOrganizations.useQueryState();
-  const timetable = follows?.items.find(({ id }) => id === organizationId)?.timetable;
-  if (!follows || !timetable) {
+  const mosque = useFollowedOrganization(organizationId);
+  const storedRange = useStoredDateRange(mosque);
+  if (!mosque || !storedRange) {
     return undefined;
   }
-  const storedRange = getStoredDateRange(new Date(follows.fetchedAt), timetable.timeZone);
   const startDate = getLaterDate(month.startDate, storedRange.startDate);
   const endDate = getEarlierDate(month.endDate, storedRange.endDate);
-  return startDate <= endDate ? { timetable, startDate, endDate } : undefined;
+  return startDate <= endDate ? { timetable: mosque.timetable, startDate, endDate } : undefined;
 }
 
 /** The whole `month`, or its days that are stored on the device when the server is unavailable. */

@@ -4,7 +4,7 @@ import {
   describeOutletCountdown,
   formatCountdown,
   toInstant,
-  type PrayerCall,
+  type CountdownTarget,
   type SkyPeriod,
 } from '@riwaq/core';
 import { html, type SafeHtml } from '../../../http/html';
@@ -17,32 +17,35 @@ export function renderSky(period: SkyPeriod, content: SafeHtml): SafeHtml {
 }
 
 /** web/outletCountdown.ts reads the data attributes. */
-function renderCountdown({ organization, day, now, query }: PageModel, call: PrayerCall): SafeHtml {
+function renderCountdown(
+  { organization, day, now, query }: PageModel,
+  target: CountdownTarget,
+): SafeHtml {
   const midnight = toInstant(
     addCalendarDays(day.date, 1),
     '00:00',
     organization.timetable.timeZone,
   );
-  const expiry = call.instant < midnight ? call.instant : midnight;
-  return html`<p class="countdown-label">${describeOutletCountdown(call, query.language)}</p>
+  const expiry = target.instant < midnight ? target.instant : midnight;
+  return html`<p class="countdown-label">${describeOutletCountdown(target, query.language)}</p>
     <p
       class="countdown"
       role="timer"
-      data-target="${call.instant.toISOString()}"
+      data-target="${target.instant.toISOString()}"
       data-expiry="${expiry.toISOString()}"
     >
-      ${formatCountdown(now, call.instant)}
+      ${formatCountdown(now, target.instant)}
     </p>
-    <p>${describeOutletCallTimes(call, query)}</p>`;
+    <p>${describeOutletCallTimes(target, query)}</p>`;
 }
 
 export function renderHero(model: PageModel): SafeHtml {
-  const { organization, dateLine, nextCall, skyPeriod } = model;
+  const { organization, dateLine, countdownTarget, skyPeriod } = model;
   const isMosque = organization.type === 'mosque';
   return renderSky(
     skyPeriod,
     html`<h1><bdi>${organization.name}</bdi></h1>
       <p>${isMosque ? dateLine : html`<bdi>${organization.address}</bdi>`}</p>
-      ${isMosque && nextCall && renderCountdown(model, nextCall)}`,
+      ${isMosque && countdownTarget && renderCountdown(model, countdownTarget)}`,
   );
 }

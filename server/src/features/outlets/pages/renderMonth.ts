@@ -11,6 +11,7 @@ import {
   getDateParts,
   getMonthRange,
   getWeekday,
+  isReplacedByJumuah,
   listCongregationSummaries,
   listDates,
   OUTLET_PATHS,
@@ -32,7 +33,10 @@ function renderTimeCell(day: PrayerDay, name: DailyTime, options: OutletOptions)
     return html`<td>${formatOutletTime(day.sunrise.time, options)}</td>`;
   }
   const { adhan, iqamah } = day[name];
-  const iqamahText = iqamah && html`<b>${formatOutletTime(iqamah.time, options)}</b>`;
+  const iqamahText =
+    iqamah &&
+    !isReplacedByJumuah(day, name) &&
+    html`<b>${formatOutletTime(iqamah.time, options)}</b>`;
   return html`<td>${formatOutletTime(adhan?.time, options)} ${iqamahText}</td>`;
 }
 

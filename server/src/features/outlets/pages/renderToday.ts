@@ -1,6 +1,7 @@
 import {
   DAILY_TIMES,
   formatOutletTime,
+  isReplacedByJumuah,
   listOutletNotices,
   PRAYERS,
   type DailyTime,
@@ -18,8 +19,8 @@ function renderPrayerRow(
   name: DailyTime,
 ): SafeHtml {
   const { adhan, iqamah } = name === 'sunrise' ? { adhan: day.sunrise, iqamah: null } : day[name];
-  const isReplacedByJumuah = name === 'dhuhr' && day.jumuahSessions.length > 0;
-  const iqamahText = iqamah && !isReplacedByJumuah && formatOutletTime(iqamah.time, query);
+  const iqamahText =
+    iqamah && !isReplacedByJumuah(day, name) && formatOutletTime(iqamah.time, query);
   return html`<tr aria-current="${String(name === highlightedPrayer)}">
     <th scope="row">${texts.prayerNames[name]}</th>
     <td>${formatOutletTime(adhan?.time, query)}</td>
@@ -35,8 +36,8 @@ function renderJumuah({ jumuahTimes, highlightedPrayer, query, texts }: PageMode
 }
 
 export function renderToday(model: PageModel): SafeHtml {
-  const { organization, day, jumuahTimes, query, texts } = model;
-  const notices = listOutletNotices(organization.timetable, day.date, query);
+  const { organization, now, day, jumuahTimes, query, texts } = model;
+  const notices = listOutletNotices(organization.timetable, now, query);
   return html`<section id="today" class="card today" aria-labelledby="today-title" data-live>
     <div class="card-header">
       <h2 id="today-title">${texts.todaysPrayers}</h2>

@@ -1,4 +1,10 @@
-import { DAILY_TIMES, type DailyTime, type PrayerDay, type ScheduledTime } from '@riwaq/core';
+import {
+  DAILY_TIMES,
+  isReplacedByJumuah,
+  type DailyTime,
+  type PrayerDay,
+  type ScheduledTime,
+} from '@riwaq/core';
 
 export interface MonthColumn {
   /** Undefined for sunrise. */
@@ -19,7 +25,10 @@ export function listMonthColumnGroups(days: PrayerDay[]): MonthColumnGroup[] {
     }
     const columns: MonthColumn[] = [{ kind: 'adhan', getTime: day => day[name].adhan }];
     if (days.some(day => day[name].iqamah)) {
-      columns.push({ kind: 'iqamah', getTime: day => day[name].iqamah });
+      columns.push({
+        kind: 'iqamah',
+        getTime: day => (isReplacedByJumuah(day, name) ? null : day[name].iqamah),
+      });
     }
     return { name, columns };
   });
