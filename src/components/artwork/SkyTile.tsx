@@ -1,6 +1,7 @@
 import { SKY_PERIODS } from '@riwaq/core';
 import { memo, useId, type ReactNode } from 'react';
 import Svg, { ClipPath, Defs, G, Image, Path } from 'react-native-svg';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useAppServices } from '../../platform/appServices';
 import { buildImageUrl } from '../../utils/buildImageUrl';
 import { pickByHash } from '../../utils/pickByHash';
@@ -21,6 +22,7 @@ export const SkyTile = memo(function SkyTile({
   width?: number;
 }): ReactNode {
   const { serverUrl } = useAppServices();
+  const { colors } = useAppTheme();
   const clipId = useId();
   return (
     <Svg aria-hidden width={width} height={(width * 72) / 64} viewBox="0 0 64 72">
@@ -45,6 +47,7 @@ export const SkyTile = memo(function SkyTile({
           />
         ) : null}
       </G>
+      <Path d={ARCH_PATH} fill="none" stroke={colors.onSkyTint} strokeWidth={1.5} />
     </Svg>
   );
 });

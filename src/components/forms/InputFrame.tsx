@@ -36,14 +36,14 @@ export function InputFrame({
   );
 }
 
-function createStyles({ colors }: AppTheme) {
+function createStyles({ colors, isDark }: AppTheme) {
   return StyleSheet.create({
     frame: {
       minHeight: 48,
       paddingHorizontal: 14,
       borderRadius: RADII.control,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: isDark ? `${colors.secondary}66` : colors.border,
       backgroundColor: colors.surface,
     },
     focused: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.primaryTint}` },

@@ -15,7 +15,14 @@ export function BookCover({ title, width = 36 }: { title: string; width?: number
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * 4) / 3} viewBox="0 0 120 160">
-        <Rect width={120} height={160} rx={12} fill={coverColor} />
+        <Rect
+          width={120}
+          height={160}
+          rx={12}
+          fill={coverColor}
+          stroke={colors.onSkyTint}
+          strokeWidth={4}
+        />
         <Path d="M12 0h6v160h-6a12 12 0 0 1-12-12V12A12 12 0 0 1 12 0z" fill={spineColor} />
         <Rect
           x={28}

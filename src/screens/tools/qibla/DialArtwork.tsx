@@ -22,7 +22,13 @@ function createSquarePoints(firstAngle: number): string {
 export function DialFace(): ReactNode {
   return (
     <G>
-      <Circle r={179} fill={DARK_PALETTE.surface} stroke={DARK_PALETTE.border} strokeWidth={2} />
+      <Circle
+        r={179}
+        fill={DARK_PALETTE.surface}
+        stroke={DARK_PALETTE.primary}
+        strokeOpacity={0.5}
+        strokeWidth={2}
+      />
       <G stroke={DARK_PALETTE.secondary}>
         <Path d={createTickPath(5, 6)} strokeWidth={1.3} strokeOpacity={0.45} />
         <Path d={createTickPath(30, 14)} strokeWidth={2} />
