@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, WIDE_GUTTER } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { SyncBanner } from '../states/SyncBanner';
 import { Column } from './Flex';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
+import { useGutterStyle } from './useGutterStyle';
 
-const NARROW_MAX_WIDTH = 760;
-
-export interface ScreenProps extends ScreenHeaderProps, Pick<ScreenFrameProps, 'footer'> {
+export interface ScreenProps
+  extends ScreenHeaderProps, Pick<ScreenFrameProps, 'footer' | 'isNarrow'> {
   /** Filters or tabs that stay below the header while the content scrolls. */
   toolbar?: ReactNode;
   /** False when the content scrolls by itself: a VirtualList, PagedList or SplitView. */
   isScrollable?: boolean;
-  /** Limits a form or an article to a readable width. */
-  isNarrow?: boolean;
   /** See ScrollArea. */
   isFocusable?: boolean;
   onRefresh?: () => unknown;
@@ -36,13 +32,10 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const gutterStyle: ViewStyle = {
-    paddingHorizontal: isWide ? WIDE_GUTTER : GUTTER,
-    maxWidth: isNarrow && isWide ? NARROW_MAX_WIDTH : undefined,
-  };
+  const gutterStyle = useGutterStyle(isNarrow);
 
   return (
-    <ScreenFrame title={headerProps.title} footer={footer}>
+    <ScreenFrame title={headerProps.title} footer={footer} isNarrow={isNarrow}>
       <Column
         style={[
           gutterStyle,

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, WIDE_GUTTER, type AppTheme } from '../../constants/theme';
+import type { AppTheme } from '../../constants/theme';
 import { useAppTheme, useStyles } from '../../hooks/useAppTheme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { isTabName } from '../../navigation/routeTypes';
@@ -10,6 +10,7 @@ import { OverlayStateContext } from '../overlays/overlayState';
 import { Column, Row } from './Flex';
 import { ScrollEndPaddingContext } from './ScrollArea';
 import { StatusBarScrim } from './StatusBarScrim';
+import { useGutterStyle } from './useGutterStyle';
 import { useStatusBarStyle } from './useStatusBarStyle';
 
 export interface ScreenFrameProps {
@@ -17,6 +18,8 @@ export interface ScreenFrameProps {
   title: string;
   /** Buttons that stay in reach above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Limits a form or an article to a readable width. */
+  isNarrow?: boolean;
   hasDarkHeader?: boolean;
   children: ReactNode;
 }
@@ -25,6 +28,7 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
   title,
   footer,
+  isNarrow = false,
   hasDarkHeader = false,
   children,
 }: ScreenFrameProps): ReactNode {
@@ -32,6 +36,7 @@ export function ScreenFrame({
   const { isDark } = useAppTheme();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const gutterStyle = useGutterStyle(isNarrow);
   const insets = useSafeAreaInsets();
   // The screen behind a sheet does not move for the sheet's keyboard.
   const hasOpenSheet = useContext(OverlayStateContext)?.hasOpenSheet;
@@ -54,16 +59,12 @@ export function ScreenFrame({
         </Column>
       </ScrollEndPaddingContext>
       {footer ? (
-        <Column
-          style={[
-            styles.footer,
-            isWide && styles.wideFooter,
-            { paddingBottom: Math.max(12, bottomInset) },
-          ]}
-        >
-          <Row gap={12} isWrapping style={isWide && styles.wideButtons}>
-            {footer}
-          </Row>
+        <Column style={[styles.footer, { paddingBottom: Math.max(12, bottomInset) }]}>
+          <Column align={isWide ? 'flex-start' : 'stretch'} style={gutterStyle}>
+            <Row gap={12} isWrapping style={isWide && styles.wideButtons}>
+              {footer}
+            </Row>
+          </Column>
         </Column>
       ) : null}
     </KeyboardAvoidingView>
@@ -75,12 +76,10 @@ function createStyles({ colors }: AppTheme) {
     screen: { flex: 1, backgroundColor: colors.background },
     footer: {
       paddingTop: 12,
-      paddingHorizontal: GUTTER,
       borderTopWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    wideFooter: { alignItems: 'flex-start', paddingHorizontal: WIDE_GUTTER },
     wideButtons: { minWidth: 280 },
   });
 }

@@ -62,5 +62,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   full: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 24, paddingBottom: 56 },
   compact: { padding: 16 },
-  texts: { maxWidth: 340 },
+  texts: { maxWidth: 440 },
 });

@@ -74,6 +74,7 @@ function OverviewPlaceholder(): ReactNode {
 
 export function MosqueOverview({ membership }: PortalHomeProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { organizationId } = membership;
   const query = combineQueries(
     useGetOrganizationQuery(organizationId),
@@ -95,7 +96,7 @@ export function MosqueOverview({ membership }: PortalHomeProps): ReactNode {
       ]}
       onRefresh={() => Promise.all([query.refetch(), refetchUser()])}
     >
-      <QueryView isCompact query={query} placeholder={<OverviewPlaceholder />}>
+      <QueryView isCompact={!isWide} query={query} placeholder={<OverviewPlaceholder />}>
         {([mosque, overview]) => (
           <OverviewContent membership={membership} mosque={mosque} overview={overview} />
         )}

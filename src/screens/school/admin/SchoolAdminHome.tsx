@@ -63,7 +63,7 @@ export function SchoolAdminHome({ membership }: PortalHomeProps): ReactNode {
       <QueryView
         query={combineQueries(schoolQuery, dashboardQuery)}
         placeholder={<DashboardPlaceholder />}
-        isCompact
+        isCompact={!isWide}
       >
         {([{ currency }, loadedDashboard]) => (
           <DashboardSummary params={params} dashboard={loadedDashboard} currency={currency} />

@@ -8,6 +8,7 @@ import { Column } from '../../../../components/layout/Flex';
 import { SplitView } from '../../../../components/layout/SplitView';
 import { PagedList } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useListLibraryItemsInfiniteQuery } from '../../../../services/libraryApi';
@@ -74,34 +75,43 @@ export function Catalogue({
       />
     );
   }
+
+  const list = (
+    <Column isExpanded gap={8}>
+      <CatalogueFilterChips organizationId={organizationId} filter={filter} />
+      <PagedList
+        query={query}
+        getKey={item => item.id}
+        emptyState={
+          <EmptyState
+            icon="book-search-outline"
+            title={t('common.noMatches.title')}
+            message={t('library.empty.filteredMessage')}
+          />
+        }
+        renderItem={item => (
+          <ListRow
+            {...getRowAction(item.id)}
+            isHighlighted={isWide && item.id === displayedItemId}
+            leading={<BookCover title={item.title} />}
+            title={item.title}
+            subtitle={item.author}
+            trailing={<AvailabilityLabel item={item} />}
+          />
+        )}
+      />
+    </Column>
+  );
+  if (!firstItems && selectedItemId === undefined) {
+    return query.isError ? (
+      list
+    ) : (
+      <SplitView list={list} detail={<LoadingPlaceholder shape="cards" count={2} />} />
+    );
+  }
   return (
     <SplitView
-      list={
-        <Column isExpanded gap={8}>
-          <CatalogueFilterChips organizationId={organizationId} filter={filter} />
-          <PagedList
-            query={query}
-            getKey={item => item.id}
-            emptyState={
-              <EmptyState
-                icon="book-search-outline"
-                title={t('common.noMatches.title')}
-                message={t('library.empty.filteredMessage')}
-              />
-            }
-            renderItem={item => (
-              <ListRow
-                {...getRowAction(item.id)}
-                isHighlighted={isWide && item.id === displayedItemId}
-                leading={<BookCover title={item.title} />}
-                title={item.title}
-                subtitle={item.author}
-                trailing={<AvailabilityLabel item={item} />}
-              />
-            )}
-          />
-        </Column>
-      }
+      list={list}
       detail={
         displayedItemId !== undefined && (
           <LibraryItemDetails
