@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { SplitView } from '../layout/SplitView';
-import { LoadingPlaceholder, PlaceholderBlock } from './LoadingPlaceholder';
+import { LoadingPlaceholder } from './LoadingPlaceholder';
 
-/** For a list of cards that has a detail beside it when wide. */
-export function SplitViewPlaceholder(): ReactNode {
+/** For a list that has a detail beside it when wide. */
+export function SplitViewPlaceholder({
+  listShape = 'cards',
+}: {
+  listShape?: 'rows' | 'cards';
+}): ReactNode {
   return (
     <SplitView
-      list={<LoadingPlaceholder shape="cards" />}
-      detail={[200, 48, 240].map(height => (
-        <PlaceholderBlock key={height} height={height} />
-      ))}
+      list={<LoadingPlaceholder shape={listShape} />}
+      detail={<LoadingPlaceholder hasBanner />}
     />
   );
 }

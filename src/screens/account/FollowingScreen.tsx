@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useCurrentUser, useFollowedOrganizations } from '../../hooks/useCurrentUser';
 import { useSnackbar } from '../../hooks/useOverlays';
@@ -80,7 +81,10 @@ export function FollowingScreen(): ReactNode {
 
   return (
     <Screen title={t('account.following.title')} actions={[findAction]} onRefresh={query.refetch}>
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+      >
         {() =>
           organizations.length > 0 ? (
             <Grid wideColumnCount={2}>

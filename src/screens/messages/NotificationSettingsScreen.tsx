@@ -102,7 +102,11 @@ export function NotificationSettingsScreen(): ReactNode {
       <VerifyEmailNotice />
       <RemindersSection />
       <Section title={t('messages.settings.notices')}>
-        <QueryView isCompact query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+        <QueryView
+          isCompact
+          query={query}
+          placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+        >
           {preferences => <PreferenceList {...preferences} />}
         </QueryView>
       </Section>

@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import { DataTable, type TableColumn } from '../../components/lists/DataTable';
 import { usePagingProps } from '../../components/lists/PagedList';
+import { LoadingPlaceholder } from '../../components/states/LoadingPlaceholder';
 import { NoMatchesState } from '../../components/states/NoMatchesState';
 import { QueryView } from '../../components/states/QueryView';
 import { ORGANIZATION_ICONS } from '../../constants/icons';
@@ -119,7 +120,7 @@ export function ListingTable(): ReactNode {
           onChange={setListingStatus}
         />
       </HorizontalScroll>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {() => (
           <DataTable
             {...pagingProps}

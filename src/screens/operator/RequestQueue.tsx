@@ -11,6 +11,7 @@ import { SplitView } from '../../components/layout/SplitView';
 import { PagedList } from '../../components/lists/PagedList';
 import { Sheet } from '../../components/overlays/Sheet';
 import { EmptyState } from '../../components/states/EmptyState';
+import { SplitViewPlaceholder } from '../../components/states/SplitViewPlaceholder';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -50,6 +51,7 @@ export function RequestQueue({ kind }: { kind: ListingRequestKind }): ReactNode 
   const list = (
     <PagedList
       query={query}
+      placeholder={<SplitViewPlaceholder listShape="rows" />}
       getKey={request => request.id}
       renderItem={renderRequest}
       emptyState={

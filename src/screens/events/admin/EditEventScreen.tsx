@@ -15,8 +15,11 @@ export function EditEventScreen({ route }: RouteScreenProps<'EditEvent'>): React
     return <EventForm organizationId={route.params.organizationId} event={query.currentData} />;
   }
   return (
-    <Screen isNarrow title={t('events.form.editTitle')}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="fields" count={5} />}>
+    <Screen title={t('events.form.editTitle')}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="fields" count={6} wideColumnCount={2} />}
+      >
         {() => null}
       </QueryView>
     </Screen>

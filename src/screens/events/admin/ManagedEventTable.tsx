@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable, type TableColumn } from '../../../components/lists/DataTable';
 import { usePagingProps, type PagedQueryState } from '../../../components/lists/PagedList';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
@@ -46,7 +47,7 @@ export function ManagedEventTable({
   ];
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {() => (
         <DataTable
           {...pagingProps}

@@ -123,7 +123,7 @@ export function MediaLinksEditorScreen({ route }: RouteScreenProps<'EditMediaLin
     <OrganizationLoader
       organizationId={route.params.organizationId}
       title={t('profile.media.title')}
-      placeholder={<LoadingPlaceholder shape="cards" count={2} />}
+      placeholder={<LoadingPlaceholder shape="cards" count={2} wideColumnCount={2} />}
     >
       {organization => <MediaLinksForm organization={organization} />}
     </OrganizationLoader>

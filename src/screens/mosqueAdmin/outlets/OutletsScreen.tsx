@@ -59,7 +59,10 @@ export function OutletsScreen({ route }: RouteScreenProps<'Outlets'>): ReactNode
   const query = useGetOrganizationQuery(route.params.organizationId);
   return (
     <Screen title={t('outlets.title')} subtitle={t('outlets.subtitle')} onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={4} />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" count={4} wideColumnCount={2} />}
+      >
         {organization => <Outlets organization={organization} />}
       </QueryView>
     </Screen>

@@ -91,7 +91,7 @@ export function ProfileEditorScreen({ route }: RouteScreenProps<'EditOrganizatio
     <OrganizationLoader
       organizationId={route.params.organizationId}
       title={t('profile.title')}
-      placeholder={<LoadingPlaceholder shape="fields" count={6} />}
+      placeholder={<LoadingPlaceholder shape="fields" count={6} wideColumnCount={2} />}
     >
       {organization => <ProfileForm organization={organization} />}
     </OrganizationLoader>

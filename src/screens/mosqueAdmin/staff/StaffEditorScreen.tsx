@@ -57,7 +57,10 @@ export function StaffEditorScreen({ route }: RouteScreenProps<'EditStaff'>): Rea
       actions={staff.length > 0 ? [{ ...addAction, isPrimary: true }] : []}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+      >
         {() =>
           staff.length > 0 ? (
             <Grid wideColumnCount={2}>{staff.map(renderMember)}</Grid>

@@ -9,6 +9,7 @@ import { Row } from '../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../components/lists/DataTable';
 import { usePagingProps } from '../../../components/lists/PagedList';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
@@ -118,7 +119,7 @@ export function InvitationTable({
   ];
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {() => (
         <DataTable
           {...pagingProps}

@@ -15,6 +15,7 @@ import { TextButton } from '../../../components/common/TextButton';
 import { Column, Row } from '../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../components/lists/DataTable';
 import { usePagingProps } from '../../../components/lists/PagedList';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { NoMatchesState } from '../../../components/states/NoMatchesState';
 import { QueryView } from '../../../components/states/QueryView';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -115,7 +116,7 @@ export function MemberTable({ membership, footer }: MemberTableProps): ReactNode
           />
         </Row>
       )}
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {() => (
           <DataTable
             {...pagingProps}

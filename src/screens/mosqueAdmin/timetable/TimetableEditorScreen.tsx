@@ -10,6 +10,7 @@ import { Button } from '../../../components/common/Button';
 import { PeriodStepper } from '../../../components/common/PeriodStepper';
 import { Screen } from '../../../components/layout/Screen';
 import type { HeaderAction } from '../../../components/layout/ScreenHeader';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
 import { useMembership } from '../../../hooks/useCurrentUser';
 import { useExportMonthPdf } from '../../../hooks/useExportMonthPdf';
@@ -111,7 +112,10 @@ function TimetableEditor({ organizationId }: { organizationId: string }): ReactN
     >
       {/* Keeps a way back from a month that has not loaded. */}
       {adminQuery.currentData && !monthQuery.currentData && stepper}
-      <QueryView query={combineQueries(adminQuery, monthQuery)}>
+      <QueryView
+        query={combineQueries(adminQuery, monthQuery)}
+        placeholder={<LoadingPlaceholder hasBanner shape="table" />}
+      >
         {([admin, timetable]) => (
           <MonthEditor
             admin={admin}

@@ -73,7 +73,10 @@ export function TimetableImportScreen({ route }: RouteScreenProps<'TimetableImpo
   }
   return (
     <Screen title={t('timetableImport.title')} subtitle={t('timetableImport.subtitle')}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" count={2} wideColumnCount={2} />}
+      >
         {([, { latestImport }]) => (
           <Grid wideColumnCount={2} gap={20}>
             <SpreadsheetPicker organizationId={organizationId} onRead={setSpreadsheet} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Flex';
 import { Grid } from '../../../components/layout/Grid';
 import { Screen } from '../../../components/layout/Screen';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useAdminTimetable } from '../timetable/useAdminTimetable';
@@ -20,7 +21,7 @@ export function TimetableRulesScreen({ route }: RouteScreenProps<'TimetableRules
       subtitle={t('timetable.rules.subtitle')}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder count={10} wideColumnCount={2} />}>
         {admin => (
           <Grid wideColumnCount={2} gap={16}>
             <IqamahRulesSection admin={admin} />

@@ -13,7 +13,10 @@ export function OwnApplicationsScreen(): ReactNode {
   const query = useGetOwnApplicationsQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
     <Screen title={t('students.own.title')} onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+      >
         {applications =>
           applications.length === 0 ? (
             <EmptyState

@@ -7,13 +7,16 @@ import {
 import { useIsWide } from '../../../hooks/useIsWide';
 
 export function DashboardPlaceholder(): ReactNode {
+  const isWide = useIsWide();
+  const tileCount = isWide ? 4 : 2;
   return (
     <LoadingPlaceholder>
-      <Grid columnCount={2}>
-        <PlaceholderBlock height={70} />
-        <PlaceholderBlock height={70} />
+      <Grid columnCount={tileCount}>
+        {Array.from({ length: tileCount }, (_, index) => (
+          <PlaceholderBlock key={index} height={70} />
+        ))}
       </Grid>
-      <PlaceholderBlock height={useIsWide() ? 340 : 176} />
+      <PlaceholderBlock height={isWide ? 340 : 176} />
       <PlaceholderBlock width="35%" height={24} />
       <PlaceholderBlock height={128} />
     </LoadingPlaceholder>

@@ -28,7 +28,9 @@ export function FamilyHome({ membership }: PortalHomeProps): ReactNode {
     >
       <SelectedChildView
         organizationId={organizationId}
-        placeholder={<BlocksPlaceholder heights={[70, 160, 250]} />}
+        placeholder={
+          <BlocksPlaceholder heights={[70, 160, 250]} wideColumns={[[70, 200, 320], [614]]} />
+        }
       >
         {child => (
           <ChildOverview

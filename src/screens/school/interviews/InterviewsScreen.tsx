@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Screen } from '../../../components/layout/Screen';
 import type { HeaderAction } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useCurrentUser, useHasRole } from '../../../hooks/useCurrentUser';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -125,7 +126,7 @@ export function InterviewsScreen({ route }: RouteScreenProps<'Interviews'>): Rea
         ))
       }
     >
-      <QueryView query={schoolQuery}>
+      <QueryView query={schoolQuery} placeholder={<LoadingPlaceholder wideColumnCount={2} />}>
         {() =>
           teacher ? (
             renderContent({ organizationId, teacherId: teacher.id })

@@ -15,6 +15,7 @@ import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
 import { VirtualList } from '../../../components/lists/VirtualList';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGetTeacherAgendaQuery, type AgendaKey } from '../../../services/interviewsApi';
@@ -110,7 +111,7 @@ export function TeacherAgenda({ agendaKey, onSelect }: TeacherAgendaProps): Reac
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder wideColumnCount={2} />}>
       {agenda => (
         <VirtualList
           items={listAgendaDays(agenda)}

@@ -2,6 +2,7 @@ import { buildPath, SCHOOL_REPORT_PATHS, type Exam } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../components/common/FilterChip';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useListExamsQuery } from '../../../services/examsApi';
@@ -57,5 +58,12 @@ export function ExamResultsReport({
     );
   }
 
-  return <QueryView query={useListExamsQuery(organizationId)}>{renderReport}</QueryView>;
+  return (
+    <QueryView
+      query={useListExamsQuery(organizationId)}
+      placeholder={<LoadingPlaceholder hasBanner shape="table" />}
+    >
+      {renderReport}
+    </QueryView>
+  );
 }

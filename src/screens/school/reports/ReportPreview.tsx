@@ -63,7 +63,7 @@ export function ReportPreview({
   return (
     <Column isExpanded gap={8}>
       <HorizontalScroll>{filters}</HorizontalScroll>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner shape="table" />}>
         {table => (
           <DataTable<ReportRow>
             items={table.rows}

@@ -50,7 +50,7 @@ export function ReportsScreen({ route }: RouteScreenProps<'SchoolReports'>): Rea
     >
       <QueryView
         query={useGetSchoolQuery(organizationId)}
-        placeholder={<LoadingPlaceholder shape="banner" />}
+        placeholder={<LoadingPlaceholder hasBanner shape="table" />}
       >
         {school => (
           <SelectedReport

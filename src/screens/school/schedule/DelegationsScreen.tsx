@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layout/Screen';
 import type { HeaderAction } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../components/states/QueryView';
 import { useHasRole } from '../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
@@ -41,7 +42,7 @@ export function DelegationsScreen({ route }: RouteScreenProps<'Delegations'>): R
       subtitle={t('schedule.delegation.subtitle')}
       actions={actions}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {([delegations, { teachers }]) => (
           <>
             <DelegationTable

@@ -16,7 +16,17 @@ import {
 } from './scheduleDays';
 import { TermButton } from './TermButton';
 
-export const SCHEDULE_PLACEHOLDER = <BlocksPlaceholder heights={[116, 280]} />;
+export const SCHEDULE_PLACEHOLDER = (
+  <BlocksPlaceholder
+    heights={[116, 280]}
+    wideColumns={[
+      [44, 370],
+      [44, 370],
+      [44, 370],
+      [44, 370],
+    ]}
+  />
+);
 
 interface WeekScheduleProps extends OwnerSchedule {
   date: CalendarDate;

@@ -16,7 +16,7 @@ interface SelectedChildViewProps {
 /** Remounts its content for each child, so one child's state never shows under another. */
 export function SelectedChildView({
   organizationId,
-  placeholder = <LoadingPlaceholder shape="cards" />,
+  placeholder = <LoadingPlaceholder shape="cards" wideColumnCount={2} />,
   children,
 }: SelectedChildViewProps): ReactNode {
   const { t } = useTranslation();

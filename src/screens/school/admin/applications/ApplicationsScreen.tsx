@@ -13,11 +13,11 @@ import { Screen } from '../../../../components/layout/Screen';
 import { LIST_PANE_WIDTH } from '../../../../components/layout/SplitView';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../../../components/states/SplitViewPlaceholder';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListApplicationsInfiniteQuery } from '../../../../services/applicationsApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
-import { SplitViewPlaceholder } from '../SplitViewPlaceholder';
 import { ApplicationList } from './ApplicationList';
 import { AcceptanceSheet, RejectionSheet } from './DecisionSheets';
 
@@ -74,7 +74,10 @@ export function ApplicationsScreen({ route }: RouteScreenProps<'Applications'>):
         </Column>
       }
     >
-      <QueryView query={combineQueries(schoolQuery, query)} placeholder={<SplitViewPlaceholder />}>
+      <QueryView
+        query={combineQueries(schoolQuery, query)}
+        placeholder={<SplitViewPlaceholder listShape={isWide ? 'rows' : 'cards'} />}
+      >
         {([school]) => (
           <ApplicationList
             school={school}

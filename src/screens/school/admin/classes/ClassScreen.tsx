@@ -18,7 +18,7 @@ export function ClassScreen({ route }: RouteScreenProps<'SchoolClass'>): ReactNo
 
   return (
     <Screen isNarrow title={t('school.class')} onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner />}>
         {school =>
           schoolClass ? (
             <ClassDetails

@@ -6,11 +6,11 @@ import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { QueryView } from '../../../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../../../components/states/SplitViewPlaceholder';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
-import { SplitViewPlaceholder } from '../SplitViewPlaceholder';
 import { ClassCard } from './ClassCard';
 import { ClassSheet } from './ClassSheet';
 import { ClassSplitView } from './ClassSplitView';
@@ -70,7 +70,10 @@ export function ClassesScreen({ route }: RouteScreenProps<'Classes'>): ReactNode
       ]}
       isScrollable={false}
     >
-      <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
+      <QueryView
+        query={query}
+        placeholder={<SplitViewPlaceholder listShape={isWide ? 'rows' : 'cards'} />}
+      >
         {renderClasses}
       </QueryView>
       {isAdding && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../../components/layout/Flex';
 import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -27,7 +28,7 @@ export function SchoolSetupScreen({ route }: RouteScreenProps<'SchoolSetup'>): R
       ]}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder count={10} wideColumnCount={2} />}>
         {school => (
           <Grid wideColumnCount={2} gap={16}>
             <Column>

@@ -28,7 +28,7 @@ export function StudentScreen({ route }: RouteScreenProps<'Student'>): ReactNode
       actions={isAdmin && query.currentData ? [editAction] : []}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner wideColumnCount={2} />}>
         {student => (
           <>
             <StudentProfileTabs

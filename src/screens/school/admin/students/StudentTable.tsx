@@ -12,6 +12,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import type { VirtualListProps } from '../../../../components/lists/VirtualList';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useListStudentsInfiniteQuery } from '../../../../services/studentsApi';
@@ -65,7 +66,7 @@ export function StudentTable({
   ];
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {() => (
         <DataTable
           {...listProps}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '../../../../components/common/FilterChip';
 import { HorizontalScroll } from '../../../../components/layout/HorizontalScroll';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
@@ -71,5 +72,9 @@ export function MonthRegisters({
     );
   }
 
-  return <QueryView query={query}>{renderMonth}</QueryView>;
+  return (
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
+      {renderMonth}
+    </QueryView>
+  );
 }

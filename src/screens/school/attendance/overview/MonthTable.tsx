@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../../components/layout/Flex';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import { useGetSectionAttendanceQuery } from '../../../../services/attendanceApi';
@@ -64,5 +65,9 @@ export function MonthTable({ registerKey }: { registerKey: RegisterKey }): React
     );
   }
 
-  return <QueryView query={query}>{renderRows}</QueryView>;
+  return (
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
+      {renderRows}
+    </QueryView>
+  );
 }

@@ -14,7 +14,9 @@ import { TermExceptions } from './TermExceptions';
 import { TermRateCard } from './TermRateCard';
 import { useTermAttendance } from './useTermAttendance';
 
-export const ATTENDANCE_PLACEHOLDER = <BlocksPlaceholder heights={[164, 350]} />;
+export const ATTENDANCE_PLACEHOLDER = (
+  <BlocksPlaceholder heights={[164, 350]} wideColumns={[[164, 290], [400]]} />
+);
 
 interface StudentAttendanceViewProps extends StudentKey {
   /** Any date of the month that is shown. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFocusedPolling } from '../../../../hooks/useFocusedPolling';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -29,7 +30,7 @@ export function MarksEntryScreen({ route }: RouteScreenProps<'MarksEntry'>): Rea
   }
   return (
     <Screen title={t('exams.marks')}>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner wideColumnCount={2} />}>
         {() =>
           subject ? (
             <NoCandidatesState />

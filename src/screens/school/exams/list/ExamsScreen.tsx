@@ -81,7 +81,18 @@ export function ExamsScreen({ route }: RouteScreenProps<'Exams'>): ReactNode {
       actions={canAdd ? [{ ...addAction, isPrimary: true }] : []}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[150, 220, 140]} />}>
+      <QueryView
+        query={query}
+        placeholder={
+          <BlocksPlaceholder
+            heights={[150, 220, 140]}
+            wideColumns={[
+              [190, 210],
+              [180, 180, 110],
+            ]}
+          />
+        }
+      >
         {([exams]) => renderExams(exams)}
       </QueryView>
       {isAdding && (

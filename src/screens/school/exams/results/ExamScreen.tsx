@@ -8,6 +8,7 @@ import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
 import { ScrollArea } from '../../../../components/layout/ScrollArea';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useHasRole } from '../../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -123,7 +124,9 @@ export function ExamScreen({ route }: RouteScreenProps<'Exam'>): ReactNode {
       toolbar={sections.length > 0 && toolbar}
       isScrollable={false}
     >
-      <QueryView query={query}>{renderOverview}</QueryView>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner wideColumnCount={2} />}>
+        {renderOverview}
+      </QueryView>
       {isEditing && terms && (
         <ExamSheet
           organizationId={organizationId}

@@ -13,6 +13,7 @@ import { Avatar } from '../../../../components/common/Avatar';
 import { ListRow } from '../../../../components/common/ListRow';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { DataTable } from '../../../../components/lists/DataTable';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useGetSectionMarksQuery } from '../../../../services/examsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
@@ -92,7 +93,7 @@ function ResultsTable({
 export function SectionResultsTable(sectionKey: SectionMarksKey): ReactNode {
   const query = useGetSectionMarksQuery(sectionKey);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {marks => (
         <ResultsTable
           organizationId={sectionKey.organizationId}

@@ -53,7 +53,10 @@ export function StudentMarksView(studentKey: StudentKey): ReactNode {
 
   return (
     <ScrollArea onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+      >
         {renderMarks}
       </QueryView>
     </ScrollArea>

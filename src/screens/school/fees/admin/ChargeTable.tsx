@@ -100,7 +100,7 @@ export function ChargeTable({ organizationId, filter }: ChargeFilterProps): Reac
   ];
 
   return (
-    <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner shape="table" />}>
       {([summary]) =>
         summary.feeCount === 0 ? (
           <NoFeesState organizationId={organizationId} />

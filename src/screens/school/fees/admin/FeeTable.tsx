@@ -7,6 +7,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { StatusLabel } from '../../../../components/common/StatusLabel';
 import { Row } from '../../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import type { IconName } from '../../../../constants/icons';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
@@ -54,7 +55,7 @@ export function FeeTable({ organizationId }: OrganizationParams): ReactNode {
   ];
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {([fees, { currency }]) => (
         <>
           <DataTable

@@ -37,7 +37,10 @@ export function NewFeeScreen({ route }: RouteScreenProps<'NewFee'>): ReactNode {
   }
   return (
     <Screen title={t('fees.fee.add')}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="fields" count={5} />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="fields" count={6} wideColumnCount={2} />}
+      >
         {() =>
           missingRecord && (
             <EmptyState

@@ -9,6 +9,7 @@ import { Column } from '../../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { NoMatchesState } from '../../../../components/states/NoMatchesState';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -84,7 +85,7 @@ export function PaymentTable({
   );
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
       {() => (
         <DataTable
           {...pagingProps}

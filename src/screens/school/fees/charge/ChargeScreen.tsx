@@ -38,7 +38,7 @@ export function ChargeScreen({ route }: RouteScreenProps<'Charge'>): ReactNode {
         ) : undefined
       }
     >
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="banner" />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner wideColumnCount={2} />}>
         {([loadedCharge]) => (
           <ChargeDetails organizationId={organizationId} charge={loadedCharge} isAdmin={isAdmin} />
         )}

@@ -8,12 +8,12 @@ import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
 import { Section } from '../../../../components/layout/Section';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import { useMembership } from '../../../../hooks/useCurrentUser';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useGetFamilyChargesQuery } from '../../../../services/feesApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { ChildSwitcher } from '../../shared/ChildSwitcher';
 import { SelectedChildView } from '../../shared/SelectedChildView';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
@@ -117,7 +117,7 @@ export function FamilyFeesScreen({ route }: RouteScreenProps<'FamilyFees'>): Rea
       subtitle={useMembership(organizationId).organizationName}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[150, 110, 260]} />}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder hasBanner wideColumnCount={2} />}>
         {([charges]) => (
           <>
             {charges.length > 0 && (

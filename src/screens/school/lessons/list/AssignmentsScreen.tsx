@@ -17,6 +17,7 @@ import { usePagingProps } from '../../../../components/lists/PagedList';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { QueryView } from '../../../../components/states/QueryView';
+import { SplitViewPlaceholder } from '../../../../components/states/SplitViewPlaceholder';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -118,7 +119,7 @@ export function AssignmentsScreen({ route }: RouteScreenProps<'Assignments'>): R
   }
 
   const list = (
-    <QueryView query={query}>
+    <QueryView query={query} placeholder={<SplitViewPlaceholder listShape="rows" />}>
       {() => (
         <VirtualList
           {...pagingProps}

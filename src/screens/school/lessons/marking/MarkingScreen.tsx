@@ -26,7 +26,12 @@ export function MarkingScreen({ route }: RouteScreenProps<'Marking'>): ReactNode
 
   return (
     <Screen title={t('lessons.marking.title')}>
-      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[128, 280, 48]} />}>
+      <QueryView
+        query={query}
+        placeholder={
+          <BlocksPlaceholder heights={[128, 280, 48]} wideColumns={[[480], [128, 280, 48]]} />
+        }
+      >
         {() => <NoAssignedStudentsState />}
       </QueryView>
     </Screen>

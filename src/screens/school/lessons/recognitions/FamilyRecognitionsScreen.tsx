@@ -18,7 +18,10 @@ function CertificateList(studentKey: StudentKey): ReactNode {
   const query = useListStudentRecognitionsQuery(studentKey);
   return (
     <ScrollArea onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+      <QueryView
+        query={query}
+        placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+      >
         {recognitions =>
           recognitions.length > 0 ? (
             <Grid wideColumnCount={2}>

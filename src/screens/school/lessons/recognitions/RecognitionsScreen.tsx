@@ -12,6 +12,7 @@ import type { HeaderAction } from '../../../../components/layout/ScreenHeader';
 import { DataTable } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
 import { useListRecognitionsInfiniteQuery } from '../../../../services/recognitionsApi';
@@ -59,7 +60,7 @@ export function RecognitionsScreen({ route }: RouteScreenProps<'Recognitions'>):
       actions={canAdd ? [{ ...addAction, isPrimary: true }] : []}
       isScrollable={false}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {() => (
           <DataTable
             {...pagingProps}

@@ -7,7 +7,6 @@ import { SplitView } from '../../../../components/layout/SplitView';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { VirtualList } from '../../../../components/lists/VirtualList';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import {
@@ -15,6 +14,7 @@ import {
   useListStudentAssignmentsInfiniteQuery,
 } from '../../../../services/assignmentsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
+import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { LessonStatistics } from './LessonStatistics';
 import { PastAssignmentRow } from './PastAssignmentRow';
 import { QuranProgressCard } from './QuranProgressCard';
@@ -61,7 +61,12 @@ export function StudentAssignmentsView(studentKey: StudentKey): ReactNode {
   );
 
   return (
-    <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+    <QueryView
+      query={query}
+      placeholder={
+        <BlocksPlaceholder heights={[160, 70, 180]} wideColumns={[[160, 70, 180], [434]]} />
+      }
+    >
       {() =>
         isWide ? <SplitView list={<ScrollArea>{overview}</ScrollArea>} detail={history} /> : history
       }

@@ -5,6 +5,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
@@ -54,7 +55,7 @@ export function AcquisitionTable({ organizationId }: OrganizationParams): ReactN
 
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {() => (
           <DataTable
             {...pagingProps}

@@ -86,7 +86,10 @@ function LoanSections({
 function StudentLoans(studentKey: StudentKey): ReactNode {
   const query = useGetStudentLoansQuery(studentKey);
   return (
-    <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" count={2} />}>
+    <QueryView
+      query={query}
+      placeholder={<LoadingPlaceholder shape="cards" count={2} wideColumnCount={2} />}
+    >
       {loans => (
         <ScrollArea onRefresh={query.refetch}>
           <LoanSections organizationId={studentKey.organizationId} loans={loans} />

@@ -6,6 +6,7 @@ import { RowGroup } from '../../../../components/common/RowGroup';
 import { Grid } from '../../../../components/layout/Grid';
 import { Screen } from '../../../../components/layout/Screen';
 import { Section } from '../../../../components/layout/Section';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import type { IconName } from '../../../../constants/icons';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
@@ -53,7 +54,7 @@ export function LibraryLabelsScreen({ route }: RouteScreenProps<'LibraryLabels'>
       subtitle={t('library.title')}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder count={10} wideColumnCount={2} />}>
         {library => (
           <Grid wideColumnCount={2}>
             {LIBRARY_LABEL_KINDS.map(kind => renderLabels(kind, library[kind]))}

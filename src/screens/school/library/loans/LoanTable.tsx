@@ -6,6 +6,7 @@ import { Row } from '../../../../components/layout/Flex';
 import { DataTable, type TableColumn } from '../../../../components/lists/DataTable';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { EmptyState } from '../../../../components/states/EmptyState';
+import { LoadingPlaceholder } from '../../../../components/states/LoadingPlaceholder';
 import { NoMatchesState } from '../../../../components/states/NoMatchesState';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -79,7 +80,7 @@ export function LoanTable({
 
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={query} placeholder={<LoadingPlaceholder shape="table" />}>
         {() => (
           <DataTable
             {...pagingProps}
