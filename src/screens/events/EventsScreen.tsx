@@ -53,7 +53,7 @@ function TodayEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
     />
   );
   return (
-    <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
+    <QueryView query={query} placeholder={<SplitViewPlaceholder listShape="rows" />}>
       {() => <EventBrowser {...pagingProps} header={header} emptyState={emptyState} />}
     </QueryView>
   );
@@ -71,7 +71,7 @@ function BookmarkedEvents({ emptyAction }: { emptyAction: ButtonProps }): ReactN
     />
   );
   return (
-    <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
+    <QueryView query={query} placeholder={<SplitViewPlaceholder listShape="rows" />}>
       {events => (
         <EventBrowser
           items={events.filter(event => event.isBookmarked)}

@@ -63,7 +63,7 @@ function NearbyEventList({ position }: { position: UserPosition }): ReactNode {
           onChange={setRadiusKm}
         />
       </Row>
-      <QueryView query={query} placeholder={<SplitViewPlaceholder />}>
+      <QueryView query={query} placeholder={<SplitViewPlaceholder listShape="rows" />}>
         {() => <EventBrowser {...pagingProps} emptyState={emptyState} />}
       </QueryView>
       {isChangingLocation && (

@@ -37,7 +37,10 @@ export function FamilyInterviewsScreen({ route }: RouteScreenProps<'FamilyInterv
     >
       <SelectedChildView organizationId={organizationId}>
         {student => (
-          <QueryView query={query} placeholder={<LoadingPlaceholder shape="cards" />}>
+          <QueryView
+            query={query}
+            placeholder={<LoadingPlaceholder shape="cards" wideColumnCount={2} />}
+          >
             {agenda => (
               <FamilyAgenda organizationId={organizationId} student={student} agenda={agenda} />
             )}

@@ -9,12 +9,19 @@ import { useSelectedChild } from './useSelectedChild';
 interface ChildScreenProps {
   organizationId: string;
   title: string;
+  /** See SelectedChildView. */
+  placeholder?: ReactNode;
   /** Scrolls by itself. */
   children: (studentKey: StudentKey) => ReactNode;
 }
 
 /** A family page about the selected child, below the child switcher. */
-export function ChildScreen({ organizationId, title, children }: ChildScreenProps): ReactNode {
+export function ChildScreen({
+  organizationId,
+  title,
+  placeholder,
+  children,
+}: ChildScreenProps): ReactNode {
   const { student } = useSelectedChild(organizationId);
   return (
     <Screen
@@ -23,7 +30,7 @@ export function ChildScreen({ organizationId, title, children }: ChildScreenProp
       toolbar={<ChildSwitcher organizationId={organizationId} />}
       isScrollable={false}
     >
-      <SelectedChildView organizationId={organizationId}>
+      <SelectedChildView organizationId={organizationId} placeholder={placeholder}>
         {({ id }) => children({ organizationId, studentId: id })}
       </SelectedChildView>
     </Screen>

@@ -67,6 +67,9 @@ export function DayRegisters({
             onChange={value => setParams({ date: value })}
           />
           {hasTotals && <DayTotalsCard sections={sections} />}
+          {isWide && !hasLoadedCounts && registersQuery.isFetching && (
+            <BlocksPlaceholder heights={[116]} />
+          )}
         </Grid>
         <ConflictNotice />
         {registersQuery.isError && !isOffline && (
