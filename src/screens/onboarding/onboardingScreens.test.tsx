@@ -9,15 +9,12 @@ import {
 } from '../../../dev/standIn/portalFixtures';
 import { StandInError } from '../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../dev/testing/app/createTestApp';
+import { pressControl } from '../../../dev/testing/app/formActions';
 
 function createApp(options = {}) {
   const app = createTestApp(options);
   addEmptyPortalRoutes(app.server);
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, busy: false }));
 }
 
 async function fillApplicantFields() {
@@ -28,14 +25,14 @@ async function fillApplicantFields() {
 describe('registration', () => {
   async function openDuplicatesStep(app) {
     await app.openPath('/register');
-    await pressButton('Use my location');
+    await pressControl('Use my location');
     await screen.findByRole('button', { name: 'Zoom in' });
-    await pressButton('Continue');
+    await pressControl('Continue');
   }
 
   async function fillDetailsStep(app) {
     await openDuplicatesStep(app);
-    await pressButton('Mine isn’t listed');
+    await pressControl('Mine isn’t listed');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Masjid as-Salam');
     fireEvent.changeText(screen.getByLabelText('Address'), '1 Dock Road');
   }
@@ -49,7 +46,7 @@ describe('registration', () => {
   it('requires a position', async () => {
     await createApp().openPath('/register');
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(
       await screen.findByText('Set the pin with your location, a city or the map.'),
@@ -69,7 +66,7 @@ describe('registration', () => {
   it('requires the time zone to be confirmed', async () => {
     await fillDetailsStep(createApp());
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(
       await screen.findByText('Confirm the local time, or change the time zone.'),
@@ -81,10 +78,10 @@ describe('registration', () => {
     app.server.addRoute('PUT', ONBOARDING_PATHS.newOrganization, () => undefined);
     await fillDetailsStep(app);
     fireEvent.press(screen.getByRole('checkbox'));
-    await pressButton('Continue');
+    await pressControl('Continue');
     await fillApplicantFields();
 
-    await pressButton('Register');
+    await pressControl('Register');
 
     await waitFor(() =>
       expect(app.server.listRequests('PUT', ONBOARDING_PATHS.newOrganization)).toMatchObject([
@@ -114,7 +111,7 @@ describe('a request', () => {
     await app.openPath(`/claim/${SEED_MOSQUE_ID}`);
     await fillApplicantFields();
 
-    await pressButton('Send claim');
+    await pressControl('Send claim');
 
     expect(await screen.findByText('In review')).toBeOnTheScreen();
   });
@@ -138,7 +135,7 @@ describe('joining', () => {
     await app.openPath('/join');
     fireEvent.changeText(await screen.findByLabelText('Invitation code'), 'abcde-23456');
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText('Yusuf Karim invites you to join')).toBeOnTheScreen();
   });
@@ -152,7 +149,7 @@ describe('joining', () => {
     );
     await app.openPath('/join?code=ABCDE23456');
 
-    await pressButton('Ask to join');
+    await pressControl('Ask to join');
 
     expect(await screen.findByText(/An admin now needs to confirm you/)).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { buildMembership, buildUser } from '../../../../dev/standIn/accountFixtu
 import { addNoticeRoutes, buildSentNotice } from '../../../../dev/standIn/messageFixtures';
 import { StandInError } from '../../../../dev/standIn/standInServer';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
+import { pressControl } from '../../../../dev/testing/app/formActions';
 
 const NOTICES_PATH = `/portal/${SEED_MOSQUE_ID}/notices`;
 
@@ -18,15 +19,10 @@ async function openNotices({ sentNotices = [], listingStatus = 'listed' } = {}) 
   return app;
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
-
 async function previewNotice() {
   fireEvent.changeText(screen.getByLabelText('Subject'), 'Eid prayer');
   fireEvent.changeText(screen.getByLabelText('Message'), 'At 8 and 9.');
-  await pressButton('Preview');
+  await pressControl('Preview');
   await screen.findByText('Ready to send?');
 }
 
@@ -34,7 +30,7 @@ describe('composing', () => {
   it('shows an error beside each empty field', async () => {
     await openNotices();
 
-    await pressButton('Preview');
+    await pressControl('Preview');
 
     expect(await screen.findAllByText('This is required.')).toHaveLength(2);
   });
@@ -44,7 +40,7 @@ describe('composing', () => {
     fireEvent.press(screen.getByRole('checkbox', { name: 'Push notification' }));
     await previewNotice();
 
-    await pressButton('Send to 64 people');
+    await pressControl('Send to 64 people');
 
     await screen.findByText('Your notice is on its way');
     expect(app.server.listRequests('PUT', MESSAGE_PATHS.notice)).toMatchObject([
@@ -86,7 +82,7 @@ describe('the draft', () => {
     });
     await previewNotice();
 
-    await pressButton('Send to 64 people');
+    await pressControl('Send to 64 people');
 
     await screen.findByText('Nobody is in this audience yet. Your draft is kept.');
     expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Eid prayer');
@@ -96,9 +92,9 @@ describe('the draft', () => {
     const app = await openNotices();
     act(() => app.services.connectivity.setConnected(false));
     await previewNotice();
-    await pressButton('Send to 64 people');
+    await pressControl('Send to 64 people');
 
-    await pressButton('Stop and edit');
+    await pressControl('Stop and edit');
 
     expect(await screen.findByLabelText('Subject')).toHaveDisplayValue('Eid prayer');
   });
@@ -107,7 +103,7 @@ describe('the draft', () => {
     const app = await openNotices();
     act(() => app.services.connectivity.setConnected(false));
     await previewNotice();
-    await pressButton('Send to 64 people');
+    await pressControl('Send to 64 people');
     await screen.findByText(/Waiting to send/);
 
     act(() => app.services.connectivity.setConnected(true));
@@ -119,8 +115,8 @@ describe('the draft', () => {
     await openNotices();
     fireEvent.changeText(screen.getByLabelText('Subject'), 'Eid prayer');
 
-    await pressButton('Discard');
-    await pressButton('Discard draft');
+    await pressControl('Discard');
+    await pressControl('Discard draft');
 
     await waitFor(() => expect(screen.getByLabelText('Subject')).toHaveDisplayValue(''));
   });
@@ -141,9 +137,9 @@ describe('the sent list', () => {
     await openNotices({ sentNotices: [buildSentNotice()] });
     fireEvent.press(screen.getByRole('tab', { name: 'Sent' }));
 
-    await pressButton(/Car park closed/);
-    await pressButton('Withdraw notice');
-    await pressButton('Withdraw');
+    await pressControl(/Car park closed/);
+    await pressControl('Withdraw notice');
+    await pressControl('Withdraw');
 
     expect(await screen.findByText('Nothing sent yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../dev/standIn/accountFixtures';
 import { createTestApp } from '../../../../dev/testing/app/createTestApp';
+import { pressControl } from '../../../../dev/testing/app/formActions';
 
 async function openTasbih(appOptions = { isGuest: true }) {
   const app = createTestApp(appOptions);
@@ -19,14 +20,10 @@ function tapPad(tapCount) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function addDhikr(label) {
-  await pressButton('Add your own dhikr');
+  await pressControl('Add your own dhikr');
   fireEvent.changeText(screen.getByLabelText('Dhikr'), label);
-  await pressButton('Save');
+  await pressControl('Save');
 }
 
 describe('counting', () => {
@@ -65,7 +62,7 @@ describe('counting', () => {
     await openTasbih();
     tapPad(33);
 
-    await pressButton('Next: Alhamdulillah');
+    await pressControl('Next: Alhamdulillah');
 
     expect(screen.getByText('After prayer · 2 of 3')).toBeOnTheScreen();
   });
@@ -74,7 +71,7 @@ describe('counting', () => {
     await openTasbih();
     tapPad(3);
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByLabelText('Count SubhanAllah, now 2')).toBeOnTheScreen();
   });
@@ -86,8 +83,8 @@ describe('counting', () => {
     await openTasbih();
     tapPad(3);
 
-    await pressButton('Reset');
-    await pressButton(answer);
+    await pressControl('Reset');
+    await pressControl(answer);
 
     expect(
       await screen.findByLabelText(`Count SubhanAllah, now ${expectedCount}`),
@@ -108,9 +105,9 @@ describe('labels and targets', () => {
     await openTasbih();
     await addDhikr('Ya Latif');
 
-    await pressButton('Edit');
-    await pressButton('Delete');
-    await pressButton('Delete dhikr');
+    await pressControl('Edit');
+    await pressControl('Delete');
+    await pressControl('Delete dhikr');
 
     await waitFor(() => expect(screen.queryAllByText('Ya Latif').length).toBe(0));
   });
@@ -121,9 +118,9 @@ describe('labels and targets', () => {
   ])('after saving the target %s shows "%s"', async (target, expectedText) => {
     await openTasbih();
 
-    await pressButton('Target');
+    await pressControl('Target');
     fireEvent.changeText(screen.getByLabelText('Target'), target);
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
