@@ -52,6 +52,12 @@ describe('content', () => {
     expect(await screen.findByText('We couldn’t find that')).toBeOnTheScreen();
   });
 
+  it('links from an unknown organization to Home', async () => {
+    await createTestApp({ organizations: [] }).openPath(DETAIL_PATH);
+
+    expect(await screen.findByText('Go to Home')).toBeOnTheScreen();
+  });
+
   it('renders the about article as markdown', async () => {
     await openDetail({ about: 'Open **every day**' });
 

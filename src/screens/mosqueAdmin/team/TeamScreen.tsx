@@ -36,6 +36,7 @@ export function TeamScreen({ route }: RouteScreenProps<'Team'>): ReactNode {
   const secondAdminPrompt = membership.organizationType === 'mosque' &&
     overview?.adminCount === 1 && (
       <EmptyState
+        isCompact
         icon="account-multiple-plus-outline"
         title={t('team.onlyAdmin.title')}
         message={t('team.onlyAdmin.message')}
