@@ -8,6 +8,8 @@ export const GUTTER = 16;
 export const WIDE_GUTTER = 32;
 export const RADII = { tile: 12, control: 14, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** For text that cannot reflow or scroll away: headers, tabs, tiles and table cells. */
+export const DENSE_MAX_FONT_SCALE = 1.4;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const FLOATING_SHADOW = '0 6px 20px rgba(23, 20, 46, 0.12)';
 

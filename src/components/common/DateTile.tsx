@@ -1,6 +1,6 @@
 import { getDateParts, type CalendarDate } from '@riwaq/core';
 import type { ReactNode } from 'react';
-import { RADII, TONE_COLORS, type Tone } from '../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, TONE_COLORS, type Tone } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Column } from '../layout/Flex';
@@ -28,10 +28,15 @@ export function DateTile({
         backgroundColor: colors[background],
       }}
     >
-      <AppText variant="label" color={foreground}>
+      <AppText variant="label" color={foreground} maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
         {formatDate(date, 'monthShort').toUpperCase()}
       </AppText>
-      <AppText variant="heading" weight="extrabold" color={foreground}>
+      <AppText
+        variant="heading"
+        weight="extrabold"
+        color={foreground}
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+      >
         {getDateParts(date).day}
       </AppText>
     </Column>

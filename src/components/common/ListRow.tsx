@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { AppTheme, Tone } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
@@ -9,6 +9,10 @@ import { TextBlock } from '../layout/TextBlock';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+
+const MAX_SUBTITLE_LINE_COUNT = Math.round(4 * PixelRatio.getFontScale());
+/** The padding, the icon tile, and room for a long word at the user's text size. */
+const MIN_CONTENT_WIDTH = 80 + 100 * PixelRatio.getFontScale();
 
 const SELECTION_ICONS = {
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
@@ -56,7 +60,7 @@ export function ListRow({
       <TextBlock trailing={trailing}>
         <AppText weight="bold">{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" color="secondary" numberOfLines={3}>
+          <AppText variant="caption" color="secondary" numberOfLines={MAX_SUBTITLE_LINE_COUNT}>
             {subtitle}
           </AppText>
         ) : null}
@@ -102,7 +106,7 @@ function createStyles({ colors }: AppTheme) {
   return StyleSheet.create({
     content: {
       // Actions that would leave less than flexBasis wrap to a line of their own.
-      flexBasis: 180,
+      flexBasis: MIN_CONTENT_WIDTH,
       flexGrow: 1,
       flexShrink: 1,
       flexDirection: 'row',

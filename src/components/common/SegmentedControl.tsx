@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import type { OptionValue } from '../../types/option';
 import { AnimatedPressable } from '../animations/AnimatedPressable';
@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends OptionValue>({
                 weight="bold"
                 align="center"
                 color={isSelected ? 'text' : 'secondary'}
+                maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
               >
                 {option.label}
               </AppText>

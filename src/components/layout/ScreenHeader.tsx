@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
+import { DENSE_MAX_FONT_SCALE } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { isTabName } from '../../navigation/routeTypes';
 import { useAndroidBack } from '../../navigation/useAndroidBack';
@@ -57,11 +58,17 @@ export function ScreenHeader({
               role="heading"
               variant={isTab || isWide ? 'title' : 'heading'}
               numberOfLines={2}
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
             >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="secondary" numberOfLines={2}>
+              <AppText
+                variant="caption"
+                color="secondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

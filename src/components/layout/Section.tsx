@@ -16,7 +16,7 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
     <Column gap={0}>
       <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
         <TextBlock trailing={action && <TextButton {...action} />}>
-          <AppText role="heading" aria-level={2} variant="heading">
+          <AppText role="heading" aria-level={2} variant="heading" style={{ paddingVertical: 8 }}>
             {title}
           </AppText>
         </TextBlock>

@@ -82,20 +82,20 @@ export function ProximityPlot({
       </Svg>
       <View aria-hidden style={[styles.origin, { top: origin.y }]}>
         <PlotItem x={0} y={14 - halfHeight}>
-          <AppText variant="label" color="secondary">
+          <AppText variant="label" color="secondary" allowFontScaling={false}>
             {t('finder.map.north')}
           </AppText>
         </PlotItem>
         {rings.map(({ distanceKm, radius }) => (
           <PlotItem key={distanceKm} x={24} y={radius - 11}>
-            <AppText variant="label" weight="semibold" color="secondary">
+            <AppText variant="label" weight="semibold" color="secondary" allowFontScaling={false}>
               {t('common.kilometres', { distance: formatNumber(distanceKm) })}
             </AppText>
           </PlotItem>
         ))}
       </View>
       <View style={[styles.notice, { bottom: insets.bottom + 8 }]}>
-        <AppText variant="label" weight="semibold" color="secondary">
+        <AppText variant="label" weight="semibold" color="secondary" allowFontScaling={false}>
           {t('finder.map.unavailable')}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADII, type AppTheme } from '../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, GUTTER, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppServices } from '../../platform/appServices';
@@ -54,11 +54,20 @@ export function Sheet({
       >
         <Row style={styles.header}>
           <Column isExpanded gap={0}>
-            <AppText role="heading" aria-level={2} variant="subtitle">
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="subtitle"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="secondary">
+              <AppText
+                variant="caption"
+                color="secondary"
+                maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

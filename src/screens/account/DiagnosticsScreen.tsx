@@ -30,20 +30,15 @@ export function DiagnosticsScreen(): ReactNode {
         {diagnostics.map(({ label, value }) => (
           <Row
             key={label}
+            isWrapping
             gap={16}
-            align="flex-start"
-            style={{ paddingHorizontal: 14, paddingVertical: 12 }}
+            justify="space-between"
+            style={{ rowGap: 2, paddingHorizontal: 14, paddingVertical: 12 }}
           >
-            <AppText variant="caption" color="secondary" style={{ flex: 2 }}>
+            <AppText variant="caption" color="secondary">
               {label}
             </AppText>
-            <AppText
-              selectable
-              variant="caption"
-              weight="bold"
-              align="end"
-              style={{ flex: 3, minWidth: 0 }}
-            >
+            <AppText selectable variant="caption" weight="bold" style={{ flexShrink: 1 }}>
               {value}
             </AppText>
           </Row>

@@ -6,6 +6,7 @@ import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
+import { Column, Row } from '../../components/layout/Flex';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
@@ -46,14 +47,17 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
           <Notice tone="danger" message={t('events.notices.cancelled')} />
         )}
         <Card>
-          <ListingOwnerRow listing={listing}>
+          <Row>
+            <Column isExpanded>
+              <ListingOwnerRow listing={listing} />
+            </Column>
             {!isOwner && (
               <PostSafetyButton
                 post={{ postType: 'carpool_listing', postId: listingId, authorId, authorName }}
                 onBlocked={onRemoved}
               />
             )}
-          </ListingOwnerRow>
+          </Row>
           {listing.note ? <AppText selectable>{listing.note}</AppText> : null}
         </Card>
         {hasPendingWrite && isQueueStalled && (

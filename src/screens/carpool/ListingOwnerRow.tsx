@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 interface ListingOwnerRowProps {
   listing: CarpoolListing;
   /** Shown beside the owner's name. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ListingOwnerRow({ listing, children }: ListingOwnerRowProps): ReactNode {

@@ -11,10 +11,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { DateTimeField } from '../../components/forms/DateTimeField';
+import { FieldGrid } from '../../components/forms/FieldGrid';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { Grid } from '../../components/layout/Grid';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFollowedMosques } from '../../hooks/useFollowedMosques';
 import { useToday } from '../../hooks/useNow';
@@ -91,7 +91,7 @@ export function ListingSheet({
         label={t('carpool.form.origin')}
         hint={t('carpool.form.originHint')}
       />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <DateTimeField
           form={form}
           name="departureDate"
@@ -104,7 +104,7 @@ export function ListingSheet({
           mode="time"
           label={t('carpool.form.departureTime')}
         />
-      </Grid>
+      </FieldGrid>
       <SelectField
         form={form}
         name="seatCount"

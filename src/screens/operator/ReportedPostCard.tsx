@@ -10,6 +10,7 @@ import { Icon } from '../../components/common/Icon';
 import { StatusLabel } from '../../components/common/StatusLabel';
 import { Column, Row } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
+import { TextBlock } from '../../components/layout/TextBlock';
 import { RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
@@ -72,7 +73,14 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
         <Column>
           <Row>
             <Avatar name={post.authorName} />
-            <Column isExpanded gap={0}>
+            <TextBlock
+              trailing={
+                <StatusLabel
+                  tone="danger"
+                  label={t('moderation.queue.reportCount', { count: post.reportCount })}
+                />
+              }
+            >
               <AppText weight="bold">{post.authorName}</AppText>
               <AppText variant="caption" color="secondary">
                 {joinDetails(
@@ -80,11 +88,7 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
                   formatElapsedTime(post.firstReportedAt),
                 )}
               </AppText>
-            </Column>
-            <StatusLabel
-              tone="danger"
-              label={t('moderation.queue.reportCount', { count: post.reportCount })}
-            />
+            </TextBlock>
           </Row>
           <View style={styles.quotation}>
             <AppText selectable>{post.text || t('moderation.queue.noText')}</AppText>

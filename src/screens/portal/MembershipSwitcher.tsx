@@ -12,6 +12,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Column, Row } from '../../components/layout/Flex';
 import { Sheet } from '../../components/overlays/Sheet';
 import { ORGANIZATION_ICONS } from '../../constants/icons';
+import { DENSE_MAX_FONT_SCALE } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { membershipSelected } from '../../store/sessionSlice';
@@ -82,7 +83,7 @@ export function MembershipSwitcher({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const roleText = (
-    <AppText variant="caption" color="secondary">
+    <AppText variant="caption" color="secondary" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
       {subtitle ?? t(`common.roles.${membership.role}`)}
     </AppText>
   );

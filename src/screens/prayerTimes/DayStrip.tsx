@@ -7,7 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { Row } from '../../components/layout/Flex';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
-import { RADII, type AppTheme } from '../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -46,6 +46,7 @@ function DayOptions({
               variant="label"
               weight="semibold"
               color={isSelected ? 'onPrimary' : 'secondary'}
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
             >
               {formatDate(date, 'weekdayShort')}
             </AppText>
@@ -53,6 +54,7 @@ function DayOptions({
               variant={isWide ? 'body' : 'heading'}
               weight="bold"
               color={isSelected ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
             >
               {isWide ? formatDate(date, 'dayMonthShort') : getDateParts(date).day}
             </AppText>

@@ -7,7 +7,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { getDisplayedPrayer } from '../../components/prayer/getDisplayedPrayer';
 import { PrayerArch } from '../../components/prayer/PrayerArch';
 import { TimeText } from '../../components/prayer/TimeText';
-import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useAppTheme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import type { PrayerSchedule } from '../../hooks/usePrayerSchedule';
@@ -16,12 +16,10 @@ import { RemainingTime } from './RemainingTime';
 
 export const PROGRESS_COLORS = { past: 'secondary', next: 'primary', later: 'text' } as const;
 
-/** At a larger size, two times would leave a phone no room for the prayer's name. */
-const MAX_FONT_SCALE = 1.4;
 const TIME_CELL_WIDTH = 64;
 
 function TimeCell({ children }: { children: ReactNode }): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, DENSE_MAX_FONT_SCALE);
   return (
     <Column align="flex-end" style={{ minWidth: TIME_CELL_WIDTH * fontScale, marginStart: 2 }}>
       {children}
@@ -49,7 +47,10 @@ export function PrayerDayTable({
 
   function renderRow(dailyTime: DailyTime): ReactNode {
     const { name, adhan, iqamah, isEstimated, progress } = getDisplayedPrayer(schedule, dailyTime);
-    const textProps = { color: PROGRESS_COLORS[progress], maxFontSizeMultiplier: MAX_FONT_SCALE };
+    const textProps = {
+      color: PROGRESS_COLORS[progress],
+      maxFontSizeMultiplier: DENSE_MAX_FONT_SCALE,
+    };
     return (
       <Row key={dailyTime} gap={0} style={[styles.row, progress === 'next' && styles.nextRow]}>
         <Row accessible isExpanded gap={0}>
@@ -83,7 +84,7 @@ export function PrayerDayTable({
       <Row gap={0} justify="flex-end" style={styles.header}>
         {columnTitles.map(title => (
           <TimeCell key={title}>
-            <AppText variant="label" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="label" color="secondary" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
               {title.toUpperCase()}
             </AppText>
           </TimeCell>

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../components/forms/FieldGrid';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
 import type { AppForm } from '../../../hooks/useAppForm';
@@ -47,7 +48,7 @@ export function EventScheduleFields({
           mode="date"
           label={t('events.form.startDate')}
         />
-        <Grid columnCount={2}>
+        <FieldGrid>
           <DateTimeField
             form={form}
             name="startTime"
@@ -56,7 +57,7 @@ export function EventScheduleFields({
             hint={t('events.localTime', { city: getTimeZoneCity(timeZone) })}
           />
           <DateTimeField form={form} name="endTime" mode="time" label={t('events.form.endTime')} />
-        </Grid>
+        </FieldGrid>
       </Grid>
       <RowGroup>
         <SwitchRow

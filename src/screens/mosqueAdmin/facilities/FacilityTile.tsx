@@ -7,7 +7,7 @@ import { Icon } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/layout/Flex';
 import { FACILITY_ICONS } from '../../../constants/icons';
-import { RADII, type AppTheme } from '../../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, type AppTheme } from '../../../constants/theme';
 import { useStyles } from '../../../hooks/useAppTheme';
 
 interface FacilityTileProps {
@@ -33,7 +33,9 @@ export function FacilityTile({ kind, label, isChecked, onPress }: FacilityTilePr
           color={isChecked ? 'primary' : 'secondary'}
         />
       </Row>
-      <AppText weight="bold">{label}</AppText>
+      <AppText weight="bold" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
+        {label}
+      </AppText>
     </AnimatedPressable>
   );
 }

@@ -1,7 +1,7 @@
 import type { OrganizationDetail } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { SkyBackground } from '../../../components/artwork/SkyBackground';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -55,7 +55,13 @@ export function TodayTimesCard({ mosque }: { mosque: OrganizationDetail }): Reac
 }
 
 const styles = StyleSheet.create({
-  sky: { minHeight: 128, paddingTop: 16, paddingHorizontal: 16, paddingBottom: 44 },
+  // Larger text is wider, so it has to end above the domes.
+  sky: {
+    minHeight: 128,
+    paddingTop: 16,
+    paddingHorizontal: 16,
+    paddingBottom: 44 * PixelRatio.getFontScale(),
+  },
   times: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
   columns: { marginHorizontal: -10 },
 });

@@ -16,6 +16,7 @@ import { BareTextInput } from '../../../components/forms/BareTextInput';
 import { InputFrame } from '../../../components/forms/InputFrame';
 import { Column, Row } from '../../../components/layout/Flex';
 import { PRAYER_ICONS } from '../../../constants/icons';
+import { DENSE_MAX_FONT_SCALE } from '../../../constants/theme';
 import type { AppForm } from '../../../hooks/useAppForm';
 import { EMPTY_TIME_MARK } from './dayAppearance';
 import { describeTimeField } from './timetableTexts';
@@ -48,7 +49,7 @@ function TimeTextField({ form, name, placeholder }: TimeTextFieldProps): ReactNo
           placeholder={placeholder || EMPTY_TIME_MARK}
           inputMode="numeric"
           selectTextOnFocus
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={finishTyping}
@@ -94,7 +95,7 @@ export function DayTimeFields({ form, fallbackTimes }: DayTimeFieldsProps): Reac
         <Row key={name} align="flex-start">
           <Row isExpanded style={styles.name}>
             <Icon name={PRAYER_ICONS[name]} size={20} color="primary" />
-            <AppText weight="bold" maxFontSizeMultiplier={1.4}>
+            <AppText weight="bold" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
               {t(`prayer.names.${name}`)}
             </AppText>
           </Row>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/common/TextButton';
+import { FieldGrid } from '../../../components/forms/FieldGrid';
 import { Column, Row } from '../../../components/layout/Flex';
-import { Grid } from '../../../components/layout/Grid';
 
 interface SessionTimesFieldProps {
   times: string[];
@@ -20,13 +20,13 @@ export function SessionTimesField({
   const { t } = useTranslation();
   return (
     <Column gap={4}>
-      <Grid columnCount={2}>
+      <FieldGrid>
         {times.map((_time, index) => (
           <Column key={index}>
             {renderField(index, t('timetable.sessions.label', { number: index + 1 }))}
           </Column>
         ))}
-      </Grid>
+      </FieldGrid>
       <Row gap={20} isWrapping>
         {times.length < maxCount && (
           <TextButton

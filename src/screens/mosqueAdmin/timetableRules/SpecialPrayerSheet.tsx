@@ -10,9 +10,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../components/forms/FieldGrid';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
-import { Grid } from '../../../components/layout/Grid';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useWrite } from '../../../hooks/useWrite';
 import { writeSpecialPrayer } from '../../../services/timetableApi';
@@ -78,7 +78,7 @@ export function SpecialPrayerSheet({
         />
       )}
       <TextField form={form} name="name" label={t('timetable.special.name')} />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <DateTimeField
           form={form}
           name="startDate"
@@ -91,7 +91,7 @@ export function SpecialPrayerSheet({
           mode="date"
           label={t('timetable.special.lastDay')}
         />
-      </Grid>
+      </FieldGrid>
       <SessionTimesField
         times={form.watch('times')}
         maxCount={MAX_SPECIAL_PRAYER_SESSION_COUNT}

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { StatusLabel } from '../../../components/common/StatusLabel';
 import { Column, Row } from '../../../components/layout/Flex';
+import { TextBlock } from '../../../components/layout/TextBlock';
 import { joinDetails } from '../../../utils/joinDetails';
 import { FreeSeatsLabel } from './FreeSeatsLabel';
 
@@ -30,22 +31,23 @@ export function SeatMeter({
   const { studentCount, capacity } = occupancy;
   const shortfall = calculateShortfall(occupancy, addedCount);
   const takenText = t('school.seats.taken', { studentCount, capacity });
+  const seatsLabel =
+    shortfall > 0 ? (
+      <StatusLabel tone="danger" label={t('school.seats.short', { count: shortfall })} />
+    ) : (
+      <FreeSeatsLabel sections={[occupancy]} />
+    );
 
   return (
     <Column gap={8}>
       <Row gap={12}>
         {leading}
-        <Column isExpanded gap={0}>
+        <TextBlock trailing={seatsLabel}>
           <AppText weight="bold">{title}</AppText>
           <AppText variant="caption" color="secondary">
             {joinDetails(detail, takenText)}
           </AppText>
-        </Column>
-        {shortfall > 0 ? (
-          <StatusLabel tone="danger" label={t('school.seats.short', { count: shortfall })} />
-        ) : (
-          <FreeSeatsLabel sections={[occupancy]} />
-        )}
+        </TextBlock>
       </Row>
       <ProgressBar
         fraction={studentCount / capacity}

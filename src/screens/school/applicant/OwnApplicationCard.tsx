@@ -6,7 +6,8 @@ import { Avatar } from '../../../components/common/Avatar';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Row } from '../../../components/layout/Flex';
+import { TextBlock } from '../../../components/layout/TextBlock';
 import { useConfirmedWrite } from '../../../hooks/useConfirmedWrite';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { withdrawApplication } from '../../../services/applicationsApi';
@@ -45,13 +46,12 @@ export function OwnApplicationCard({ application }: { application: Application }
     <Card accessibilityLabel={studentName}>
       <Row gap={12}>
         <Avatar name={studentName} size={44} />
-        <Column isExpanded gap={0}>
+        <TextBlock trailing={<ApplicationStatusLabel status={status} />}>
           <AppText variant="heading">{studentName}</AppText>
           <AppText variant="caption" color="secondary">
             {joinDetails(application.programName, application.organizationName)}
           </AppText>
-        </Column>
-        <ApplicationStatusLabel status={status} />
+        </TextBlock>
       </Row>
       <AppText color="secondary">{t(`students.own.explanations.${status}`)}</AppText>
       {decisionNote ? (

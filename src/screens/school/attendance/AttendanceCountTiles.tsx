@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Row } from '../../../components/layout/Flex';
-import { RADII, TONE_COLORS } from '../../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, TONE_COLORS } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { STATUS_TONES } from './attendanceAppearance';
@@ -28,7 +28,12 @@ export function AttendanceCountTiles({ counts }: { counts: AttendanceCounts }): 
             <AppText variant="subtitle" weight="extrabold" color={foreground} isNumeric>
               {formatNumber(counts[status])}
             </AppText>
-            <AppText variant="label" color={foreground} align="center" maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="label"
+              color={foreground}
+              align="center"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            >
               {t(`attendance.statuses.${status}`)}
             </AppText>
           </View>

@@ -4,6 +4,7 @@ import { BrandGradient } from '../../../components/artwork/BrandGradient';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Column, Row } from '../../../components/layout/Flex';
+import { DENSE_MAX_FONT_SCALE } from '../../../constants/theme';
 
 const NO_VALUE = '–';
 
@@ -26,10 +27,15 @@ export function StatisticsBanner({
       <Row justify="space-around" isWrapping>
         {statistics.map(({ label, value }, index) => (
           <Column key={index} gap={0} align="center">
-            <AppText variant="subtitle" weight="extrabold" color="onSky">
+            <AppText
+              variant="subtitle"
+              weight="extrabold"
+              color="onSky"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            >
               {value ?? NO_VALUE}
             </AppText>
-            <AppText variant="caption" color="onSky">
+            <AppText variant="caption" color="onSky" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
               {label}
             </AppText>
           </Column>

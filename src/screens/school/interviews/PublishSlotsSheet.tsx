@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../components/forms/FieldGrid';
 import { FormSheet } from '../../../components/forms/FormSheet';
-import { Grid } from '../../../components/layout/Grid';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useWrite } from '../../../hooks/useWrite';
 import { publishSlots, type AgendaKey } from '../../../services/interviewsApi';
@@ -49,7 +49,7 @@ export function PublishSlotsSheet({ agendaKey, onClose }: PublishSlotsSheetProps
       onClose={onClose}
     >
       <DateTimeField form={form} name="date" mode="date" label={t('interviews.fields.date')} />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <DateTimeField
           form={form}
           name="startTime"
@@ -62,7 +62,7 @@ export function PublishSlotsSheet({ agendaKey, onClose }: PublishSlotsSheetProps
           mode="time"
           label={t('interviews.fields.until')}
         />
-      </Grid>
+      </FieldGrid>
       <DurationField form={form} name="durationMinutes" />
       <LocationField form={form} name="location" />
     </FormSheet>

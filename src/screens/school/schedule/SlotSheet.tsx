@@ -8,9 +8,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../components/forms/FieldGrid';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { SelectField } from '../../../components/forms/SelectField';
-import { Grid } from '../../../components/layout/Grid';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { OrganizationParams } from '../../../navigation/routeTypes';
@@ -116,10 +116,10 @@ export function SlotSheet({
           label: formatWeekday(value, 'weekdayShort', language),
         }))}
       />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <DateTimeField form={form} name="startTime" mode="time" label={t('schedule.slot.starts')} />
         <DateTimeField form={form} name="endTime" mode="time" label={t('schedule.slot.ends')} />
-      </Grid>
+      </FieldGrid>
     </FormSheet>
   );
 }

@@ -17,7 +17,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Row } from '../../../components/layout/Flex';
-import { RADII, type AppTheme } from '../../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, type AppTheme } from '../../../constants/theme';
 import { useStyles } from '../../../hooks/useAppTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 
@@ -115,7 +115,7 @@ export function WeekPicker({ today, hasClasses, ...stepperProps }: WeekPickerPro
           isNumeric
           variant="heading"
           color={isSelected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
         >
           {getDateParts(date).day}
         </AppText>

@@ -13,9 +13,11 @@ import {
 } from '../../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { MIN_TOUCH_SIZE, RADII } from '../../../../constants/theme';
+import { useFittingColumnCount } from '../../../../hooks/useFittingColumnCount';
 import { useTeachingSchool } from '../../shared/useTeachingSchool';
 
 const MAX_CELL_COUNT = 6;
+const MIN_COLUMN_WIDTH = 180;
 
 interface SectionRosterProps {
   organizationId: string;
@@ -25,6 +27,7 @@ interface SectionRosterProps {
 /** The section's first students. If there are more, the last cell links to them all. */
 export function SectionRoster({ organizationId, sectionId }: SectionRosterProps): ReactNode {
   const { t } = useTranslation();
+  const columnCount = useFittingColumnCount(MIN_COLUMN_WIDTH, 3);
 
   function renderStudents({ sections }: TeachingSchool): ReactNode {
     const section = sections.find(({ id }) => id === sectionId);
@@ -38,7 +41,7 @@ export function SectionRoster({ organizationId, sectionId }: SectionRosterProps)
             <AnimatedPressable
               key={studentId}
               to={{ screen: 'Student', params: { organizationId, studentId } }}
-              style={styles.student}
+              style={[styles.student, { width: `${99 / columnCount}%` }]}
             >
               <Avatar name={name} size={32} />
               <AppText variant="caption" weight="semibold" style={styles.name}>
@@ -77,7 +80,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    width: '33%',
     minWidth: 146,
     minHeight: MIN_TOUCH_SIZE,
     paddingEnd: 8,

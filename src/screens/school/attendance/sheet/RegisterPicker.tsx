@@ -12,7 +12,12 @@ import { StyleSheet } from 'react-native';
 import { AnimatedPressable } from '../../../../components/animations/AnimatedPressable';
 import { AppText } from '../../../../components/common/AppText';
 import { ChipGroup } from '../../../../components/common/ChipGroup';
-import { MIN_TOUCH_SIZE, RADII, type AppTheme } from '../../../../constants/theme';
+import {
+  DENSE_MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  type AppTheme,
+} from '../../../../constants/theme';
 import { useStyles } from '../../../../hooks/useAppTheme';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useSchoolToday } from '../../shared/useSchoolToday';
@@ -64,7 +69,12 @@ export function RegisterPicker({ registerKey, onSelect }: RegisterPickerProps): 
           isDisabled && styles.disabledDay,
         ]}
       >
-        <AppText weight="bold" color={isSelected ? 'onPrimary' : unselectedColor} isNumeric>
+        <AppText
+          weight="bold"
+          color={isSelected ? 'onPrimary' : unselectedColor}
+          isNumeric
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {getDateParts(date).day}
         </AppText>
       </AnimatedPressable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
-import { RADII, TONE_COLORS } from '../../../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, TONE_COLORS } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
@@ -40,11 +40,16 @@ export function AttendanceDay({
         isToday && { borderWidth: 2, borderColor: colors.primary },
       ]}
     >
-      <AppText weight={status ? 'bold' : 'medium'} color={foreground} isNumeric>
+      <AppText
+        weight={status ? 'bold' : 'medium'}
+        color={foreground}
+        isNumeric
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+      >
         {getDateParts(date).day}
       </AppText>
       {status !== undefined && (
-        <AppText variant="label" color={foreground}>
+        <AppText variant="label" color={foreground} maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
           {t(`attendance.initials.${status}`)}
         </AppText>
       )}

@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldGrid } from '../../../../components/forms/FieldGrid';
 import { FormScreen } from '../../../../components/forms/FormScreen';
 import { MoneyField } from '../../../../components/forms/MoneyField';
 import { NumberField } from '../../../../components/forms/NumberField';
@@ -72,7 +73,7 @@ export function NewFeeForm({ organizationId, school, today }: NewFeeFormProps): 
             placeholder={t('fees.fee.example')}
             nextFieldName="amount"
           />
-          <Grid columnCount={2}>
+          <FieldGrid>
             <MoneyField
               form={form}
               name="amount"
@@ -85,7 +86,7 @@ export function NewFeeForm({ organizationId, school, today }: NewFeeFormProps): 
               inputMode="numeric"
               label={t('fees.fee.dueDay')}
             />
-          </Grid>
+          </FieldGrid>
           <SelectField
             form={form}
             name="frequency"

@@ -10,10 +10,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../../components/common/SegmentedControl';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../../components/forms/FieldGrid';
 import { NumberField } from '../../../../components/forms/NumberField';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
-import { Grid } from '../../../../components/layout/Grid';
 import type { AppForm } from '../../../../hooks/useAppForm';
 import { toNamedOptions } from '../../shared/schoolOptions';
 import { PassageFields } from '../passage/PassageFields';
@@ -97,7 +97,7 @@ export function AssignmentFields({
         options={ASSIGNMENT_CYCLES.map(value => ({ value, label: t(`lessons.cycles.${value}`) }))}
       />
       <DateTimeField form={form} name="dueDate" mode="date" label={t('lessons.form.dueDate')} />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <NumberField
           form={form}
           name="fullMarks"
@@ -109,7 +109,7 @@ export function AssignmentFields({
           name="deductPerMistake"
           label={t('lessons.form.deductPerMistake')}
         />
-      </Grid>
+      </FieldGrid>
       {kind === 'quran' && (
         <TextField form={form} name="description" label={t('lessons.form.instructions')} />
       )}

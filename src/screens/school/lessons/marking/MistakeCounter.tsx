@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { Column, Row } from '../../../../components/layout/Flex';
 import type { IconName } from '../../../../constants/icons';
-import { RADII, TONE_COLORS, type Tone } from '../../../../constants/theme';
+import { DENSE_MAX_FONT_SCALE, RADII, TONE_COLORS, type Tone } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useAppServices } from '../../../../platform/appServices';
 import type { MarkingProps } from './markingProps';
@@ -38,7 +38,13 @@ function CounterButton({ label, icon, tone, isDisabled, onPress }: CounterButton
       {icon ? (
         <Icon name={icon} size={30} color={foreground} />
       ) : (
-        <AppText variant="caption" weight="bold" color={foreground} align="center">
+        <AppText
+          variant="caption"
+          weight="bold"
+          color={foreground}
+          align="center"
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {label}
         </AppText>
       )}
@@ -77,7 +83,12 @@ export function MistakeCounter({ marking }: Pick<MarkingProps, 'marking'>): Reac
         <AppText isNumeric variant="title">
           {mistakeCount}
         </AppText>
-        <AppText variant="caption" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {t('lessons.marking.mistakes', { count: mistakeCount })}
         </AppText>
       </Column>

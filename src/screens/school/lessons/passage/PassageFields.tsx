@@ -2,11 +2,11 @@ import { findSurah, getSurahName, passageSchema, type Passage, type Surah } from
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldGrid } from '../../../../components/forms/FieldGrid';
 import { FieldLayout } from '../../../../components/forms/FieldLayout';
 import { InputFrame } from '../../../../components/forms/InputFrame';
 import { NumberField } from '../../../../components/forms/NumberField';
 import { PickerButton } from '../../../../components/forms/PickerButton';
-import { Grid } from '../../../../components/layout/Grid';
 import type { AppForm } from '../../../../hooks/useAppForm';
 import { useLanguage } from '../../../../hooks/useLanguage';
 import { joinDetails } from '../../../../utils/joinDetails';
@@ -64,7 +64,7 @@ export function PassageFields<Values extends FieldValues>({
         </InputFrame>
       </FieldLayout>
       {surah && (
-        <Grid columnCount={2}>
+        <FieldGrid>
           <NumberField
             form={form}
             name={getPath('ayahFrom')}
@@ -80,7 +80,7 @@ export function PassageFields<Values extends FieldValues>({
             inputMode="numeric"
             selectTextOnFocus
           />
-        </Grid>
+        </FieldGrid>
       )}
       {validPassage && <PassagePreview passage={validPassage} />}
       {isPickerOpen && (

@@ -2,12 +2,12 @@ import { ACQUISITION_SOURCES, type AcquisitionDetails, type CalendarDate } from 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../../components/forms/DateTimeField';
+import { FieldGrid } from '../../../../components/forms/FieldGrid';
 import type { FieldProps } from '../../../../components/forms/fieldProps';
 import { MoneyField } from '../../../../components/forms/MoneyField';
 import { NumberField } from '../../../../components/forms/NumberField';
 import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
-import { Grid } from '../../../../components/layout/Grid';
 import type { AppForm } from '../../../../hooks/useAppForm';
 import type { OrganizationParams } from '../../../../navigation/routeTypes';
 import { useSchoolMoney } from '../../shared/useSchoolMoney';
@@ -34,10 +34,10 @@ export function AcquisitionFields<Values extends { acquisition?: AcquisitionDeta
 
   return (
     <>
-      <Grid columnCount={2}>
+      <FieldGrid>
         <NumberField {...getFieldProps('copyCount')} inputMode="numeric" />
         {currency !== undefined && <MoneyField {...getFieldProps('cost')} currency={currency} />}
-      </Grid>
+      </FieldGrid>
       <SelectField
         {...getFieldProps('source')}
         appearance="chips"

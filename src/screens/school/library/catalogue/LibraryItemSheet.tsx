@@ -1,9 +1,9 @@
 import { libraryItemSchema, type LibraryItem } from '@riwaq/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldGrid } from '../../../../components/forms/FieldGrid';
 import { FormSheet } from '../../../../components/forms/FormSheet';
 import { TextField } from '../../../../components/forms/TextField';
-import { Grid } from '../../../../components/layout/Grid';
 import { useAppForm } from '../../../../hooks/useAppForm';
 import { useConfirmedWrite } from '../../../../hooks/useConfirmedWrite';
 import { useWrite } from '../../../../hooks/useWrite';
@@ -83,7 +83,7 @@ export function LibraryItemSheet({
         label={t('library.item.author')}
         autoCapitalize="words"
       />
-      <Grid columnCount={2}>
+      <FieldGrid>
         <LibraryLabelField
           organizationId={organizationId}
           form={form}
@@ -96,7 +96,7 @@ export function LibraryItemSheet({
           kind="locations"
           name="locationId"
         />
-      </Grid>
+      </FieldGrid>
       {!item && <AcquisitionFields organizationId={organizationId} form={form} />}
     </FormSheet>
   );
