@@ -1,4 +1,9 @@
-import type { ReportRow, ReportTable, RosterStudent } from '@riwaq/core';
+import {
+  isolateForeignText,
+  type ReportRow,
+  type ReportTable,
+  type RosterStudent,
+} from '@riwaq/core';
 import type { ReactNode } from 'react';
 import type { PressAction } from '../../../components/animations/AnimatedPressable';
 import { ListRow } from '../../../components/common/ListRow';
@@ -8,7 +13,7 @@ import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
 import { DataTable } from '../../../components/lists/DataTable';
 import { LoadingPlaceholder } from '../../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
-import { useLanguage } from '../../../hooks/useLanguage';
+import { getLanguage, useLanguage } from '../../../hooks/useLanguage';
 import { useGetReportTableQuery, type ReportRequest } from '../../../services/reportsApi';
 import { joinDetails } from '../../../utils/joinDetails';
 import { EmptyReport } from './EmptyReport';
@@ -36,7 +41,8 @@ function describeRow(row: ReportRow, { columns, sectionTitle }: ReportTable): st
   // Non-breaking spaces keep a date, a phone number or a titled figure on one line.
   const texts = details.map(({ kind, text }) => kind === 'text' && text?.replaceAll(' ', '\u00A0'));
   const figures = details.map(
-    ({ kind, title, text }) => kind === 'figure' && `${title}\u00A0${text}`,
+    ({ kind, title, text = '' }) =>
+      kind === 'figure' && `${title}\u00A0${isolateForeignText(text, getLanguage())}`,
   );
   return `${joinDetails(...texts)}\n${joinDetails(...figures)}`.trim();
 }
