@@ -35,11 +35,12 @@ export function SchoolLibraryScreen({ route }: RouteScreenProps<'Library'>): Rea
     <Screen
       title={t('library.title')}
       subtitle={
-        library &&
-        joinDetails(
-          t('library.loanedCount', { total: library.loanedCount }),
-          t('library.overdueCount', { total: library.overdueCount }),
-        )
+        library?.loanedCount
+          ? joinDetails(
+              t('library.loanedCount', { total: library.loanedCount }),
+              t('library.overdueCount', { total: library.overdueCount }),
+            )
+          : undefined
       }
       actions={[
         {
