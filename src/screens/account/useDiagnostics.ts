@@ -6,7 +6,7 @@ import { useAppServices } from '../../platform/appServices';
 import type { ReminderPermission } from '../../platform/reminderScheduler';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/storeHooks';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 
 interface Diagnostic {
   label: string;
@@ -54,8 +54,8 @@ export function useDiagnostics(): Diagnostic[] {
     ['model', model],
     ['system', system],
     ['language', locale.getLanguageTag()],
-    ['timeZone', DEVICE_TIME_ZONE],
-    ['clock', formatInstant(now.toISOString(), DEVICE_TIME_ZONE)],
+    ['timeZone', getDeviceTimeZone()],
+    ['clock', formatInstant(now.toISOString(), getDeviceTimeZone())],
     ['server', serverUrl],
     ['connection', isOffline ? t('account.diagnostics.offline') : t('account.diagnostics.online')],
     ['unsentCount', formatNumber(unsentCount)],

@@ -20,7 +20,7 @@ import { useFollowedMosques } from '../../hooks/useFollowedMosques';
 import { useToday } from '../../hooks/useNow';
 import { useWrite } from '../../hooks/useWrite';
 import { saveListing } from '../../services/carpoolApi';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 import { generateId } from '../../utils/generateId';
 import { DestinationFields } from './DestinationFields';
 import { createListingValues, toListingValues } from './listingFormValues';
@@ -44,7 +44,7 @@ export function ListingSheet({
   const { t } = useTranslation();
   const sendWrite = useWrite();
   const [firstMosque] = useFollowedMosques();
-  const today = useToday(firstMosque?.timetable.timeZone ?? DEVICE_TIME_ZONE);
+  const today = useToday(firstMosque?.timetable.timeZone ?? getDeviceTimeZone());
   const [listingId] = useState(() => listing?.id ?? generateId());
   const hasActiveOffers = listing?.offers.some(isCarpoolOfferActive) ?? false;
 

@@ -12,7 +12,7 @@ import { useSharing } from '../../hooks/useSharing';
 import { useWrite } from '../../hooks/useWrite';
 import { setMessageRead, useGetInboxMessageQuery } from '../../services/inboxApi';
 import { MessageCard } from './MessageCard';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 
 function OpenedMessage({
   message,
@@ -43,7 +43,7 @@ function OpenedMessage({
 
   return (
     <Column>
-      <MessageCard message={message} timeLabel={formatInstant(sentAt, DEVICE_TIME_ZONE)}>
+      <MessageCard message={message} timeLabel={formatInstant(sentAt, getDeviceTimeZone())}>
         {linkPath ? (
           <Row>
             <Button

@@ -15,7 +15,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useNow';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 
 const PRESETS = [
   { labelKey: 'common.today', dayCount: 1 },
@@ -34,7 +34,7 @@ function SentDateSheet({
   onClose,
 }: SentDateProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const today = useToday(DEVICE_TIME_ZONE);
+  const today = useToday(getDeviceTimeZone());
 
   function getLastDays(dayCount: number): DateRange {
     return { startDate: addCalendarDays(today, 1 - dayCount), endDate: today };

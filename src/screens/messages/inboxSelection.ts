@@ -6,7 +6,7 @@ import {
   type InboxFilters,
   type MessageType,
 } from '@riwaq/core';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 
 /** The state of the filter chips. */
 export interface InboxSelection {
@@ -24,7 +24,7 @@ export const EMPTY_SELECTION: InboxSelection = {
 };
 
 function getStartOfDay(date: CalendarDate): string {
-  return toInstant(date, '00:00', DEVICE_TIME_ZONE).toISOString();
+  return toInstant(date, '00:00', getDeviceTimeZone()).toISOString();
 }
 
 /** Holds only the filters that are set. */

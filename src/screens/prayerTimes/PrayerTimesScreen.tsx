@@ -15,7 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { useTravelTimetable } from '../../hooks/useTravelTimetable';
 import { useGetFollowedOrganizationsQuery } from '../../services/currentUserApi';
-import { DEVICE_TIME_ZONE } from '../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
 import { joinDetails } from '../../utils/joinDetails';
 import { ReminderPermissionNotice } from '../reminders/ReminderPermissionNotice';
 import { CurrentLocationCard } from './CurrentLocationCard';
@@ -57,7 +57,7 @@ export function PrayerTimesScreen(): ReactNode {
   const followsQuery = useGetFollowedOrganizationsQuery();
   const [firstMosque] = useFollowedMosques();
   const timetable = useTravelTimetable() ?? firstMosque?.timetable;
-  const today = useToday(timetable?.timeZone ?? DEVICE_TIME_ZONE);
+  const today = useToday(timetable?.timeZone ?? getDeviceTimeZone());
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const [isEditingSettings, setIsEditingSettings] = useState(false);
   const displayedDate = chosenDate && chosenDate > today ? chosenDate : today;

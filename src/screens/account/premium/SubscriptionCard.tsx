@@ -9,7 +9,7 @@ import { StatusLabel } from '../../../components/common/StatusLabel';
 import { Row } from '../../../components/layout/Flex';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
-import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../../utils/getDeviceTimeZone';
 import { joinDetails } from '../../../utils/joinDetails';
 import { STORE_LINKS } from './storeLinks';
 
@@ -39,7 +39,7 @@ export function SubscriptionCard({
   const { formatDate } = useFormatters();
   const { store, planId, expiresAt } = subscription;
   const state = getSubscriptionState(subscription, useNow());
-  const date = formatDate(getZonedDate(new Date(expiresAt), DEVICE_TIME_ZONE), 'dayMonthYear');
+  const date = formatDate(getZonedDate(new Date(expiresAt), getDeviceTimeZone()), 'dayMonthYear');
 
   return (
     <Card>

@@ -17,7 +17,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useToday } from '../../../hooks/useNow';
 import type { RouteScreenProps } from '../../../navigation/routeTypes';
 import { useGetOrganizationQuery } from '../../../services/organizationsApi';
-import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../../utils/getDeviceTimeZone';
 import { MonthTable } from './MonthTable';
 import { useMonthTimetable } from './useMonthTimetable';
 
@@ -72,7 +72,7 @@ export function PrayerMonthScreen({ route }: RouteScreenProps<'PrayerMonth'>): R
   const storedSummary = useFollowedOrganization(organizationId);
   const organization = useGetOrganizationQuery(organizationId).currentData ?? storedSummary;
   const exportMonthPdf = useExportMonthPdf();
-  const today = useToday(organization?.timetable.timeZone ?? DEVICE_TIME_ZONE);
+  const today = useToday(organization?.timetable.timeZone ?? getDeviceTimeZone());
   const [monthOffset, setMonthOffset] = useState(0);
   const month = getMonthRange(today, monthOffset);
 

@@ -20,7 +20,7 @@ import { Grid } from '../../../components/layout/Grid';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useToday } from '../../../hooks/useNow';
-import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../../utils/getDeviceTimeZone';
 import { DhikrBreakdown } from './DhikrBreakdown';
 
 const PERIOD_UNITS = ['week', 'month'] as const;
@@ -49,7 +49,7 @@ export function TasbihHistory({ counters, firstDate }: TasbihHistoryProps): Reac
   const { t } = useTranslation();
   const { language, formatDate, formatNumber } = useFormatters();
   const isWide = useIsWide();
-  const today = useToday(DEVICE_TIME_ZONE);
+  const today = useToday(getDeviceTimeZone());
   const [period, setPeriod] = useState<Period>({ unit: 'week', offset: 0 });
 
   const range = getPeriodRange(period, today);

@@ -17,7 +17,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useAppDispatch } from '../../../store/storeHooks';
 import type { AppThunk } from '../../../store/storeTypes';
 import { counterIncremented, getActiveCounter } from '../../../store/tasbihSlice';
-import { DEVICE_TIME_ZONE } from '../../../utils/deviceTimeZone';
+import { getDeviceTimeZone } from '../../../utils/getDeviceTimeZone';
 import { BeadRing } from './BeadRing';
 import { getCounterLabel } from './getCounterLabel';
 
@@ -102,7 +102,7 @@ function CountReadout({
 export function TasbihPad({ counter }: { counter: TasbihCounter }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const today = useToday(DEVICE_TIME_ZONE);
+  const today = useToday(getDeviceTimeZone());
   const { width, height, onLayout } = useLayoutSize();
   const ringSize = Math.max(MIN_RING_SIZE, Math.min(width, height));
   const isComplete = isTasbihRoundComplete(counter);
