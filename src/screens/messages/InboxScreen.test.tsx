@@ -1,4 +1,4 @@
-import { MESSAGE_PATHS } from '@riwaq/core';
+import { formatArabic, MESSAGE_PATHS } from '@riwaq/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SEED_MOSQUE_ID } from '../../../dev/seed/seedIds';
 import { buildUser } from '../../../dev/standIn/accountFixtures';
@@ -139,6 +139,14 @@ describe('a message', () => {
     fireEvent.press(screen.getByText('Car park closed'));
 
     expect(await screen.findByRole('link', { name: 'https://example.org/map' })).toBeOnTheScreen();
+  });
+
+  it('links a web address without the direction mark after it', async () => {
+    await openInbox([buildInboxMessage({ body: formatArabic`انظر ${'https://example.org/map'}` })]);
+
+    fireEvent.press(screen.getByText('Car park closed'));
+
+    expect(await screen.findByRole('link', { name: /example/ })).toHaveTextContent(/\/map$/);
   });
 
   it('is readable after an offline restart', async () => {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { AppText, type AppTextProps } from '../../components/common/AppText';
 
-/** Leaves out the punctuation that follows an address in a sentence. */
-const WEB_ADDRESS_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'’”،؟])/;
+/** Leaves out the punctuation that follows an address, and the U+2069 that isolateText appends. */
+const WEB_ADDRESS_PATTERN = /(https?:\/\/[^\s\u2069]*[^\s\u2069.,;:!?)"'’”،؟])/;
 
 function WebLink({ url }: { url: string }): ReactNode {
   return (

@@ -61,7 +61,7 @@ export const EVENT_CHANGE_TEXTS: Record<EventChange, (details: ChangeDetails) =>
   }),
   cancelled: ({ title, time, isSeries }) => ({
     en: {
-      subject: `Cancelled: ${title}`,
+      subject: formatEnglish`Cancelled: ${title}`,
       body: joinParagraphs(
         formatEnglish`This event will not take place on ${time.en}.`,
         isSeries && 'The weeks after it are cancelled too.',
