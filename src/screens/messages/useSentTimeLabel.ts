@@ -1,9 +1,7 @@
-import { countDaysBetween, getZonedDate, getZonedTime } from '@riwaq/core';
+import { getZonedDate, getZonedTime } from '@riwaq/core';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
 import { getDeviceTimeZone } from '../../utils/getDeviceTimeZone';
-
-const MAX_DAYS_WITHOUT_YEAR = 300;
 
 /** 11:05, Yesterday, 4 Jan or 4 January 2026. */
 export function useSentTimeLabel(sentAt: string): string {
@@ -14,6 +12,5 @@ export function useSentTimeLabel(sentAt: string): string {
   if (sentDate === today) {
     return formatTime(getZonedTime(new Date(sentAt), timeZone));
   }
-  const needsYear = countDaysBetween(sentDate, today) > MAX_DAYS_WITHOUT_YEAR;
-  return formatRelativeDate(sentDate, today, needsYear ? 'dayMonthYear' : 'dayMonthShort');
+  return formatRelativeDate(sentDate, today, 'dayMonthShort');
 }

@@ -7,7 +7,7 @@ import {
 
 /** `today`, or the last day of a student who has left. */
 export function getLastEnrolledDate(
-  { enrolments }: LinkedStudent,
+  { enrolments }: Pick<LinkedStudent, 'enrolments'>,
   today: CalendarDate,
 ): CalendarDate {
   const leftOn = enrolments.at(-1)?.leftOn;

@@ -1,7 +1,7 @@
-import { addCalendarDays } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components/layout/Section';
+import { getLastEnrolledDate } from '../../shared/getLastEnrolledDate';
 import type { ProfileSectionProps } from '../../shared/profileSectionProps';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { TermRateCard } from './TermRateCard';
@@ -13,8 +13,7 @@ export function StudentAttendanceSection({
 }: ProfileSectionProps): ReactNode {
   const { t } = useTranslation();
   const today = useSchoolToday(organizationId);
-  const leftOn = student.enrolments.at(-1)?.leftOn;
-  const date = leftOn && leftOn <= today ? addCalendarDays(leftOn, -1) : today;
+  const date = getLastEnrolledDate(student, today);
   const params = { organizationId, studentId: student.id, date };
   const query = useTermAttendance(params, date);
 
