@@ -2,7 +2,7 @@ import { BASMALA, hasBasmalaHeading, listAyahs } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useGetQuranTextQuery } from '../../services/quranApi';
-import { LoadingPlaceholder, PlaceholderBlock } from '../states/LoadingPlaceholder';
+import { BlocksPlaceholder } from '../states/BlocksPlaceholder';
 import { QueryView } from '../states/QueryView';
 import { AyahSpan } from './AyahSpan';
 import { ScriptureText } from './ScriptureText';
@@ -23,14 +23,12 @@ export function QuranPassage({
   fontSize = 22,
 }: QuranPassageProps): ReactNode {
   const textQuery = useGetQuranTextQuery();
-  const placeholder = (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={fontSize} />
-      <PlaceholderBlock height={fontSize} />
-    </LoadingPlaceholder>
-  );
   return (
-    <QueryView isCompact query={textQuery} placeholder={placeholder}>
+    <QueryView
+      isCompact
+      query={textQuery}
+      placeholder={<BlocksPlaceholder heights={[fontSize, fontSize]} />}
+    >
       {quranText => (
         <View>
           {ayahFrom === 1 && hasBasmalaHeading(surah) && (

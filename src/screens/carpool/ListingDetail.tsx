@@ -8,7 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Column, Row } from '../../components/layout/Flex';
 import { ScrollArea } from '../../components/layout/ScrollArea';
-import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
+import { BlocksPlaceholder } from '../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFocusedPolling } from '../../hooks/useFocusedPolling';
@@ -82,16 +82,9 @@ export function ListingDetail({ listingId, onRemoved }: ListingDetailProps): Rea
     );
   }
 
-  const placeholder = (
-    <LoadingPlaceholder>
-      {[210, 76, 48].map(height => (
-        <PlaceholderBlock key={height} height={height} />
-      ))}
-    </LoadingPlaceholder>
-  );
   return (
     <ScrollArea onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={placeholder}>
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[210, 76, 48]} />}>
         {renderListing}
       </QueryView>
     </ScrollArea>

@@ -7,7 +7,7 @@ import { Column } from '../../components/layout/Flex';
 import { Grid } from '../../components/layout/Grid';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { Section } from '../../components/layout/Section';
-import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
+import { BlocksPlaceholder } from '../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
@@ -62,16 +62,9 @@ export function EventDetail({
   hasTwoColumns,
 }: EventLayoutProps & { eventId: string }): ReactNode {
   const query = useEvent(eventId);
-  const placeholder = (
-    <LoadingPlaceholder>
-      <PlaceholderBlock height={180} />
-      <PlaceholderBlock height={48} />
-      <PlaceholderBlock height={250} />
-    </LoadingPlaceholder>
-  );
   return (
     <ScrollArea onRefresh={query.refetch}>
-      <QueryView query={query} placeholder={placeholder}>
+      <QueryView query={query} placeholder={<BlocksPlaceholder heights={[180, 48, 250]} />}>
         {event => <EventContent event={event} hasTwoColumns={hasTwoColumns} />}
       </QueryView>
     </ScrollArea>

@@ -8,8 +8,8 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { StoredTimesNotice } from '../../components/prayer/StoredTimesNotice';
 import { TimetableNotices } from '../../components/prayer/TimetableNotices';
+import { BlocksPlaceholder } from '../../components/states/BlocksPlaceholder';
 import { EmptyState } from '../../components/states/EmptyState';
-import { LoadingPlaceholder, PlaceholderBlock } from '../../components/states/LoadingPlaceholder';
 import { QueryView } from '../../components/states/QueryView';
 import { useCurrentUser, useFollowedOrganization, useHomeMosque } from '../../hooks/useCurrentUser';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -117,16 +117,12 @@ export function HomeScreen(): ReactNode {
   }
 
   if (!followsQuery.currentData) {
-    const placeholder = (
-      <LoadingPlaceholder>
-        {[220, 104, 140].map(height => (
-          <PlaceholderBlock key={height} height={height} />
-        ))}
-      </LoadingPlaceholder>
-    );
     return (
       <Screen title={t('home.title')}>
-        <QueryView query={followsQuery} placeholder={placeholder}>
+        <QueryView
+          query={followsQuery}
+          placeholder={<BlocksPlaceholder heights={[220, 104, 140]} />}
+        >
           {() => null}
         </QueryView>
       </Screen>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BlocksPlaceholder } from '../../../components/states/BlocksPlaceholder';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
 import { PortalShortcuts } from '../../portal/PortalShortcuts';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
-import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { ChildSwitcher } from '../shared/ChildSwitcher';
 import { SelectedChildView } from '../shared/SelectedChildView';
 import { useSelectedChild } from '../shared/useSelectedChild';

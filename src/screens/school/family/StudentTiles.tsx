@@ -7,10 +7,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../components/common/StatisticTile';
+import { BlocksPlaceholder } from '../../../components/states/BlocksPlaceholder';
 import { useGetStudentLessonSummaryQuery } from '../../../services/assignmentsApi';
 import type { StudentKey } from '../../../services/studentRecordsApi';
 import { useTermAttendance } from '../attendance/student/useTermAttendance';
-import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { getLastEnrolledDate } from '../shared/getLastEnrolledDate';
 import { useSchoolToday } from '../shared/useSchoolToday';
 import type { LinkedStudentProps } from './linkedStudentProps';

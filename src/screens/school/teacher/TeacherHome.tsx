@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Grid } from '../../../components/layout/Grid';
+import { BlocksPlaceholder } from '../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../components/states/QueryView';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { PortalHomeLayout, type PortalHomeProps } from '../../portal/PortalHomeLayout';
 import { ConflictNotice } from '../attendance/ConflictNotice';
 import { OwnClassesSection } from '../dashboard/OwnClassesSection';
 import { useRefreshSchoolRecords } from '../dashboard/useRefreshSchoolRecords';
-import { BlocksPlaceholder } from '../shared/BlocksPlaceholder';
 import { useTeachingSchool } from '../shared/useTeachingSchool';
 import { NextRegisterCard } from './NextRegisterCard';
 import { ShortcutStrip } from './ShortcutStrip';

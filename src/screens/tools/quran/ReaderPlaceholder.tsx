@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../components/states/LoadingPlaceholder';
+import { BlocksPlaceholder } from '../../../components/states/BlocksPlaceholder';
 import { SurahHeader, type SurahHeaderProps } from './SurahHeader';
 
 const ROW_HEIGHTS = [88, 152, 88, 152];
@@ -12,11 +9,7 @@ export function ReaderPlaceholder(headerProps: SurahHeaderProps): ReactNode {
   return (
     <>
       <SurahHeader {...headerProps} />
-      <LoadingPlaceholder>
-        {ROW_HEIGHTS.map((height, index) => (
-          <PlaceholderBlock key={index} height={height} />
-        ))}
-      </LoadingPlaceholder>
+      <BlocksPlaceholder heights={ROW_HEIGHTS} />
     </>
   );
 }

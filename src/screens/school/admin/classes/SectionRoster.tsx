@@ -7,10 +7,7 @@ import { AppText } from '../../../../components/common/AppText';
 import { Avatar } from '../../../../components/common/Avatar';
 import { TextButton } from '../../../../components/common/TextButton';
 import { Row } from '../../../../components/layout/Flex';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../../components/states/LoadingPlaceholder';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { MIN_TOUCH_SIZE, RADII } from '../../../../constants/theme';
 import { useFittingColumnCount } from '../../../../hooks/useFittingColumnCount';
@@ -64,11 +61,7 @@ export function SectionRoster({ organizationId, sectionId }: SectionRosterProps)
     <QueryView
       isCompact
       query={useTeachingSchool(organizationId)}
-      placeholder={
-        <LoadingPlaceholder>
-          <PlaceholderBlock height={140} />
-        </LoadingPlaceholder>
-      }
+      placeholder={<BlocksPlaceholder heights={[140]} />}
     >
       {renderStudents}
     </QueryView>

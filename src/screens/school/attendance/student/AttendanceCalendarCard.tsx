@@ -8,13 +8,13 @@ import {
 import type { ReactNode } from 'react';
 import { Card } from '../../../../components/common/Card';
 import { Notice } from '../../../../components/common/Notice';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useGetStudentAttendanceQuery } from '../../../../services/attendanceApi';
 import { useGetSchoolQuery } from '../../../../services/schoolApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { useDateRangeFormatter } from '../../shared/useDateRangeFormatter';
 import { useSchoolToday } from '../../shared/useSchoolToday';
 import { MonthCalendar } from '../MonthCalendar';

@@ -1,9 +1,9 @@
 import { countAttendanceStatuses } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView, type QueryState } from '../../../../components/states/QueryView';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { AttendanceRateCard } from '../AttendanceRateCard';
 import type { TermAttendance } from './useTermAttendance';
 

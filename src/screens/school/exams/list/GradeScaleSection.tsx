@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { Section } from '../../../../components/layout/Section';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { RADII, TONE_COLORS, type Tone } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useGetGradeScaleQuery } from '../../../../services/examsApi';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { getGradeTone } from '../getGradeTone';
 import { GradeScaleSheet } from './GradeScaleSheet';
 

@@ -6,13 +6,13 @@ import { Icon } from '../../../../components/common/Icon';
 import { RowGroup } from '../../../../components/common/RowGroup';
 import { Column, Row } from '../../../../components/layout/Flex';
 import { Section } from '../../../../components/layout/Section';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useIsWide } from '../../../../hooks/useIsWide';
 import { useGetExamOverviewQuery } from '../../../../services/examsApi';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { ExamTotalsBanner } from '../results/ExamTotalsBanner';
 import { PaperRow } from '../results/PaperRow';
 

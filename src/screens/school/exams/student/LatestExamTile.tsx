@@ -2,9 +2,9 @@ import { calculateScoreTotal, findGrade, formatPercentage } from '@riwaq/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatisticTile } from '../../../../components/common/StatisticTile';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { useGetStudentMarksQuery } from '../../../../services/examsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 
 /** For the family's home: the overall grade of the latest exam, linked to the marks page. */
 export function LatestExamTile(studentKey: StudentKey): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../../components/layout/Screen';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import type { RouteScreenProps } from '../../../../navigation/routeTypes';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { NoAssignedStudentsState } from '../NoAssignedStudentsState';
 import { useMarkingSheet } from '../useMarkingSheet';
 import { MarkingLayout } from './MarkingLayout';

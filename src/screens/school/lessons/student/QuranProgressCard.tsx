@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { QueryView } from '../../../../components/states/QueryView';
 import { useGetStudentLessonSummaryQuery } from '../../../../services/assignmentsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { JuzChart } from './JuzChart';
 
 /** The 30-juz chart of one student. Loads its own data. */

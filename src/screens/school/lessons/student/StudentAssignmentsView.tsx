@@ -6,6 +6,7 @@ import { ScrollArea } from '../../../../components/layout/ScrollArea';
 import { SplitView } from '../../../../components/layout/SplitView';
 import { usePagingProps } from '../../../../components/lists/PagedList';
 import { VirtualList } from '../../../../components/lists/VirtualList';
+import { BlocksPlaceholder } from '../../../../components/states/BlocksPlaceholder';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { combineQueries, QueryView } from '../../../../components/states/QueryView';
 import { useIsWide } from '../../../../hooks/useIsWide';
@@ -14,7 +15,6 @@ import {
   useListStudentAssignmentsInfiniteQuery,
 } from '../../../../services/assignmentsApi';
 import type { StudentKey } from '../../../../services/studentRecordsApi';
-import { BlocksPlaceholder } from '../../shared/BlocksPlaceholder';
 import { LessonStatistics } from './LessonStatistics';
 import { PastAssignmentRow } from './PastAssignmentRow';
 import { QuranProgressCard } from './QuranProgressCard';

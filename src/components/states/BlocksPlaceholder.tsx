@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../../components/layout/Flex';
-import {
-  LoadingPlaceholder,
-  PlaceholderBlock,
-} from '../../../components/states/LoadingPlaceholder';
-import { useIsWide } from '../../../hooks/useIsWide';
+import { useIsWide } from '../../hooks/useIsWide';
+import { Column, Row } from '../layout/Flex';
+import { LoadingPlaceholder, PlaceholderBlock } from './LoadingPlaceholder';
 
 interface BlocksPlaceholderProps {
   heights: number[];
