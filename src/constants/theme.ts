@@ -18,6 +18,7 @@ export type FontWeight = 'medium' | 'semibold' | 'bold' | 'extrabold';
 /** Arabic letters reach further above and below the line. A shorter line cuts off their dots. */
 export const TEXT_VARIANTS = {
   display: { fontSize: 52, lineHeight: 58, arabicLineHeight: 67, weight: 'extrabold' },
+  largeTitle: { fontSize: 36, lineHeight: 46, arabicLineHeight: 57, weight: 'extrabold' },
   title: { fontSize: 26, lineHeight: 32, arabicLineHeight: 41, weight: 'extrabold' },
   subtitle: { fontSize: 20, lineHeight: 26, arabicLineHeight: 32, weight: 'bold' },
   heading: { fontSize: 17, lineHeight: 24, arabicLineHeight: 28, weight: 'bold' },

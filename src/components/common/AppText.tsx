@@ -13,6 +13,7 @@ const MAX_FONT_SCALE = 2;
 /** At MAX_FONT_SCALE, one word of these variants would be wider than a phone's header. */
 const LARGE_VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
+  largeTitle: 1.4,
   title: 1.4,
   subtitle: 1.7,
 };

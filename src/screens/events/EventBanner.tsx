@@ -44,9 +44,8 @@ export function EventBanner({
       <AppText
         role="heading"
         aria-level={2}
-        variant="title"
+        variant={isLarge ? 'largeTitle' : 'title'}
         color="onSky"
-        style={isLarge && styles.largeTitle}
       >
         {event.title}
       </AppText>
@@ -63,5 +62,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   largeBanner: { minHeight: 260, padding: 32, paddingEnd: 320 },
-  largeTitle: { fontSize: 36, lineHeight: 46 },
 });

@@ -34,9 +34,9 @@ export function DetailTitle({
       <Row>
         <AppText
           role="heading"
-          variant="title"
+          variant={isOnSky ? 'largeTitle' : 'title'}
           color={isOnSky ? 'onSky' : 'text'}
-          style={[styles.name, isOnSky && styles.largeName]}
+          style={styles.name}
         >
           {summary.name}
         </AppText>
@@ -63,5 +63,4 @@ export function DetailTitle({
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  largeName: { fontSize: 36, lineHeight: 46 },
 });
