@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_MINUTE } from '@riwaq/core';
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import { readSheetsInProcess } from './readSheetsInProcess';
+import { readSheetsInChildProcess } from './readSheetsInChildProcess';
 import { SpreadsheetError } from './spreadsheetErrors';
 
 export interface CellGrid {
@@ -59,7 +59,7 @@ export async function readWorkbook(data: Buffer): Promise<CellGrid[]> {
     const entries = unzipXmlEntries(data);
     checkCellReferences(entries);
     // The reader gets the measured entries, because an archive can understate their sizes.
-    const sheets = await readSheetsInProcess(Buffer.from(zipSync(entries, { level: 0 })));
+    const sheets = await readSheetsInChildProcess(Buffer.from(zipSync(entries, { level: 0 })));
     return sheets.map(({ sheet, data: rows }) => ({
       name: sheet,
       cells: rows.map(row => row.map(formatCell)),

@@ -16,6 +16,6 @@ const readerPool = new Tinypool({
   maxThreads: 2,
 });
 
-export function readSheetsInProcess(workbook: Buffer): Promise<Sheet[]> {
+export function readSheetsInChildProcess(workbook: Buffer): Promise<Sheet[]> {
   return readerPool.run(workbook, { signal: AbortSignal.timeout(READ_TIMEOUT_MS) });
 }
