@@ -11,7 +11,7 @@ import { deliverEmailsJob } from '../features/messages/messageJobs';
 
 const MIGRATIONS_DIRECTORY = 'server/migrations';
 const RELEASED_MIGRATION_COUNT = 26;
-const FIXTURE_URL = new URL('./release-0.1.0.fixture.sql', import.meta.url);
+const FIXTURE_PATH = 'dev/testing/server/release-0.1.0.fixture.sql';
 const FIXTURE_TIME = '2027-01-08T13:00:00Z';
 /** These hold nothing that a user entered, so a migration may rewrite them. */
 const DERIVED_TABLE_NAMES = ['schema_migrations', 'register_counts', 'assignment_totals'];
@@ -59,7 +59,7 @@ beforeAll(async () => {
     migrationsTable: 'schema_migrations',
     log: () => undefined,
   });
-  await context.pool.query(await readFile(FIXTURE_URL, 'utf8'));
+  await context.pool.query(await readFile(FIXTURE_PATH, 'utf8'));
   releasedRowsByTable = await readRowsByTable();
 
   await migrateDatabase(context.pool, context.logger);
