@@ -6,7 +6,7 @@ import { getZonedDate } from '../time/zonedTime';
 import { createCalculationParameters, type PrayerCalculationInput } from './calculationParameters';
 import { DAILY_TIMES, mapPrayers, type DailyTime } from './prayerTypes';
 
-export interface CalculatedPrayerDay extends Record<DailyTime, Date> {
+interface CalculatedPrayerDay extends Record<DailyTime, Date> {
   estimatedTimes: DailyTime[];
 }
 

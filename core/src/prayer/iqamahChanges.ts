@@ -15,7 +15,7 @@ const NOTICE_DAY_COUNT = 3;
 /** A larger move that matches the adhan's is a clock change, which is worth announcing. */
 const MAX_DAILY_DRIFT_MINUTES = 30;
 
-export interface IqamahChange {
+interface IqamahChange {
   prayer: Prayer;
   date: CalendarDate;
   time: WallClockTime;

@@ -3,7 +3,7 @@ import type { WallClockTime } from '../time/wallClockTime';
 import { findLatestStarted } from './findLatestStarted';
 import type { DailyTime, JumuahSchedule, PrayerDay } from './prayerTypes';
 
-export interface UpcomingJumuah {
+interface UpcomingJumuah {
   date: CalendarDate;
   /** In ascending order. Empty when no schedule covers `date`. */
   times: WallClockTime[];

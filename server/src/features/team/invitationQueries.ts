@@ -26,7 +26,7 @@ export interface InvitationRecord extends ReceivedInvitation {
   expiresAt: string;
 }
 
-export type InvitationSortKey = [status: string, expiresAt: string, id: string];
+type InvitationSortKey = [status: string, expiresAt: string, id: string];
 
 interface InvitationBatch {
   organizationId: string;
