@@ -33,6 +33,8 @@ module.exports = {
       roots: ['<rootDir>/src/navigation', '<rootDir>/src/platform/native'],
     },
   ],
+  // The default, one less than the core count, would leave half of a 2-core machine idle.
+  maxWorkers: 2,
   // The first test of a file also compiles the screens that it opens.
   testTimeout: 120_000,
 };
