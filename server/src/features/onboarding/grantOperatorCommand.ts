@@ -2,14 +2,17 @@ import { Command } from 'commander';
 import { executeStatement, type Database } from '../../database/queries';
 import { runWithDatabase } from '../../database/runWithDatabase';
 
+/** Requires a verified email, because anyone can sign up with another person's address. */
 export async function grantOperator(database: Database, email: string): Promise<void> {
   const rowCount = await executeStatement(
     database,
-    'UPDATE users SET is_operator = true WHERE email = lower(trim($1))',
+    'UPDATE users SET is_operator = true WHERE email = lower(trim($1)) AND is_email_verified',
     [email],
   );
   if (rowCount === 0) {
-    throw new Error(`No user has the email ${email}. Create the account in the app first.`);
+    throw new Error(
+      `No user has verified the email ${email}. Create the account in the app and open its emailed link.`,
+    );
   }
 }
 

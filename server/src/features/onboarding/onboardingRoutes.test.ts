@@ -336,7 +336,13 @@ describe('grantOperator', () => {
 
   it('names an unknown email', async () => {
     await expect(grantOperator(server.pool, 'nobody@example.org')).rejects.toThrow(
-      'No user has the email nobody@example.org',
+      'No user has verified the email nobody@example.org',
     );
+  });
+
+  it('refuses an unverified email', async () => {
+    const user = await createUser(server, { is_email_verified: false });
+
+    await expect(grantOperator(server.pool, user.email)).rejects.toThrow('No user has verified');
   });
 });
