@@ -8,7 +8,11 @@ const { resolve: resolvePath } = createRequire(import.meta.url);
 const NOTO_PACKAGE_NAMES = {
   NotoSans: '@expo-google-fonts/noto-sans',
   NotoSansBengali: '@expo-google-fonts/noto-sans-bengali',
+  NotoSansGujarati: '@expo-google-fonts/noto-sans-gujarati',
+  NotoSansKannada: '@expo-google-fonts/noto-sans-kannada',
+  NotoSansMalayalam: '@expo-google-fonts/noto-sans-malayalam',
   NotoSansTamil: '@expo-google-fonts/noto-sans-tamil',
+  NotoSansTelugu: '@expo-google-fonts/noto-sans-telugu',
   NotoSansThai: '@expo-google-fonts/noto-sans-thai',
 };
 
