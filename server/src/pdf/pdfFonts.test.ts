@@ -9,6 +9,7 @@ it.each([
   ['Çağrı', 'Figtree-Medium'],
   ['Рамазан', 'NotoSans-Medium'],
   ['রহিম', 'NotoSansBengali-Medium'],
+  ['ഫാത്തിമ', 'NotoSansMalayalam-Medium'],
   ['อาลี', 'NotoSansThai-Medium'],
   ['马文龙', 'UnifontMedium'],
 ])('prints %s in %s', async (name, expectedFontName) => {
